@@ -1,0 +1,15 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list'];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  setupFiles: ['<rootDir>/tests/support/setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+  testTimeout: 60_000,
+};
