@@ -1,0 +1,36 @@
+// A category's monthly actuals as the engine reads them. A month with no bill is absent, not zero.
+
+/** Sums bills by month into `{ period: amountMinor }`. */
+export function monthlyActuals(bills) {
+  const actuals = {};
+  for (const { period, amountMinor } of bills) {
+    actuals[period] = (actuals[period] ?? 0) + amountMinor;
+  }
+  return actuals;
+}
+
+/** The actuals as a list of `{ period, amountMinor }`, oldest first. */
+export const toHistory = (actuals) =>
+  Object.keys(actuals)
+    .sort()
+    .map((period) => ({ period, amountMinor: actuals[period] }));
+
+function countBefore(history, period) {
+  let [low, high] = [0, history.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (history[middle].period < period) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export const before = (history, period) => history.slice(0, countBefore(history, period));
+
+/** The actual of one month, or undefined. */
+export function actualIn(history, period) {
+  const month = history[countBefore(history, period)];
+  return month?.period === period ? month : undefined;
+}
+
+export const amountsOf = (months) => months.map((month) => month.amountMinor);

@@ -1,0 +1,49 @@
+// What an import will do to a profile: the categories it makes, and what it skips or replaces.
+import { MAX_CATEGORIES } from './limits';
+import { nameKey, tidyName } from './names';
+import { Refusal } from './refusal';
+
+export const DUPLICATE_POLICIES = ['skip', 'replace', 'add'];
+
+/**
+ * `rows` are `{ period, category, ... }` with the category's name as written. `billCounts` is
+ * `{ categoryId: { period: count } }` from before the import, so rows never duplicate each other.
+ * `categoryOf` gives a row's category: an existing one, or one of `newCategories`.
+ */
+export function planImport(rows, { categories, billCounts }, policy) {
+  const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
+  const bySpelling = new Map();
+  const newCategories = [];
+
+  function categoryOf({ category: spelling }) {
+    if (bySpelling.has(spelling)) return bySpelling.get(spelling);
+    const key = nameKey(spelling);
+    if (!byKey.has(key)) {
+      if (byKey.size >= MAX_CATEGORIES) throw new Refusal('refused.importedCategories');
+      newCategories.push({ name: tidyName(spelling) });
+      byKey.set(key, newCategories.at(-1));
+    }
+    bySpelling.set(spelling, byKey.get(key));
+    return byKey.get(key);
+  }
+
+  const isDuplicate = (row) => billCounts[categoryOf(row).id]?.[row.period] > 0;
+  const duplicates = rows.filter(isDuplicate);
+  const replacedMonths = new Map();
+  for (const row of policy === 'replace' ? duplicates : []) {
+    const categoryId = categoryOf(row).id;
+    replacedMonths.set(`${categoryId} ${row.period}`, [categoryId, row.period]);
+  }
+  const replaced = [...replacedMonths.values()];
+
+  return {
+    categoryOf,
+    isDuplicate,
+    newCategories,
+    duplicateCount: duplicates.length,
+    skipped: policy === 'skip' ? duplicates : [],
+    written: policy === 'skip' ? rows.filter((row) => !isDuplicate(row)) : rows,
+    replaced,
+    removedCount: replaced.reduce((count, [id, period]) => count + billCounts[id][period], 0),
+  };
+}

@@ -1,0 +1,16 @@
+// Every stated limit, shared by the forms, the repositories, the importer and restore.
+export const MAX_AMOUNT_MINOR = 999_999_999;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_CATEGORY_NAME_LENGTH = 30;
+export const MAX_PROFILE_NAME_LENGTH = 40;
+export const MAX_CATEGORIES = 200;
+
+export const MEGABYTE = 1024 * 1024;
+export const MAX_IMPORT_ROWS = 50_000;
+export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
+export const MAX_UNZIPPED_BYTES = 32 * MEGABYTE;
+export const MAX_BACKUP_BYTES = 64 * MEGABYTE;
+
+/** Counts characters as SQLite does, so that an emoji is one and not two. */
+export const isLongerThan = (text, limit) =>
+  text.length > limit && (text.length > 2 * limit || [...text].length > limit);

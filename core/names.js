@@ -1,0 +1,53 @@
+// Names of categories and profiles: the built-in ones, and how names are compared and checked.
+import { isLongerThan } from './limits';
+
+export const LANGUAGES = ['en', 'tr'];
+
+export const DEFAULT_CATEGORY_NAMES = {
+  electricity: { en: 'Electricity', tr: 'Elektrik' },
+  water: { en: 'Water', tr: 'Su' },
+  gas: { en: 'Gas', tr: 'Doğalgaz' },
+  internet: { en: 'Internet', tr: 'İnternet' },
+  dues: { en: 'Dues', tr: 'Aidat' },
+  phone: { en: 'Phone', tr: 'Telefon' },
+  subscriptions: { en: 'Subscriptions', tr: 'Abonelikler' },
+  other: { en: 'Other', tr: 'Diğer' },
+};
+
+export const BUILT_IN_NAMES = { ...DEFAULT_CATEGORY_NAMES, home: { en: 'Home', tr: 'Ev' } };
+
+/** A category or profile with a `builtInName` follows the language until it is renamed. */
+export const displayName = ({ name, builtInName }, language) =>
+  builtInName ? BUILT_IN_NAMES[builtInName][language] : name;
+
+/** A name as it is stored: on one line, trimmed and NFC-normalised. */
+export const tidyName = (name) =>
+  name
+    .replace(/[\s\u0000-\u001f]+/g, ' ')
+    .trim()
+    .normalize('NFC');
+
+/** Text without case, with İ, I, ı and i as one letter. */
+export const foldText = (text) =>
+  tidyName(text)
+    .toLowerCase()
+    .replace(/ı|i\u0307/g, 'i');
+
+const ENGLISH_BY_TURKISH = new Map(
+  Object.values(DEFAULT_CATEGORY_NAMES).map(({ en, tr }) => [foldText(tr), foldText(en)]),
+);
+
+/** Equal for two names that mean the same thing, such as "SU" and "Water". */
+export function nameKey(name) {
+  const folded = foldText(name);
+  return ENGLISH_BY_TURKISH.get(folded) ?? folded;
+}
+
+/** What is wrong with a name among `others` (empty, tooLong or taken), or null. */
+export function nameFault(name, limit, others = []) {
+  const tidy = tidyName(name);
+  if (tidy === '') return 'empty';
+  if (isLongerThan(tidy, limit)) return 'tooLong';
+  const key = nameKey(tidy);
+  return others.some((other) => nameKey(other.name) === key) ? 'taken' : null;
+}

@@ -1,0 +1,9 @@
+import { outlookFor } from '@/core/forecast/outlook';
+import { reportOf } from '@/scripts/lib/report';
+import cases from '../cases/forecast.json';
+import { categoryWith } from '../support/categories';
+
+test.each(cases)('$name', ({ name, ...expected }) => {
+  const outlook = outlookFor(categoryWith(expected.actuals), expected.forecast.period);
+  expect(JSON.parse(JSON.stringify(reportOf(outlook)))).toEqual(expected);
+});

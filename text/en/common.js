@@ -1,0 +1,44 @@
+export const common = {
+  appName: 'Bill Forecaster',
+  list: '{{others}} and {{last}}',
+  save: 'Save',
+  cancel: 'Cancel',
+  close: 'Close',
+  back: 'Back',
+  delete: 'Delete',
+  done: 'Done',
+  retry: 'Try again',
+  loading: 'Loading',
+  name: 'Name',
+  month: 'Month',
+  category: 'Category',
+  amount: 'Amount',
+  note: 'Note',
+  total: 'Total',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  bills_one: '{{count, number}} bill',
+  bills_other: '{{count, number}} bills',
+  saveFailed: 'That could not be saved, and nothing was changed. Try again.',
+  discardTitle: 'Discard your changes?',
+  discardBody: 'What you entered has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+};
+
+export const tabs = {
+  forecast: 'Forecast',
+  records: 'Records',
+  analytics: 'Analytics',
+  settings: 'Settings',
+};
+
+export const failure = {
+  openTitle: 'Your records could not be opened',
+  open: 'Nothing has been deleted or reset. Check that the device has free space, then try again.',
+  newer:
+    'They were saved by a newer version of this app. Update the app to open them. Nothing has been changed.',
+  otherTab: 'The app is already open in another tab. Close that tab, then try again.',
+  screenTitle: 'This screen could not be shown',
+  screen: 'Your records are safe.',
+};

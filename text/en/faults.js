@@ -1,0 +1,38 @@
+// What is wrong with a field, by the fault names in core/.
+export const amount = {
+  empty: 'Enter the amount.',
+  invalid: 'That is not an amount. Write it like 1,250.40.',
+  negative: 'The amount cannot be negative.',
+  decimals: 'Use at most two decimals. For thousands, write 3250 or 3,250.',
+  tooLarge: 'The largest amount is 9,999,999.99.',
+  zero: 'The limit must be above zero.',
+};
+
+export const period = {
+  invalid: 'That is not a month.',
+  tooEarly: 'The earliest month is January 1970.',
+  future: 'The month cannot be later than this one.',
+};
+
+export const note = { tooLong: 'A note can have at most 500 characters.' };
+
+export const categoryName = {
+  empty: 'Enter a name for the category.',
+  tooLong: 'A category name can have at most 30 characters.',
+  taken: 'There is already a category with this name.',
+};
+
+export const profileName = {
+  empty: 'Enter a name for the profile.',
+  tooLong: 'A profile name can have at most 40 characters.',
+};
+
+export const refused = {
+  tooManyCategories: 'A profile can have at most 200 categories.',
+  importedCategories:
+    'This file would take the profile past its limit of 200 categories. Check that the category column is the right one.',
+  categoryHasBills: 'This category has bills. Delete it with its records, or keep it.',
+  categoryGone: 'That category no longer exists.',
+  billGone: 'That bill no longer exists.',
+  lastProfile: 'The last profile cannot be deleted.',
+};

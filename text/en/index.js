@@ -1,0 +1,5 @@
+export * from './backup';
+export * from './common';
+export * from './exporting';
+export * from './faults';
+export * from './importing';

@@ -1,0 +1,18 @@
+// Month names and periods as text.
+import { enUS } from 'date-fns/locale/en-US';
+import { tr } from 'date-fns/locale/tr';
+import { monthOf, yearOf } from '@/core/periods';
+
+const LOCALES = { en: enUS, tr };
+
+export function monthFormats(language) {
+  const { localize } = LOCALES[language];
+  const monthName = (month) => localize.month(month - 1, { width: 'wide' });
+  const shortMonthName = (month) => localize.month(month - 1, { width: 'abbreviated' });
+  return {
+    monthName,
+    shortMonthName,
+    period: (period) => `${monthName(monthOf(period))} ${yearOf(period)}`,
+    shortPeriod: (period) => `${shortMonthName(monthOf(period))} ${yearOf(period)}`,
+  };
+}

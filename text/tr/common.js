@@ -1,0 +1,44 @@
+export const common = {
+  appName: 'Fatura Tahmini',
+  list: '{{others}} ve {{last}}',
+  save: 'Kaydet',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  back: 'Geri',
+  delete: 'Sil',
+  done: 'Bitti',
+  retry: 'Tekrar dene',
+  loading: 'Yükleniyor',
+  name: 'Ad',
+  month: 'Ay',
+  category: 'Kategori',
+  amount: 'Tutar',
+  note: 'Not',
+  total: 'Toplam',
+  previousYear: 'Önceki yıl',
+  nextYear: 'Sonraki yıl',
+  bills_one: '{{count, number}} fatura',
+  bills_other: '{{count, number}} fatura',
+  saveFailed: 'Kaydedilemedi; hiçbir şey değişmedi. Tekrar deneyin.',
+  discardTitle: 'Değişiklikler silinsin mi?',
+  discardBody: 'Girdikleriniz henüz kaydedilmedi.',
+  discard: 'Kaydetmeden çık',
+  keepEditing: 'Düzenlemeye dön',
+};
+
+export const tabs = {
+  forecast: 'Tahmin',
+  records: 'Kayıtlar',
+  analytics: 'Analiz',
+  settings: 'Ayarlar',
+};
+
+export const failure = {
+  openTitle: 'Kayıtlarınız açılamadı',
+  open: 'Hiçbir şey silinmedi ya da sıfırlanmadı. Cihazda boş yer olduğundan emin olup tekrar deneyin.',
+  newer:
+    'Kayıtlar bu uygulamanın daha yeni bir sürümüyle kaydedilmiş. Açmak için uygulamayı güncelleyin. Hiçbir şey değişmedi.',
+  otherTab: 'Uygulama başka bir sekmede açık. O sekmeyi kapatıp tekrar deneyin.',
+  screenTitle: 'Bu ekran gösterilemedi',
+  screen: 'Kayıtlarınız güvende.',
+};
