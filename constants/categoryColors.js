@@ -1,0 +1,24 @@
+// The colours offered for categories. The first eight go to the built-in ones, in order.
+export const CATEGORY_COLORS = {
+  orange: '#EF6C00',
+  blue: '#1E88E5',
+  red: '#E53935',
+  purple: '#8E24AA',
+  green: '#388E3C',
+  teal: '#00897B',
+  pink: '#D81B60',
+  grey: '#607D8B',
+  indigo: '#3949AB',
+  brown: '#795548',
+};
+
+const ROTATION = Object.values(CATEGORY_COLORS);
+const TINT_STRENGTH = 0.12;
+
+export const colorAt = (position) => ROTATION[position % ROTATION.length];
+
+/** The pastel of a colour, for the ground of its rows and cards. */
+export function tintOf(color) {
+  const channels = color.match(/[\da-f]{2}/gi).map((pair) => parseInt(pair, 16));
+  return `rgb(${channels.map((value) => Math.round(255 - (255 - value) * TINT_STRENGTH))})`;
+}

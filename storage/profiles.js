@@ -1,0 +1,38 @@
+// Profiles: one for each home, with its own currency, categories, bills and budgets.
+import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
+import { BUILT_IN_NAMES, nameFault, tidyName } from '@/core/names';
+import { Refusal, refuseFault } from '@/core/refusal';
+import { addDefaultCategories } from './categories';
+import { newId } from './ids';
+import { profiles } from './tables';
+
+export const readProfiles = (db) => profiles.select(db, 'ORDER BY id');
+
+function checkedName(name) {
+  refuseFault('profileName', nameFault(name, MAX_PROFILE_NAME_LENGTH));
+  return { name: tidyName(name), builtInName: null };
+}
+
+async function insertProfile(db, fields) {
+  const profile = { ...fields, id: newId(), createdAt: db.timestamp };
+  await profiles.insert(db, [profile]);
+  await addDefaultCategories(db, profile.id);
+  return profile;
+}
+
+export async function ensureFirstProfile(db, currency) {
+  if ((await readProfiles(db)).length > 0) return;
+  await insertProfile(db, { name: BUILT_IN_NAMES.home.en, builtInName: 'home', currency });
+}
+
+export const addProfile = async (db, { name, currency }) =>
+  insertProfile(db, { ...checkedName(name), currency });
+
+/** Leave `name` out to keep it, and with it a built-in name's translation. */
+export const updateProfile = async (db, id, { name, currency }) =>
+  profiles.update(db, id, { currency, ...(name !== undefined && checkedName(name)) });
+
+export async function deleteProfile(db, id) {
+  await profiles.remove(db, id);
+  if ((await readProfiles(db)).length === 0) throw new Refusal('refused.lastProfile');
+}

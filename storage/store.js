@@ -1,0 +1,44 @@
+// One connection behind one queue. On expo-sqlite, any query joins whatever transaction is open,
+// and two overlapping transactions both fail yet leave rows, so nothing may run side by side.
+import { periodOfDate } from '@/core/periods';
+
+// Without recursive triggers, INSERT OR REPLACE would delete a frozen snapshot unchecked.
+const CONNECTION_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA recursive_triggers = ON;';
+
+/** What a repository function gets as `db`: the connection, and one moment for the whole job. */
+const handleOn = (connection, moment) => ({
+  exec: (sql) => connection.execAsync(sql),
+  run: (sql, ...values) => connection.runAsync(sql, values),
+  all: (sql, ...values) => connection.getAllAsync(sql, values),
+  first: (sql, ...values) => connection.getFirstAsync(sql, values),
+  timestamp: moment.toISOString(),
+  currentPeriod: periodOfDate(moment),
+});
+
+/** `read` and `write` call `job(db, ...args)` in turn. A write is one transaction. */
+export async function createStore(connection, now) {
+  await connection.execAsync(CONNECTION_SETTINGS);
+  let queue = Promise.resolve();
+
+  function read(job, ...args) {
+    const result = queue.then(() => job(handleOn(connection, now()), ...args));
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  const write = (job, ...args) =>
+    read(async (db) => {
+      try {
+        await db.exec('BEGIN IMMEDIATE');
+        const result = await job(db, ...args);
+        await db.exec('COMMIT');
+        return result;
+      } catch (error) {
+        // After some failures, such as a full disk, SQLite has already rolled back.
+        await db.exec('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  return { read, write };
+}
