@@ -1,1 +1,7 @@
-export const exporting = {};
+export const exporting = {
+  bills: 'Faturalar',
+  title: 'Faturalar: {{profile}}',
+  byCategory: 'Kategori toplamları',
+  billCount: 'Fatura sayısı',
+  empty: 'Dışa aktarılacak fatura yok. Başka bir yıl seçin ya da önce fatura ekleyin.',
+};
