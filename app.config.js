@@ -1,10 +1,53 @@
 const { version } = require('./package.json');
 
+const APP_ID = 'app.billforecaster';
+const GREEN = '#27592D';
+const APP_NAMES = { en: 'Bill Forecaster', tr: 'Fatura Tahmini' };
+
+// All that the native template and the installed libraries would ask for.
+const UNNEEDED_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+const locales = Object.fromEntries(
+  Object.entries(APP_NAMES).map(([language, name]) => [
+    language,
+    { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
+  ]),
+);
+
 module.exports = {
-  name: 'Bill Forecaster',
+  name: APP_NAMES.en,
   slug: 'bill-forecaster',
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { bundler: 'metro', output: 'single' },
+  icon: './assets/icon.png',
+  locales,
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: UNNEEDED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: GREEN,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-localization', { supportedLocales: Object.keys(APP_NAMES) }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: GREEN },
+    ],
+    './plugins/withMetroInDebugBuilds',
+    './plugins/withNoAndroidTransfer',
+    './plugins/withNoICloudBackup',
+  ],
 };

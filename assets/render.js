@@ -1,0 +1,31 @@
+// Renders icon.svg to the app's images: `node assets/render.js [path to Chromium]`.
+const { readFileSync } = require('node:fs');
+const { chromium } = require('@playwright/test');
+
+const source = require.resolve('./icon.svg');
+const executablePath = process.argv[2] ?? '/usr/bin/chromium';
+
+// Android cuts adaptive icons and splash images to a circle, which the bars must fit inside.
+const barsAlone = (scale) => `#ground { display: none } svg { scale: ${scale} }`;
+
+const IMAGES = {
+  icon: { size: 1024, style: '' },
+  'adaptive-icon': { size: 1024, style: barsAlone(0.6) },
+  splash: { size: 1024, style: barsAlone(0.9) },
+  favicon: { size: 96, style: 'svg { border-radius: 20% }' },
+};
+
+async function render() {
+  const browser = await chromium.launch({ executablePath });
+  for (const [name, { size, style }] of Object.entries(IMAGES)) {
+    const page = await browser.newPage({ viewport: { width: size, height: size } });
+    await page.setContent(`<style>body { margin: 0 } ${style}</style>${readFileSync(source)}`);
+    await page.screenshot({
+      path: source.replace(/icon\.svg$/, `${name}.png`),
+      omitBackground: true,
+    });
+  }
+  await browser.close();
+}
+
+render();
