@@ -1,0 +1,45 @@
+// Reads a CSV or other separated text file into a table.
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import Papa from 'papaparse';
+import { Refusal } from '@/core/refusal';
+import { findSeparator } from './separator';
+import { addRow, tableOf } from './table';
+
+export const ENCODINGS = ['utf-8', 'windows-1254', 'windows-1252'];
+
+// Parsed in pieces, so that a file of far too many rows is refused before they are all in memory.
+const CHUNK_CHARACTERS = 512 * 1024;
+
+function decode(bytes, encoding) {
+  const text = legacyHookDecode(bytes, encoding);
+  if (text.includes('\0')) throw new Refusal('importing.notText');
+  if (text.includes('\ufffd')) throw new Refusal('importing.encoding');
+  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+}
+
+function splitRows(text, delimiter) {
+  const rows = [];
+  let count = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    chunkSize: CHUNK_CHARACTERS,
+    chunk({ data, errors }) {
+      // A fault in the row that the piece cuts through is judged again with the next piece.
+      const fault = errors.find(({ row }) => row < data.length);
+      if (fault) throw new Refusal('importing.openQuote', { row: count + fault.row + 1 });
+      for (const cells of data) addRow(rows, (count += 1), cells);
+    },
+    complete() {},
+  });
+  return rows;
+}
+
+export function openText(bytes, encoding) {
+  const { separator, body } = findSeparator(decode(bytes, encoding));
+  const rows = splitRows(body, separator);
+  if (rows.length > 0 && rows.every(({ cells }) => cells.length === 1)) {
+    throw new Refusal('importing.oneColumn');
+  }
+  return tableOf(rows, { kind: 'text', encoding });
+}
