@@ -7,7 +7,8 @@ function loadFrame(html) {
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = html;
   return new Promise((resolve) => {
-    frame.onload = () => resolve(frame);
+    // Chromium puts off a `print` that is called within the load event itself.
+    frame.onload = () => setTimeout(resolve, 0, frame);
     document.body.append(frame);
   });
 }
@@ -16,7 +17,7 @@ export async function sharePdf({ name, html }) {
   const frame = await loadFrame(html);
   const { title } = document;
   // Not every browser waits in `print`, so the frame stays until the dialog has closed.
-  frame.contentWindow.onafterprint = () => setTimeout(() => frame.remove());
+  frame.contentWindow.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   // The title is what "Save as PDF" offers as the file's name.
   document.title = name.replace(/\.pdf$/, '');
   frame.contentWindow.print();

@@ -1,5 +1,5 @@
 // The backup file. Writing and reading make the same checks, so what is written can be restored.
-import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_BACKUP_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
 import { checkRelations } from './relations';
@@ -15,8 +15,8 @@ export function checkBackupSize(byteLength, code = 'backup.tooLarge') {
 
 function parse(bytes) {
   try {
-    // A fatal decoder, or a damaged byte in a note would be restored as a question mark.
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    // The decoder throws on a damaged byte, which would otherwise garble a note unnoticed.
+    return JSON.parse(utf8toString(bytes).replace(/^\uFEFF/, ''));
   } catch {
     throw new Refusal('backup.unreadable');
   }
@@ -47,7 +47,7 @@ export function writeBackup(data, createdAt) {
   } catch (error) {
     throw error instanceof Refusal ? new Refusal('backup.unwritable') : error;
   }
-  const bytes = new TextEncoder().encode(JSON.stringify(file));
+  const bytes = utf8fromString(JSON.stringify(file));
   checkBackupSize(bytes.length, 'backup.tooLargeToWrite');
   return bytes;
 }

@@ -4,6 +4,9 @@ import { yearOf } from '@/core/periods';
 import { columnHeaders } from './columns';
 import { REPORT_STYLE } from './reportStyle';
 
+// The time that Chromium takes to split a table into pages grows faster than the table does.
+const LINES_PER_TABLE = 500;
+
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
 const escapeHtml = (value) => value.replace(/[&<>"]/g, (character) => ENTITIES[character]);
@@ -11,12 +14,18 @@ const escapeHtml = (value) => value.replace(/[&<>"]/g, (character) => ENTITIES[c
 // Every name and note reaches the page through this function, and so is escaped.
 const element = (tag, content) => `<${tag}>${escapeHtml(content)}</${tag}>`;
 
-const tableRow = (cells, tag = 'td') =>
-  `<tr>${cells.map((cell) => element(tag, cell)).join('')}</tr>`;
+const elements = (tag, cells) => cells.map((cell) => element(tag, cell)).join('');
+const plainRow = (cells) => `<tr>${elements('td', cells)}</tr>`;
+const boldRow = (kind, cells) => `<tr class="${kind}">${elements('th', cells)}</tr>`;
 
-const table = (kind, headers, sections, totals) =>
-  `<table class="${kind}"><thead>${tableRow(headers, 'th')}</thead>${sections.join('')}` +
-  `<tbody class="total">${tableRow(totals, 'th')}</tbody></table>`;
+function table(kind, headers, lines) {
+  const start = `<table class="${kind}"><thead>${boldRow('headers', headers)}</thead>`;
+  let html = '';
+  for (let at = 0; at < lines.length; at += LINES_PER_TABLE) {
+    html += `${start}<tbody>${lines.slice(at, at + LINES_PER_TABLE).join('')}</tbody></table>`;
+  }
+  return html;
+}
 
 const totalOf = (rows) => sum(rows.map((row) => row.amountMinor));
 
@@ -35,27 +44,28 @@ function categoryTotals(rows, text) {
   const line = (label, bills) => [label, text.number(bills.length), text.money(totalOf(bills))];
   const lines = groupBy(rows, (row) => row.category)
     .sort(([, a], [, b]) => totalOf(b) - totalOf(a))
-    .map(([category, bills]) => tableRow(line(category, bills)));
+    .map(([category, bills]) => plainRow(line(category, bills)));
   const headers = ['common.category', 'exporting.billCount', 'common.amount'].map((key) =>
     text.t(key),
   );
   const totals = line(text.t('common.total'), rows);
-  return table('categories', headers, [`<tbody>${lines.join('')}</tbody>`], totals);
+  return table('categories', headers, [...lines, boldRow('total', totals)]);
 }
 
-function monthSection([period, bills], text) {
+function monthLines([period, bills], text) {
   const month = text.period(period);
   const lines = bills.map(({ category, amountMinor, note }) =>
-    tableRow([month, category, text.money(amountMinor), note ?? '']),
+    plainRow([month, category, text.money(amountMinor), note ?? '']),
   );
   const totals = [month, text.t('common.total'), text.money(totalOf(bills)), ''];
-  return `<tbody>${lines.join('')}${tableRow(totals, 'th')}</tbody>`;
+  return [...lines, boldRow('subtotal', totals)];
 }
 
 function yearTable([year, bills], text) {
-  const months = groupBy(bills, (bill) => bill.period).map((month) => monthSection(month, text));
+  const lines = groupBy(bills, (bill) => bill.period).flatMap((month) => monthLines(month, text));
   const totals = [String(year), text.t('common.total'), text.money(totalOf(bills)), ''];
-  return element('h2', String(year)) + table('bills', columnHeaders(text), months, totals);
+  lines.push(boldRow('total', totals));
+  return element('h2', String(year)) + table('bills', columnHeaders(text), lines);
 }
 
 /** `rows` hold at least one bill, oldest first. */

@@ -10,12 +10,12 @@ export const REPORT_STYLE = `
   tr { break-inside: avoid; }
   th, td { padding: 3pt 5pt; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
   td { white-space: pre-wrap; }
-  thead th { border-bottom: 1.5pt solid #27592d; color: #27592d; }
-  tbody th { padding-bottom: 6pt; border-bottom: 0.5pt solid #bbb; }
-  .total th { border-top: 1pt solid #27592d; border-bottom: 0; color: #27592d; }
+  .headers th { border-bottom: 1.5pt solid #27592d; color: #27592d; }
+  .subtotal th { padding-bottom: 6pt; border-bottom: 0.5pt solid #bbb; }
+  .total th { border-top: 1pt solid #27592d; color: #27592d; }
   tr > :nth-child(3), .categories tr > :nth-child(2) { text-align: right; }
-  .bills th:nth-child(1) { width: 17%; }
-  .bills th:nth-child(2) { width: 22%; }
+  .bills th:nth-child(1) { width: 21%; }
+  .bills th:nth-child(2) { width: 20%; }
   .bills th:nth-child(3) { width: 21%; }
   .bills tr > :nth-child(4) { padding-left: 14pt; }
 `;

@@ -3,6 +3,8 @@ import { columnHeaders } from './columns';
 
 const COLUMN_WIDTHS = [10, 24, 14, 48];
 const AMOUNT_FORMAT = '#,##0.00';
+// Without shared strings, text is stored as a formula's result, which xlsx unescapes twice.
+const WRITE_OPTIONS = { type: 'array', bookType: 'xlsx', bookSST: true, compression: true };
 
 // In a workbook, _x0041_ means "A". xlsx decodes that when reading, but does not escape it.
 const textCell = (value) => ({ t: 's', v: value.replace(/_(?=x[\da-f]{4})/gi, '_x005F_') });
@@ -20,5 +22,5 @@ export function billsAsXlsx(rows, text) {
   sheet['!cols'] = COLUMN_WIDTHS.map((wch) => ({ wch }));
 
   const workbook = utils.book_new(sheet, text.t('exporting.bills'));
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', compression: true }));
+  return new Uint8Array(write(workbook, WRITE_OPTIONS));
 }

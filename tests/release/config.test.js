@@ -1,0 +1,117 @@
+// Generates the native projects from Expo's own template, and reads what they say. Nothing is
+// compiled, so Android's manifest merge and the Swift code are not exercised.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+import { LANGUAGES } from '@/core/names';
+import { dependencies, version } from '@/package.json';
+import { textFor } from '@/text';
+
+const INTERNET = 'android.permission.INTERNET';
+const MAIN = 'android/app/src/main';
+const APP_DELEGATE = 'ios/BillForecaster/AppDelegate.swift';
+
+const root = path.join(__dirname, '../..');
+const modules = path.join(root, 'node_modules');
+const project = mkdtempSync(path.join(tmpdir(), 'bill-forecaster-'));
+
+const expo = (...args) =>
+  execFileSync(process.execPath, [path.join(modules, 'expo/bin/cli'), ...args], {
+    cwd: project,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+const prebuild = (...args) =>
+  expo('prebuild', '--no-install', '--template', path.join(modules, 'expo/template.tgz'), ...args);
+
+const read = (file) => readFileSync(path.join(project, file), 'utf8');
+const readXml = (file) => XML.readXMLAsync({ path: path.resolve(project, file) });
+const manifestIn = (folder) => readXml(path.join(folder, 'AndroidManifest.xml'));
+
+function permissionsOf(document) {
+  const permissions = { asked: [], removed: [] };
+  for (const { $ } of document?.manifest['uses-permission'] ?? []) {
+    permissions[$['tools:node'] === 'remove' ? 'removed' : 'asked'].push($['android:name']);
+  }
+  return permissions;
+}
+
+beforeAll(() => {
+  for (const name of ['app.config.js', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(root, name), path.join(project, name), { recursive: true });
+  }
+  symlinkSync(modules, path.join(project, 'node_modules'), 'junction');
+  prebuild();
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('Android', () => {
+  test('the release asks for no permission, and removes each one that a library asks for', async () => {
+    const { asked, removed } = permissionsOf(await manifestIn(MAIN));
+    expect(asked).toEqual([]);
+
+    const libraries = await Promise.all(
+      Object.keys(dependencies).map((name) =>
+        manifestIn(path.join(modules, name, 'android/src/main')),
+      ),
+    );
+    const askedByLibraries = libraries.flatMap((library) => permissionsOf(library).asked);
+    expect(askedByLibraries).toContain(INTERNET);
+    expect(removed).toEqual(expect.arrayContaining(askedByLibraries));
+  });
+
+  test.each(['debug', 'debugOptimized'])('a %s build may reach Metro', async (buildType) => {
+    const { asked } = permissionsOf(await manifestIn(`android/app/src/${buildType}`));
+    expect(asked).toContain(INTERNET);
+  });
+
+  test('neither cloud backup nor device transfer takes the data', async () => {
+    const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(await manifestIn(MAIN));
+    expect($['android:allowBackup']).toBe('false');
+
+    const rulesFile = `${MAIN}/res/${$['android:dataExtractionRules'].slice(1)}.xml`;
+    const rules = (await readXml(rulesFile))['data-extraction-rules'];
+    // expo-sqlite's folder is in the `file` domain, and AsyncStorage is in `database`.
+    const stores = ['file', 'database'].map((domain) => ({ $: { domain, path: '.' } }));
+    for (const route of ['cloud-backup', 'device-transfer']) {
+      expect(rules[route]).toEqual([{ exclude: expect.arrayContaining(stores) }]);
+    }
+  });
+});
+
+test("on iOS, expo-sqlite's folder is excluded from backups before JavaScript starts", () => {
+  const sqlite = readFileSync(path.join(modules, 'expo-sqlite/ios/SQLiteModule.swift'), 'utf8');
+  const [, folder] = sqlite.match(/documentDirectory\?\.appendingPathComponent\("(\w+)"\)/);
+  const steps = [
+    'didFinishLaunchingWithOptions',
+    '.documentDirectory',
+    `appendingPathComponent\\("${folder}"`,
+    'isExcludedFromBackup = true',
+    'setResourceValues',
+    'startReactNative',
+  ];
+  expect(read(APP_DELEGATE)).toMatch(new RegExp(steps.join('.*'), 's'));
+});
+
+test.each(LANGUAGES)('the home screen shows the name that the app uses in %s', (language) => {
+  const name = `"${textFor(language).t('common.appName')}"`;
+  expect(read(`${MAIN}/res/values-b+${language}/strings.xml`)).toContain(name);
+  expect(read(`ios/BillForecaster/Supporting/${language}.lproj/InfoPlist.strings`)).toContain(name);
+});
+
+test("introspection shows the package's version, no permission and no backup", () => {
+  const config = JSON.parse(expo('config', '--type', 'introspect', '--json'));
+  expect(config.version).toBe(version);
+  expect(config.android.allowBackup).toBe(false);
+  expect(permissionsOf(config._internal.modResults.android.manifest).asked).toEqual([]);
+});
+
+test('generating the projects again adds nothing twice', () => {
+  const files = [APP_DELEGATE, 'android/app/src/debug/AndroidManifest.xml'];
+  const before = files.map(read);
+  prebuild('--no-clean');
+  expect(files.map(read)).toEqual(before);
+});
