@@ -1,0 +1,56 @@
+import './import/phoneDecoder';
+import fc from 'fast-check';
+import { MAX_AMOUNT_MINOR } from '@/core/limits';
+import { tidyName } from '@/core/names';
+import { addMonths, FIRST_PERIOD } from '@/core/periods';
+import { readBillsForExport } from '@/storage/exports';
+import { openTable, readBills, suggestMapping } from '@/transfer/import';
+import { exported, householdWith } from './export.support';
+
+const AWKWARD = [
+  ...['=1+1', "'=1+1", '-5', '+90 555', '@home', "'", '<b>', '&lt;', '_x0041_', '"', 'a,b', 'a;b'],
+  ...['a\tb', 'a\nb', 'a  b', '007', '12,50', '2024-01', 'NA', 'TRUE', 'sep=;', 'Site Aidatı 🔥'],
+  ...['Total', 'Month', 'Gas', 'Su'],
+];
+
+const anyText = fc.oneof(
+  { arbitrary: fc.constantFrom(...AWKWARD), weight: 3 },
+  { arbitrary: fc.string({ unit: 'grapheme-composite', minLength: 1, maxLength: 12 }), weight: 1 },
+);
+
+const anyBill = fc.record({
+  period: fc.nat(56 * 12).map((months) => addMonths(FIRST_PERIOD, months)),
+  category: anyText.filter((name) => tidyName(name) !== ''),
+  amountMinor: fc.oneof(fc.nat(500_000), fc.nat(MAX_AMOUNT_MINOR)),
+  note: fc.option(anyText, { freq: 2 }),
+});
+
+async function billsOf(home) {
+  const names = new Map((await home.categories()).map(({ id, name }) => [id, name]));
+  const bills = await home.store.read(readBillsForExport, home.profileId, null);
+  return bills.map((bill) => [
+    bill.period,
+    names.get(bill.categoryId),
+    bill.amountMinor,
+    bill.note,
+  ]);
+}
+
+test.each([
+  ['csv', 'en'],
+  ['csv', 'tr'],
+  ['xlsx', 'en'],
+  ['xlsx', 'tr'],
+])('%s in %s imports back to the same bills, with nothing to choose', async (format, language) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyBill, { minLength: 1, maxLength: 8 }), async (rows) => {
+      const home = await householdWith(rows);
+      const { name, content } = await exported(home, format, language);
+      const table = await openTable({ name, bytes: Uint8Array.from(Buffer.from(content)) });
+      const { bills, errors } = readBills(table, suggestMapping(table), '2026-03');
+      expect(errors).toEqual([]);
+      expect(await billsOf(await householdWith(bills))).toEqual(await billsOf(home));
+    }),
+    { numRuns: 25 },
+  );
+});
