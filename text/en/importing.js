@@ -44,6 +44,7 @@ export const importing = {
       '“{{value}}” is one value too many for the columns. Put quotes around any value that contains the separator.',
     date: {
       empty: 'The date is missing.',
+      noYear: 'The month “{{value}}” has no year beside it.',
       invalid: '“{{value}}” is not a valid date.',
       tooEarly: 'The date “{{value}}” is before January 1970.',
       future: 'The date “{{value}}” is later than this month.',

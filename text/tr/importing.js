@@ -41,6 +41,7 @@ export const importing = {
       '“{{value}}” değeri sütunlara fazla geliyor. İçinde ayırıcı geçen değerleri tırnak içine alın.',
     date: {
       empty: 'Tarih eksik.',
+      noYear: '“{{value}}” ayının yanında yıl yok.',
       invalid: '“{{value}}” geçerli bir tarih değil.',
       tooEarly: '“{{value}}” tarihi Ocak 1970’ten önce.',
       future: '“{{value}}” tarihi içinde bulunduğumuz aydan sonra.',

@@ -8,6 +8,7 @@ export const DECIMAL_MARKS = ['.', ','];
 const NEGATIVE = -1;
 // A spreadsheet keeps 15 digits. Past them is noise: 1.005 * 100 is 100.49999999999999.
 const SPREADSHEET_DIGITS = 15;
+const SCIENTIFIC = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 
 function minorOfNumber(value) {
   if (value < 0) return NEGATIVE;
@@ -31,6 +32,8 @@ export function amountReadings(cell) {
   const text = cellText(cell);
   // Most cells are bare figures, and looking for a currency and a sign is the slow part.
   if (/^[\d.,]*$/.test(text)) return [minorOfFigure(text, '.'), minorOfFigure(text, ',')];
+
+  if (SCIENTIFIC.test(text)) return amountReadings(Number(text.replace(',', '.')));
 
   const { figure, negative } = bareAmount(text.replace(/^'?\+?/, ''));
   const readings = DECIMAL_MARKS.map((mark) => minorOfFigure(figure, mark));

@@ -2,13 +2,16 @@
 import { noteFault, periodFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { amountFault } from '@/core/money';
-import { nameFault } from '@/core/names';
+import { LANGUAGES, nameFault } from '@/core/names';
 import { toPeriod } from '@/core/periods';
+import { textFor } from '@/text';
+import { columnHeaders } from '../export/columns';
 import { unguardText } from '../textGuard';
 import { amountReadings, DECIMAL_MARKS } from './amounts';
 import { cellText, excerpt, isFilled, remembering } from './cells';
 import { columnReader } from './column';
 import { DATE_ORDERS, dateReadings, monthNumber, yearNumber } from './dates';
+import { headerCells } from './table';
 import { isTotalLabel } from './words';
 
 /** Returned and not thrown, since a wrong mapping makes one for each of 50,000 rows. */
@@ -55,7 +58,9 @@ export function periodReader(table, rows, { columns, order, currentPeriod }) {
     const total = period ? undefined : cells.slice(0, Math.max(...columns) + 2).find(isTotal);
     if (total) return new RowFault('total', total);
     const written = columns.map((column) => cellText(cells[column])).join(' ');
-    return new RowFault(`date.${isFilled(written) ? fault : 'empty'}`, written);
+    if (!isFilled(written)) return new RowFault('date.empty');
+    const lacksYear = !isFilled(cells[columns[0]]);
+    return new RowFault(lacksYear ? 'date.noYear' : `date.${fault}`, written);
   };
 }
 
@@ -75,13 +80,21 @@ export function amountReader(rows, column, decimal) {
   };
 }
 
-export const categoryReader = (table) =>
-  remembering((cell) => {
+function isOwnExport(table) {
+  const header = headerCells(table, table).join();
+  return LANGUAGES.some((language) => columnHeaders(textFor(language)).join() === header);
+}
+
+export function categoryReader(table) {
+  // An export has no summary rows, so there "Total" is a category that the user made.
+  const mayHaveTotals = !isOwnExport(table);
+  return remembering((cell) => {
     const name = textOf(table, cell);
-    if (isTotalLabel(name)) return new RowFault('total', name);
+    if (mayHaveTotals && isTotalLabel(name)) return new RowFault('total', name);
     const fault = nameFault(name, MAX_CATEGORY_NAME_LENGTH);
     return fault ? new RowFault(`category.${fault}`, name) : name;
   });
+}
 
 export function readNote(table, cell) {
   if (cell === undefined || cell === '') return null;

@@ -7,12 +7,14 @@ import { meaningsOf, wordsOf } from './words';
 /** The first column that passes the first test that any column passes. */
 const pick = (columns, ...tests) => tests.map((test) => columns.find(test)).find(Boolean);
 
+const isSerial = (cell) => isDate(cell) && isAmount(cell);
+
 export function suggestPeriod(columns) {
   const dated = columns.filter(({ holds }) => holds(isDate));
   const year = pick(
     columns,
     ({ says }) => says.year && !says.month,
-    ({ isUnnamed, holds }) => isUnnamed && holds(yearNumber),
+    ({ isUnnamed, header, holds }) => isUnnamed && !yearNumber(header) && holds(yearNumber),
   );
   const month = pick(
     columns,
@@ -36,7 +38,7 @@ export function suggestPeriod(columns) {
   return {
     date:
       columns.find(({ says }) => says.date || says.month) ??
-      dated.find(({ isUnnamed }) => isUnnamed),
+      dated.find(({ isUnnamed, holds }) => isUnnamed && holds(isSerial)),
   };
 }
 
@@ -71,8 +73,14 @@ export function suggestAmount(columns) {
   );
 }
 
+// A bill's column is kept even if its figures cannot be read, so that they are reported.
+const hasDigits = (cell) => /\d/.test(cell) && (isAmount(cell) || !isDate(cell));
+
+const isMoney = (cell) => isAmount(cell) && hasCurrency(cell);
+
 export const suggestBills = (columns) =>
   columns.filter(
     ({ says, isUnnamed, holds }) =>
-      !says.measure && holds(isAmount) && (says.bill || (isUnnamed && holds(hasCurrency))),
+      !(says.measure || says.tariff || says.note) &&
+      (says.bill ? holds(hasDigits) : isUnnamed && holds(isMoney)),
   );

@@ -1,6 +1,6 @@
 // Chooses what separates the cells of a text file.
 import Papa from 'papaparse';
-import { isFilled, usualWidth } from './cells';
+import { usualWidth } from './cells';
 import { looksLikeBill, MAX_TITLE_ROWS } from './layout';
 
 const SEPARATORS = ['\t', ';', ','];
@@ -10,7 +10,7 @@ const DECLARATION = /^"?sep=([^"\n])"?[\t;, ]*\n/i;
 // Rows that split into a bill count first, so that commas in a title or in amounts cannot win.
 function evenness(sample, delimiter) {
   const rows = Papa.parse(sample, { delimiter, newline: '\n' })
-    .data.filter((cells) => cells.length > 1 && cells.some(isFilled))
+    .data.filter((cells) => cells.length > 1)
     .slice(0, SAMPLE.rows)
     .map((cells) => ({ cells }));
   const width = usualWidth(rows);
@@ -24,6 +24,10 @@ export function findSeparator(text) {
   if (declared) return { separator: declared[1], body: text.slice(declared[0].length) };
 
   const sample = text.trimStart().slice(0, SAMPLE.characters);
-  const scores = SEPARATORS.map((separator) => evenness(sample, separator));
-  return { separator: SEPARATORS[scores.indexOf(Math.max(...scores))], body: text };
+  // A quote opens a cell only straight after the separator, so in `a, "b"` the space is part of it.
+  const candidates = SEPARATORS.flatMap((mark) =>
+    sample.includes(`${mark} "`) ? [`${mark} `, mark] : mark,
+  );
+  const scores = candidates.map((separator) => evenness(sample, separator));
+  return { separator: candidates[scores.indexOf(Math.max(...scores))], body: text };
 }

@@ -4,13 +4,22 @@ import { suggestAmount, suggestBills, suggestCategory, suggestPeriod } from './r
 import { columnsOf, dataRows } from './table';
 import { meaningsOf } from './words';
 
-const SAMPLED_ROWS = 60;
+const SAMPLED_VALUES = 60;
+
+// A column can begin years into the file, so its values are counted and not the rows.
+function firstValues(rows, index) {
+  const values = [];
+  for (let at = 0; at < rows.length && values.length < SAMPLED_VALUES; at += 1) {
+    const cell = rows[at].cells[index];
+    if (cell !== undefined && !isNoBill(cell)) values.push(cell);
+  }
+  return values;
+}
 
 function describeColumns(table, hasHeader) {
-  const rows = dataRows(table, { hasHeader }).slice(0, SAMPLED_ROWS);
-  return columnsOf(table, { hasHeader }).map(({ index, header, sample }) => {
-    const sampled = [sample, ...rows.map(({ cells }) => cells[index])];
-    const values = sampled.filter((cell) => !isNoBill(cell));
+  const rows = dataRows(table, { hasHeader });
+  return columnsOf(table, { hasHeader }).map(({ index, header }) => {
+    const values = firstValues(rows, index);
     const says = meaningsOf(header);
     return {
       index,

@@ -1,5 +1,4 @@
 // Reads a CSV or other separated text file into a table.
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { Refusal } from '@/core/refusal';
 import { findSeparator } from './separator';
@@ -11,6 +10,8 @@ export const ENCODINGS = ['utf-8', 'windows-1254', 'windows-1252'];
 const CHUNK_CHARACTERS = 512 * 1024;
 
 function decode(bytes, encoding) {
+  // Required on first use, to keep its code pages out of start-up.
+  const { legacyHookDecode } = require('@exodus/bytes/encoding-lite.js');
   const text = legacyHookDecode(bytes, encoding);
   if (text.includes('\0')) throw new Refusal('importing.notText');
   if (text.includes('\ufffd')) throw new Refusal('importing.encoding');
@@ -29,6 +30,8 @@ function splitRows(text, delimiter) {
       const fault = errors.find(({ row }) => row < data.length);
       if (fault) throw new Refusal('importing.openQuote', { row: count + fault.row + 1 });
       for (const cells of data) addRow(rows, (count += 1), cells);
+      // Papa holds on to every piece until the last, empty rows and all.
+      data.length = 0;
     },
     complete() {},
   });

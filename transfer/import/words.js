@@ -4,11 +4,11 @@ import { cellText } from './cells';
 
 const LONGEST_LABEL = 80;
 
-/** Without case or accents, since Turkish is often typed on a keyboard that lacks its letters. */
+/** Without case, accents or invisible marks. Turkish is often typed without its own letters. */
 export const plainText = (text) =>
   foldText(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f\u200b-\u200f\u202a-\u202e]/g, '');
 
 /** "billDate" and "Bill_date (UTC)" both start with the words bill and date. */
 export function wordsOf(cell) {
@@ -30,11 +30,13 @@ const MEANINGS = {
   year: anyOf('year yr yil yili sene'),
   deadline: anyOf('due paid payment son odeme vade'),
   category: anyOf('category kategori kategorisi'),
-  kind: anyOf('type bill utility service item expense tur turu tip tipi fatura hizmet kalem gider'),
+  kind: anyOf(`type bill utility service item expense name provider supplier payee tur turu tip tipi
+    fatura hizmet kalem gider kurum firma`),
   amount: anyOf('amount amt tutar tutari'),
   price: anyOf(
     'cost price charges? paid payment value bill fatura ucret bedel fiyat miktar odenen',
   ),
+  tariff: anyOf('price tariff fiyat fiyati tarife tarifesi'),
   note: anyOf('notes? memo comments? remarks? description not notlar aciklama'),
   total: anyOf(TOTAL, '(?:bill|cost)?'),
   measure: anyOf(`[a-z]*kwh kw m3 ccf therms? gallons? litres? liters? usage used use consumption

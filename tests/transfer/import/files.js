@@ -1,0 +1,53 @@
+// Bill files made in memory, and the reader's whole path over one.
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { utils, write } from 'xlsx';
+import { openTable, readBills, suggestMapping } from '@/transfer/import';
+import './phoneDecoder';
+
+export const CURRENT_PERIOD = '2027-01';
+export const HEADER = ['Date', 'Category', 'Amount'];
+
+export const csv = (...lines) => ({ name: 'bills.csv', bytes: strToU8(lines.join('\n')) });
+
+export const dateCell = (serial) => ({ t: 'n', v: serial, z: 'm/d/yy' });
+
+/** `sheets` is `{ name: rows }`. */
+export function workbook(sheets, { bookType = 'xlsx', date1904 = false, hidden = [] } = {}) {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets)) {
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  }
+  const Sheets = book.SheetNames.map((name) => ({ name, Hidden: hidden.includes(name) ? 1 : 0 }));
+  book.Workbook = { WBProps: { date1904 }, Sheets };
+  const bytes = new Uint8Array(write(book, { type: 'array', bookType, compression: true }));
+  return { name: `bills.${bookType}`, bytes };
+}
+
+/** The same .xlsx with its first sheet's XML rewritten. */
+export function withSheetXml({ name, bytes }, rewrite) {
+  const parts = unzipSync(bytes);
+  const part = 'xl/worksheets/sheet1.xml';
+  parts[part] = strToU8(rewrite(Buffer.from(parts[part]).toString()));
+  return { name, bytes: zipSync(parts) };
+}
+
+/** Reads a file with the prefilled mapping, changed by `choices`. */
+export async function read(file, { encoding, sheet, ...choices } = {}) {
+  const table = await openTable(file, { encoding, sheet });
+  return readBills(table, { ...suggestMapping(table), ...choices }, CURRENT_PERIOD);
+}
+
+/** One short line for each bill, then one for each error. */
+export async function outcome(file, choices) {
+  const { bills, errors } = await read(file, choices);
+  return [
+    ...bills.map(({ period, category, amountMinor }) => `${period} ${category} ${amountMinor}`),
+    ...errors.map(({ row, code }) => `row ${row} ${code.replace('importing.row.', '')}`),
+  ];
+}
+
+export const refusal = (key, details = {}) => ({
+  name: 'Refusal',
+  code: `importing.${key}`,
+  details,
+});
