@@ -13,6 +13,7 @@ export function monthFormats(language) {
     monthName,
     shortMonthName,
     period: (period) => `${monthName(monthOf(period))} ${yearOf(period)}`,
+    date: (date) => `${date.getDate()} ${monthName(date.getMonth() + 1)} ${date.getFullYear()}`,
     shortPeriod: (period) => `${shortMonthName(monthOf(period))} ${yearOf(period)}`,
   };
 }

@@ -25,7 +25,6 @@ export function confidenceOf(past) {
   const total = BigInt(sum(amounts));
   const squares = amounts.reduce((all, amount) => all + BigInt(amount) ** 2n, 0n);
   const scatter = BigInt(months.length) * squares - total ** 2n;
-  const root = Math.sqrt(Number(scatter));
 
   const unlimited = roundedScore(scatter, total);
   const score =
@@ -35,8 +34,7 @@ export function confidenceOf(past) {
     unlimited,
     months,
     meanMinor: divide(total, months.length),
-    spreadMinor: Math.round(root / months.length),
-    variationPct: total === 0n ? 0 : (100 * root) / Number(total),
+    spreadMinor: Math.round(Math.sqrt(Number(scatter)) / months.length),
   };
 }
 

@@ -1,0 +1,158 @@
+export const summary = {
+  lastYear: {
+    none: 'Based on {{month}} last year ({{baseline}}), with no trend yet, from {{history}}.',
+    applied: 'Based on {{month}} last year ({{baseline}}), trend {{trend}}, from {{history}}.',
+    capped:
+      'Based on {{month}} last year ({{baseline}}), trend {{trend}} capped to limits, from {{history}}.',
+  },
+  sameMonth: {
+    none: 'Based on {{period}} ({{baseline}}), with no trend yet, from {{history}}.',
+    applied: 'Based on {{period}} ({{baseline}}), trend {{trend}}, from {{history}}.',
+    capped:
+      'Based on {{period}} ({{baseline}}), trend {{trend}} capped to limits, from {{history}}.',
+  },
+  weighted: {
+    none: 'Based on a weighted average of the last {{months}} billed months ({{baseline}}), with no trend yet, from {{history}}.',
+    applied:
+      'Based on a weighted average of the last {{months}} billed months ({{baseline}}), trend {{trend}}, from {{history}}.',
+    capped:
+      'Based on a weighted average of the last {{months}} billed months ({{baseline}}), trend {{trend}} capped to limits, from {{history}}.',
+  },
+  single: {
+    none: 'Based on {{period}} ({{baseline}}), the only month billed so far, with no trend yet.',
+  },
+  recent:
+    'Follows recent bills: the middle of the standard forecast ({{standard}}, on a baseline of {{baseline}}), the latest bill ({{latest}}) and that bill after its usual step ({{stepped}}), from {{history}}.',
+  history: {
+    short_one: 'only 1 month of history',
+    short_other: 'only {{count}} months of history',
+    high: '{{count}} months of stable history',
+    medium: '{{count}} months of somewhat variable history',
+    low: '{{count}} months of highly variable history',
+  },
+};
+
+export const working = {
+  titles: {
+    seasonal: 'Baseline: same month',
+    weighted3: 'Baseline: weighted average',
+    trend: 'Trend',
+    result: 'Baseline × trend',
+    recent: 'Following recent bills',
+    change: 'Change',
+  },
+  seasonal: 'The starting point is the same month a year earlier.',
+  seasonalOld:
+    'The starting point is the most recent {{month}} that has a bill, which is {{years}} years earlier.',
+  single: 'No earlier {{month}} has a bill, so the only billed month is the starting point.',
+  weighted:
+    'No earlier {{month}} has a bill, so the last {{months}} billed months are averaged, with the newest counting most.',
+  gaps: 'Months with no bill are skipped, not counted as zero.',
+  weight: '{{period}}, weight {{weight}}',
+  trendShort_one:
+    'There is no trend yet. It needs three billed months and the same three a year earlier, and there is only one so far.',
+  trendShort_other:
+    'There is no trend yet. It needs three billed months and the same three a year earlier, and there are only two so far.',
+  trendMissing_one:
+    'There is no trend yet. It compares the last three billed months with the same months a year earlier, and {{months}} has no bill.',
+  trendMissing_other:
+    'There is no trend yet. It compares the last three billed months with the same months a year earlier, and {{months}} have no bill.',
+  trendCompares: 'The last three billed months are compared with the same months a year earlier.',
+  recentSum: 'Sum of the last three',
+  earlierSum: 'Sum a year earlier',
+  trendZeroBase: 'The earlier months add up to zero, so no trend can be measured.',
+  withinCap: 'That is within the cap of ±20%, so it is used in full.',
+  cappedRise: 'That rise is past the cap, so +20% is used.',
+  cappedFall: 'That fall is past the cap, so −20% is used.',
+  result: 'The trend is applied to the baseline, and the result is rounded to two decimals.',
+  usualStep:
+    'The usual step is how the bill moved between the same two months in earlier years. The middle step is used, or the lower of two middle ones.',
+  noUsualStep:
+    'Fewer than two earlier years show how the bill moves between these months, so the usual step is no change.',
+  middle: 'The forecast is the middle one of these three figures.',
+  standardFigure: 'Baseline × trend',
+  latestFigure: 'Latest bill',
+  steppedFigure: 'Latest bill × usual step',
+  middleFigure: 'The middle one',
+  change: 'The forecast is compared with the latest billed month, {{period}}.',
+  changeFlat:
+    'The forecast is within 2% of the latest billed month, {{period}}, so it counts as flat.',
+  changeFromZero:
+    'The latest billed month, {{period}}, was zero, so the change has no percentage and is shown as flat.',
+};
+
+export const confidence = {
+  title: 'Confidence',
+  high: 'High',
+  medium: 'Medium',
+  low: 'Low',
+  meaning:
+    'Confidence measures how alike your recent months are, not how right the forecast is. A gas bill that rises every winter scores Low even when it is forecast well.',
+  months: 'Months used',
+  mean: 'Average',
+  spread: 'Spread (standard deviation)',
+  floored: 'The spread is larger than the average, so the score is 0.',
+  allZero: 'Every month is zero, so nothing varies and the score is 100.',
+  limited: 'With fewer than three months, confidence is limited to 40.',
+  labels: 'High is 70 or more, Medium is 40 to 69, and Low is under 40.',
+};
+
+export const range = {
+  title: 'Likely range',
+  tooFew:
+    'There is no range yet. It needs five earlier months to replay with a forecast above zero.',
+  noWidth: 'There is no range to show, since both of its ends equal the forecast.',
+  deciding:
+    'Each of {{count}} past months was forecast again from the months before it, and about four in five bills should miss by no more than number {{rank}}, counting from the smallest miss. That was {{period}}: forecast {{forecast}}, actual {{actual}}.',
+  floored: 'The range never goes below zero.',
+};
+
+export const accuracy = {
+  title: 'Accuracy',
+  notEnough: 'not enough data',
+  restsOn_one: 'From the last forecast, frozen before its bill was entered.',
+  restsOn_other: 'From the last {{count}} forecasts, each frozen before its bill was entered.',
+  formula: 'The score is 100 less the average miss, in percent of the bill.',
+  firstScore:
+    'Your bill for {{period}} will give the first score. Only a forecast made before its bill was known counts.',
+  noneWhileStopped: 'A stopped bill is not forecast, so there is nothing to score.',
+  result: 'Forecast {{forecast}}, actual {{actual}}: {{miss}} off.',
+  resultZero: 'Forecast {{forecast}}, actual {{actual}}. A bill of zero is not scored.',
+  overTime: 'Accuracy over time',
+  overTimeLocked: 'See every past forecast beside its bill.',
+  overTimeEmpty: 'Each forecast appears here once its month has come.',
+  chart: 'Accuracy after each bill. {{scores}}',
+  forecast: 'Forecast',
+  actual: 'Actual',
+  miss: 'Miss',
+  noBill: 'Left out: no bill',
+  zeroBill: 'Left out: bill of zero',
+};
+
+export const backtest = {
+  title: 'Back-test',
+  score: 'Back-test score',
+  meaning_one:
+    'How today’s method would have done on your last bill. It is worked out after the fact, so it never counts as accuracy.',
+  meaning_other:
+    'How today’s method would have done on your last {{count}} bills. It is worked out after the fact, so it never counts as accuracy.',
+  none: 'A back-test needs a bill above zero after the first month.',
+  months: 'The replayed months',
+  missOfForecast: 'Miss ÷ forecast',
+};
+
+export const suggestion = {
+  dismiss: 'No thanks',
+  schedule: {
+    why: 'This bill seems to come only in {{months}}.',
+    accept: 'Use these months',
+  },
+  stopped: {
+    why: 'There has been no bill since {{period}}, while others kept coming. Has it stopped?',
+    accept: 'Mark as stopped',
+  },
+  recent: {
+    why: 'Over your last {{count}} bills, following recent bills would have missed by {{recent}} instead of {{standard}}.',
+    accept: 'Follow recent bills',
+  },
+};

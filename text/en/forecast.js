@@ -1,0 +1,51 @@
+export const forecast = {
+  totalFor: 'Forecast for {{period}}',
+  nothingDue: 'Nothing is due in this month',
+  confidence: 'Confidence {{value}}',
+  accuracy: 'Accuracy {{score}}',
+  noAccuracy: 'Accuracy: not enough data',
+  likely: 'Likely {{range}}',
+  up: 'Up {{percent}}',
+  down: 'Down {{percent}}',
+  flat: 'Flat, {{percent}}',
+  notDue: 'Not due',
+  nextDue: 'Next due in {{period}}: {{amount}}',
+  stopped: 'Stopped',
+  empty: 'Add or import bills to see a forecast',
+  emptyHint: 'One bill is enough to start. With a year of them, the forecast follows the seasons.',
+  stillToEnter: 'Still to enter for {{month}}',
+  enterBill: 'Enter the {{name}} bill',
+  showAll: 'Show all {{count}}',
+};
+
+export const detail = {
+  history: 'History',
+  chart:
+    'Bar chart of monthly bills from {{first}} to {{last}}. The same figures follow as a table.',
+  chartTable: 'The chart as a table',
+  tapHint: 'Tap a bar to see its amount.',
+  billed: 'Billed',
+  baseline: 'Used in the baseline',
+  projected: 'Forecast',
+  noBill: 'No bill',
+  olderBaseline: 'The baseline also uses {{months}}, from before this chart.',
+  how: 'How it was worked out',
+  stoppedBody: 'This bill has no billing months, so it is left out of the forecast.',
+  settings: 'Forecast settings',
+  billingMonths: 'Billing months',
+  billingMonthsHint: 'Outside these months the bill is not due, and is left out of the total.',
+  everyMonth: 'Every month',
+  followRecent: 'Follow recent bills',
+  followRecentHint:
+    'For prices that jump: takes the middle of the standard forecast, the latest bill, and that bill after its usual seasonal step.',
+  budget: 'Budget',
+  noBudget: 'Not set',
+};
+
+export const projection = {
+  title: 'Next 12 months',
+  locked: 'See each month ahead, and the year’s total.',
+  hint: 'Each month is forecast as if the ones before it had been billed. Confidence falls by 5 a month.',
+  yearTotal: '12-month total',
+  household: 'All categories together',
+};

@@ -1,0 +1,132 @@
+export const settings = {
+  language: 'Language',
+  currency: 'Currency',
+  relabelled: 'Changing the currency relabels your amounts. It does not convert them.',
+  manage: 'Manage',
+  yourData: 'Your data',
+  privacy:
+    'Your data lives only on this phone, and is left out of its cloud backups. To move it to another phone, use Backup.',
+};
+
+export const categories = {
+  title: 'Categories',
+  add: 'Add category',
+  edit: 'Edit category',
+  color: 'Colour',
+  colors: {
+    orange: 'Orange',
+    blue: 'Blue',
+    red: 'Red',
+    purple: 'Purple',
+    green: 'Green',
+    teal: 'Teal',
+    pink: 'Pink',
+    grey: 'Grey',
+    indigo: 'Indigo',
+    brown: 'Brown',
+  },
+  delete: 'Delete category',
+  deleteTitle: 'Delete {{name}}?',
+  deleteEmpty: 'It has no bills. This cannot be undone.',
+  deleteBilled_one:
+    'It has 1 bill, so it can only be deleted with its records, budget and accuracy history. This cannot be undone.',
+  deleteBilled_other:
+    'It has {{count, number}} bills, so it can only be deleted with its records, budget and accuracy history. This cannot be undone.',
+  deleteWithRecords: 'Delete with records',
+};
+
+export const profiles = {
+  title: 'Profiles',
+  hint: 'Each profile has its own bills, categories, budgets and currency. Tap one to switch to it.',
+  add: 'Add profile',
+  edit: 'Edit profile',
+  editNamed: 'Edit {{name}}',
+  active: 'In use',
+  delete: 'Delete profile',
+  deleteTitle: 'Delete {{name}}?',
+  deleteBody:
+    'All of its bills, categories, budgets and accuracy history go with it. This cannot be undone.',
+};
+
+export const budgets = {
+  title: 'Budgets',
+  hint: 'A monthly limit is compared with this month’s bills and with the forecast.',
+  total: 'All categories',
+  unset: 'No limit yet',
+  limit: 'Monthly limit',
+  limitOf: 'Limit {{amount}}',
+  spent: 'Spent {{amount}}',
+  remaining: 'Remaining {{amount}}',
+  forecast: 'Forecast {{amount}}',
+  remove: 'Remove budget',
+  overTitle: 'Over budget',
+  over: {
+    actual: 'This month’s bills: {{amount}} over',
+    forecast: 'Forecast: {{amount}} over',
+  },
+};
+
+export const analytics = {
+  totalFor: 'Total for {{year}}',
+  monthlyTotals: 'Monthly totals',
+  average: 'Monthly average',
+  averageOver_one: 'Averages use the 1 month that has bills.',
+  averageOver_other: 'Averages use only months that have bills: {{count}} in this year.',
+  costliest: 'Most expensive month',
+  byCategory: 'A month, by category',
+  min: 'Min',
+  max: 'Max',
+  mean: 'Average',
+  empty: 'Add or import bills to see your yearly figures',
+};
+
+export const exporter = {
+  title: 'Export',
+  format: 'Format',
+  range: 'Range',
+  allYears: 'All bills',
+  run: 'Export and share',
+  empty: 'There are no bills to export yet',
+  failed: 'The file could not be created. Try again.',
+};
+
+export const backups = {
+  title: 'Backup and restore',
+  backUp: 'Back up',
+  backUpHint:
+    'Saves every profile, with its bills, categories, budgets and accuracy history, in one file. The file is not encrypted, so keep it somewhere private.',
+  restore: 'Restore from a file',
+  restoreHint:
+    'Replaces everything in the app with a backup. The file is checked first, and you are asked before anything changes.',
+  confirmTitle: 'Replace all data?',
+  confirmBody:
+    'This backup is from {{date}}.\n\nProfiles: {{profiles, number}}\nCategories: {{categories, number}}\nBills: {{bills, number}}\nBudgets: {{budgets, number}}\nSaved forecasts: {{snapshots, number}}\n\nEverything now in the app will be replaced.',
+  confirm: 'Replace all data',
+  restoring: 'Restoring…',
+  restored: 'The backup was restored.',
+  failed: 'The backup could not be restored, and nothing was changed.',
+};
+
+export const pro = {
+  title: 'Bill Forecaster Pro',
+  badge: 'Pro',
+  once: 'One purchase, no subscription',
+  features: {
+    projection: 'A 12-month projection, month by month',
+    analytics: 'Yearly totals, averages and extremes',
+    accuracy: 'Accuracy over time',
+    budgets: 'Budgets with overrun alerts',
+    export: 'Export to CSV, Excel or PDF',
+    backup: 'Backup and restore',
+    profiles: 'Profiles for more than one home',
+  },
+  buy: 'Buy',
+  restore: 'Restore purchases',
+  unlock: 'Unlock with Pro',
+  status: 'Pro status',
+  active: 'Pro is unlocked',
+  free: 'Free version',
+  local: 'In this version the purchase is local, and no money is taken.',
+  unavailable: 'Store unavailable, try again later',
+  nothingToRestore: 'No earlier purchase was found.',
+};

@@ -1,0 +1,161 @@
+export const summary = {
+  lastYear: {
+    none: 'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    applied:
+      'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+    capped:
+      'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+  },
+  sameMonth: {
+    none: '{{period}} ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    applied:
+      '{{period}} ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+    capped:
+      '{{period}} ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+  },
+  weighted: {
+    none: 'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    applied:
+      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+    capped:
+      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+  },
+  single: {
+    none: 'Faturası olan tek ay, {{period}} ({{baseline}}), temel alındı; henüz eğilim yok.',
+  },
+  recent:
+    'Son faturalar izleniyor: standart tahmin ({{standard}}; temeli {{baseline}}), son fatura ({{latest}}) ve olağan adım uygulanmış son fatura ({{stepped}}) arasından ortadaki seçildi; tahmin {{history}} dayanıyor.',
+  history: {
+    short_one: 'yalnızca 1 aylık geçmişe',
+    short_other: 'yalnızca {{count}} aylık geçmişe',
+    high: '{{count}} aylık istikrarlı bir geçmişe',
+    medium: '{{count}} aylık, biraz değişken bir geçmişe',
+    low: '{{count}} aylık, çok değişken bir geçmişe',
+  },
+};
+
+export const working = {
+  titles: {
+    seasonal: 'Temel: aynı ay',
+    weighted3: 'Temel: ağırlıklı ortalama',
+    trend: 'Eğilim',
+    result: 'Temel × eğilim',
+    recent: 'Son faturaları izleme',
+    change: 'Değişim',
+  },
+  seasonal: 'Başlangıç noktası, bir yıl önceki aynı aydır.',
+  seasonalOld:
+    'Başlangıç noktası, faturası olan en yakın {{month}} ayıdır; bu da {{years}} yıl öncedir.',
+  single:
+    'Önceki yıllarda {{month}} faturası olmadığı için, faturası olan tek ay başlangıç noktasıdır.',
+  weighted:
+    'Önceki yıllarda {{month}} faturası olmadığı için faturası olan son {{months}} ayın ortalaması alınır; en yeni ay en çok ağırlığı taşır.',
+  gaps: 'Faturası olmayan aylar sıfır sayılmaz, atlanır.',
+  weight: '{{period}}, ağırlık {{weight}}',
+  trendShort_one:
+    'Henüz eğilim yok. Faturası olan üç ay ve bir yıl önceki aynı üç ay gerekir; şimdilik yalnızca bir ay var.',
+  trendShort_other:
+    'Henüz eğilim yok. Faturası olan üç ay ve bir yıl önceki aynı üç ay gerekir; şimdilik yalnızca iki ay var.',
+  trendMissing_one:
+    'Henüz eğilim yok. Faturası olan son üç ay, bir yıl önceki aynı aylarla karşılaştırılır; {{months}} için fatura yok.',
+  trendMissing_other:
+    'Henüz eğilim yok. Faturası olan son üç ay, bir yıl önceki aynı aylarla karşılaştırılır; {{months}} için fatura yok.',
+  trendCompares: 'Faturası olan son üç ay, bir yıl önceki aynı aylarla karşılaştırılır.',
+  recentSum: 'Son üç ayın toplamı',
+  earlierSum: 'Bir yıl önceki toplam',
+  trendZeroBase: 'Önceki ayların toplamı sıfır olduğu için eğilim ölçülemez.',
+  withinCap: 'Bu değer ±%20 sınırının içinde olduğu için olduğu gibi kullanılır.',
+  cappedRise: 'Bu artış sınırı aştığı için +%20 kullanılır.',
+  cappedFall: 'Bu düşüş sınırı aştığı için −%20 kullanılır.',
+  result: 'Eğilim temele uygulanır ve sonuç iki ondalık basamağa yuvarlanır.',
+  usualStep:
+    'Olağan adım, faturanın önceki yıllarda aynı iki ay arasındaki değişimidir. Ortadaki adım kullanılır; ortada iki adım varsa küçüğü alınır.',
+  noUsualStep:
+    'Faturanın bu aylar arasındaki değişimini gösteren en az iki yıl olmadığı için olağan adım “değişim yok” sayılır.',
+  middle: 'Tahmin, bu üç tutarın ortadakidir.',
+  standardFigure: 'Temel × eğilim',
+  latestFigure: 'Son fatura',
+  steppedFigure: 'Son fatura × olağan adım',
+  middleFigure: 'Ortadaki',
+  change: 'Tahmin, faturası olan son ayla ({{period}}) karşılaştırılır.',
+  changeFlat:
+    'Tahmin, faturası olan son aydan ({{period}}) en çok %2 farklı olduğu için sabit sayılır.',
+  changeFromZero:
+    'Faturası olan son ayın ({{period}}) tutarı sıfır olduğu için yüzde hesaplanamaz; değişim sabit gösterilir.',
+};
+
+export const confidence = {
+  title: 'Güven',
+  high: 'Yüksek',
+  medium: 'Orta',
+  low: 'Düşük',
+  meaning:
+    'Güven, tahminin ne kadar doğru olduğunu değil, son aylarınızın birbirine ne kadar benzediğini ölçer. Her kış yükselen bir doğalgaz faturası iyi tahmin edilse bile Düşük çıkar.',
+  months: 'Kullanılan ay',
+  mean: 'Ortalama',
+  spread: 'Yayılım (standart sapma)',
+  floored: 'Yayılım ortalamadan büyük olduğu için puan 0 olur.',
+  allZero: 'Bütün aylar sıfır olduğu için değişkenlik yoktur ve puan 100 olur.',
+  limited: 'Üç aydan az veri varken güven en fazla 40 olabilir.',
+  labels: '70 ve üzeri Yüksek, 40 ile 69 arası Orta, 40’ın altı Düşük sayılır.',
+};
+
+export const range = {
+  title: 'Olası aralık',
+  tooFew:
+    'Henüz aralık yok. Tahmini sıfırdan büyük olan beş geçmiş ayın yeniden hesaplanması gerekir.',
+  noWidth: 'İki ucu da tahmine eşit olduğu için gösterilecek bir aralık yok.',
+  deciding:
+    'Geçmiş {{count}} ayın her biri, önceki aylardan yeniden tahmin edildi. Yaklaşık beş faturadan dördünün, küçükten büyüğe {{rank}}. sıradaki sapmayı aşmaması beklenir. O ay {{period}} idi: tahmin {{forecast}}, gerçekleşen {{actual}}.',
+  floored: 'Aralık hiçbir zaman sıfırın altına inmez.',
+};
+
+export const accuracy = {
+  title: 'İsabet',
+  notEnough: 'yeterli veri yok',
+  restsOn_one: 'Faturası girilmeden önce dondurulan son tahmine dayanır.',
+  restsOn_other: 'Her biri faturası girilmeden önce dondurulan son {{count}} tahmine dayanır.',
+  formula: 'Puan, faturaya göre ortalama yüzde sapmanın 100’den çıkarılmasıyla bulunur.',
+  firstScore:
+    'İlk puanı {{period}} faturanız verecek. Yalnızca fatura bilinmeden önce yapılan tahminler sayılır.',
+  noneWhileStopped: 'Sona eren bir fatura tahmin edilmediği için puanlanacak bir şey yok.',
+  result: 'Tahmin {{forecast}}, gerçekleşen {{actual}}: {{miss}} sapma.',
+  resultZero: 'Tahmin {{forecast}}, gerçekleşen {{actual}}. Sıfır tutarlı fatura puanlanmaz.',
+  overTime: 'Zaman içinde isabet',
+  overTimeLocked: 'Geçmiş her tahmini faturasıyla yan yana görün.',
+  overTimeEmpty: 'Her tahmin, ayı geldiğinde burada görünür.',
+  chart: 'Her faturadan sonraki isabet. {{scores}}',
+  forecast: 'Tahmin',
+  actual: 'Gerçek',
+  miss: 'Sapma',
+  noBill: 'Sayılmadı: fatura yok',
+  zeroBill: 'Sayılmadı: fatura sıfır',
+};
+
+export const backtest = {
+  title: 'Geriye dönük test',
+  score: 'Test puanı',
+  meaning_one:
+    'Bugünkü yöntemin son faturanızda nasıl sonuç vereceğini gösterir. Sonradan hesaplandığı için isabet sayılmaz.',
+  meaning_other:
+    'Bugünkü yöntemin son {{count}} faturanızda nasıl sonuç vereceğini gösterir. Sonradan hesaplandığı için isabet sayılmaz.',
+  none: 'Bu test için ilk aydan sonra sıfırdan büyük bir fatura gerekir.',
+  months: 'Yeniden hesaplanan aylar',
+  missOfForecast: 'Sapma ÷ tahmin',
+};
+
+export const suggestion = {
+  dismiss: 'Hayır',
+  schedule: {
+    why: 'Bu fatura yalnızca şu aylarda geliyor gibi görünüyor: {{months}}.',
+    accept: 'Bu ayları kullan',
+  },
+  stopped: {
+    why: 'Diğer faturalar gelmeye devam ederken {{period}} sonrasında bu fatura gelmedi. Sona mı erdi?',
+    accept: 'Sona erdi',
+  },
+  recent: {
+    why: 'Son faturalar izlenseydi, son {{count}} faturanızda sapma {{standard}} yerine {{recent}} olurdu.',
+    accept: 'Son faturaları izle',
+  },
+};
