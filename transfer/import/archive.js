@@ -7,6 +7,7 @@ import { Refusal } from '@/core/refusal';
 const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$/i;
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
 const END_OF_CELLS = 'sheetData>';
+const DIRECTORY_ENTRY = { signature: 0x504b0102, checksumAt: 16, length: 46 };
 
 function checkContents(bytes) {
   let [size, isWorkbook] = [0, false];
@@ -23,6 +24,19 @@ function checkContents(bytes) {
   }
 }
 
+// Neither fflate nor xlsx checks a zip's checksums, and damaged data can inflate to other figures.
+function checksumTest(bytes) {
+  const { crc32 } = require('@exodus/bytes/crc.js');
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { signature, checksumAt, length } = DIRECTORY_ENTRY;
+  const first = signature >>> 24;
+  const listed = new Set();
+  for (let at = 0; at >= 0 && at + length <= bytes.length; at = bytes.indexOf(first, at + 1)) {
+    if (view.getUint32(at) === signature) listed.add(view.getUint32(at + checksumAt, true));
+  }
+  return (content) => listed.has(crc32(content) >>> 0);
+}
+
 // After the cells come hyperlinks, and xlsx makes a cell for each one in a link's whole range.
 function cellsOnly(xml) {
   const first = END_OF_CELLS.charCodeAt(0);
@@ -36,9 +50,10 @@ function cellsOnly(xml) {
 /** The same workbook with nothing compressed, once its unzipped size is known to be allowed. */
 export function inflateWorkbook(bytes) {
   checkContents(bytes);
-  const parts = Object.entries(unzipSync(bytes)).map(([name, content]) => [
-    name,
-    SHEET_PART.test(name) ? cellsOnly(content) : content,
-  ]);
+  const isIntact = checksumTest(bytes);
+  const parts = Object.entries(unzipSync(bytes)).map(([name, content]) => {
+    if (!isIntact(content)) throw new Refusal('importing.damaged');
+    return [name, SHEET_PART.test(name) ? cellsOnly(content) : content];
+  });
   return zipSync(Object.fromEntries(parts), { level: 0 });
 }

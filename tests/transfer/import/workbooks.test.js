@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import { openTable } from '@/transfer/import';
 import { dateCell, HEADER, outcome, read, refusal, withSheetXml, workbook } from './files';
 
@@ -58,6 +59,14 @@ describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
       expect(['importing.damaged', whole]).toContainEqual(result);
     }
   });
+});
+
+test('an .xlsx with a changed digit fails its checksum', async () => {
+  const stored = zipSync(unzipSync(workbook({ Bills: [HEADER, MARCH] }).bytes), { level: 0 });
+  const bytes = Buffer.from(stored);
+  expect(await outcome({ name: 'bills.xlsx', bytes })).toEqual(['2026-03 Doğalgaz 21240']);
+  bytes.write('912.4', bytes.indexOf('212.4'));
+  await expect(read({ name: 'bills.xlsx', bytes })).rejects.toMatchObject(refusal('damaged'));
 });
 
 test('a visible sheet is preferred to a hidden one', async () => {
