@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { addMonths } from '@/core/periods';
+import forecastCases from '../cases/forecast.json';
+import importCases from '../cases/import.json';
+import { csv } from '../transfer/import/files';
+import { actualsOf, jsonOf, REFUSED, run, runOn } from './run';
+
+test.concurrent.each(importCases)('import: $file $args', async ({ file, args, ...expected }) => {
+  const location = path.join(__dirname, '../cases/import', file);
+  const result = await run('forecast', [location, '--json', '--today', '2027-01-06', ...args]);
+  if (expected.refused) return expect(result).toEqual(REFUSED);
+
+  const output = jsonOf(result);
+  const errorRows = output.import.errors.map(({ row }) => row);
+  expect({ actuals: actualsOf(output), errorRows }).toEqual(expected);
+});
+
+// The cases that share a month run as one file, each as a category of its own.
+const periods = [...new Set(forecastCases.map(({ forecast }) => forecast.period))];
+
+test.concurrent.each(periods)('every forecast case for %s', async (period) => {
+  const cases = forecastCases
+    .filter(({ forecast }) => forecast.period === period)
+    .map((each, at) => ({ ...each, name: `Case ${at}`, explanation: expect.stringMatching(/\d/) }));
+  const rows = cases.flatMap(({ name, actuals }) =>
+    Object.entries(actuals).map(([month, minor]) => `${month},${name},${(minor / 100).toFixed(2)}`),
+  );
+  const args = ['--json', '--today', `${addMonths(period, -1)}-15`];
+  const output = jsonOf(await runOn('forecast', csv('Month,Category,Amount', ...rows), args));
+  expect(output.categories).toEqual(cases);
+});
