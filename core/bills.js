@@ -2,6 +2,7 @@
 import { lowerMedian } from './exact';
 import { isLongerThan, MAX_NOTE_LENGTH } from './limits';
 import { amountFault } from './money';
+import { storable } from './names';
 import { addMonths, FIRST_PERIOD, isPeriod } from './periods';
 import { refuseFault } from './refusal';
 
@@ -15,8 +16,8 @@ export function periodFault(period, currentPeriod) {
   return period > currentPeriod ? 'future' : null;
 }
 
-/** A note as it is stored. SQLite's C interface would cut the text at a NUL. */
-export const tidyNote = (note) => note?.replaceAll('\0', '').trim() || null;
+/** A note as it is stored: trimmed, with one kind of line break, and null when blank. */
+export const tidyNote = (note) => (note && storable(note).replace(/\r\n?/g, '\n').trim()) || null;
 
 export const noteFault = (note) => (note && isLongerThan(note, MAX_NOTE_LENGTH) ? 'tooLong' : null);
 

@@ -20,9 +20,13 @@ export const BUILT_IN_NAMES = { ...DEFAULT_CATEGORY_NAMES, home: { en: 'Home', t
 export const displayName = ({ name, builtInName }, language) =>
   builtInName ? BUILT_IN_NAMES[builtInName][language] : name;
 
+/** Drops what SQLite would not give back as written: a NUL, or half of a surrogate pair. */
+export const storable = (text) =>
+  text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
+
 /** A name as it is stored: on one line, trimmed and NFC-normalised. */
 export const tidyName = (name) =>
-  name
+  storable(name)
     .replace(/[\s\u0000-\u001f]+/g, ' ')
     .trim()
     .normalize('NFC');

@@ -3,7 +3,7 @@ import { checkBill, tidyNote } from '@/core/bills';
 import { Refusal } from '@/core/refusal';
 import { addCategories, readCategory } from './categories';
 import { newId } from './ids';
-import { settleSnapshots } from './snapshots';
+import { readOpenForecast, settleSnapshots } from './snapshots';
 import { bills } from './tables';
 
 /** Runs `change`, then freezes and refreshes snapshots in the same transaction. */
@@ -64,6 +64,14 @@ export async function updateBill(db, id, draft) {
     bills.update(db, id, changes),
   );
   return { ...old, ...changes };
+}
+
+/** Adds or, given an `id`, edits. A month's first bill also has the `result` of its forecast. */
+export async function saveBill(db, profileId, draft) {
+  const forecastMinor = await readOpenForecast(db, draft.categoryId ?? null, draft.period);
+  const bill = await (draft.id ? updateBill(db, draft.id, draft) : addBill(db, profileId, draft));
+  const result = forecastMinor === null ? null : { forecastMinor, actualMinor: bill.amountMinor };
+  return { bill, result };
 }
 
 /** Returns the bill, which `restoreBill` puts back exactly as it was. */

@@ -13,12 +13,15 @@ export function readRecordsPage(db, { profileId, categoryId, after }) {
     db,
     `WHERE profile_id = ? AND (period, id) < (?, ?) ${categoryId ? 'AND category_id = ?' : ''}
      ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`,
-    ...[profileId, period, id, categoryId].slice(0, categoryId ? 4 : 3),
+    profileId,
+    period,
+    id,
+    ...(categoryId ? [categoryId] : []),
   );
 }
 
 /** A category's months, oldest first, and its latest bill, as if `exceptId` did not exist. */
-export async function readOtherBills(db, { profileId, categoryId, exceptId = '' }) {
+export async function readOtherBills(db, { id: categoryId, profileId }, exceptId = '') {
   const months = await db.all(
     `SELECT total.period, total_minor - coalesce(bills.amount_minor, 0) AS totalMinor,
        bill_count - (bills.id IS NOT NULL) AS billCount

@@ -13,6 +13,12 @@ const freezeBilledMonths = (db, profileId) =>
     profileId,
   );
 
+export async function readOpenForecast(db, categoryId, period) {
+  const clause = 'WHERE category_id = ? AND period = ? AND NOT frozen';
+  const [open] = await snapshots.select(db, clause, categoryId, period);
+  return open?.forecastMinor ?? null;
+}
+
 async function readTarget(db, profileId) {
   const { latest } = await db.first(
     'SELECT max(period) AS latest FROM bills WHERE profile_id = ?',

@@ -109,6 +109,7 @@ export const range = {
 
 export const accuracy = {
   title: 'Accuracy',
+  score: 'Score out of 100',
   notEnough: 'not enough data',
   restsOn_one: 'From the last forecast, frozen before its bill was entered.',
   restsOn_other: 'From the last {{count}} forecasts, each frozen before its bill was entered.',

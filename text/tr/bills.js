@@ -7,7 +7,6 @@ export const editor = {
   noteOptional: 'Not (isteğe bağlı)',
   sameAsLast: 'Öncekiyle aynı ({{amount}})',
   saveAndAdd: 'Kaydet ve yenisini ekle',
-  deleteBill: 'Faturayı sil',
   alreadyBilled_one: '{{period}} için zaten {{existing}} tutarında bir {{name}} faturası var.',
   alreadyBilled_other:
     '{{period}} için zaten toplamı {{existing}} olan {{count}} {{name}} faturası var.',
@@ -68,7 +67,9 @@ export const importer = {
   removeAmountColumn: 'Bu tutar sütununu kaldır',
   noteColumn: 'Not sütunu',
   order: '04/09/2026 gibi tarihler',
-  orders: { dmy: 'Önce gün', mdy: 'Önce ay' },
+  dayFirst: 'Önce gün',
+  monthFirst: 'Önce ay',
+  formats: 'Kodlama, tarih sırası ve ondalık işareti',
   decimal: 'Ondalık işareti',
   dot: 'Nokta: 1,250.40',
   comma: 'Virgül: 1.250,40',

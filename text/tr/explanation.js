@@ -112,6 +112,7 @@ export const range = {
 
 export const accuracy = {
   title: 'İsabet',
+  score: '100 üzerinden puan',
   notEnough: 'yeterli veri yok',
   restsOn_one: 'Faturası girilmeden önce dondurulan son tahmine dayanır.',
   restsOn_other: 'Her biri faturası girilmeden önce dondurulan son {{count}} tahmine dayanır.',

@@ -1,0 +1,63 @@
+// The root: starts up, then provides the data that screens share.
+import { reloadAppAsync } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Failure, FailureBoundary } from '@/components/Failure';
+import { ToastHost } from '@/components/ToastHost';
+import { layout } from '@/constants/layout';
+import { DatabaseProvider } from '@/context/database';
+import { HouseholdProvider } from '@/context/household';
+import { PreferencesProvider, usePreferences } from '@/context/preferences';
+import { ProProvider } from '@/context/pro';
+import { TextProvider } from '@/context/text';
+import { Refusal } from '@/core/refusal';
+import { RootNavigator } from './RootNavigator';
+import { startUp } from './startup';
+
+SplashScreen.preventAutoHideAsync();
+
+function Started({ store, error }) {
+  const { language } = usePreferences();
+  const hint = error instanceof Refusal ? error.code : 'failure.open';
+  return (
+    <TextProvider language={language}>
+      {error ? (
+        <Failure title="failure.openTitle" hint={hint} onRetry={reloadAppAsync} />
+      ) : (
+        <FailureBoundary>
+          <DatabaseProvider store={store}>
+            <ProProvider>
+              <HouseholdProvider>
+                <ToastHost>
+                  <RootNavigator />
+                </ToastHost>
+              </HouseholdProvider>
+            </ProProvider>
+          </DatabaseProvider>
+        </FailureBoundary>
+      )}
+    </TextProvider>
+  );
+}
+
+export function App() {
+  const [started, setStarted] = useState(null);
+  useEffect(() => {
+    startUp().then(setStarted).then(SplashScreen.hideAsync);
+  }, []);
+
+  if (!started) return null;
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <PreferencesProvider initial={started.preferences}>
+          <Started {...started} />
+        </PreferencesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

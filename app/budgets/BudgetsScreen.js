@@ -1,0 +1,85 @@
+// Each budget with its progress, and the categories that have none yet.
+import { View } from 'react-native';
+import { Card, Pill } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen, Section } from '@/components/Screen';
+import { Hint, Text } from '@/components/Text';
+import { tintOf } from '@/constants/categoryColors';
+import { layout } from '@/constants/layout';
+import { colors } from '@/constants/theme';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { useBudgets } from '@/hooks/useBudgets';
+import { OverrunBadges, useBudgetName } from './Overruns';
+
+const TOTAL = { id: null, color: colors.header };
+
+function BudgetCard({ name, color, budget, onPress }) {
+  const text = useText();
+  const { limitMinor, spentMinor, forecastMinor } = budget;
+  const worded = (key, minor) => text.t(`budgets.${key}`, { amount: text.money(minor) });
+  return (
+    <Card ground={tintOf(color)} onPress={onPress} testID="budget-card">
+      <View style={layout.ends}>
+        <Text variant="strong" style={layout.shrink}>
+          {name}
+        </Text>
+        <Text variant="label">{worded('limitOf', limitMinor)}</Text>
+      </View>
+      <View style={layout.ends}>
+        <Hint>{worded('spent', spentMinor)}</Hint>
+        <Hint>{worded('remaining', Math.max(0, limitMinor - spentMinor))}</Hint>
+      </View>
+      <ProgressBar
+        share={spentMinor / limitMinor}
+        label={worded('spent', spentMinor)}
+        tone={spentMinor > limitMinor ? 'danger' : 'action'}
+      />
+      <View style={layout.wrap}>
+        <Pill label={worded('forecast', forecastMinor)} />
+        <OverrunBadges budget={budget} />
+      </View>
+    </Card>
+  );
+}
+
+export function BudgetsScreen({ navigation }) {
+  const { t } = useText();
+  const budgets = useBudgets();
+  const nameOf = useBudgetName();
+  const all = [TOTAL, ...useHousehold().categories];
+  const unset = all.filter(({ id }) => !budgets.has(id));
+  const edit = (categoryId) => () => navigation.navigate('BudgetSheet', { categoryId });
+
+  return (
+    <Screen title={t('budgets.title')} back>
+      <Hint>{t('budgets.hint')}</Hint>
+      {all
+        .filter(({ id }) => budgets.has(id))
+        .map(({ id, color }) => (
+          <BudgetCard
+            key={id}
+            name={nameOf(id)}
+            color={color}
+            budget={budgets.get(id)}
+            onPress={edit(id)}
+          />
+        ))}
+      {unset.length > 0 && (
+        <Section title={t('budgets.unset')}>
+          {unset.map(({ id, color }) => (
+            <ListRow
+              key={id}
+              icon="ellipse"
+              iconColor={color}
+              label={nameOf(id)}
+              end="add"
+              onPress={edit(id)}
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+// The small facts that go with a forecast, on its card and in its detail.
+import { Pill } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { useText } from '@/context/text';
+import { confidenceText, rangeText } from '@/text/trust';
+
+const DIRECTIONS = {
+  up: { icon: 'arrow-up', tone: 'danger' },
+  down: { icon: 'arrow-down', tone: 'header' },
+  flat: { icon: 'arrow-forward', tone: 'text' },
+};
+
+export function ChangePill({ forecast: { direction, changePct } }) {
+  const text = useText();
+  const percent = (direction === 'flat' ? text.signedPercent : text.percent)(changePct);
+  return <Pill {...DIRECTIONS[direction]} label={text.t(`forecast.${direction}`, { percent })} />;
+}
+
+export function ConfidencePill({ forecast }) {
+  const text = useText();
+  const value = confidenceText(forecast.confidence, text);
+  return <Pill label={text.t('forecast.confidence', { value })} />;
+}
+
+export function LikelyRange({ range, style }) {
+  const text = useText();
+  if (!range || range.lowMinor === range.highMinor) return null;
+  return (
+    <Text variant="small" style={style}>
+      {text.t('forecast.likely', { range: rangeText(range, text.money) })}
+    </Text>
+  );
+}

@@ -1,0 +1,97 @@
+// Import: choose a file, check its columns against the preview, confirm, and read the summary.
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useText } from '@/context/text';
+import { useImport } from '@/hooks/useImport';
+import { ColumnMapping } from './ColumnMapping';
+import { Answers, FormatChoices, isQuestion, SheetChoice } from './FileChoices';
+import { ImportPreview } from './ImportPreview';
+import { ImportSummary } from './ImportSummary';
+
+export function ImportScreen({ navigation }) {
+  const text = useText();
+  const { t } = text;
+  const job = useImport();
+  const { source, preview, outcome } = job;
+  const frame = { title: t('importer.title'), back: true };
+
+  if (outcome) {
+    return (
+      <Screen {...frame} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+        <ImportSummary {...outcome} />
+      </Screen>
+    );
+  }
+
+  if (job.isWriting) {
+    return (
+      <Screen title={frame.title}>
+        <EmptyState icon="download-outline" title={t('importer.writing')}>
+          <ProgressBar share={job.progress} label={t('importer.writing')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const pickLabel = source ? 'importer.chooseAnother' : 'importer.choose';
+  const pickButton = (
+    <Button
+      kind={source ? 'soft' : 'main'}
+      small={Boolean(source)}
+      icon="document-outline"
+      label={t(job.isReading ? 'importer.reading' : pickLabel)}
+      busy={job.isReading}
+      onPress={job.pick}
+    />
+  );
+
+  if (!source) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="download-outline"
+          title={t('importer.intro')}
+          hint={t('importer.introHint')}
+        >
+          <Notice kind="error" message={job.failure} />
+          {pickButton}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const problem = source.problem ?? preview.problem;
+  const footer = (
+    <>
+      <Notice kind="error" message={job.failure} />
+      <Notice
+        kind={isQuestion(problem) ? 'caution' : 'error'}
+        message={problem && text.error(problem, 'importer.readFailed')}
+      />
+      {isQuestion(problem) ? (
+        <Answers job={job} problem={problem} />
+      ) : (
+        <Button label={t('importer.confirm')} disabled={!job.canConfirm} onPress={job.confirm} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen {...frame} footer={footer}>
+      <Text variant="strong">{source.file.name}</Text>
+      {pickButton}
+      <SheetChoice job={job} />
+      {source.table && (
+        <ColumnMapping table={source.table} mapping={source.mapping} onChange={job.remap} />
+      )}
+      {source.table && <FormatChoices job={job} />}
+      {source.table && preview.plan && (
+        <ImportPreview {...preview} policy={job.policy} onPolicy={job.setPolicy} />
+      )}
+    </Screen>
+  );
+}

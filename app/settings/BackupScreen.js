@@ -1,0 +1,41 @@
+// Backs up everything to one file, or replaces everything from one.
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useText } from '@/context/text';
+import { useBackup } from '@/hooks/useBackup';
+
+export function BackupScreen() {
+  const { t } = useText();
+  const backup = useBackup();
+  return (
+    <Screen title={t('backups.title')} back>
+      <Card>
+        <Text variant="small">{t('backups.backUpHint')}</Text>
+        <Button
+          icon="archive-outline"
+          label={t('backups.backUp')}
+          busy={backup.isBackingUp}
+          onPress={backup.backUp}
+        />
+      </Card>
+      <Card>
+        <Text variant="small">{t('backups.restoreHint')}</Text>
+        <Button
+          kind="soft"
+          icon="folder-open-outline"
+          label={t('backups.restore')}
+          busy={backup.isRestoring}
+          onPress={backup.restore}
+        />
+        {backup.progress !== null && (
+          <ProgressBar share={backup.progress} label={t('backups.restoring')} />
+        )}
+        <Notice kind="error" message={backup.failure} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+// The profile's categories. A tap edits one.
+import { AddButton } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { tintOf } from '@/constants/categoryColors';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+
+export function CategoriesScreen({ navigation }) {
+  const { categories } = useHousehold();
+  const { t, name } = useText();
+  const edit = (categoryId) => () => navigation.navigate('CategorySheet', { categoryId });
+  return (
+    <Screen
+      title={t('categories.title')}
+      back
+      floating={<AddButton label={t('categories.add')} onPress={edit()} />}
+    >
+      {categories.map((category) => (
+        <ListRow
+          key={category.id}
+          icon="ellipse"
+          iconColor={category.color}
+          ground={tintOf(category.color)}
+          label={name(category)}
+          detail={t('common.bills', { count: category.billCount })}
+          onPress={edit(category.id)}
+          testID="category-row"
+        />
+      ))}
+    </Screen>
+  );
+}

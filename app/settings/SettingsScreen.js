@@ -1,0 +1,107 @@
+// The Settings tab: language, currency, the screens that manage data, and Pro.
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { CurrencyField } from '@/components/fields/CurrencyField';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Screen';
+import { Hint, Text } from '@/components/Text';
+import { layout } from '@/constants/layout';
+import { colors, radius, space } from '@/constants/theme';
+import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
+import { usePreferences } from '@/context/preferences';
+import { usePro } from '@/context/pro';
+import { useText } from '@/context/text';
+import { useAttempt } from '@/hooks/useAction';
+import { usePurchases } from '@/hooks/usePurchases';
+import { updateProfile } from '@/storage/profiles';
+import { ProBadge } from '../pro/proOnly';
+
+// Each language is named in itself, so that it can be found from the other.
+const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'tr', label: 'Türkçe' },
+];
+
+export function SettingsScreen({ navigation }) {
+  const { profile } = useHousehold();
+  const { language, setPreference } = usePreferences();
+  const { write } = useDatabase();
+  const { isPro } = usePro();
+  const { t, name } = useText();
+  const attempt = useAttempt();
+  const purchases = usePurchases();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  const link = (screen, icon, label, props) => (
+    <ListRow icon={icon} label={t(label)} onPress={() => navigation.navigate(screen)} {...props} />
+  );
+  const pro = { badge: <ProBadge /> };
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.header, layout.column]}>
+        <Text role="heading" variant="title" tone="onDark">
+          {t('tabs.settings')}
+        </Text>
+        <Text variant="small" tone="onDark" numberOfLines={1}>
+          {name(profile)}
+        </Text>
+      </View>
+      <View style={styles.sheet}>
+        <ScrollView contentContainerStyle={[styles.body, layout.column]}>
+          <ChoiceField
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={(chosen) => attempt(() => setPreference('language', chosen))}
+          />
+          <CurrencyField
+            value={profile.currency}
+            onChange={(currency) => attempt(() => write(updateProfile, profile.id, { currency }))}
+          />
+          <Section title={t('settings.manage')}>
+            {link('Categories', 'pricetags-outline', 'categories.title')}
+            {link('Budgets', 'wallet-outline', 'budgets.title', pro)}
+            {link('Profiles', 'home-outline', 'profiles.title', pro)}
+          </Section>
+          <Section title={t('settings.yourData')}>
+            <Hint>{t('settings.privacy')}</Hint>
+            {link('Export', 'share-outline', 'exporter.title', pro)}
+            {link('Backup', 'archive-outline', 'backups.title', pro)}
+          </Section>
+          <Section title={t('pro.badge')}>
+            {link('Pro', 'star-outline', 'pro.status', {
+              detail: t(isPro ? 'pro.active' : 'pro.free'),
+            })}
+            <ListRow
+              icon="refresh"
+              label={t('pro.restore')}
+              end={null}
+              busy={purchases.isRestoring}
+              onPress={purchases.restore}
+            />
+          </Section>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.header },
+  header: { padding: space.lg },
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.round,
+    borderTopRightRadius: radius.round,
+    backgroundColor: colors.ground,
+  },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xl },
+});

@@ -1,0 +1,86 @@
+// Buttons: with a label, with an icon alone, and the floating "+".
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { layout } from '@/constants/layout';
+import { colors, radius, shadow, size, space } from '@/constants/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const KINDS = {
+  main: { ground: colors.action, tone: 'onDark' },
+  soft: { ground: colors.actionTint, tone: 'header' },
+  danger: { ground: colors.dangerTint, tone: 'danger' },
+  plain: { ground: 'transparent', tone: 'link' },
+  disabled: { ground: colors.soft, tone: 'muted' },
+};
+
+export function Button({
+  label,
+  icon,
+  kind = 'main',
+  small,
+  busy,
+  disabled,
+  style,
+  onPress,
+  ...props
+}) {
+  const { ground, tone } = KINDS[disabled ? 'disabled' : kind];
+  return (
+    <Touchable
+      style={[styles.button, !small && styles.large, { backgroundColor: ground }, style]}
+      disabled={disabled}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      {...props}
+    >
+      {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
+      {icon && !busy && <Icon name={icon} tone={tone} />}
+      <Text
+        variant={small ? 'label' : 'strong'}
+        tone={tone}
+        style={[layout.shrink, layout.centered]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({ icon, label, tone = 'text', style, ...props }) {
+  return (
+    <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
+      <Icon name={icon} size={24} tone={props.disabled ? 'disabled' : tone} />
+    </Touchable>
+  );
+}
+
+export const AddButton = (props) => (
+  <IconButton icon="add" tone="onDark" style={styles.floating} {...props} />
+);
+
+/** Room to leave at the end of a list that has an AddButton over it. */
+export const ADD_BUTTON_CLEARANCE = size.fab + 2 * space.lg;
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.row,
+  },
+  large: { minHeight: 48, paddingHorizontal: space.lg },
+  icon: { alignItems: 'center' },
+  floating: {
+    ...shadow,
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    width: size.fab,
+    height: size.fab,
+    borderRadius: size.fab / 2,
+    backgroundColor: colors.action,
+  },
+});

@@ -1,0 +1,84 @@
+// A screen's frame: its title clear of the status bar, a scrolling body and an optional footer.
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/constants/layout';
+import { colors, space } from '@/constants/theme';
+import { useText } from '@/context/text';
+import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
+import { Text } from './Text';
+
+export function Screen({ title, back, action, footer, floating, scrolls = true, children }) {
+  const navigation = useNavigation();
+  const { t } = useText();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const clearance = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[layout.fill, layout.column, clearance]}>
+        <View style={[styles.header, back && styles.headerWithBack]}>
+          {back && (
+            <IconButton
+              icon="chevron-back"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <Text
+            role="heading"
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {title}
+          </Text>
+          {action}
+        </View>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, floating && styles.bodyUnderButton]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+        {floating}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Section({ title, testID, children }) {
+  return (
+    <View style={styles.section} testID={testID}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  headerWithBack: { paddingLeft: space.xs },
+  body: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+  bodyUnderButton: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  section: { gap: space.sm, marginTop: space.md },
+});

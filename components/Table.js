@@ -1,0 +1,70 @@
+// A table of text. The first column is set left and the figures right.
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, space, type } from '@/constants/theme';
+import { Text } from './Text';
+
+const CHARACTER_WIDTH = 0.64 * type.caption.fontSize;
+
+// Text may wrap between words, but an amount never breaks: past that the table scrolls sideways.
+const longestWord = (cells) =>
+  Math.max(...cells.flatMap((cell = '') => cell.split(' ').map((word) => word.length)));
+
+export function Table({ header, rows, footer, testID }) {
+  const { fontScale } = useWindowDimensions();
+  const all = [header, ...rows, ...(footer ? [footer] : [])];
+  const widths = header.map(
+    (_, column) => longestWord(all.map((cells) => cells[column])) * CHARACTER_WIDTH * fontScale,
+  );
+
+  function drawRow(cells, index) {
+    const isEdge = cells === header || cells === footer;
+    return (
+      <View key={index} role="row" style={styles.row}>
+        {cells.map((cell, column) => (
+          <Text
+            key={column}
+            role={cells === header ? 'columnheader' : 'cell'}
+            variant="caption"
+            style={[
+              { width: widths[column] },
+              column === 0 ? styles.first : styles.figure,
+              isEdge && styles.edge,
+            ]}
+          >
+            {cell}
+          </Text>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.wide}
+      testID={testID}
+    >
+      <View role="table" style={styles.wide}>
+        {all.map(drawRow)}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0 },
+  wide: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  first: { flexGrow: 2 },
+  figure: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  edge: { fontFamily: type.label.fontFamily },
+});

@@ -1,0 +1,21 @@
+// A profile's currency, with the reminder that nothing is converted.
+import { useText } from '@/context/text';
+import { CURRENCIES, CURRENCY_SYMBOLS } from '@/core/money';
+import { ChoiceField } from './ChoiceField';
+
+const OPTIONS = CURRENCIES.map((code) => ({
+  value: code,
+  label: `${CURRENCY_SYMBOLS[code]} ${code}`,
+}));
+
+export function CurrencyField(props) {
+  const { t } = useText();
+  return (
+    <ChoiceField
+      label={t('settings.currency')}
+      hint={t('settings.relabelled')}
+      options={OPTIONS}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+// Arrangements that many components share.
+import { StyleSheet } from 'react-native';
+import { radius, size, space, colors, type } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: space.md },
+  tight: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  // The two ends share a line while they fit.
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  column: { width: '100%', maxWidth: size.widestContent, alignSelf: 'center' },
+  centered: { textAlign: 'center' },
+  input: {
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.soft,
+  },
+});

@@ -1,0 +1,47 @@
+// The look, as named values. LOOK.md says where each is used.
+export const colors = {
+  ground: '#FFFFFF',
+  text: '#1B1F23',
+  muted: '#525A61',
+  disabled: '#A0A6AB',
+  onDark: '#FFFFFF',
+  line: '#E0E3E6',
+  soft: '#F5F5F5',
+  summary: '#9BE8F0',
+  accent: '#FFDE1A',
+  action: '#2E7D32',
+  actionTint: '#E8F5E9',
+  header: '#27592D',
+  link: '#1769AA',
+  linkTint: '#E3F2FD',
+  danger: '#C62828',
+  dangerTint: '#FFEBEE',
+  caution: '#8A4B00',
+  cautionTint: '#FFF3E0',
+  veil: 'rgba(255, 255, 255, 0.7)',
+  backdrop: 'rgba(0, 0, 0, 0.3)',
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { sm: 8, row: 12, card: 16, sheet: 20, round: 30 };
+export const size = { touch: 44, fab: 56, tabBar: 70, widestContent: 640 };
+export const shadow = { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' };
+
+export const fonts = {
+  heading: 'Poppins_700Bold',
+  regular: 'Inter_400Regular',
+  strong: 'Inter_600SemiBold',
+};
+
+const typeStyle = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+export const type = {
+  figure: typeStyle(fonts.strong, 32, 40),
+  title: typeStyle(fonts.heading, 24, 32),
+  heading: typeStyle(fonts.heading, 18, 26),
+  strong: typeStyle(fonts.strong, 16, 22),
+  body: typeStyle(fonts.regular, 16, 23),
+  label: typeStyle(fonts.strong, 14, 20),
+  small: typeStyle(fonts.regular, 14, 20),
+  caption: typeStyle(fonts.regular, 12, 17),
+};

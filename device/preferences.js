@@ -1,0 +1,28 @@
+// The three values kept outside the database, and what the device's locale suggests for them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { CURRENCIES } from '@/core/money';
+import { LANGUAGES } from '@/core/names';
+
+export const deviceLanguage = () =>
+  getLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+
+export function deviceCurrency() {
+  const [{ currencyCode }] = getLocales();
+  if (CURRENCIES.includes(currencyCode)) return currencyCode;
+  return deviceLanguage() === 'tr' ? 'TRY' : 'USD';
+}
+
+export async function loadPreferences() {
+  const keys = ['language', 'activeProfileId', 'proUnlocked'];
+  const stored = Object.fromEntries(await AsyncStorage.multiGet(keys));
+  return {
+    language: LANGUAGES.includes(stored.language) ? stored.language : deviceLanguage(),
+    activeProfileId: stored.activeProfileId,
+    proUnlocked: stored.proUnlocked === 'true',
+  };
+}
+
+export const savePreference = (name, value) => AsyncStorage.setItem(name, String(value));

@@ -1,0 +1,49 @@
+// Making a backup, and restoring one after it has been checked and confirmed.
+import { useState } from 'react';
+import { useToast } from 'react-native-toast-notifications';
+import { useDatabase } from '@/context/database';
+import { useText } from '@/context/text';
+import { nextPaint } from '@/device/clock';
+import { confirm } from '@/device/confirm';
+import { pickFile } from '@/device/files';
+import { replaceEverything } from '@/storage/backups';
+import { checkBackupSize, readBackup, shareBackup } from '@/transfer/backup';
+import { useAction } from './useAction';
+
+export function useBackup() {
+  const database = useDatabase();
+  const toast = useToast();
+  const text = useText();
+  const backingUp = useAction('exporter.failed');
+  const restoring = useAction('backups.failed');
+  const [progress, setProgress] = useState(null);
+
+  async function restore() {
+    const file = await pickFile(checkBackupSize);
+    if (!file) return;
+    await nextPaint();
+    const { data, summary } = readBackup(file.bytes);
+    const accepted = await confirm({
+      title: text.t('backups.confirmTitle'),
+      body: text.t('backups.confirmBody', {
+        ...summary,
+        date: text.date(new Date(summary.createdAt)),
+      }),
+      accept: text.t('backups.confirm'),
+      decline: text.t('common.cancel'),
+    });
+    if (!accepted) return;
+    setProgress(0);
+    await database.write(replaceEverything, data, setProgress).finally(() => setProgress(null));
+    toast.show(text.t('backups.restored'));
+  }
+
+  return {
+    isBackingUp: backingUp.busy,
+    isRestoring: restoring.busy,
+    progress,
+    failure: restoring.failure,
+    backUp: () => backingUp.run(() => shareBackup(database)),
+    restore: () => restoring.run(restore),
+  };
+}

@@ -1,0 +1,104 @@
+// The bill editor's form, for adding and for editing.
+import { useRef, useState } from 'react';
+import { useToast } from 'react-native-toast-notifications';
+import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { earlierEmptyPeriod, noteFault, tidyNote } from '@/core/bills';
+import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
+import { parseTypedAmount } from '@/core/money';
+import { nameFault } from '@/core/names';
+import { saveBill } from '@/storage/bills';
+import { resultSentence } from '@/text/trust';
+import { useBillHints } from './useBillHints';
+import { useCategorySettings } from './useCategorySettings';
+import { useDeleteBill } from './useDeleteBill';
+import { useSheetForm } from './useSheetForm';
+
+export const NEW_CATEGORY = 'new';
+
+const BLANK = { newCategoryName: '', amount: '', note: '' };
+const RESULT_TOAST_MS = 7000;
+
+export function useBillForm({ bill, categoryId: chosenId }) {
+  const { profile, categories, categoriesById, currentPeriod, forecast } = useHousehold();
+  const { write } = useDatabase();
+  const text = useText();
+  const toast = useToast();
+  const deleteBill = useDeleteBill();
+  const { offerToResume } = useCategorySettings();
+  const offeredIds = useRef(new Set());
+  const [lastSaved, setLastSaved] = useState(null);
+
+  const form = useSheetForm({
+    ...BLANK,
+    categoryId:
+      bill?.categoryId ??
+      chosenId ??
+      (forecast.stillToEnter[0] ?? categories[0])?.id ??
+      NEW_CATEGORY,
+    period: bill?.period ?? currentPeriod,
+    ...(bill && { amount: text.amount(bill.amountMinor), note: bill.note ?? '' }),
+  });
+  const { categoryId, newCategoryName, period, amount, note } = form.values;
+  const category = categoriesById.get(categoryId);
+  const isNewCategory = categoryId === NEW_CATEGORY;
+  const { minor: amountMinor, fault: amountFault } = parseTypedAmount(amount, text.language);
+  const hints = useBillHints({ category, period, amountMinor, exceptId: bill?.id });
+
+  // While saving, the new category comes to exist and would be its own duplicate.
+  const checksName = isNewCategory && !form.busy;
+  const faults = {
+    categoryName: checksName && nameFault(newCategoryName, MAX_CATEGORY_NAME_LENGTH, categories),
+    amount: amountFault,
+    note: noteFault(tidyNote(note)),
+  };
+
+  async function store() {
+    const owner = isNewCategory ? { newCategoryName } : { categoryId };
+    const draft = { id: bill?.id, ...owner, period, amountMinor, note };
+    const { bill: stored, result } = await write(saveBill, profile.id, draft);
+    if (category && category.id !== bill?.categoryId && !offeredIds.current.has(category.id)) {
+      offeredIds.current.add(category.id);
+      await offerToResume(category);
+    }
+    const receipt = text.t('editor.saved', {
+      amount: text.money(amountMinor),
+      name: category ? text.name(category) : newCategoryName.trim(),
+      period: text.period(period),
+    });
+    return { stored, result, message: result ? resultSentence(result, text) : receipt };
+  }
+
+  async function saveAndClose() {
+    const { message, result } = await store();
+    form.finish();
+    toast.show(message, result ? { duration: RESULT_TOAST_MS } : {});
+  }
+
+  async function saveAndContinue() {
+    const { stored, message } = await store();
+    const next = earlierEmptyPeriod(period, Object.keys(category?.actuals ?? {}));
+    form.restart({ ...BLANK, categoryId: stored.categoryId, period: next ?? period });
+    setLastSaved(message);
+  }
+
+  return {
+    ...form,
+    isNewCategory,
+    amountMinor,
+    hints,
+    lastSaved,
+    faultyField: Object.keys(faults).find((field) => faults[field]),
+    errors: Object.fromEntries(
+      Object.entries(faults).map(([field, fault]) => [field, form.messageFor(field, fault)]),
+    ),
+    save: () => form.submit(Object.values(faults), saveAndClose),
+    saveAndAddAnother: () => form.submit(Object.values(faults), saveAndContinue),
+    remove: () =>
+      form.run(async () => {
+        await deleteBill(bill.id, category);
+        form.finish();
+      }),
+  };
+}

@@ -1,0 +1,53 @@
+// The form that adds, renames, recolours and deletes a category.
+import { colorAt } from '@/constants/categoryColors';
+import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
+import { nameFault } from '@/core/names';
+import { confirm } from '@/device/confirm';
+import { addCategories, deleteCategory, updateCategory } from '@/storage/categories';
+import { useSheetForm } from './useSheetForm';
+
+export function useCategoryForm(categoryId) {
+  const { profile, categories, categoriesById } = useHousehold();
+  const { write } = useDatabase();
+  const text = useText();
+  const category = categoriesById.get(categoryId);
+  const form = useSheetForm({
+    name: category ? text.name(category) : '',
+    color: category?.color ?? colorAt(categories.length),
+  });
+  const { name, color } = form.values;
+  const others = categories.filter((other) => other !== category);
+  const fault = !form.busy && nameFault(name, MAX_CATEGORY_NAME_LENGTH, others);
+
+  async function save() {
+    const newName = name === form.saved.name ? undefined : name;
+    if (category) await write(updateCategory, category.id, { name: newName, color });
+    else await write(addCategories, profile.id, [{ name, color }]);
+    form.finish();
+  }
+
+  async function remove() {
+    const withRecords = category.billCount > 0;
+    const accepted = await confirm({
+      title: text.t('categories.deleteTitle', { name: text.name(category) }),
+      body: text.t(withRecords ? 'categories.deleteBilled' : 'categories.deleteEmpty', {
+        count: category.billCount,
+      }),
+      accept: text.t(withRecords ? 'categories.deleteWithRecords' : 'common.delete'),
+      decline: text.t('common.cancel'),
+    });
+    if (!accepted) return;
+    await write(deleteCategory, category.id, { withRecords });
+    form.finish();
+  }
+
+  return {
+    ...form,
+    nameError: form.messageFor('categoryName', fault),
+    save: () => form.submit([fault], save),
+    remove: () => form.run(remove),
+  };
+}

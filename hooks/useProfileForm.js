@@ -1,0 +1,56 @@
+// The form that adds, renames and deletes a profile.
+import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
+import { usePreferences } from '@/context/preferences';
+import { useText } from '@/context/text';
+import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
+import { nameFault } from '@/core/names';
+import { confirm } from '@/device/confirm';
+import { addProfile, deleteProfile, updateProfile } from '@/storage/profiles';
+import { useSheetForm } from './useSheetForm';
+
+export function useProfileForm(profileId) {
+  const { profile: active, profiles } = useHousehold();
+  const { setPreference } = usePreferences();
+  const { write } = useDatabase();
+  const text = useText();
+  const profile = profiles.find(({ id }) => id === profileId);
+  const form = useSheetForm({
+    name: profile ? text.name(profile) : '',
+    currency: (profile ?? active).currency,
+  });
+  const { name, currency } = form.values;
+  const fault = nameFault(name, MAX_PROFILE_NAME_LENGTH);
+
+  async function save() {
+    if (profile) {
+      const newName = name === form.saved.name ? undefined : name;
+      await write(updateProfile, profile.id, { name: newName, currency });
+      form.finish();
+    } else {
+      const added = await write(addProfile, { name, currency });
+      form.finish();
+      await setPreference('activeProfileId', added.id);
+    }
+  }
+
+  async function remove() {
+    const accepted = await confirm({
+      title: text.t('profiles.deleteTitle', { name: text.name(profile) }),
+      body: text.t('profiles.deleteBody'),
+      accept: text.t('common.delete'),
+      decline: text.t('common.cancel'),
+    });
+    if (!accepted) return;
+    await write(deleteProfile, profile.id);
+    form.finish();
+  }
+
+  return {
+    ...form,
+    isLast: profiles.length === 1,
+    nameError: form.messageFor('profileName', fault),
+    save: () => form.submit([fault], save),
+    remove: () => form.run(remove),
+  };
+}
