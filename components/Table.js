@@ -3,18 +3,20 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, space, type } from '@/constants/theme';
 import { Text } from './Text';
 
+const LONGEST_LABEL = 13;
 const CHARACTER_WIDTH = 0.64 * type.caption.fontSize;
 
 // Text may wrap between words, but an amount never breaks: past that the table scrolls sideways.
 const longestWord = (cells) =>
-  Math.max(...cells.flatMap((cell = '') => cell.split(' ').map((word) => word.length)));
+  Math.max(...cells.flatMap((cell) => cell.split(' ').map((word) => word.length)));
 
 export function Table({ header, rows, footer, testID }) {
   const { fontScale } = useWindowDimensions();
   const all = [header, ...rows, ...(footer ? [footer] : [])];
-  const widths = header.map(
-    (_, column) => longestWord(all.map((cells) => cells[column])) * CHARACTER_WIDTH * fontScale,
-  );
+  const widths = header.map((_, column) => {
+    const length = longestWord(all.map((cells) => cells[column]));
+    return (column === 0 ? Math.min(length, LONGEST_LABEL) : length) * CHARACTER_WIDTH * fontScale;
+  });
 
   function drawRow(cells, index) {
     const isEdge = cells === header || cells === footer;

@@ -10,8 +10,6 @@ import { ADD_BUTTON_CLEARANCE } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TOAST_MS = 4000;
-
 function Toast({ message, type, data: action, onHide }) {
   const width = Math.min(useWindowDimensions().width, size.widestContent) - 2 * space.lg;
   const isError = type === 'danger';
@@ -26,11 +24,7 @@ function Toast({ message, type, data: action, onHide }) {
   }
 
   return (
-    <View
-      testID="toast"
-      pointerEvents={action ? 'auto' : 'none'}
-      style={[styles.toast, { width }, isError && styles.error]}
-    >
+    <View testID="toast" style={[styles.toast, { width }, isError && styles.error]}>
       <Announced tone="onDark" urgent={isError} style={[layout.fill, styles.message]}>
         {message}
       </Announced>
@@ -49,7 +43,6 @@ export function ToastHost({ children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ToastProvider
-      duration={TOAST_MS}
       animationDuration={0}
       swipeEnabled={false}
       offsetBottom={bottom + size.tabBar + ADD_BUTTON_CLEARANCE - space.sm}

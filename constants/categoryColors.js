@@ -2,9 +2,9 @@
 export const CATEGORY_COLORS = {
   orange: '#EF6C00',
   blue: '#1E88E5',
-  red: '#E53935',
   purple: '#8E24AA',
   green: '#388E3C',
+  red: '#E53935',
   teal: '#00897B',
   pink: '#D81B60',
   grey: '#607D8B',

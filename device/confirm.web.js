@@ -20,7 +20,7 @@ export function confirm({ title, body, accept, decline, destructive = true }) {
   const dialog = element(
     'dialog',
     { role: 'alertdialog', ariaLabel: title },
-    `width: 300px; padding: ${space.lg}px; border: 0; border-radius: ${radius.sheet}px;
+    `box-sizing: border-box; width: 320px; padding: ${space.lg}px; border: 0; border-radius: ${radius.sheet}px;
      color: ${colors.text}; overflow-wrap: anywhere; box-shadow: 0 0 0 100vmax ${colors.backdrop}`,
     [
       element('h2', { textContent: title }, `margin: 0; font: 18px ${fonts.heading}`),

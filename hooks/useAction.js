@@ -1,11 +1,11 @@
 // Running what the user asked for, with its failure shown and a second tap ignored.
 import { useCallback, useRef, useState } from 'react';
-import { useToast } from 'react-native-toast-notifications';
 import { useText } from '@/context/text';
+import { useToasts } from './useToasts';
 
 /** Returns `attempt(work)`, which shows a failure as a toast and says whether the work was done. */
 export function useAttempt(fallback) {
-  const toast = useToast();
+  const toasts = useToasts();
   const text = useText();
   return useCallback(
     async (work) => {
@@ -13,11 +13,11 @@ export function useAttempt(fallback) {
         await work();
         return true;
       } catch (error) {
-        toast.show(text.error(error, fallback), { type: 'danger' });
+        toasts.warn(text.error(error, fallback));
         return false;
       }
     },
-    [toast, text, fallback],
+    [toasts, text, fallback],
   );
 }
 

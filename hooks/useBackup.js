@@ -1,6 +1,5 @@
 // Making a backup, and restoring one after it has been checked and confirmed.
 import { useState } from 'react';
-import { useToast } from 'react-native-toast-notifications';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
 import { nextPaint } from '@/device/clock';
@@ -9,10 +8,11 @@ import { pickFile } from '@/device/files';
 import { replaceEverything } from '@/storage/backups';
 import { checkBackupSize, readBackup, shareBackup } from '@/transfer/backup';
 import { useAction } from './useAction';
+import { useToasts } from './useToasts';
 
 export function useBackup() {
   const database = useDatabase();
-  const toast = useToast();
+  const toasts = useToasts();
   const text = useText();
   const backingUp = useAction('exporter.failed');
   const restoring = useAction('backups.failed');
@@ -35,7 +35,7 @@ export function useBackup() {
     if (!accepted) return;
     setProgress(0);
     await database.write(replaceEverything, data, setProgress).finally(() => setProgress(null));
-    toast.show(text.t('backups.restored'));
+    toasts.tell(text.t('backups.restored'));
   }
 
   return {

@@ -1,6 +1,5 @@
 // The bill editor's form, for adding and for editing.
 import { useRef, useState } from 'react';
-import { useToast } from 'react-native-toast-notifications';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
@@ -14,17 +13,17 @@ import { useBillHints } from './useBillHints';
 import { useCategorySettings } from './useCategorySettings';
 import { useDeleteBill } from './useDeleteBill';
 import { useSheetForm } from './useSheetForm';
+import { useToasts } from './useToasts';
 
 export const NEW_CATEGORY = 'new';
 
 const BLANK = { newCategoryName: '', amount: '', note: '' };
-const RESULT_TOAST_MS = 7000;
 
 export function useBillForm({ bill, categoryId: chosenId }) {
   const { profile, categories, categoriesById, currentPeriod, forecast } = useHousehold();
   const { write } = useDatabase();
   const text = useText();
-  const toast = useToast();
+  const toasts = useToasts();
   const deleteBill = useDeleteBill();
   const { offerToResume } = useCategorySettings();
   const offeredIds = useRef(new Set());
@@ -67,13 +66,13 @@ export function useBillForm({ bill, categoryId: chosenId }) {
       name: category ? text.name(category) : newCategoryName.trim(),
       period: text.period(period),
     });
-    return { stored, result, message: result ? resultSentence(result, text) : receipt };
+    return { stored, message: result ? resultSentence(result, text) : receipt };
   }
 
   async function saveAndClose() {
-    const { message, result } = await store();
+    const { message } = await store();
     form.finish();
-    toast.show(message, result ? { duration: RESULT_TOAST_MS } : {});
+    toasts.tell(message);
   }
 
   async function saveAndContinue() {

@@ -1,17 +1,15 @@
 // Deleting a bill, with a toast that can put that very bill back.
 import { useCallback } from 'react';
-import { useToast } from 'react-native-toast-notifications';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
 import { deleteBill, restoreBill } from '@/storage/bills';
 import { useAttempt } from './useAction';
-
-const UNDO_MS = 4000;
+import { useToasts } from './useToasts';
 
 export function useDeleteBill() {
   const { write } = useDatabase();
   const attempt = useAttempt();
-  const toast = useToast();
+  const toasts = useToasts();
   const text = useText();
 
   return useCallback(
@@ -23,11 +21,8 @@ export function useDeleteBill() {
         amount: text.money(bill.amountMinor),
       });
       const undo = () => attempt(() => write(restoreBill, bill));
-      toast.show(message, {
-        duration: UNDO_MS,
-        data: { label: text.t('records.undo'), onPress: undo },
-      });
+      toasts.offerUndo(message, { label: text.t('records.undo'), onPress: undo });
     },
-    [write, attempt, toast, text],
+    [write, attempt, toasts, text],
   );
 }

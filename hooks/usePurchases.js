@@ -1,12 +1,12 @@
 // Buying and restoring Pro, with each outcome told to the user.
-import { useToast } from 'react-native-toast-notifications';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
 import { useAction } from './useAction';
+import { useToasts } from './useToasts';
 
 export function usePurchases() {
   const pro = usePro();
-  const toast = useToast();
+  const toasts = useToasts();
   const { t } = useText();
   const [buying, restoring] = [useAction(), useAction()];
   return {
@@ -15,7 +15,7 @@ export function usePurchases() {
     buy: () => buying.run(pro.buy),
     restore: () =>
       restoring.run(async () => {
-        toast.show(t((await pro.restore()) ? 'pro.active' : 'pro.nothingToRestore'));
+        toasts.tell(t((await pro.restore()) ? 'pro.active' : 'pro.nothingToRestore'));
       }),
   };
 }

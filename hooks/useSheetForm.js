@@ -1,9 +1,10 @@
 // What every form in a sheet does: hold its fields, save once, and ask before losing changes.
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useText } from '@/context/text';
 import { confirm } from '@/device/confirm';
 import { useAction } from './useAction';
+import { useToasts } from './useToasts';
 
 export function useSheetForm(initialValues) {
   const navigation = useNavigation();
@@ -14,6 +15,10 @@ export function useSheetForm(initialValues) {
   const [submitted, setSubmitted] = useState(false);
   // The sheet still takes taps while it slides away.
   const finished = useRef(false);
+
+  // An earlier message would cover the form.
+  const { clearMessage } = useToasts();
+  useEffect(clearMessage, [clearMessage]);
 
   const hasChanges = Object.keys(values).some((name) => values[name] !== saved[name]);
   usePreventRemove(hasChanges, async ({ data }) => {

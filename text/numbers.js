@@ -20,9 +20,12 @@ export function numberFormats(language, currency) {
     return language === 'tr' ? `%${figure}` : `${figure}%`;
   }
 
+  // The word joiner keeps a line from breaking between the minus and a leading percent sign.
+  const minus = language === 'tr' ? '−\u2060' : '−';
+
   function signedPercent(value, decimals = 1) {
     const figure = percent(value, decimals);
-    return /[1-9]/.test(figure) ? (value > 0 ? '+' : '−') + figure : figure;
+    return /[1-9]/.test(figure) ? (value > 0 ? '+' : minus) + figure : figure;
   }
 
   // The symbol is added here because Hermes ignores `narrowSymbol` and would write "TRY".

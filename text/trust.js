@@ -4,7 +4,7 @@ import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
 import { missOf } from '@/core/forecast/replay';
 
 export const confidenceText = (score, text) =>
-  `${score} · ${text.t(`confidence.${confidenceLabel(score)}`)}`;
+  `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
 
 export const rangeText = ({ lowMinor, highMinor }, format) =>
   `${format(lowMinor)} – ${format(highMinor)}`;

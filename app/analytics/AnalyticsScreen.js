@@ -56,7 +56,9 @@ export function AnalyticsScreen() {
         value={`${text.monthName(monthOf(costliest.period))}, ${text.money(costliest.amountMinor)}`}
         isSum
       />
-      <Hint>{t('analytics.averageOver', { count: figures.billedMonthCount })}</Hint>
+      <Hint>
+        {t('analytics.averageOver', { count: figures.billedMonthCount, year: years[at] })}
+      </Hint>
       <Section title={t('analytics.monthlyTotals')}>
         <MonthlyBars
           months={figures.months.map((month) => ({ ...month, kind: 'billed' }))}

@@ -28,7 +28,7 @@ export function ForecastCard({ category, outlook, suggestions, budget }) {
           <Text variant="strong" style={layout.shrink}>
             {text.name(category)}
           </Text>
-          <Text variant="strong" style={isDue && styles.amount}>
+          <Text variant="strong" style={[styles.end, isDue && styles.amount]}>
             {isDue ? text.money(forecast.forecastMinor) : status}
           </Text>
         </View>
@@ -63,6 +63,7 @@ export function ForecastCard({ category, outlook, suggestions, budget }) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   figures: { gap: space.sm, padding: space.lg },
+  end: { marginLeft: 'auto' },
   amount: { fontSize: 20, lineHeight: 26 },
   suggestion: { padding: space.sm, paddingTop: 0 },
 });

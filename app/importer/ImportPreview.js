@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { Section } from '@/components/Screen';
-import { Hint, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { Figure } from '@/components/Working';
 import { useText } from '@/context/text';
 import { DUPLICATE_POLICIES } from '@/core/importPlan';
@@ -52,9 +52,6 @@ export function ImportPreview({ bills, errors, plan, policy, onPolicy }) {
         hint={count > 0 ? t(`importer.effect.${policy}`, { count }) : t('importer.noDuplicates')}
       />
       <NewCategories plan={plan} />
-      <Hint>
-        {t('importer.previewCount', { written: plan.written.length, errors: errors.length })}
-      </Hint>
       {firstRows.map((entry, index) =>
         entry.code ? (
           <RowProblem key={index} {...entry} />

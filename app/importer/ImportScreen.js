@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Hint, Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { useImport } from '@/hooks/useImport';
 import { ColumnMapping } from './ColumnMapping';
@@ -72,6 +72,14 @@ export function ImportScreen({ navigation }) {
         kind={isQuestion(problem) ? 'caution' : 'error'}
         message={problem && text.error(problem, 'importer.readFailed')}
       />
+      {source.table && preview.plan && (
+        <Hint>
+          {t('importer.previewCount', {
+            written: preview.plan.written.length,
+            errors: preview.errors.length,
+          })}
+        </Hint>
+      )}
       {isQuestion(problem) ? (
         <Answers job={job} problem={problem} />
       ) : (

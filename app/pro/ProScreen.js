@@ -28,7 +28,13 @@ export function ProScreen({ back = true }) {
   const { t } = useText();
   const { isPro, getProduct } = usePro();
   const purchases = usePurchases();
-  const product = useQuery({ queryKey: ['product'], queryFn: getProduct, throwOnError: false });
+  // Static, so that a write never waits for the store to answer again.
+  const product = useQuery({
+    queryKey: ['product'],
+    queryFn: getProduct,
+    staleTime: 'static',
+    throwOnError: false,
+  });
 
   const footer = isPro ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />

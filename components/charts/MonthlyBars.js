@@ -6,7 +6,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { layout } from '@/constants/layout';
 import { tintOf } from '@/constants/categoryColors';
-import { colors } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { monthOf } from '@/core/periods';
 import { Disclosure } from '../Disclosure';
@@ -46,7 +46,7 @@ function Bar({ kind, color, selected, x, bottom, width, height }) {
 function Legend({ kinds, color }) {
   const { t } = useText();
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, { columnGap: space.lg }]}>
       {kinds.map((kind) => (
         <View key={kind} style={layout.row}>
           <Svg width={10} height={22} aria-hidden>

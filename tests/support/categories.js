@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '@/core/forecast/outlook';
-import { periodsFrom } from '@/core/periods';
+import { MAX_AMOUNT_MINOR } from '@/core/limits';
+import { addMonths, periodsFrom } from '@/core/periods';
 
 /** A category as the engine reads it, with one bill in each month of `actuals`. */
 export const categoryWith = (actuals, fields = {}) => ({
@@ -18,3 +20,15 @@ export const monthsFrom = (first, amounts) =>
       .map((period, at) => [period, amounts[at]])
       .filter(([, amount]) => amount !== null),
   );
+
+const amount = fc.oneof(
+  { weight: 6, arbitrary: fc.integer({ min: 8000, max: 12_000 }) },
+  { weight: 2, arbitrary: fc.integer({ min: 0, max: MAX_AMOUNT_MINOR }) },
+  { weight: 1, arbitrary: fc.constant(0) },
+);
+
+/** Actuals that end by 2026-12: ordinary, zero and huge amounts, with gaps. */
+export const anyActuals = fc
+  .array(fc.option(amount, { freq: 8 }), { minLength: 1, maxLength: 60, size: 'max' })
+  .map((amounts) => monthsFrom(addMonths('2027-01', -amounts.length), amounts))
+  .filter((actuals) => Object.keys(actuals).length > 0);

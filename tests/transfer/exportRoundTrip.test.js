@@ -1,4 +1,3 @@
-import './import/phoneDecoder';
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { tidyName } from '@/core/names';

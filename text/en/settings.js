@@ -71,7 +71,7 @@ export const analytics = {
   monthlyTotals: 'Monthly totals',
   average: 'Monthly average',
   averageOver_one: 'Averages use the 1 month that has bills.',
-  averageOver_other: 'Averages use only months that have bills: {{count}} in this year.',
+  averageOver_other: 'Averages use only months that have bills: {{count}} in {{year}}.',
   costliest: 'Most expensive month',
   byCategory: 'A month, by category',
   min: 'Min',

@@ -153,7 +153,7 @@ export const suggestion = {
   },
   stopped: {
     why: 'Diğer faturalar gelmeye devam ederken {{period}} sonrasında bu fatura gelmedi. Sona mı erdi?',
-    accept: 'Sona erdi',
+    accept: 'Sona erdi olarak işaretle',
   },
   recent: {
     why: 'Son faturalar izlenseydi, son {{count}} faturanızda sapma {{standard}} yerine {{recent}} olurdu.',

@@ -71,7 +71,8 @@ export const analytics = {
   monthlyTotals: 'Aylık toplamlar',
   average: 'Aylık ortalama',
   averageOver_one: 'Ortalamalar, faturası olan 1 ayı kullanır.',
-  averageOver_other: 'Ortalamalar yalnızca faturası olan ayları kullanır: bu yılda {{count}} ay.',
+  averageOver_other:
+    'Ortalamalar yalnızca faturası olan ayları kullanır: {{year}} yılında {{count}} ay.',
   costliest: 'En pahalı ay',
   byCategory: 'Kategoriye göre aylık tutar',
   min: 'En az',

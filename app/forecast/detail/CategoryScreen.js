@@ -1,6 +1,6 @@
 // Category detail: the forecast, why, how far to trust it, and its settings.
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SummaryCard } from '@/components/Card';
 import { MonthlyBars } from '@/components/charts/MonthlyBars';
 import { Screen, Section } from '@/components/Screen';
@@ -30,7 +30,7 @@ function Headline({ outlook: { forecast, range }, summary }) {
         testID="detail-forecast"
       >
         <LikelyRange range={range} style={layout.centered} />
-        <View style={[layout.wrap, { justifyContent: 'center' }]}>
+        <View style={[layout.wrap, styles.facts]}>
           <ChangePill forecast={forecast} />
           <ConfidencePill forecast={forecast} />
         </View>
@@ -113,3 +113,5 @@ export function CategoryScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ facts: { justifyContent: 'center' } });

@@ -2,7 +2,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
 import { openTable, readBills, suggestMapping } from '@/transfer/import';
-import './phoneDecoder';
 
 export const CURRENT_PERIOD = '2027-01';
 export const HEADER = ['Date', 'Category', 'Amount'];

@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import { forecastFor } from '@/core/forecast/forecast';
+import { monthlyActuals, toHistory } from '@/core/forecast/history';
+import { outlookFor } from '@/core/forecast/outlook';
+import { ALL_MONTHS } from '@/core/periods';
+import { anyActuals, categoryWith } from '../support/categories';
+
+const outlookOf = (bills) => outlookFor(categoryWith(monthlyActuals(bills)), '2027-01');
+const anyBills = anyActuals.map(toHistory);
+
+test('the order of bills never changes a result', () => {
+  const shuffled = anyBills.chain((bills) =>
+    fc.tuple(fc.constant(bills), fc.shuffledSubarray(bills, { minLength: bills.length })),
+  );
+  fc.assert(
+    fc.property(shuffled, ([bills, reordered]) => {
+      expect(outlookOf(reordered)).toEqual(outlookOf(bills));
+    }),
+  );
+});
+
+test('splitting a bill in two never changes a result', () => {
+  fc.assert(
+    fc.property(anyBills, fc.nat(), fc.nat(), (bills, index, cut) => {
+      const bill = bills[index % bills.length];
+      const part = cut % (bill.amountMinor + 1);
+      const halves = [part, bill.amountMinor - part].map((amountMinor) => ({
+        ...bill,
+        amountMinor,
+      }));
+      expect(outlookOf([...bills.filter((each) => each !== bill), ...halves])).toEqual(
+        outlookOf(bills),
+      );
+    }),
+  );
+});
+
+test('no history or setting gives NaN, a fraction of a cent or a negative amount', () => {
+  const settings = fc.record({
+    followsRecent: fc.boolean(),
+    billingMonths: fc.subarray(ALL_MONTHS),
+  });
+  function check(value, key) {
+    if (value && typeof value === 'object')
+      return Object.entries(value).every(([name, inner]) => check(inner, name));
+    if (typeof value !== 'number') return true;
+    if (/^(confidence|score)$/.test(key))
+      return Number.isInteger(value) && value >= 0 && value <= 100;
+    return /minor$/i.test(key) ? Number.isInteger(value) && value >= 0 : Number.isFinite(value);
+  }
+  fc.assert(
+    fc.property(anyActuals, settings, (actuals, fields) =>
+      check(outlookFor(categoryWith(actuals, fields), '2027-01')),
+    ),
+    { numRuns: 500 },
+  );
+});
+
+test('a forecast ignores its own month and later ones', () => {
+  fc.assert(
+    fc.property(anyBills, fc.nat(), fc.boolean(), (history, index, followsRecent) => {
+      const at = index % history.length;
+      const { period } = history[at];
+      expect(forecastFor(history, period, followsRecent)).toEqual(
+        forecastFor(history.slice(0, at), period, followsRecent),
+      );
+    }),
+  );
+});

@@ -1,0 +1,113 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import * as trust from '@/text/trust';
+import { launch, tap, tapButton, wait } from '../support/phone';
+
+const withMarchGas = (home) => home.add('Gas', '2026-03', 20_000);
+const snapshotPeriods = async (home) =>
+  (await home.category('Gas')).snapshots.map(({ period }) => period);
+
+describe('the month turns over', () => {
+  test('while the app is open', async () => {
+    jest.setSystemTime(new Date('2026-03-31T23:59:30'));
+    const home = await launch(withMarchGas);
+    expect(screen.getByText('Forecast for April 2026')).toBeVisible();
+    await wait(31_000);
+    expect(screen.getByText('Forecast for May 2026')).toBeVisible();
+    expect(await snapshotPeriods(home)).toEqual(['2026-04', '2026-05']);
+  });
+
+  test('after months in the background, with no forecast made up for those months', async () => {
+    const home = await launch(withMarchGas);
+    jest.setSystemTime(new Date('2026-08-02T09:00'));
+    await act(async () =>
+      AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change')[1]('active'),
+    );
+    await wait();
+    expect(screen.getByText('Forecast for September 2026')).toBeVisible();
+    expect(await snapshotPeriods(home)).toEqual(['2026-04', '2026-09']);
+  });
+});
+
+describe('failures', () => {
+  test('a database that will not open gets a screen', async () => {
+    await launch(({ connection }) => {
+      connection.beforeStatement = () => {
+        throw new Error('File is not a database');
+      };
+    });
+    expect(screen.getByText(/Nothing has been deleted or reset/)).toBeVisible();
+  });
+
+  test('a newer database gets a screen and keeps its bills', async () => {
+    const home = await launch(async (newer) => {
+      await withMarchGas(newer);
+      await newer.connection.execAsync('PRAGMA user_version = 99');
+    });
+    expect(screen.getByText(/saved by a newer version/)).toBeVisible();
+    expect((await home.dump()).bills).toHaveLength(1);
+  });
+
+  test('a rendering error gets a screen with a retry', async () => {
+    const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const broken = jest.spyOn(trust, 'confidenceText').mockImplementation(() => {
+      throw new Error('Broken');
+    });
+    await launch(withMarchGas);
+    expect(screen.getByText('This screen could not be shown')).toBeVisible();
+    broken.mockRestore();
+    await tapButton('Try again');
+    expect(screen.getByTestId('forecast-total')).toHaveTextContent('$200.00');
+    silenced.mockRestore();
+  });
+});
+
+describe('Pro', () => {
+  const UNAVAILABLE = 'Store unavailable, try again later';
+  const refuse = () => Promise.reject(new Error('Offline'));
+
+  async function openAnalytics(outcomes, prepare) {
+    globalThis.billingOutcomes = outcomes;
+    await launch(prepare);
+    await tap(screen.getByTestId('tab-analytics'));
+  }
+
+  test.each([
+    ['cancelled', () => 'cancelled', 0],
+    ['unavailable', () => 'unavailable', 1],
+    ['refused', refuse, 1],
+  ])('a purchase that is %s leaves Pro locked', async (_, purchase, messages) => {
+    await openAnalytics({ purchase });
+    await tap(screen.getByTestId('pro-buy'));
+    expect(screen.getByTestId('pro-buy')).not.toBeBusy();
+    expect(screen.queryAllByText(UNAVAILABLE)).toHaveLength(messages);
+  });
+
+  test('a slow store spins for 15 seconds, and a purchase that lands later still unlocks', async () => {
+    await openAnalytics({
+      purchase: () => new Promise((resolve) => setTimeout(resolve, 20_000, 'purchased')),
+    });
+    await tap(screen.getByTestId('pro-buy'));
+    await wait(14_800);
+    expect(screen.getByTestId('pro-buy')).toBeBusy();
+    await wait(200);
+    expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
+    await wait(5000);
+    expect(screen.getByTestId('analytics-total')).toBeVisible();
+  });
+
+  test('an unreachable store keeps the cached entitlement', async () => {
+    await openAnalytics({ getEntitlement: refuse }, () =>
+      AsyncStorage.setItem('proUnlocked', 'true'),
+    );
+    expect(screen.getByTestId('analytics-total')).toBeVisible();
+  });
+
+  test('after a reinstall the data is kept, and Restore unlocks it', async () => {
+    await openAnalytics({ restore: () => true }, withMarchGas);
+    await tapButton('Restore purchases');
+    expect(screen.getByTestId('analytics-total')).toHaveTextContent('$200.00');
+    expect(await AsyncStorage.getAllKeys()).toEqual(['proUnlocked']);
+  });
+});
