@@ -2,8 +2,12 @@
 // and two overlapping transactions both fail yet leave rows, so nothing may run side by side.
 import { periodOfDate } from '@/core/periods';
 
-// Without recursive triggers, INSERT OR REPLACE would delete a frozen snapshot unchecked.
-const CONNECTION_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA recursive_triggers = ON;';
+const CONNECTION_SETTINGS = `
+  PRAGMA foreign_keys = ON;
+  -- Without this, INSERT OR REPLACE would delete a frozen snapshot unchecked.
+  PRAGMA recursive_triggers = ON;
+  -- Up to 32 MB. With the default 2 MB, a large import keeps writing out and rereading its indexes.
+  PRAGMA cache_size = -32000;`;
 
 /** What a repository function gets as `db`: the connection, and one moment for the whole job. */
 const handleOn = (connection, moment) => ({
