@@ -1,13 +1,17 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list'];
+const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'xlsx'];
 
 module.exports = {
   preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   setupFiles: ['<rootDir>/tests/support/setup.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // The build of xlsx that the app ships.
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^xlsx$': '<rootDir>/node_modules/xlsx/xlsx.mjs',
+  },
+  transform: { ...transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),

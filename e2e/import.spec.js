@@ -4,13 +4,13 @@ import { expect, inBothLanguages, test } from './support/test';
 
 const sample = (name) => `tests/cases/import/${name}`;
 
-function workbookOf(rows) {
+function workbookOf(rows, bookType = 'xlsx') {
   const book = utils.book_new(utils.aoa_to_sheet([['Nothing here']]), 'Cover');
   utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'Bills');
   return {
-    name: 'bills.xlsx',
+    name: `bills.${bookType}`,
     mimeType: 'application/octet-stream',
-    buffer: write(book, { type: 'buffer' }),
+    buffer: write(book, { type: 'buffer', bookType }),
   };
 }
 
@@ -54,6 +54,20 @@ inBothLanguages(() => {
     await app.back();
     await expect(app.words(app.t('records.empty'))).toBeVisible();
   });
+});
+
+test('an .xls keeps its Turkish letters', async ({ app }) => {
+  await app.open('2027-01-06');
+  await app.previewImport(
+    workbookOf(
+      [
+        ['Tarih', 'Kategori', 'Tutar'],
+        [46_082, 'Çöp Aidatı', 12.5],
+      ],
+      'xls',
+    ),
+  );
+  await expect(app.id('preview-row')).toContainText('Çöp Aidatı, Mar 2026$12.50');
 });
 
 test('a column per bill is mapped on the screen', async ({ app }) => {

@@ -17,7 +17,7 @@ buildSync({
   outfile: draft,
   bundle: true,
   platform: 'node',
-  external: ['xlsx', 'sql.js', 'esbuild', '@playwright/test'],
+  external: ['esbuild', '@playwright/test'],
 });
 renameSync(draft, bundle);
 require(bundle);

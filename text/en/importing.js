@@ -16,6 +16,7 @@ export const importing = {
     'This file is not text, or its encoding cannot be recognised. Save it again as CSV UTF-8 or .xlsx.',
   encoding:
     'The text encoding of this file is not UTF-8, so some letters would be garbled. Choose Turkish (windows-1254) or Western (windows-1252).',
+  excel95: 'This file is in the Excel 95 format. Save it as .xlsx or .csv, and import that.',
   password: 'This workbook is protected by a password. Save a copy without one, and import that.',
   damaged: 'This workbook is damaged or cut off. Download or save it again.',
   openQuote:

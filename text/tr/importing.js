@@ -15,6 +15,7 @@ export const importing = {
     'Bu dosya metin değil ya da kodlaması tanınmıyor. CSV UTF-8 ya da .xlsx olarak yeniden kaydedin.',
   encoding:
     'Bu dosyanın metin kodlaması UTF-8 olmadığı için bazı harfler bozuk çıkar. Türkçe (windows-1254) ya da Batı Avrupa (windows-1252) kodlamasını seçin.',
+  excel95: 'Bu dosya Excel 95 biçiminde. .xlsx ya da .csv olarak kaydedip onu içe aktarın.',
   password: 'Bu çalışma kitabı parolayla korunuyor. Parolasız bir kopyasını kaydedip onu aktarın.',
   damaged: 'Bu çalışma kitabı bozuk ya da yarım kalmış. Yeniden indirin ya da kaydedin.',
   openQuote:

@@ -10,8 +10,7 @@ const WRITE_OPTIONS = { type: 'array', bookType: 'xlsx', bookSST: true, compress
 const textCell = (value) => ({ t: 's', v: value.replace(/_(?=x[\da-f]{4})/gi, '_x005F_') });
 
 export function billsAsXlsx(rows, text) {
-  // Loaded here, to keep its 0.9 MB out of start-up.
-  const { utils, write } = require('xlsx');
+  const { utils, write } = require('../xlsx');
   const cells = rows.map(({ period, category, amountMinor, note }) => [
     textCell(period),
     textCell(category),

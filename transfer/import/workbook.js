@@ -15,11 +15,20 @@ const READ_OPTIONS = {
   cellFormula: false,
 };
 
-// Required on first use, to keep its 0.9 MB out of start-up.
-const xlsx = () => require('xlsx');
+const xlsx = () => require('../xlsx');
+
+// Excel 95 keeps its sheets in "Book", and its text in a code page, which would come out garbled.
+function refuseExcel95(bytes) {
+  const { CFB } = xlsx();
+  const container = CFB.read(bytes, { type: 'array' });
+  if (CFB.find(container, '/Book') && !CFB.find(container, '/Workbook')) {
+    throw new Refusal('importing.excel95');
+  }
+}
 
 function parse(bytes, format) {
   try {
+    if (format === 'xls') refuseExcel95(bytes);
     return xlsx().read(format === 'xlsx' ? inflateWorkbook(bytes) : bytes, { ...READ_OPTIONS });
   } catch (error) {
     if (error instanceof Refusal) throw error;

@@ -47,6 +47,7 @@ test.each([
   ['other binary data', 'notText', () => binary('bills.csv', '\x7f\0\x01\xfe')],
   ['text named .xlsx', 'notWorkbook', () => named('bills.XLSX', csv('2026-03,Gas,5'))],
   ['a workbook named .csv', 'notCsv', () => named('bills.csv', workbook(BILLS))],
+  ['an Excel 95 file', 'excel95', () => named('bills.xls', workbook(BILLS, { bookType: 'biff5' }))],
   ['a locked .xlsx', 'password', lockedXlsx],
   ['a locked .xls', 'password', lockedXls],
 ])('%s is refused as %s', async (_, key, makeFile) => {
