@@ -1,8 +1,11 @@
 // The Forecast tab: next month's total, what is still to enter, and a card per category.
-import { AddButton } from '@/components/Button';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/Button';
 import { Pill, SummaryCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useBudgets } from '@/hooks/useBudgets';
@@ -12,6 +15,11 @@ import { NoBillsYet } from '../NoBillsYet';
 import { ProBadge } from '../pro/proOnly';
 import { ForecastCard } from './ForecastCard';
 import { StillToEnter } from './StillToEnter';
+
+// Most homes have fewer categories than this; the rest are drawn as they scroll near.
+const CARDS_DRAWN_AT_ONCE = 16;
+
+const Gap = () => <View style={styles.gapAbove} />;
 
 export function ForecastScreen({ navigation }) {
   const { profile, forecast } = useHousehold();
@@ -39,29 +47,50 @@ export function ForecastScreen({ navigation }) {
   return (
     <Screen
       title={text.name(profile)}
+      scrolls={false}
       floating={
         <AddButton label={text.t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />
       }
     >
-      <SummaryCard
-        caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
-        figure={text.money(total.forecastMinor)}
-        testID="forecast-total"
-      >
-        <Pill label={trust} />
-      </SummaryCard>
-      <OverrunBanner budgets={budgets} />
-      <StillToEnter />
-      {entries.map((entry) => (
-        <ForecastCard key={entry.category.id} {...entry} budget={budgets.get(entry.category.id)} />
-      ))}
-      <ListRow
-        icon="calendar-outline"
-        label={text.t('projection.title')}
-        detail={text.t('projection.household')}
-        badge={<ProBadge />}
-        onPress={() => navigation.navigate('YearAhead')}
+      <FlatList
+        data={entries}
+        keyExtractor={(entry) => entry.category.id}
+        renderItem={({ item }) => <ForecastCard {...item} budget={budgets.get(item.category.id)} />}
+        windowSize={5}
+        initialNumToRender={CARDS_DRAWN_AT_ONCE}
+        ItemSeparatorComponent={Gap}
+        contentContainerStyle={styles.list}
+        ListHeaderComponentStyle={[layout.stack, styles.gapBelow]}
+        ListFooterComponentStyle={styles.gapAbove}
+        ListHeaderComponent={
+          <>
+            <SummaryCard
+              caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
+              figure={text.money(total.forecastMinor)}
+              testID="forecast-total"
+            >
+              <Pill label={trust} />
+            </SummaryCard>
+            <OverrunBanner budgets={budgets} />
+            <StillToEnter />
+          </>
+        }
+        ListFooterComponent={
+          <ListRow
+            icon="calendar-outline"
+            label={text.t('projection.title')}
+            detail={text.t('projection.household')}
+            badge={<ProBadge />}
+            onPress={() => navigation.navigate('YearAhead')}
+          />
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gapAbove: { paddingTop: space.md },
+  gapBelow: { paddingBottom: space.md },
+  list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+});

@@ -10,8 +10,8 @@ export const totalMiss = (months) => sum(months.map(missOf));
 export const totalBilled = (months) => sum(months.map((month) => month.actualMinor));
 
 /** `{ period, forecastMinor, actualMinor }` for the last months, oldest first. */
-export function replay(history, followsRecent) {
-  const first = Math.max(1, history.length - REPLAYED_MONTHS);
+export function replay(history, followsRecent, count = REPLAYED_MONTHS) {
+  const first = Math.max(1, history.length - count);
   return history.slice(first).map(({ period, amountMinor }, offset) => ({
     period,
     forecastMinor: estimate(history.slice(0, first + offset), period, followsRecent).minor,

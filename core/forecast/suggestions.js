@@ -12,7 +12,7 @@ export const MISSED_MONTHS_TO_STOP = 3;
 /** The evidence for following recent bills, or null if it would not clearly have helped. */
 export function caseForRecent(history) {
   const [standard, recent] = [false, true].map((followsRecent) =>
-    replay(history, followsRecent).slice(-COMPARED_MONTHS.most),
+    replay(history, followsRecent, COMPARED_MONTHS.most),
   );
   const [standardMiss, recentMiss] = [totalMiss(standard), totalMiss(recent)];
   const billedMinor = totalBilled(standard);
