@@ -46,7 +46,7 @@ function Started({ store, error }) {
 export function App() {
   const [started, setStarted] = useState(null);
   useEffect(() => {
-    startUp().then(setStarted).then(SplashScreen.hideAsync);
+    startUp().then(setStarted);
   }, []);
 
   if (!started) return null;

@@ -13,7 +13,7 @@ export function NoBillsYet(props) {
       <Button
         kind="soft"
         icon="download-outline"
-        label={t('importer.title')}
+        label={t('importScreen.title')}
         onPress={() => navigate('Import')}
       />
     </EmptyState>

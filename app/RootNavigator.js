@@ -1,5 +1,6 @@
 // The tabs, with the pages and sheets that open over them from more than one place.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { colors } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useMonthTurnover } from '@/hooks/useMonthTurnover';
@@ -18,14 +19,18 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 const RootStack = stackOf(
   { Tabs, Import: ImportScreen, Budgets: proOnly(BudgetsScreen), Pro: ProScreen },
-  { BillSheet, CategorySheet, ProfileSheet, BudgetSheet },
+  { BillSheet, CategorySheet, ProfileSheet, BudgetSheet: proOnly(BudgetSheet) },
 );
 
 export function RootNavigator() {
   const { t } = useText();
   useMonthTurnover();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      onReady={hideSplashScreen}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <RootStack />
     </NavigationContainer>
   );

@@ -1,8 +1,20 @@
 // Builds a stack from its screens. Each screen draws its own header.
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
+import { layout } from '@/constants/layout';
 
 // A contained modal stays under the toasts, which a native one would cover.
 const SHEET = { presentation: 'containedTransparentModal', animation: 'fade' };
+
+// In a browser, a covered screen would still take keyboard focus.
+const InertWhenCovered = ({ children }) => (
+  <View inert={!useIsFocused()} style={layout.fill}>
+    {children}
+  </View>
+);
+
+const screenLayout = ({ children }) => <InertWhenCovered>{children}</InertWhenCovered>;
 
 export function stackOf(pages, sheets = {}) {
   const Stack = createNativeStackNavigator();
@@ -13,7 +25,7 @@ export function stackOf(pages, sheets = {}) {
 
   return function ScreenStack() {
     return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {screens(pages)}
         {screens(sheets, SHEET)}
       </Stack.Navigator>

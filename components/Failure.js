@@ -1,5 +1,6 @@
 // The screen for something that went wrong, and the boundary that shows it for a rendering error.
-import { Component } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Component, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { layout } from '@/constants/layout';
 import { colors } from '@/constants/theme';
@@ -9,6 +10,7 @@ import { EmptyState } from './EmptyState';
 
 export function Failure({ title, hint, onRetry }) {
   const { t } = useText();
+  useEffect(() => hideSplashScreen(), []);
   return (
     <ScrollView style={styles.screen} contentContainerStyle={[styles.body, layout.column]}>
       <EmptyState icon="warning-outline" title={t(title)} hint={t(hint)}>

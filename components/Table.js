@@ -4,13 +4,14 @@ import { colors, space, type } from '@/constants/theme';
 import { Text } from './Text';
 
 const LONGEST_LABEL = 13;
-const CHARACTER_WIDTH = 0.64 * type.caption.fontSize;
+const CHARACTER_WIDTH = 0.6 * type.caption.fontSize;
 
 // Text may wrap between words, but an amount never breaks: past that the table scrolls sideways.
 const longestWord = (cells) =>
   Math.max(...cells.flatMap((cell) => cell.split(' ').map((word) => word.length)));
 
-export function Table({ header, rows, footer, testID }) {
+/** With `namesAbove`, the first cell gets a line of its own and the figures the whole width. */
+export function Table({ header, rows, footer, namesAbove, testID }) {
   const { fontScale } = useWindowDimensions();
   const all = [header, ...rows, ...(footer ? [footer] : [])];
   const widths = header.map((_, column) => {
@@ -21,7 +22,7 @@ export function Table({ header, rows, footer, testID }) {
   function drawRow(cells, index) {
     const isEdge = cells === header || cells === footer;
     return (
-      <View key={index} role="row" style={styles.row}>
+      <View key={index} role="row" style={[styles.row, namesAbove && styles.wrapping]}>
         {cells.map((cell, column) => (
           <Text
             key={column}
@@ -30,6 +31,7 @@ export function Table({ header, rows, footer, testID }) {
             style={[
               { width: widths[column] },
               column === 0 ? styles.first : styles.figure,
+              column === 0 && namesAbove && styles.ownLine,
               isEdge && styles.edge,
             ]}
           >
@@ -40,17 +42,15 @@ export function Table({ header, rows, footer, testID }) {
     );
   }
 
+  const table = (
+    <View role="table" style={styles.wide} testID={testID}>
+      {all.map(drawRow)}
+    </View>
+  );
+  if (namesAbove) return table;
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      style={styles.frame}
-      contentContainerStyle={styles.wide}
-      testID={testID}
-    >
-      <View role="table" style={styles.wide}>
-        {all.map(drawRow)}
-      </View>
+    <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.wide}>
+      {table}
     </ScrollView>
   );
 }
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  ownLine: { minWidth: '100%', fontFamily: type.label.fontFamily },
   first: { flexGrow: 2 },
   figure: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   edge: { fontFamily: type.label.fontFamily },

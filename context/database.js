@@ -2,6 +2,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 
+export const HOUSEHOLD_QUERY = 'household';
+
 const DatabaseContext = createContext(null);
 
 export const useDatabase = () => use(DatabaseContext);
@@ -20,7 +22,10 @@ export function DatabaseProvider({ store, children }) {
     const queries = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
     async function write(job, ...args) {
       const result = await store.write(job, ...args);
-      await queries.invalidateQueries();
+      // Only the household is waited for: a list scrolled far down has many pages to read again.
+      const household = queries.invalidateQueries({ queryKey: [HOUSEHOLD_QUERY] });
+      queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== HOUSEHOLD_QUERY });
+      await household;
       return result;
     }
     return { queries, read: store.read, write };

@@ -4,7 +4,7 @@ import { createContext, use, useMemo } from 'react';
 import { forecastHousehold } from '@/core/forecast/household';
 import { outlookFor } from '@/core/forecast/outlook';
 import { readHousehold } from '@/storage/household';
-import { useDatabase } from './database';
+import { HOUSEHOLD_QUERY, useDatabase } from './database';
 import { usePreferences } from './preferences';
 import { TextProvider } from './text';
 
@@ -26,7 +26,7 @@ export function HouseholdProvider({ children }) {
   const { read } = useDatabase();
   const { activeProfileId, language } = usePreferences();
   const { data } = useQuery({
-    queryKey: ['household', activeProfileId],
+    queryKey: [HOUSEHOLD_QUERY, activeProfileId],
     queryFn: () => read(readHousehold, activeProfileId),
     placeholderData: keepPreviousData,
   });

@@ -25,6 +25,7 @@ export function ProProvider({ children }) {
 
   const actions = useMemo(() => {
     async function remember(entitled) {
+      if (typeof entitled !== 'boolean') return 'unavailable';
       await setPreference('proUnlocked', entitled);
       return entitled;
     }

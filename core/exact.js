@@ -25,7 +25,7 @@ export const scale = (amount, factor) => divide(BigInt(amount) * factor.top, fac
 export const percentChange = ({ top, bottom }) =>
   Math.round(Number(100_000_000n * (top - bottom)) / Number(bottom)) / 1e6 || 0;
 
-export const ascending = (a, b) => a - b;
+const ascending = (a, b) => a - b;
 
 export const lowerMedian = (values, compare = ascending) =>
   [...values].sort(compare)[Math.floor((values.length - 1) / 2)];

@@ -1,4 +1,4 @@
-// The only place that reads the time.
+// The time, and the turn of the month.
 import { AppState } from 'react-native';
 import { periodOfDate } from '@/core/periods';
 

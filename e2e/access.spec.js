@@ -67,12 +67,12 @@ inBothLanguages(() => {
     await app.open('2026-12-10');
     await inspectTabs(app);
     await app.tab('records');
-    await app.button('importer.title').click();
+    await app.button('importScreen.title').click();
     await inspect(app, 'import');
-    await app.choose(app.button('importer.choose'), csvOf(EXTREME_BILLS));
-    await app.button('importer.formats').click();
+    await app.choose(app.button('importScreen.choose'), csvOf(EXTREME_BILLS));
+    await app.button('importScreen.formats').click();
     await inspect(app, 'import preview');
-    await app.button('importer.confirm').click();
+    await app.button('importScreen.confirm').click();
     await expect(app.id('import-summary')).toBeVisible();
     await inspect(app, 'import summary');
 
@@ -91,7 +91,7 @@ inBothLanguages(() => {
     await app.back();
     await inspectTabs(app);
 
-    for (const row of ['exporter.title', 'backups.title', 'categories.title']) {
+    for (const row of ['exportScreen.title', 'backupScreen.title', 'categories.title']) {
       await app.openSetting(row);
       await inspect(app, row);
     }

@@ -185,6 +185,29 @@ test('a double tap saves once, and leaving with changes asks first', async ({ ap
   await expect(app.id('record-row')).toHaveText([/<b>meter<\/b>\$5\.00/]);
 });
 
+test('the second tap of a double tap on Save does not reach the tab bar', async ({ app, page }) => {
+  await app.open('2026-03-20');
+  await app.button('editor.add').click();
+  await app.id('bill-amount').fill('5');
+  const { x, y, width } = await app.id('bill-save').boundingBox();
+  await page.mouse.click(x + width - 30, y + 20);
+  await page.waitForFunction(() => !document.querySelector('[role=dialog]'));
+  await page.mouse.click(x + width - 30, y + 20);
+  await expect(app.id('tab-forecast')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('deleting from the editor names the stored bill, whatever the picker shows', async ({
+  app,
+}) => {
+  await openWithHistory(app);
+  await app.tab('records');
+  await rowWith(app, 8000).click();
+  await app.id('bill-category').selectOption({ label: 'New category…' });
+  await app.button('common.delete').click();
+  await app.toast('Deleted Power').getByRole('button').click();
+  await expect(rowWith(app, 8000)).toBeVisible();
+});
+
 test('with a keyboard up on a small phone, the field in use and Save stay in view', async ({
   app,
   page,

@@ -26,9 +26,9 @@ inBothLanguages(() => {
     await app.open('2027-01-06');
     await app.previewImport(workbookOf([['Date', 'Category', 'Amount'], ...rows]));
     await expect(app.id('preview-row')).toHaveCount(19);
-    await expect(app.words(app.t('importer.newCategories', { names: 'Garage' }))).toBeVisible();
+    await expect(app.words(app.t('importScreen.newCategories', { names: 'Garage' }))).toBeVisible();
 
-    await app.button('importer.confirm').click();
+    await app.button('importScreen.confirm').click();
     await expect(app.id('import-summary')).toContainText(
       /30 imported, 0 skipped, 2 errors|30 aktarıldı, 0 atlandı, 2 hata/,
     );
@@ -41,17 +41,18 @@ inBothLanguages(() => {
   test('one tap settles the encoding, the date order or the decimal mark', async ({ app }) => {
     await app.open('2027-01-06');
     await app.previewImport(sample('open-quote.csv'));
-    await expect(app.button('importer.confirm')).toBeDisabled();
+    await expect(app.button('importScreen.confirm')).toBeDisabled();
     for (const [file, answer, shown] of [
-      ['windows-1254.csv', 'importer.encodings.windows-1254', 'Site Aidatı'],
-      ['day-or-month.csv', 'importer.monthFirst', app.text.shortPeriod('2026-04')],
-      ['thousands-or-decimals.csv', 'importer.comma', app.text.money(325_000)],
+      ['windows-1254.csv', 'importScreen.encodings.windows-1254', 'Site Aidatı'],
+      ['day-or-month.csv', 'importScreen.monthFirst', app.text.shortPeriod('2026-04')],
+      ['thousands-or-decimals.csv', 'importScreen.comma', app.text.money(325_000)],
     ]) {
-      await app.choose(app.button('importer.chooseAnother'), sample(file));
+      await app.choose(app.button('importScreen.chooseAnother'), sample(file));
       await app.button(answer).click();
       await expect(app.id('preview-row').filter({ hasText: shown })).toHaveCount(1);
     }
     await app.back();
+    await app.answer('common.discard');
     await expect(app.words(app.t('records.empty'))).toBeVisible();
   });
 });
@@ -78,18 +79,23 @@ test('a column per bill is mapped on the screen', async ({ app }) => {
     buffer: Buffer.from('mm,yy,kwh,a,b\n1,2026,400,81.10,NA\n2,2026,390,77.45,22'),
   });
   await app.named('radio', 'Year and month columns').click();
-  await app.field('importer.yearColumn').selectOption('1');
-  await app.field('importer.monthColumn').selectOption('0');
-  await app.field('importer.amountColumn').selectOption('3');
-  await app.field('importer.amountCategory').fill('elektrik');
-  await app.button('importer.addAmountColumn').click();
-  await app.field('importer.amountColumn').last().selectOption('4');
+  await app.field('importScreen.yearColumn').selectOption('1');
+  await app.field('importScreen.monthColumn').selectOption('0');
+  await app.field('importScreen.amountColumn').selectOption('3');
+  await app.field('importScreen.amountCategory').selectOption({ label: 'Electricity' });
+  await app.button('importScreen.addAmountColumn').click();
+  await app.field('importScreen.amountColumn').last().selectOption('4');
+  // Trying the other layouts and coming back loses nothing.
+  for (const layout of ['One date column', 'Year and month columns'])
+    await app.named('radio', layout).click();
+  for (const column of ['2', 'none'])
+    await app.field('importScreen.categoryColumn').selectOption(column);
   await expect(app.id('preview-row')).toContainText([
     'Electricity, Jan 2026$81.10',
     'Electricity, Feb 2026$77.45',
     'b, Feb 2026$22.00',
   ]);
-  await app.button('importer.confirm').click();
+  await app.button('importScreen.confirm').click();
   await expect(app.id('import-summary')).toContainText('3 imported');
 });
 
@@ -100,7 +106,7 @@ test('the preview says what skip and replace will do', async ({ app }) => {
   await expect(app.words('1 row will be skipped.')).toBeVisible();
   await app.named('radio', 'Replace').click();
   await expect(app.words('2 earlier bills will be removed.')).toBeVisible();
-  await app.button('importer.confirm').click();
+  await app.button('importScreen.confirm').click();
   await app.button('common.done').click();
   await expect(app.id('record-row').filter({ hasText: 'Phone' })).toHaveText([/\$30\.00/]);
 });

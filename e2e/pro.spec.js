@@ -33,8 +33,8 @@ async function addProfile(app, name) {
 }
 
 async function backUp(app) {
-  await app.openSetting('backups.title');
-  const file = await app.download(app.button('backups.backUp'));
+  await app.openSetting('backupScreen.title');
+  const file = await app.download(app.button('backupScreen.backUp'));
   const { createdAt, ...rows } = JSON.parse(file.buffer);
   return { file, rows };
 }
@@ -43,7 +43,12 @@ inBothLanguages(() => {
   test('check 7: Pro screens show the Pro screen until it is bought', async ({ app }) => {
     await app.open('2026-04-10');
     await app.importRows(BILLS);
-    for (const row of ['budgets.title', 'profiles.title', 'exporter.title', 'backups.title']) {
+    for (const row of [
+      'budgets.title',
+      'profiles.title',
+      'exportScreen.title',
+      'backupScreen.title',
+    ]) {
       await app.openSetting(row);
       await expect(app.button('pro.buy')).toBeVisible();
       await app.back();
@@ -85,9 +90,9 @@ inBothLanguages(() => {
     await app.sheetClosed();
     expect((await backUp(app)).rows).toMatchObject({ bills: [], budgets: [], snapshots: [] });
 
-    await app.choose(app.button('backups.restore'), before.file);
-    await app.answer('backups.confirm');
-    await expect(app.toast(app.t('backups.restored'))).toBeVisible();
+    await app.choose(app.button('backupScreen.restore'), before.file);
+    await app.answer('backupScreen.confirm');
+    await expect(app.toast(app.t('backupScreen.restored'))).toBeVisible();
     expect((await backUp(app)).rows).toEqual(before.rows);
     await app.tab('forecast');
     await expect(app.card('Site Aidatı')).toBeVisible();
@@ -95,10 +100,10 @@ inBothLanguages(() => {
 
   test('exported CSV and XLSX import into another profile as the same bills', async ({ app }) => {
     await openAsPro(app);
-    await app.openSetting('exporter.title');
-    const csv = await app.download(app.button('exporter.run'));
+    await app.openSetting('exportScreen.title');
+    const csv = await app.download(app.button('exportScreen.run'));
     await app.named('radio', 'XLSX').click();
-    const xlsx = await app.download(app.button('exporter.run'));
+    const xlsx = await app.download(app.button('exportScreen.run'));
     for (const [name, file] of Object.entries({ csv, xlsx })) {
       await addProfile(app, name);
       await app.importFile(file);
@@ -155,7 +160,7 @@ test('a profile shows nothing of another, and losing Pro deletes nothing', async
 test('a cut backup names its fault and changes nothing', async ({ app }) => {
   await openAsPro(app);
   const { file, rows } = await backUp(app);
-  await app.choose(app.button('backups.restore'), {
+  await app.choose(app.button('backupScreen.restore'), {
     ...file,
     buffer: file.buffer.subarray(0, -40),
   });

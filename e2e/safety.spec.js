@@ -20,8 +20,8 @@ async function closeMidWrite({ page }) {
 
 /** The number of bills and the sum of their amounts, as a backup and the monthly totals hold them. */
 async function holdings(app) {
-  await app.openSetting('backups.title');
-  const { bills } = JSON.parse((await app.download(app.button('backups.backUp'))).buffer);
+  await app.openSetting('backupScreen.title');
+  const { bills } = JSON.parse((await app.download(app.button('backupScreen.backUp'))).buffer);
   await app.openSetting('categories.title');
   const counted = await app.id('category-row').filter({ hasText: 'Gas' }).textContent();
   expect(Number(counted.replace(/\D/g, ''))).toBe(bills.length);
@@ -39,7 +39,7 @@ async function openWithOneBill(app) {
 async function startReplacing(app) {
   await app.previewImport(MANY);
   await app.named('radio', 'Replace').click();
-  await app.button('importer.confirm').click();
+  await app.button('importScreen.confirm').click();
 }
 
 test('closing the page during a large import leaves the data all old or all new', async ({
@@ -54,15 +54,15 @@ test('closing the page during a restore leaves the data all old or all new', asy
   await openWithOneBill(app);
   await startReplacing(app);
   await app.button('common.done').click();
-  await app.openSetting('backups.title');
-  const backup = await app.download(app.button('backups.backUp'));
+  await app.openSetting('backupScreen.title');
+  const backup = await app.download(app.button('backupScreen.backUp'));
   await app.previewImport(csvOf([['1999-01', 'Gas', '42']]));
-  await app.button('importer.confirm').click();
+  await app.button('importScreen.confirm').click();
   await app.button('common.done').click();
 
-  await app.openSetting('backups.title');
-  await app.choose(app.button('backups.restore'), backup);
-  await app.answer('backups.confirm');
+  await app.openSetting('backupScreen.title');
+  await app.choose(app.button('backupScreen.restore'), backup);
+  await app.answer('backupScreen.confirm');
   expect(['50001 5004200', MANY_BILLS]).toContain(await holdings(await closeMidWrite(app)));
 });
 

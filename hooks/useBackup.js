@@ -8,15 +8,17 @@ import { pickFile } from '@/device/files';
 import { replaceEverything } from '@/storage/backups';
 import { checkBackupSize, readBackup, shareBackup } from '@/transfer/backup';
 import { useAction } from './useAction';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useToasts } from './useToasts';
 
 export function useBackup() {
   const database = useDatabase();
   const toasts = useToasts();
   const text = useText();
-  const backingUp = useAction('exporter.failed');
-  const restoring = useAction('backups.failed');
+  const backingUp = useAction('exportScreen.failed');
+  const restoring = useAction('backupScreen.failed');
   const [progress, setProgress] = useState(null);
+  useLeaveGuard({ isWriting: progress !== null });
 
   async function restore() {
     const file = await pickFile(checkBackupSize);
@@ -24,18 +26,18 @@ export function useBackup() {
     await nextPaint();
     const { data, summary } = readBackup(file.bytes);
     const accepted = await confirm({
-      title: text.t('backups.confirmTitle'),
-      body: text.t('backups.confirmBody', {
+      title: text.t('backupScreen.confirmTitle'),
+      body: text.t('backupScreen.confirmBody', {
         ...summary,
         date: text.date(new Date(summary.createdAt)),
       }),
-      accept: text.t('backups.confirm'),
+      accept: text.t('backupScreen.confirm'),
       decline: text.t('common.cancel'),
     });
     if (!accepted) return;
     setProgress(0);
     await database.write(replaceEverything, data, setProgress).finally(() => setProgress(null));
-    toasts.tell(text.t('backups.restored'));
+    toasts.tell(text.t('backupScreen.restored'));
   }
 
   return {

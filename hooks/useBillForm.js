@@ -45,7 +45,7 @@ export function useBillForm({ bill, categoryId: chosenId }) {
   const { minor: amountMinor, fault: amountFault } = parseTypedAmount(amount, text.language);
   const hints = useBillHints({ category, period, amountMinor, exceptId: bill?.id });
 
-  // While saving, the new category comes to exist and would be its own duplicate.
+  // Once written, the bill and a new category would each be taken for its own duplicate.
   const checksName = isNewCategory && !form.busy;
   const faults = {
     categoryName: checksName && nameFault(newCategoryName, MAX_CATEGORY_NAME_LENGTH, categories),
@@ -78,7 +78,10 @@ export function useBillForm({ bill, categoryId: chosenId }) {
   async function saveAndContinue() {
     const { stored, message } = await store();
     const next = earlierEmptyPeriod(period, Object.keys(category?.actuals ?? {}));
-    form.restart({ ...BLANK, categoryId: stored.categoryId, period: next ?? period });
+    // Digits typed while this bill was being saved belong to the next one.
+    form.restart({ ...BLANK, categoryId: stored.categoryId, period: next ?? period }, (typed) => ({
+      amount: typed.amount.startsWith(amount) ? typed.amount.slice(amount.length) : typed.amount,
+    }));
     setLastSaved(message);
   }
 
@@ -86,7 +89,7 @@ export function useBillForm({ bill, categoryId: chosenId }) {
     ...form,
     isNewCategory,
     amountMinor,
-    hints,
+    hints: { ...hints, sameMonth: !form.busy && hints.sameMonth },
     lastSaved,
     faultyField: Object.keys(faults).find((field) => faults[field]),
     errors: Object.fromEntries(
@@ -96,7 +99,7 @@ export function useBillForm({ bill, categoryId: chosenId }) {
     saveAndAddAnother: () => form.submit(Object.values(faults), saveAndContinue),
     remove: () =>
       form.run(async () => {
-        await deleteBill(bill.id, category);
+        await deleteBill(bill.id);
         form.finish();
       }),
   };

@@ -1,8 +1,6 @@
 // Changing how a category is forecast, by hand or by answering a suggestion.
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
-import { toHistory } from '@/core/forecast/history';
-import { observedSchedule } from '@/core/forecast/schedule';
 import { ALL_MONTHS } from '@/core/periods';
 import { confirm } from '@/device/confirm';
 import { changeCategorySettings } from '@/storage/categories';
@@ -13,7 +11,7 @@ const dismissing = ({ dismissed }, kind) => ({ dismissed: [...new Set([...dismis
 // A choice made by hand also dismisses the suggestion that would argue with it.
 const withMonths = (stored, billingMonths) => ({
   billingMonths,
-  ...dismissing(stored, 'schedule'),
+  ...(billingMonths.length > 0 && dismissing(stored, 'schedule')),
 });
 
 export function useCategorySettings() {
@@ -22,12 +20,6 @@ export function useCategorySettings() {
   const text = useText();
   const change = ({ id }, settingsOf) =>
     attempt(() => write(changeCategorySettings, id, settingsOf));
-
-  function resume(category) {
-    const history = toHistory(category.actuals);
-    const billingMonths = (history.length > 0 && observedSchedule(history)) || ALL_MONTHS;
-    return change(category, () => ({ billingMonths }));
-  }
 
   return {
     accept: (category, suggestion) => change(category, () => suggestion.change),
@@ -49,7 +41,7 @@ export function useCategorySettings() {
         decline: text.t('editor.keepStopped'),
         destructive: false,
       });
-      if (accepted) await resume(category);
+      if (accepted) await change(category, () => ({ billingMonths: ALL_MONTHS }));
     },
   };
 }

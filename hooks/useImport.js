@@ -10,6 +10,10 @@ import { pickFile } from '@/device/files';
 import { importBills, readImportTarget } from '@/storage/imports';
 import { checkImportSize, openTable, readBills, suggestMapping } from '@/transfer/import';
 import { useAction } from './useAction';
+import { useLeaveGuard } from './useLeaveGuard';
+
+// Tells each opened table from the last, so that its controls start afresh.
+let openedCount = 0;
 
 function orProblem(work) {
   try {
@@ -45,18 +49,19 @@ function usePreview(source, policy) {
 export function useImport() {
   const { write } = useDatabase();
   const { profile } = useHousehold();
-  const [reading, writing] = [useAction('importer.readFailed'), useAction()];
+  const [reading, writing] = [useAction('importScreen.readFailed'), useAction()];
   const [source, setSource] = useState(null);
   const [policy, setPolicy] = useState('skip');
   const [progress, setProgress] = useState(0);
   const [outcome, setOutcome] = useState(null);
   const preview = usePreview(source, policy);
+  useLeaveGuard({ hasChanges: Boolean(source?.isRemapped), isWriting: writing.busy });
 
   async function open(file, options) {
     await nextPaint();
     try {
       const table = await openTable(file, options);
-      setSource({ file, options, table, mapping: suggestMapping(table) });
+      setSource({ key: ++openedCount, file, options, table, mapping: suggestMapping(table) });
     } catch (problem) {
       // The last table's sheets stay on offer, so that a bad sheet is not a dead end.
       const sheetNames = file === source?.file ? (source.table ?? source).sheetNames : undefined;
@@ -91,7 +96,8 @@ export function useImport() {
     setPolicy,
     pick: () => reading.run(pick),
     reopen: (options) => reading.run(() => open(source.file, { ...source.options, ...options })),
-    remap: (changes) => setSource({ ...source, mapping: { ...source.mapping, ...changes } }),
+    remap: (changes) =>
+      setSource({ ...source, isRemapped: true, mapping: { ...source.mapping, ...changes } }),
     confirm: () => writing.run(confirm),
   };
 }

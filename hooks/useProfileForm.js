@@ -20,7 +20,10 @@ export function useProfileForm(profileId) {
     currency: (profile ?? active).currency,
   });
   const { name, currency } = form.values;
-  const fault = nameFault(name, MAX_PROFILE_NAME_LENGTH);
+  const others = profiles
+    .filter((other) => other !== profile)
+    .map((other) => ({ name: text.name(other) }));
+  const fault = !form.busy && nameFault(name, MAX_PROFILE_NAME_LENGTH, others);
 
   async function save() {
     if (profile) {

@@ -1,9 +1,9 @@
 // What every form in a sheet does: hold its fields, save once, and ask before losing changes.
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useText } from '@/context/text';
-import { confirm } from '@/device/confirm';
 import { useAction } from './useAction';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useToasts } from './useToasts';
 
 export function useSheetForm(initialValues) {
@@ -13,7 +13,8 @@ export function useSheetForm(initialValues) {
   const [saved, setSaved] = useState(initialValues);
   const [values, setValues] = useState(saved);
   const [submitted, setSubmitted] = useState(false);
-  // The sheet still takes taps while it slides away.
+  const [closing, setClosing] = useState(false);
+  // The sheet still takes taps while it fades.
   const finished = useRef(false);
 
   // An earlier message would cover the form.
@@ -21,15 +22,7 @@ export function useSheetForm(initialValues) {
   useEffect(clearMessage, [clearMessage]);
 
   const hasChanges = Object.keys(values).some((name) => values[name] !== saved[name]);
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      body: t('common.discardBody'),
-      accept: t('common.discard'),
-      decline: t('common.keepEditing'),
-    };
-    if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  useLeaveGuard({ hasChanges, isWriting: action.busy, isFinished: () => finished.current });
 
   const run = (work) => finished.current || action.run(work);
 
@@ -37,8 +30,7 @@ export function useSheetForm(initialValues) {
     values,
     /** The values that the form opened with, or was last restarted with. */
     saved,
-    submitted,
-    busy: action.busy,
+    busy: action.busy || closing,
     failure: action.failure,
     set: (name) => (value) => setValues((current) => ({ ...current, [name]: value })),
     run,
@@ -46,13 +38,15 @@ export function useSheetForm(initialValues) {
       setSubmitted(true);
       if (!faults.some(Boolean)) run(work);
     },
-    restart(next) {
+    /** Starts a new entry from `next`, plus what `carryOver` takes from the present values. */
+    restart(next, carryOver) {
       setSaved(next);
-      setValues(next);
+      setValues((current) => ({ ...next, ...carryOver(current) }));
       setSubmitted(false);
     },
     finish() {
       finished.current = true;
+      setClosing(true);
       if (navigation.isFocused()) navigation.goBack();
     },
     /** A fault's message. An empty field is not a fault until Save has been tried. */

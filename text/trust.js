@@ -1,7 +1,7 @@
 // How far to trust a forecast, as lines in the form that explanation.js describes.
 import { missPct } from '@/core/accuracy';
 import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
-import { missOf } from '@/core/forecast/replay';
+import { missOf, shareMissedPct } from '@/core/forecast/replay';
 
 export const confidenceText = (score, text) =>
   `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
@@ -38,15 +38,18 @@ export function explainRange(range, forecastMinor, text) {
   if (range.lowMinor === range.highMinor) return [{ text: text.t('range.noWidth') }];
 
   const share = `${text.amount(missOf(month))} ÷ ${text.amount(month.forecastMinor)}`;
-  const sentence = text.t('range.deciding', {
+  const figures = {
     rank,
     count,
     period: text.period(month.period),
-    forecast: text.amount(month.forecastMinor),
-    actual: text.amount(month.actualMinor),
-  });
+    share: text.percent(shareMissedPct(month)),
+  };
   return [
-    { text: sentence },
+    { text: text.t('range.replayed', figures) },
+    { text: text.t('range.deciding', figures) },
+    { label: text.t('accuracy.forecast'), value: text.amount(month.forecastMinor) },
+    { label: text.t('accuracy.actual'), value: text.amount(month.actualMinor) },
+    { label: text.t('accuracy.miss'), value: text.amount(missOf(month)), isSum: true },
     {
       formula: `${text.amount(forecastMinor)} × (1 ± ${share}) = ${rangeText(range, text.amount)}`,
     },

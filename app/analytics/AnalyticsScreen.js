@@ -56,9 +56,7 @@ export function AnalyticsScreen() {
         value={`${text.monthName(monthOf(costliest.period))}, ${text.money(costliest.amountMinor)}`}
         isSum
       />
-      <Hint>
-        {t('analytics.averageOver', { count: figures.billedMonthCount, year: years[at] })}
-      </Hint>
+      <Hint>{t('analytics.averageOver', { count: figures.billedMonthCount })}</Hint>
       <Section title={t('analytics.monthlyTotals')}>
         <MonthlyBars
           months={figures.months.map((month) => ({ ...month, kind: 'billed' }))}
@@ -68,7 +66,7 @@ export function AnalyticsScreen() {
       </Section>
       <Section title={t('analytics.byCategory')}>
         <Table
-          testID="analytics-categories"
+          namesAbove
           header={['common.category', 'analytics.min', 'analytics.max', 'analytics.mean'].map(
             (key) => t(key),
           )}

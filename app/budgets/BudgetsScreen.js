@@ -10,6 +10,7 @@ import { layout } from '@/constants/layout';
 import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { monthOf } from '@/core/periods';
 import { useBudgets } from '@/hooks/useBudgets';
 import { OverrunBadges, useBudgetName } from './Overruns';
 
@@ -18,7 +19,12 @@ const TOTAL = { id: null, color: colors.header };
 function BudgetCard({ name, color, budget, onPress }) {
   const text = useText();
   const { limitMinor, spentMinor, forecastMinor } = budget;
-  const worded = (key, minor) => text.t(`budgets.${key}`, { amount: text.money(minor) });
+  const { currentPeriod, forecast } = useHousehold();
+  const [month, nextMonth] = [currentPeriod, forecast.total.period].map((period) =>
+    text.monthName(monthOf(period)),
+  );
+  const worded = (key, minor) =>
+    text.t(`budgets.${key}`, { amount: text.money(minor), month, nextMonth });
   return (
     <Card ground={tintOf(color)} onPress={onPress} testID="budget-card">
       <View style={layout.ends}>

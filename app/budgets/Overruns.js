@@ -1,5 +1,6 @@
 // Budget overruns: the red banner on Forecast, and the badges on a card.
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
@@ -13,25 +14,34 @@ const overrunText = ({ basis, overMinor }, text) =>
 export function useBudgetName() {
   const { categoriesById } = useHousehold();
   const text = useText();
-  return (id) => (id === null ? text.t('budgets.total') : text.name(categoriesById.get(id)));
+  return (id) => {
+    // A restore can take a category away from under its open sheet.
+    const category = categoriesById.get(id) ?? { name: '' };
+    return id === null ? text.t('budgets.total') : text.name(category);
+  };
 }
 
 export function OverrunBanner({ budgets }) {
   const { navigate } = useNavigation();
   const text = useText();
   const nameOf = useBudgetName();
-  const lines = [...budgets.values()].flatMap(({ categoryId, overruns }) =>
-    overruns.map((overrun) => `${nameOf(categoryId)} · ${overrunText(overrun, text)}`),
-  );
-  if (lines.length === 0) return null;
+  const exceeded = [...budgets.values()].filter(({ overruns }) => overruns.length > 0);
+  if (exceeded.length === 0) return null;
   return (
     <Card ground={colors.danger} onPress={() => navigate('Budgets')} testID="overrun-banner">
       <Text variant="strong" tone="onDark">
         {text.t('budgets.overTitle')}
       </Text>
-      <Text variant="small" tone="onDark">
-        {lines.join('\n')}
-      </Text>
+      {exceeded.map(({ id, categoryId, overruns }) => (
+        <View key={id}>
+          <Text variant="label" tone="onDark">
+            {nameOf(categoryId)}
+          </Text>
+          <Text variant="small" tone="onDark">
+            {overruns.map((overrun) => overrunText(overrun, text)).join('\n')}
+          </Text>
+        </View>
+      ))}
     </Card>
   );
 }

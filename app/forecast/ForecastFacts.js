@@ -2,6 +2,7 @@
 import { Pill } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useText } from '@/context/text';
+import { monthOf, monthsBetween } from '@/core/periods';
 import { confidenceText, rangeText } from '@/text/trust';
 
 const DIRECTIONS = {
@@ -10,10 +11,16 @@ const DIRECTIONS = {
   flat: { icon: 'arrow-forward', tone: 'text' },
 };
 
-export function ChangePill({ forecast: { direction, changePct } }) {
+export function ChangePill({ forecast: { period, direction, changePct, working } }) {
   const text = useText();
   const percent = (direction === 'flat' ? text.signedPercent : text.percent)(changePct);
-  return <Pill {...DIRECTIONS[direction]} label={text.t(`forecast.${direction}`, { percent })} />;
+  // The year is named when the latest bill is too old for its month to be obvious.
+  const latest = working.latest.period;
+  const month =
+    monthsBetween(latest, period) < 12 ? text.monthName(monthOf(latest)) : text.period(latest);
+  return (
+    <Pill {...DIRECTIONS[direction]} label={text.t(`forecast.${direction}`, { percent, month })} />
+  );
 }
 
 export function ConfidencePill({ forecast }) {

@@ -1,106 +1,40 @@
 // Which column holds what.
 import { useMemo, useState } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { SelectField } from '@/components/fields/SelectField';
-import { TextField } from '@/components/fields/TextField';
 import { Section } from '@/components/Screen';
-import { colors } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { columnsOf } from '@/transfer/import';
-
-const NONE = 'none';
-const SAMPLE_LENGTH = 24;
-const UNMAPPED_AMOUNT = { column: null, category: '' };
-
-function ColumnField({ label, noneLabel = 'importer.noColumn', columns, value, onChange }) {
-  const { t } = useText();
-  const options = columns.map(({ index, header, sample }) => {
-    const name = header || t('importer.columnNumber', { number: index + 1 });
-    return {
-      value: String(index),
-      label: sample ? `${name} (${sample.slice(0, SAMPLE_LENGTH)})` : name,
-    };
-  });
-  return (
-    <SelectField
-      label={t(label)}
-      options={[{ value: NONE, label: t(noneLabel) }, ...options]}
-      value={String(value ?? NONE)}
-      onChange={(chosen) => onChange(chosen === NONE ? null : Number(chosen))}
-    />
-  );
-}
-
-function AmountColumns({ columns, mapping, onChange }) {
-  const { t } = useText();
-  const amounts = mapping.amounts.length > 0 ? mapping.amounts : [UNMAPPED_AMOUNT];
-  const replace = (at, ...entries) =>
-    onChange({ amounts: amounts.flatMap((entry, index) => (index === at ? entries : entry)) });
-  const columnField = (at) => (
-    <ColumnField
-      label="importer.amountColumn"
-      columns={columns}
-      value={amounts[at].column}
-      onChange={(column) =>
-        replace(at, {
-          column,
-          category: columns.find(({ index }) => index === column)?.header ?? '',
-        })
-      }
-    />
-  );
-
-  if (mapping.category !== null) return columnField(0);
-  return (
-    <>
-      {amounts.map((entry, at) => (
-        <Card key={at} ground={colors.ground} testID="amount-column">
-          {columnField(at)}
-          <TextField
-            label={t('importer.amountCategory')}
-            value={entry.category ?? ''}
-            onChange={(category) => replace(at, { ...entry, category })}
-          />
-          {amounts.length > 1 && (
-            <Button
-              kind="plain"
-              small
-              label={t('importer.removeAmountColumn')}
-              onPress={() => replace(at)}
-            />
-          )}
-        </Card>
-      ))}
-      <Button
-        kind="soft"
-        small
-        icon="add"
-        label={t('importer.addAmountColumn')}
-        onPress={() => onChange({ amounts: [...amounts, UNMAPPED_AMOUNT] })}
-      />
-    </>
-  );
-}
+import { AmountColumns } from './AmountColumns';
+import { ColumnField } from './ColumnField';
 
 export function ColumnMapping({ table, mapping, onChange }) {
   const { t } = useText();
   const columns = useMemo(() => columnsOf(table, mapping), [table, mapping]);
-  // The choice only matters while no month column is mapped; after that, the mapping tells.
-  const [wantsTwoColumns, setWantsTwoColumns] = useState(false);
-  const inTwoColumns =
-    mapping.date === null && (wantsTwoColumns || (mapping.year ?? mapping.month) !== null);
+  const [inTwoColumns, setInTwoColumns] = useState(
+    mapping.date === null && (mapping.year ?? mapping.month) !== null,
+  );
+  // What the other layout had, for when the user switches back.
+  const [otherMonth, setOtherMonth] = useState({ date: null, year: null, month: null });
+  const [otherAmounts, setOtherAmounts] = useState([]);
 
   function setMonthLayout(twoColumns) {
-    setWantsTwoColumns(twoColumns);
-    onChange(twoColumns ? { date: null } : { year: null, month: null });
+    if (twoColumns === inTwoColumns) return;
+    setInTwoColumns(twoColumns);
+    setOtherMonth({ date: mapping.date, year: mapping.year, month: mapping.month });
+    onChange(otherMonth);
+  }
+
+  function setCategoryColumn(category) {
+    const all = [...mapping.amounts, ...otherAmounts];
+    const kept = category === null ? all.length : 1;
+    setOtherAmounts(all.slice(kept));
+    onChange({ category, amounts: all.slice(0, kept) });
   }
 
   const field = (name) => (
     <ColumnField
-      label={`importer.${name}Column`}
+      label={`importScreen.${name}Column`}
       columns={columns}
       value={mapping[name]}
       onChange={(column) => onChange({ [name]: column })}
@@ -108,17 +42,17 @@ export function ColumnMapping({ table, mapping, onChange }) {
   );
 
   return (
-    <Section title={t('importer.columns')}>
+    <Section title={t('importScreen.columns')}>
       <CheckField
-        label={t('importer.hasHeader')}
+        label={t('importScreen.hasHeader')}
         value={mapping.hasHeader}
         onChange={(hasHeader) => onChange({ hasHeader })}
       />
       <ChoiceField
-        label={t('importer.monthLayout')}
+        label={t('importScreen.monthLayout')}
         options={[
-          { value: false, label: t('importer.oneDate') },
-          { value: true, label: t('importer.yearAndMonth') },
+          { value: false, label: t('importScreen.oneDate') },
+          { value: true, label: t('importScreen.yearAndMonth') },
         ]}
         value={inTwoColumns}
         onChange={setMonthLayout}
@@ -126,11 +60,11 @@ export function ColumnMapping({ table, mapping, onChange }) {
       {inTwoColumns && field('year')}
       {field(inTwoColumns ? 'month' : 'date')}
       <ColumnField
-        label="importer.categoryColumn"
-        noneLabel="importer.noCategoryColumn"
+        label="importScreen.categoryColumn"
+        noneLabel="importScreen.noCategoryColumn"
         columns={columns}
         value={mapping.category}
-        onChange={(category) => onChange({ category, amounts: mapping.amounts.slice(0, 1) })}
+        onChange={setCategoryColumn}
       />
       <AmountColumns columns={columns} mapping={mapping} onChange={onChange} />
       {field('note')}

@@ -9,17 +9,17 @@ import { useText } from '@/context/text';
 import { ENCODINGS } from '@/transfer/import';
 
 const encodingChoice = (job, t) => ({
-  label: t('importer.encoding'),
-  options: ENCODINGS.map((value) => ({ value, label: t(`importer.encodings.${value}`) })),
+  label: t('importScreen.encoding'),
+  options: ENCODINGS.map((value) => ({ value, label: t(`importScreen.encodings.${value}`) })),
   value: job.source.options.encoding ?? ENCODINGS[0],
   onChange: (encoding) => job.reopen({ encoding }),
 });
 
 const mappingChoice = (name, labels) => (job, t) => ({
-  label: t(`importer.${name}`),
+  label: t(`importScreen.${name}`),
   options: [[null, 'automatic'], ...labels].map(([value, key]) => ({
     value,
-    label: t(`importer.${key}`),
+    label: t(`importScreen.${key}`),
   })),
   value: job.source.mapping[name],
   onChange: (value) => job.remap({ [name]: value }),
@@ -69,7 +69,7 @@ export function SheetChoice({ job }) {
   if (!(sheetNames?.length > 1)) return null;
   return (
     <SelectField
-      label={t('importer.sheet')}
+      label={t('importScreen.sheet')}
       options={sheetNames.map((name) => ({ value: name, label: name }))}
       value={table?.sheet ?? options.sheet}
       onChange={(sheet) => job.reopen({ sheet })}
@@ -80,7 +80,7 @@ export function SheetChoice({ job }) {
 export function FormatChoices({ job }) {
   const { t } = useText();
   return (
-    <Disclosure label={t('importer.formats')}>
+    <Disclosure label={t('importScreen.formats')}>
       <View style={layout.stack}>
         {job.source.table.kind === 'text' && <ChoiceField {...encodingChoice(job, t)} />}
         <ChoiceField {...orderChoice(job, t)} />

@@ -14,8 +14,8 @@ function PreviewBill({ bill, plan, policy }) {
   const text = useText();
   const isSkipped = policy === 'skip' && plan.isDuplicate(bill);
   const remarks = [
-    text.t('importer.row', { row: bill.row }),
-    isSkipped && text.t('importer.willSkip'),
+    text.t('importScreen.row', { row: bill.row }),
+    isSkipped && text.t('importScreen.willSkip'),
     bill.note,
   ];
   return (
@@ -40,16 +40,18 @@ export function ImportPreview({ bills, errors, plan, policy, onPolicy }) {
   const count = policy === 'replace' ? plan.removedCount : plan.duplicateCount;
 
   return (
-    <Section title={t('importer.preview')}>
+    <Section title={t('importScreen.preview')}>
       <ChoiceField
-        label={t('importer.policy')}
+        label={t('importScreen.policy')}
         options={DUPLICATE_POLICIES.map((value) => ({
           value,
-          label: t(`importer.policies.${value}`),
+          label: t(`importScreen.policies.${value}`),
         }))}
         value={policy}
         onChange={onPolicy}
-        hint={count > 0 ? t(`importer.effect.${policy}`, { count }) : t('importer.noDuplicates')}
+        hint={
+          count > 0 ? t(`importScreen.effect.${policy}`, { count }) : t('importScreen.noDuplicates')
+        }
       />
       <NewCategories plan={plan} />
       {firstRows.map((entry, index) =>

@@ -17,12 +17,12 @@ export function ImportScreen({ navigation }) {
   const { t } = text;
   const job = useImport();
   const { source, preview, outcome } = job;
-  const frame = { title: t('importer.title'), back: true };
+  const frame = { title: t('importScreen.title'), back: true };
 
   if (outcome) {
     return (
-      <Screen {...frame} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
-        <ImportSummary {...outcome} />
+      <Screen {...frame}>
+        <ImportSummary {...outcome} onDone={navigation.goBack} />
       </Screen>
     );
   }
@@ -30,20 +30,20 @@ export function ImportScreen({ navigation }) {
   if (job.isWriting) {
     return (
       <Screen title={frame.title}>
-        <EmptyState icon="download-outline" title={t('importer.writing')}>
-          <ProgressBar share={job.progress} label={t('importer.writing')} />
+        <EmptyState icon="download-outline" title={t('importScreen.writing')}>
+          <ProgressBar share={job.progress} label={t('importScreen.writing')} />
         </EmptyState>
       </Screen>
     );
   }
 
-  const pickLabel = source ? 'importer.chooseAnother' : 'importer.choose';
+  const pickLabel = source ? 'importScreen.chooseAnother' : 'importScreen.choose';
   const pickButton = (
     <Button
       kind={source ? 'soft' : 'main'}
       small={Boolean(source)}
       icon="document-outline"
-      label={t(job.isReading ? 'importer.reading' : pickLabel)}
+      label={t(job.isReading ? 'importScreen.reading' : pickLabel)}
       busy={job.isReading}
       onPress={job.pick}
     />
@@ -54,8 +54,8 @@ export function ImportScreen({ navigation }) {
       <Screen {...frame}>
         <EmptyState
           icon="download-outline"
-          title={t('importer.intro')}
-          hint={t('importer.introHint')}
+          title={t('importScreen.intro')}
+          hint={t('importScreen.introHint')}
         >
           <Notice kind="error" message={job.failure} />
           {pickButton}
@@ -70,11 +70,11 @@ export function ImportScreen({ navigation }) {
       <Notice kind="error" message={job.failure} />
       <Notice
         kind={isQuestion(problem) ? 'caution' : 'error'}
-        message={problem && text.error(problem, 'importer.readFailed')}
+        message={problem && text.error(problem, 'importScreen.readFailed')}
       />
       {source.table && preview.plan && (
         <Hint>
-          {t('importer.previewCount', {
+          {t('importScreen.previewCount', {
             written: preview.plan.written.length,
             errors: preview.errors.length,
           })}
@@ -83,7 +83,11 @@ export function ImportScreen({ navigation }) {
       {isQuestion(problem) ? (
         <Answers job={job} problem={problem} />
       ) : (
-        <Button label={t('importer.confirm')} disabled={!job.canConfirm} onPress={job.confirm} />
+        <Button
+          label={t('importScreen.confirm')}
+          disabled={!job.canConfirm}
+          onPress={job.confirm}
+        />
       )}
     </>
   );
@@ -94,7 +98,12 @@ export function ImportScreen({ navigation }) {
       {pickButton}
       <SheetChoice job={job} />
       {source.table && (
-        <ColumnMapping table={source.table} mapping={source.mapping} onChange={job.remap} />
+        <ColumnMapping
+          key={source.key}
+          table={source.table}
+          mapping={source.mapping}
+          onChange={job.remap}
+        />
       )}
       {source.table && <FormatChoices job={job} />}
       {source.table && preview.plan && (

@@ -15,7 +15,7 @@ export function RowProblem({ row, code, details, tone = 'danger' }) {
       variant="small"
       tone={tone}
       testID="row-problem"
-    >{`${t('importer.row', { row })}: ${t(code, details)}`}</Text>
+    >{`${t('importScreen.row', { row })}: ${t(code, details)}`}</Text>
   );
 }
 
@@ -23,15 +23,15 @@ export function NewCategories({ plan }) {
   const text = useText();
   if (plan.newCategories.length === 0) return null;
   const names = text.list(plan.newCategories.map(text.name));
-  return <Text variant="small">{text.t('importer.newCategories', { names })}</Text>;
+  return <Text variant="small">{text.t('importScreen.newCategories', { names })}</Text>;
 }
 
-export function ImportSummary({ plan, errors }) {
+export function ImportSummary({ plan, errors, onDone }) {
   const { t } = useText();
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const skipped = plan.skipped
     .slice(0, shown)
-    .map(({ row }) => ({ row, code: 'importer.skippedReason', tone: 'muted' }));
+    .map(({ row }) => ({ row, code: 'importScreen.skippedReason', tone: 'muted' }));
   const unshown = errors.length + plan.skipped.length - shown;
   const counts = { imported: plan.written, skipped: plan.skipped, errors };
 
@@ -39,15 +39,19 @@ export function ImportSummary({ plan, errors }) {
     <>
       <Card ground={colors.summary} testID="import-summary">
         <Text role="heading" aria-level={2} variant="heading">
-          {t('importer.summary')}
+          {t('importScreen.summary')}
         </Text>
         <Text role="status" variant="strong">
           {Object.entries(counts)
-            .map(([key, rows]) => t(`importer.${key}`, { count: rows.length }))
+            .map(([key, rows]) => t(`importScreen.${key}`, { count: rows.length }))
             .join(', ')}
         </Text>
       </Card>
-      {plan.removedCount > 0 && <Hint>{t('importer.removed', { count: plan.removedCount })}</Hint>}
+      {/* Away from where Confirm was, so that a double tap cannot skip the summary. */}
+      <Button label={t('common.done')} onPress={onDone} />
+      {plan.removedCount > 0 && (
+        <Hint>{t('importScreen.removed', { count: plan.removedCount })}</Hint>
+      )}
       <NewCategories plan={plan} />
       {[...errors.slice(0, shown), ...skipped].slice(0, shown).map((problem, index) => (
         <RowProblem key={index} {...problem} />
@@ -55,7 +59,7 @@ export function ImportSummary({ plan, errors }) {
       {unshown > 0 && (
         <Button
           kind="plain"
-          label={t('importer.showMore', { count: unshown })}
+          label={t('importScreen.showMore', { count: unshown })}
           onPress={() => setShown(shown + ROWS_AT_A_TIME)}
         />
       )}

@@ -28,7 +28,7 @@ export function ProScreen({ back = true }) {
   const { t } = useText();
   const { isPro, getProduct } = usePro();
   const purchases = usePurchases();
-  // Static, so that a write never waits for the store to answer again.
+  // Static, so that a write does not ask the store again.
   const product = useQuery({
     queryKey: ['product'],
     queryFn: getProduct,

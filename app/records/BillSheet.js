@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/fields/AmountField';
 import { PeriodField } from '@/components/fields/PeriodField';
-import { SelectField } from '@/components/fields/SelectField';
+import { CategoryField } from '@/components/fields/CategoryField';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -13,11 +13,11 @@ import { layout } from '@/constants/layout';
 import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { NEW_CATEGORY, useBillForm } from '@/hooks/useBillForm';
+import { useBillForm } from '@/hooks/useBillForm';
 
 export function BillSheet({ route }) {
   const { bill, categoryId } = route.params ?? {};
-  const { categories, currentPeriod } = useHousehold();
+  const { currentPeriod } = useHousehold();
   const text = useText();
   const { t } = text;
   const form = useBillForm({ bill, categoryId });
@@ -38,11 +38,6 @@ export function BillSheet({ route }) {
     form.saveAndAddAnother();
     focus(form.faultyField ?? 'amount');
   }
-
-  const categoryOptions = [
-    ...categories.map((category) => ({ value: category.id, label: text.name(category) })),
-    { value: NEW_CATEGORY, label: t('editor.newCategory') },
-  ];
 
   return (
     <Sheet
@@ -68,9 +63,8 @@ export function BillSheet({ route }) {
         )
       }
     >
-      <SelectField
+      <CategoryField
         label={t('common.category')}
-        options={categoryOptions}
         value={values.categoryId}
         onChange={form.set('categoryId')}
         testID="bill-category"

@@ -26,7 +26,7 @@ export const RecordRow = memo(function RecordRow({ bill, category, onEdit, onDel
   const dragged = useRef(false);
 
   async function remove() {
-    if (!(await onDelete(bill, category))) swipeable.current?.close();
+    if (!(await onDelete(bill))) swipeable.current?.close();
   }
 
   return (

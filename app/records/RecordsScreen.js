@@ -68,10 +68,7 @@ export function RecordsScreen({ navigation }) {
   const { items, loadMore } = useRecords(chosen);
 
   const edit = useCallback((bill) => navigation.navigate('BillSheet', { bill }), [navigation]);
-  const remove = useCallback(
-    (bill, category) => attempt(() => deleteBill(bill.id, category)),
-    [attempt, deleteBill],
-  );
+  const remove = useCallback((bill) => attempt(() => deleteBill(bill.id)), [attempt, deleteBill]);
   const drawItem = useCallback(
     ({ item: { bill, category, period, totalMinor } }) =>
       bill ? (
@@ -92,7 +89,7 @@ export function RecordsScreen({ navigation }) {
           kind="soft"
           small
           icon="download-outline"
-          label={text.t('importer.title')}
+          label={text.t('importScreen.title')}
           onPress={() => navigation.navigate('Import')}
         />
       }

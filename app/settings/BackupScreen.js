@@ -12,27 +12,27 @@ export function BackupScreen() {
   const { t } = useText();
   const backup = useBackup();
   return (
-    <Screen title={t('backups.title')} back>
+    <Screen title={t('backupScreen.title')} back>
       <Card>
-        <Text variant="small">{t('backups.backUpHint')}</Text>
+        <Text variant="small">{t('backupScreen.backUpHint')}</Text>
         <Button
           icon="archive-outline"
-          label={t('backups.backUp')}
+          label={t('backupScreen.backUp')}
           busy={backup.isBackingUp}
           onPress={backup.backUp}
         />
       </Card>
       <Card>
-        <Text variant="small">{t('backups.restoreHint')}</Text>
+        <Text variant="small">{t('backupScreen.restoreHint')}</Text>
         <Button
           kind="soft"
           icon="folder-open-outline"
-          label={t('backups.restore')}
+          label={t('backupScreen.restore')}
           busy={backup.isRestoring}
           onPress={backup.restore}
         />
         {backup.progress !== null && (
-          <ProgressBar share={backup.progress} label={t('backups.restoring')} />
+          <ProgressBar share={backup.progress} label={t('backupScreen.restoring')} />
         )}
         <Notice kind="error" message={backup.failure} />
       </Card>

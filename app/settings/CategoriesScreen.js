@@ -1,5 +1,6 @@
 // The profile's categories. A tap edits one.
 import { AddButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { tintOf } from '@/constants/categoryColors';
@@ -16,6 +17,9 @@ export function CategoriesScreen({ navigation }) {
       back
       floating={<AddButton label={t('categories.add')} onPress={edit()} />}
     >
+      {categories.length === 0 && (
+        <EmptyState icon="pricetags-outline" title={t('categories.empty')} />
+      )}
       {categories.map((category) => (
         <ListRow
           key={category.id}

@@ -22,39 +22,39 @@ export function ExportScreen() {
   const { profile, categories } = useHousehold();
   const database = useDatabase();
   const text = useText();
-  const exporting = useAction('exporter.failed');
+  const exporting = useAction('exportScreen.failed');
   const [format, setFormat] = useState(EXPORT_FORMATS[0]);
   const [range, setRange] = useState(ALL);
   const years = billedYears(categories);
   const year = years.find((each) => String(each) === range) ?? null;
 
   const rangeOptions = [
-    { value: ALL, label: text.t('exporter.allYears') },
+    { value: ALL, label: text.t('exportScreen.allYears') },
     ...years.map(String).map((each) => ({ value: each, label: each })),
   ];
   const share = () => exporting.run(() => exportBills(database, { profile, format, year }, text));
 
   return (
-    <Screen title={text.t('exporter.title')} back>
+    <Screen title={text.t('exportScreen.title')} back>
       {years.length === 0 ? (
-        <NoBillsYet icon="share-outline" title={text.t('exporter.empty')} />
+        <NoBillsYet icon="share-outline" title={text.t('exportScreen.empty')} />
       ) : (
         <>
           <ChoiceField
-            label={text.t('exporter.format')}
+            label={text.t('exportScreen.format')}
             options={FORMAT_OPTIONS}
             value={format}
             onChange={setFormat}
           />
           <SelectField
-            label={text.t('exporter.range')}
+            label={text.t('exportScreen.range')}
             options={rangeOptions}
             value={String(year ?? ALL)}
             onChange={setRange}
           />
           <Button
             icon="share-outline"
-            label={text.t('exporter.run')}
+            label={text.t('exportScreen.run')}
             busy={exporting.busy}
             onPress={share}
           />

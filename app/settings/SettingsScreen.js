@@ -72,8 +72,8 @@ export function SettingsScreen({ navigation }) {
           </Section>
           <Section title={t('settings.yourData')}>
             <Hint>{t('settings.privacy')}</Hint>
-            {link('Export', 'share-outline', 'exporter.title', pro)}
-            {link('Backup', 'archive-outline', 'backups.title', pro)}
+            {link('Export', 'share-outline', 'exportScreen.title', pro)}
+            {link('Backup', 'archive-outline', 'backupScreen.title', pro)}
           </Section>
           <Section title={t('pro.badge')}>
             {link('Pro', 'star-outline', 'pro.status', {

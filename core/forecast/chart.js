@@ -3,16 +3,20 @@ import { addMonths, monthsBetween, periodsFrom } from '../periods';
 import { actualIn } from './history';
 
 const PAST_MONTHS = 24;
+const GAP_MONTHS = 3;
 
 /**
  * Up to 24 months and then the forecast, each `{ period, amountMinor, kind }`, with a null amount
  * for a month with no bill. `olderBaseline` lists the baseline's months that fall before them.
  */
 export function chartMonths({ history, forecast }) {
-  const afterLatest = addMonths(history.at(-1).period, 1);
-  // Bills that ended long ago are still shown, rather than two years of gaps.
-  const isRecent = forecast && monthsBetween(afterLatest, forecast.period) < PAST_MONTHS;
-  const end = isRecent ? forecast.period : afterLatest;
+  // Bills that ended long ago are still shown, with a short gap in place of the years since.
+  const latest = history.at(-1).period;
+  const skipsMonths = forecast !== null && monthsBetween(latest, forecast.period) > PAST_MONTHS;
+  const end =
+    forecast && !skipsMonths
+      ? forecast.period
+      : addMonths(latest, skipsMonths ? 1 + GAP_MONTHS : 1);
   const count = Math.min(PAST_MONTHS, monthsBetween(history[0].period, end));
   const baseline = forecast?.working.standard.baseline.months.map(({ period }) => period) ?? [];
 
@@ -29,5 +33,5 @@ export function chartMonths({ history, forecast }) {
       kind: 'projected',
     });
   }
-  return { months, olderBaseline };
+  return { months, olderBaseline, skipsMonths };
 }

@@ -4,7 +4,7 @@ import { amountsOf } from './history';
 
 const WINDOW = 12;
 export const SHORT_HISTORY = { months: 3, limit: 40 };
-export const LABEL_FLOORS = { high: 70, medium: 40 };
+const LABEL_FLOORS = { high: 70, medium: 40 };
 
 export function confidenceLabel(score) {
   if (score >= LABEL_FLOORS.high) return 'high';

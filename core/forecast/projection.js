@@ -5,7 +5,7 @@ import { estimate } from './forecast';
 import { before } from './history';
 import { isDue } from './schedule';
 
-export const CONFIDENCE_LOSS_PER_MONTH = 5;
+const CONFIDENCE_LOSS_PER_MONTH = 5;
 
 /** One `{ period, forecastMinor, confidence }` for each due month. */
 export function project(history, target, { followsRecent, billingMonths }) {

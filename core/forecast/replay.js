@@ -3,7 +3,7 @@ import { addRatios, compareRatios, ONE, ratio, scale, subtractRatios, sum } from
 import { estimate } from './forecast';
 
 const REPLAYED_MONTHS = 24;
-export const MIN_MISSES_FOR_RANGE = 5;
+const MIN_MISSES_FOR_RANGE = 5;
 
 export const missOf = ({ actualMinor, forecastMinor }) => Math.abs(actualMinor - forecastMinor);
 export const totalMiss = (months) => sum(months.map(missOf));
@@ -18,6 +18,8 @@ export function replay(history, followsRecent, count = REPLAYED_MONTHS) {
     actualMinor: amountMinor,
   }));
 }
+
+export const shareMissedPct = (month) => (100 * missOf(month)) / month.forecastMinor;
 
 const shareMissed = (month) => ratio(missOf(month), month.forecastMinor);
 

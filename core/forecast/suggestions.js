@@ -7,7 +7,7 @@ export const SUGGESTION_KINDS = ['schedule', 'stopped', 'recent'];
 
 const COMPARED_MONTHS = { least: 6, most: 12 };
 const MIN_BILLS_TO_STOP = 3;
-export const MISSED_MONTHS_TO_STOP = 3;
+const MISSED_MONTHS_TO_STOP = 3;
 
 /** The evidence for following recent bills, or null if it would not clearly have helped. */
 export function caseForRecent(history) {

@@ -71,13 +71,13 @@ export function driveApp(page, language = 'en') {
 
     async previewImport(file) {
       await app.tab('records');
-      await app.button('importer.title').click();
-      await app.choose(app.button('importer.choose'), file);
+      await app.button('importScreen.title').click();
+      await app.choose(app.button('importScreen.choose'), file);
     },
 
     async importFile(file) {
       await app.previewImport(file);
-      await app.button('importer.confirm').click();
+      await app.button('importScreen.confirm').click();
       await app.button('common.done').click();
       await app.tab('forecast');
     },

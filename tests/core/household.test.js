@@ -126,8 +126,9 @@ describe('the chart', () => {
   });
 
   test('still shows bills that ended years ago', () => {
-    const { months } = chartOf(monthsFrom('2018-01', [1, 2]), '2027-02');
-    expect(months.map(({ period }) => period)).toEqual(['2018-01', '2018-02', '2027-02']);
+    const { months, skipsMonths } = chartOf(monthsFrom('2018-01', [1, 2]), '2027-02');
+    expect(months.map(({ amountMinor }) => amountMinor)).toEqual([1, 2, null, null, null, 2]);
+    expect([months.at(-1).period, skipsMonths]).toEqual(['2027-02', true]);
   });
 });
 

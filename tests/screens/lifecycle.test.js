@@ -97,6 +97,13 @@ describe('Pro', () => {
     expect(screen.getByTestId('analytics-total')).toBeVisible();
   });
 
+  test('a restore that cannot reach the store grants nothing', async () => {
+    await openAnalytics({ restore: () => 'unavailable' });
+    await tapButton('Restore purchases');
+    expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
+    expect(screen.getByTestId('pro-buy')).toBeVisible();
+  });
+
   test('an unreachable store keeps the cached entitlement', async () => {
     await openAnalytics({ getEntitlement: refuse }, () =>
       AsyncStorage.setItem('proUnlocked', 'true'),

@@ -122,7 +122,7 @@ test('the first sentence has the baseline, the trend and the history', () => {
     'Based on April last year (400.00), trend +20% capped to limits, from 7 months of stable history.',
   );
   expect(explain('spec check 3', 'tr').summary).toBe(
-    'Geçen yılın Nisan ayı (400,00) temel alındı, eğilim +%20 ile sınırlandı; tahmin 7 aylık istikrarlı bir geçmişe dayanıyor.',
+    'Geçen yılın Nisan ayı (400,00) baz alındı, eğilim +%20 ile sınırlandı; tahmin 7 aylık istikrarlı bir geçmişe dayanıyor.',
   );
 });
 

@@ -31,7 +31,7 @@ export const records = {
   undo: 'Undo',
 };
 
-export const importer = {
+export const importScreen = {
   title: 'Import',
   intro: 'Bring in your bills from a spreadsheet',
   introHint:

@@ -8,7 +8,6 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   retry: 'Try again',
-  loading: 'Loading',
   name: 'Name',
   month: 'Month',
   category: 'Category',

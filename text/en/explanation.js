@@ -102,14 +102,17 @@ export const range = {
   tooFew:
     'There is no range yet. It needs five earlier months to replay with a forecast above zero.',
   noWidth: 'There is no range to show, since both of its ends equal the forecast.',
+  replayed:
+    'Your last {{count}} billed months were forecast again, each from the months before it. About four in five missed by {{share}} of the forecast or less.',
   deciding:
-    'Each of {{count}} past months was forecast again from the months before it, and about four in five bills should miss by no more than number {{rank}}, counting from the smallest miss. That was {{period}}: forecast {{forecast}}, actual {{actual}}.',
+    'That limit is the miss of {{period}}, which is in place {{rank}} of {{count}} from the smallest.',
   floored: 'The range never goes below zero.',
 };
 
 export const accuracy = {
   title: 'Accuracy',
   score: 'Score out of 100',
+  noScore: 'Score',
   notEnough: 'not enough data',
   restsOn_one: 'From the last forecast, frozen before its bill was entered.',
   restsOn_other: 'From the last {{count}} forecasts, each frozen before its bill was entered.',

@@ -25,6 +25,7 @@ export const categoryName = {
 export const profileName = {
   empty: 'Enter a name for the profile.',
   tooLong: 'A profile name can have at most 40 characters.',
+  taken: 'There is already a profile with this name.',
 };
 
 export const refused = {

@@ -25,7 +25,8 @@ export const importing = {
     'This file has only one column. Its values must be separated by tabs, semicolons or commas.',
   noSheet: 'There is no sheet named “{{value}}”. The sheets are: {{sheets}}.',
 
-  needDate: 'Choose the date column, or a year and a month column.',
+  needDate:
+    'Choose the date column, or a year and a month column. Months must run down the rows, not across the top.',
   needYear: 'Choose the year column as well as the month column.',
   needMonth: 'Choose the month column as well as the year column.',
   needAmount: 'Choose an amount column.',

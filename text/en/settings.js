@@ -12,6 +12,7 @@ export const categories = {
   title: 'Categories',
   add: 'Add category',
   edit: 'Edit category',
+  empty: 'No categories. Add one with +.',
   color: 'Colour',
   colors: {
     orange: 'Orange',
@@ -55,9 +56,9 @@ export const budgets = {
   unset: 'No limit yet',
   limit: 'Monthly limit',
   limitOf: 'Limit {{amount}}',
-  spent: 'Spent {{amount}}',
+  spent: 'Spent in {{month}} {{amount}}',
   remaining: 'Remaining {{amount}}',
-  forecast: 'Forecast {{amount}}',
+  forecast: 'Forecast for {{nextMonth}} {{amount}}',
   remove: 'Remove budget',
   overTitle: 'Over budget',
   over: {
@@ -70,17 +71,17 @@ export const analytics = {
   totalFor: 'Total for {{year}}',
   monthlyTotals: 'Monthly totals',
   average: 'Monthly average',
-  averageOver_one: 'Averages use the 1 month that has bills.',
-  averageOver_other: 'Averages use only months that have bills: {{count}} in {{year}}.',
+  averageOver_one: 'Averaged over the one month with bills.',
+  averageOver_other: 'Averaged over the {{count}} months with bills.',
   costliest: 'Most expensive month',
-  byCategory: 'A month, by category',
+  byCategory: 'Monthly cost by category',
   min: 'Min',
   max: 'Max',
   mean: 'Average',
   empty: 'Add or import bills to see your yearly figures',
 };
 
-export const exporter = {
+export const exportScreen = {
   title: 'Export',
   format: 'Format',
   range: 'Range',
@@ -90,7 +91,7 @@ export const exporter = {
   failed: 'The file could not be created. Try again.',
 };
 
-export const backups = {
+export const backupScreen = {
   title: 'Backup and restore',
   backUp: 'Back up',
   backUpHint:

@@ -32,7 +32,7 @@ export const records = {
   undo: 'Geri al',
 };
 
-export const importer = {
+export const importScreen = {
   title: 'İçe aktar',
   intro: 'Faturalarınızı bir tablodan alın',
   introHint:

@@ -1,30 +1,30 @@
 export const summary = {
   lastYear: {
-    none: 'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    none: 'Geçen yılın {{month}} ayı ({{baseline}}) baz alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
     applied:
-      'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+      'Geçen yılın {{month}} ayı ({{baseline}}) baz alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
     capped:
-      'Geçen yılın {{month}} ayı ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+      'Geçen yılın {{month}} ayı ({{baseline}}) baz alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
   },
   sameMonth: {
-    none: '{{period}} ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    none: '{{period}} ({{baseline}}) baz alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
     applied:
-      '{{period}} ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+      '{{period}} ({{baseline}}) baz alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
     capped:
-      '{{period}} ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+      '{{period}} ({{baseline}}) baz alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
   },
   weighted: {
-    none: 'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
+    none: 'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) baz alındı, henüz eğilim yok; tahmin {{history}} dayanıyor.',
     applied:
-      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
+      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) baz alındı, eğilim {{trend}}; tahmin {{history}} dayanıyor.',
     capped:
-      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) temel alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
+      'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) baz alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
   },
   single: {
-    none: 'Faturası olan tek ay, {{period}} ({{baseline}}), temel alındı; henüz eğilim yok.',
+    none: 'Faturası olan tek ay, {{period}} ({{baseline}}), baz alındı; henüz eğilim yok.',
   },
   recent:
-    'Son faturalar izleniyor: standart tahmin ({{standard}}; temeli {{baseline}}), son fatura ({{latest}}) ve olağan adım uygulanmış son fatura ({{stepped}}) arasından ortadaki seçildi; tahmin {{history}} dayanıyor.',
+    'Son faturalar esas alındı. Şu üç tutarın ortadaki seçildi: standart tahmin ({{standard}}; baz tutarı {{baseline}}), son fatura ({{latest}}) ve mevsime göre düzeltilmiş son fatura ({{stepped}}). Tahmin {{history}} dayanıyor.',
   history: {
     short_one: 'yalnızca 1 aylık geçmişe',
     short_other: 'yalnızca {{count}} aylık geçmişe',
@@ -36,11 +36,11 @@ export const summary = {
 
 export const working = {
   titles: {
-    seasonal: 'Temel: aynı ay',
-    weighted3: 'Temel: ağırlıklı ortalama',
+    seasonal: 'Baz tutar: aynı ay',
+    weighted3: 'Baz tutar: ağırlıklı ortalama',
     trend: 'Eğilim',
-    result: 'Temel × eğilim',
-    recent: 'Son faturaları izleme',
+    result: 'Baz tutar × eğilim',
+    recent: 'Son faturaları esas alma',
     change: 'Değişim',
   },
   seasonal: 'Başlangıç noktası, bir yıl önceki aynı aydır.',
@@ -67,15 +67,15 @@ export const working = {
   withinCap: 'Bu değer ±%20 sınırının içinde olduğu için olduğu gibi kullanılır.',
   cappedRise: 'Bu artış sınırı aştığı için +%20 kullanılır.',
   cappedFall: 'Bu düşüş sınırı aştığı için −%20 kullanılır.',
-  result: 'Eğilim temele uygulanır ve sonuç iki ondalık basamağa yuvarlanır.',
+  result: 'Eğilim baz tutara uygulanır ve sonuç iki ondalık basamağa yuvarlanır.',
   usualStep:
-    'Olağan adım, faturanın önceki yıllarda aynı iki ay arasındaki değişimidir. Ortadaki adım kullanılır; ortada iki adım varsa küçüğü alınır.',
+    'Mevsim katsayısı, faturanın önceki yıllarda aynı iki ay arasındaki değişimidir. Ortadaki katsayı kullanılır; ortada iki katsayı varsa küçüğü alınır.',
   noUsualStep:
-    'Faturanın bu aylar arasındaki değişimini gösteren en az iki yıl olmadığı için olağan adım “değişim yok” sayılır.',
+    'Faturanın bu aylar arasındaki değişimini gösteren en az iki yıl olmadığı için mevsim katsayısı 1 alınır.',
   middle: 'Tahmin, bu üç tutarın ortadakidir.',
-  standardFigure: 'Temel × eğilim',
+  standardFigure: 'Baz tutar × eğilim',
   latestFigure: 'Son fatura',
-  steppedFigure: 'Son fatura × olağan adım',
+  steppedFigure: 'Son fatura × mevsim katsayısı',
   middleFigure: 'Ortadaki',
   change: 'Tahmin, faturası olan son ayla ({{period}}) karşılaştırılır.',
   changeFlat:
@@ -93,8 +93,8 @@ export const confidence = {
     'Güven, tahminin ne kadar doğru olduğunu değil, son aylarınızın birbirine ne kadar benzediğini ölçer. Her kış yükselen bir doğalgaz faturası iyi tahmin edilse bile Düşük çıkar.',
   months: 'Kullanılan ay',
   mean: 'Ortalama',
-  spread: 'Yayılım (standart sapma)',
-  floored: 'Yayılım ortalamadan büyük olduğu için puan 0 olur.',
+  spread: 'Standart sapma',
+  floored: 'Standart sapma ortalamadan büyük olduğu için puan 0 olur.',
   allZero: 'Bütün aylar sıfır olduğu için değişkenlik yoktur ve puan 100 olur.',
   limited: 'Üç aydan az veri varken güven en fazla 40 olabilir.',
   labels: '70 ve üzeri Yüksek, 40 ile 69 arası Orta, 40’ın altı Düşük sayılır.',
@@ -105,14 +105,17 @@ export const range = {
   tooFew:
     'Henüz aralık yok. Tahmini sıfırdan büyük olan beş geçmiş ayın yeniden hesaplanması gerekir.',
   noWidth: 'İki ucu da tahmine eşit olduğu için gösterilecek bir aralık yok.',
+  replayed:
+    'Faturası olan son {{count}} ay, her biri önceki aylardan olmak üzere yeniden tahmin edildi. Yaklaşık beşte dördünde sapma, tahmine göre en çok {{share}} oldu.',
   deciding:
-    'Geçmiş {{count}} ayın her biri, önceki aylardan yeniden tahmin edildi. Yaklaşık beş faturadan dördünün, küçükten büyüğe {{rank}}. sıradaki sapmayı aşmaması beklenir. O ay {{period}} idi: tahmin {{forecast}}, gerçekleşen {{actual}}.',
+    'Bu sınır, küçükten büyüğe {{count}} sapma içinde {{rank}}. sırada olan {{period}} sapmasıdır.',
   floored: 'Aralık hiçbir zaman sıfırın altına inmez.',
 };
 
 export const accuracy = {
   title: 'İsabet',
   score: '100 üzerinden puan',
+  noScore: 'Puan',
   notEnough: 'yeterli veri yok',
   restsOn_one: 'Faturası girilmeden önce dondurulan son tahmine dayanır.',
   restsOn_other: 'Her biri faturası girilmeden önce dondurulan son {{count}} tahmine dayanır.',
@@ -156,7 +159,7 @@ export const suggestion = {
     accept: 'Sona erdi olarak işaretle',
   },
   recent: {
-    why: 'Son faturalar izlenseydi, son {{count}} faturanızda sapma {{standard}} yerine {{recent}} olurdu.',
-    accept: 'Son faturaları izle',
+    why: 'Son faturalar esas alınsaydı, son {{count}} faturanızda sapma {{standard}} yerine {{recent}} olurdu.',
+    accept: 'Son faturaları esas al',
   },
 };

@@ -24,6 +24,7 @@ export const categoryName = {
 export const profileName = {
   empty: 'Profile bir ad verin.',
   tooLong: 'Profil adı en fazla 40 karakter olabilir.',
+  taken: 'Bu adda bir profil zaten var.',
 };
 
 export const refused = {

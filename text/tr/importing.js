@@ -23,7 +23,8 @@ export const importing = {
   oneColumn: 'Bu dosyada tek sütun var. Değerler sekme, noktalı virgül ya da virgülle ayrılmalı.',
   noSheet: '“{{value}}” adında bir sayfa yok. Sayfalar: {{sheets}}.',
 
-  needDate: 'Tarih sütununu ya da yıl ve ay sütunlarını seçin.',
+  needDate:
+    'Tarih sütununu ya da yıl ve ay sütunlarını seçin. Aylar yan yana değil, alt alta yazılmış olmalı.',
   needYear: 'Ay sütunuyla birlikte yıl sütununu da seçin.',
   needMonth: 'Yıl sütunuyla birlikte ay sütununu da seçin.',
   needAmount: 'Bir tutar sütunu seçin.',
@@ -34,7 +35,7 @@ export const importing = {
   askOrder:
     '{{row}}. satırdaki “{{value}}” tarihinde önce gün de gelmiş olabilir, ay da. Tarih sırasını seçin.',
   askDecimal:
-    '{{row}}. satırdaki “{{value}}” tutarındaki işaret binlik de olabilir, ondalık da. Ondalık ayırıcıyı seçin.',
+    '{{row}}. satırdaki “{{value}}” tutarındaki işaret binlik de olabilir, ondalık da. Ondalık işaretini seçin.',
 
   row: {
     total: '“{{value}}” bir fatura değil, özet satırı.',

@@ -12,6 +12,7 @@ export const categories = {
   title: 'Kategoriler',
   add: 'Kategori ekle',
   edit: 'Kategoriyi düzenle',
+  empty: 'Kategori yok. + ile ekleyin.',
   color: 'Renk',
   colors: {
     orange: 'Turuncu',
@@ -55,11 +56,11 @@ export const budgets = {
   unset: 'Sınırı olmayanlar',
   limit: 'Aylık sınır',
   limitOf: 'Sınır {{amount}}',
-  spent: 'Harcanan {{amount}}',
+  spent: '{{month}} harcaması {{amount}}',
   remaining: 'Kalan {{amount}}',
-  forecast: 'Tahmin {{amount}}',
+  forecast: '{{nextMonth}} tahmini {{amount}}',
   remove: 'Bütçeyi kaldır',
-  overTitle: 'Bütçe aşıldı',
+  overTitle: 'Bütçe aşımı',
   over: {
     actual: 'Bu ayın faturaları: {{amount}} fazla',
     forecast: 'Tahmin: {{amount}} fazla',
@@ -70,9 +71,8 @@ export const analytics = {
   totalFor: '{{year}} toplamı',
   monthlyTotals: 'Aylık toplamlar',
   average: 'Aylık ortalama',
-  averageOver_one: 'Ortalamalar, faturası olan 1 ayı kullanır.',
-  averageOver_other:
-    'Ortalamalar yalnızca faturası olan ayları kullanır: {{year}} yılında {{count}} ay.',
+  averageOver_one: 'Faturası olan tek ayın ortalaması.',
+  averageOver_other: 'Faturası olan {{count}} ayın ortalaması.',
   costliest: 'En pahalı ay',
   byCategory: 'Kategoriye göre aylık tutar',
   min: 'En az',
@@ -81,17 +81,17 @@ export const analytics = {
   empty: 'Yıllık rakamlarınızı görmek için fatura ekleyin veya içe aktarın',
 };
 
-export const exporter = {
+export const exportScreen = {
   title: 'Dışa aktar',
   format: 'Biçim',
-  range: 'Aralık',
+  range: 'Dönem',
   allYears: 'Tüm faturalar',
   run: 'Oluştur ve paylaş',
   empty: 'Henüz dışa aktarılacak fatura yok',
   failed: 'Dosya oluşturulamadı. Tekrar deneyin.',
 };
 
-export const backups = {
+export const backupScreen = {
   title: 'Yedekleme',
   backUp: 'Yedekle',
   backUpHint:

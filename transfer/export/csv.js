@@ -14,13 +14,16 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const plainAmount = (minor, decimalMark) =>
   Math.floor(minor / 100) + decimalMark + String(minor % 100).padStart(2, '0');
 
+// Import takes U+FFFD for text that did not decode, and would refuse the whole file.
+const textCell = (value) => guardText(value.replaceAll('\ufffd', '?'));
+
 export function billsAsCsv(rows, text) {
   const { delimiter, decimalMark } = DIALECTS[text.language];
   const data = rows.map(({ period, category, amountMinor, note }) => [
     period,
-    guardText(category),
+    textCell(category),
     plainAmount(amountMinor, decimalMark),
-    guardText(note ?? ''),
+    textCell(note ?? ''),
   ]);
   return BYTE_ORDER_MARK + Papa.unparse([columnHeaders(text), ...data], { delimiter });
 }

@@ -16,9 +16,9 @@ export function addRow(rows, number, cells) {
   checkRowCount(rows.length - MAX_TITLE_ROWS - 1);
 }
 
-/** `source` says where the rows came from: its kind, and its sheet or encoding. */
+/** `source` says where the rows came from: its kind, and its sheet. */
 export function tableOf(rows, source) {
-  const defaults = { sheetNames: [], sheet: null, encoding: null, date1904: false };
+  const defaults = { sheetNames: [], sheet: null, date1904: false };
   return { ...defaults, ...source, rows, ...findLayout(rows) };
 }
 

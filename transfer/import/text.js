@@ -44,5 +44,5 @@ export function openText(bytes, encoding) {
   if (rows.length > 0 && rows.every(({ cells }) => cells.length === 1)) {
     throw new Refusal('importing.oneColumn');
   }
-  return tableOf(rows, { kind: 'text', encoding });
+  return tableOf(rows, { kind: 'text' });
 }

@@ -19,7 +19,7 @@ export function Accuracy({ category, outlook: { accuracy, forecast } }) {
   return (
     <Section title={text.t('accuracy.title')} testID="accuracy">
       <Figure
-        label={text.t('accuracy.score')}
+        label={text.t(accuracy ? 'accuracy.score' : 'accuracy.noScore')}
         value={accuracy?.score ?? text.t('accuracy.notEnough')}
         isSum
       />

@@ -4,13 +4,13 @@ import { Section } from '@/components/Screen';
 import { Hint } from '@/components/Text';
 import { Figure } from '@/components/Working';
 import { useText } from '@/context/text';
-import { missOf } from '@/core/forecast/replay';
+import { shareMissedPct } from '@/core/forecast/replay';
 import { ResultsTable } from './ResultsTable';
 
 export function Backtest({ outlook: { backtest, replayed } }) {
   const text = useText();
   const shareMissed = (month) =>
-    month.forecastMinor > 0 ? text.percent((100 * missOf(month)) / month.forecastMinor) : '–';
+    month.forecastMinor > 0 ? text.percent(shareMissedPct(month)) : '–';
   return (
     <Section title={text.t('backtest.title')} testID="backtest">
       {backtest && <Figure label={text.t('backtest.score')} value={backtest.score} isSum />}

@@ -42,11 +42,19 @@ function Headline({ outlook: { forecast, range }, summary }) {
 
 function History({ category, outlook }) {
   const text = useText();
-  const { months, olderBaseline } = chartMonths(outlook);
+  const { months, olderBaseline, skipsMonths } = chartMonths(outlook);
   const older = text.list(olderBaseline.map(text.period));
   return (
     <Section title={text.t('detail.history')}>
       <MonthlyBars months={months} color={category.color} />
+      {skipsMonths && (
+        <Hint>
+          {text.t('detail.skipsMonths', {
+            latest: text.period(outlook.history.at(-1).period),
+            period: text.period(outlook.forecast.period),
+          })}
+        </Hint>
+      )}
       {older !== '' && <Hint>{text.t('detail.olderBaseline', { months: older })}</Hint>}
     </Section>
   );

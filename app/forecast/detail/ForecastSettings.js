@@ -29,15 +29,15 @@ export function ForecastSettings({ category }) {
     selected: category.billingMonths.includes(month),
     onPress: () => settings.toggleMonth(category, month),
   });
-  const preset = (label, months) => (
-    <Button
-      kind="soft"
-      small
-      label={text.t(label)}
-      disabled={months.length === category.billingMonths.length}
-      onPress={() => settings.setMonths(category, months)}
-    />
-  );
+  const preset = (label, months) =>
+    months.length !== category.billingMonths.length && (
+      <Button
+        kind="soft"
+        small
+        label={text.t(label)}
+        onPress={() => settings.setMonths(category, months)}
+      />
+    );
 
   return (
     <Section title={text.t('detail.settings')}>
@@ -60,7 +60,7 @@ export function ForecastSettings({ category }) {
         label={text.t('detail.budget')}
         detail={isPro && (budget ? text.money(budget.limitMinor) : text.t('detail.noBudget'))}
         badge={<ProBadge />}
-        onPress={() => navigate(isPro ? 'BudgetSheet' : 'Budgets', { categoryId: category.id })}
+        onPress={() => navigate('BudgetSheet', { categoryId: category.id })}
       />
     </Section>
   );
