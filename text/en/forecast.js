@@ -28,7 +28,7 @@ export const detail = {
   baseline: 'Used in the baseline',
   projected: 'Forecast',
   noBill: 'No bill',
-  olderBaseline: 'The baseline also uses {{months}}, from before this chart.',
+  olderBaseline: 'The baseline uses {{months}}, from before this chart.',
   skipsMonths:
     'The last bill is from {{latest}}. The chart skips the empty months between it and the forecast for {{period}}.',
   how: 'How it was worked out',

@@ -28,7 +28,7 @@ export const detail = {
   baseline: 'Baz alınan ay',
   projected: 'Tahmin',
   noBill: 'Fatura yok',
-  olderBaseline: 'Baz tutarda, bu grafikten önceki şu aylar da kullanılıyor: {{months}}.',
+  olderBaseline: 'Baz tutarda, bu grafikten önceki şu aylar kullanılıyor: {{months}}.',
   skipsMonths:
     'Son fatura {{latest}} tarihli. Grafik, o ayla {{period}} tahmini arasındaki boş ayları atlar.',
   how: 'Nasıl hesaplandı',

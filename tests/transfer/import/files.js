@@ -3,7 +3,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
 import { openTable, readBills, suggestMapping } from '@/transfer/import';
 
-export const CURRENT_PERIOD = '2027-01';
+const CURRENT_PERIOD = '2027-01';
 export const HEADER = ['Date', 'Category', 'Amount'];
 
 export const csv = (...lines) => ({ name: 'bills.csv', bytes: strToU8(lines.join('\n')) });
