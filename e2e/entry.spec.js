@@ -190,10 +190,17 @@ test('the second tap of a double tap on Save does not reach the tab bar', async 
   await app.button('editor.add').click();
   await app.id('bill-amount').fill('5');
   const { x, y, width } = await app.id('bill-save').boundingBox();
-  await page.mouse.click(x + width - 30, y + 20);
-  await page.waitForFunction(() => !document.querySelector('[role=dialog]'));
-  await page.mouse.click(x + width - 30, y + 20);
-  await expect(app.id('tab-forecast')).toHaveAttribute('aria-selected', 'true');
+  const tabUnderFinger = async (point) => {
+    while (document.querySelector('[role=dialog]')) await new Promise(requestAnimationFrame);
+    return document.elementFromPoint(...point).closest('[role=tab]')?.dataset.testid;
+  };
+  const point = [x + width - 30, y + 20];
+  const [justAfterSave] = await Promise.all([
+    page.evaluate(tabUnderFinger, point),
+    page.mouse.click(...point),
+  ]);
+  expect(justAfterSave).toBeUndefined();
+  await expect.poll(() => page.evaluate(tabUnderFinger, point)).toBe('tab-settings');
 });
 
 test('deleting from the editor names the stored bill, whatever the picker shows', async ({
