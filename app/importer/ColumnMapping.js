@@ -10,7 +10,9 @@ import { ColumnField } from './ColumnField';
 
 export function ColumnMapping({ table, mapping, onChange }) {
   const { t } = useText();
-  const columns = useMemo(() => columnsOf(table, mapping), [table, mapping]);
+  // This scans every row, and only the header choice changes its answer.
+  const { hasHeader } = mapping;
+  const columns = useMemo(() => columnsOf(table, { hasHeader }), [table, hasHeader]);
   const [inTwoColumns, setInTwoColumns] = useState(
     mapping.date === null && (mapping.year ?? mapping.month) !== null,
   );
@@ -45,8 +47,8 @@ export function ColumnMapping({ table, mapping, onChange }) {
     <Section title={t('importScreen.columns')}>
       <CheckField
         label={t('importScreen.hasHeader')}
-        value={mapping.hasHeader}
-        onChange={(hasHeader) => onChange({ hasHeader })}
+        value={hasHeader}
+        onChange={(checked) => onChange({ hasHeader: checked })}
       />
       <ChoiceField
         label={t('importScreen.monthLayout')}
