@@ -1,9 +1,9 @@
-// Renders icon.svg to the app's images: `node assets/render.js [path to Chromium]`.
-const { readFileSync } = require('node:fs');
-const { chromium } = require('@playwright/test');
+// Renders icon.svg to the app's images: `node scripts/run.js assets/render.js`.
+import { readFileSync } from 'node:fs';
+import { chromium } from '@playwright/test';
+import { launchOptions } from '@/e2e/support/browser';
 
-const source = require.resolve('./icon.svg');
-const executablePath = process.argv[2] ?? '/usr/bin/chromium';
+const source = 'assets/icon.svg';
 
 // Android cuts adaptive icons and splash images to a circle, which the bars must fit inside.
 const barsAlone = (scale) => `#ground { display: none } svg { scale: ${scale} }`;
@@ -16,7 +16,7 @@ const IMAGES = {
 };
 
 async function render() {
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(launchOptions());
   for (const [name, { size, style }] of Object.entries(IMAGES)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<style>body { margin: 0 } ${style}</style>${readFileSync(source)}`);

@@ -4,14 +4,14 @@ import { layout } from '@/constants/layout';
 import { colors, radius, space } from '@/constants/theme';
 import { Hint, Text } from './Text';
 
-export function Figure({ label, value, isSum, testID }) {
+export function Figure({ label, value, isSum }) {
   const variant = isSum ? 'label' : 'small';
   return (
     <View style={layout.ends}>
       <Text variant={variant} style={layout.shrink}>
         {label}
       </Text>
-      <Text variant={variant} style={styles.value} testID={testID}>
+      <Text variant={variant} style={styles.value}>
         {value}
       </Text>
     </View>

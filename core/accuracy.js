@@ -16,15 +16,15 @@ export function scoreOf(months) {
   return { score: scale(100, subtractRatios(ONE, meanMiss)), count: scored.length };
 }
 
+const resultOf = ({ period, forecastMinor }, actuals) => ({
+  period,
+  forecastMinor,
+  actualMinor: actuals[period] ?? null,
+});
+
 /** Pairs each frozen snapshot, oldest first, with its month's present actual, or null. */
 export const frozenResults = (snapshots, actuals) =>
-  snapshots
-    .filter((snapshot) => snapshot.frozen)
-    .map(({ period, forecastMinor }) => ({
-      period,
-      forecastMinor,
-      actualMinor: actuals[period] ?? null,
-    }));
+  snapshots.filter((snapshot) => snapshot.frozen).map((snapshot) => resultOf(snapshot, actuals));
 
 /**
  * Every forecast whose month has come, oldest first. A scored month has the score as of then,
@@ -34,8 +34,8 @@ export function accuracyOverTime(snapshots, actuals, currentPeriod) {
   const scored = [];
   return snapshots
     .filter(({ frozen, period }) => frozen || period <= currentPeriod)
-    .map(({ period, forecastMinor }) => {
-      const month = { period, forecastMinor, actualMinor: actuals[period] ?? null };
+    .map((snapshot) => {
+      const month = resultOf(snapshot, actuals);
       if (month.actualMinor === null) return { ...month, leftOut: 'noBill' };
       if (month.actualMinor === 0) return { ...month, leftOut: 'zeroBill' };
       scored.push(month);

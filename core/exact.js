@@ -14,8 +14,7 @@ export const subtractRatios = (a, b) => addRatios(a, ratio(-b.top, b.bottom));
 export const compareRatios = (a, b) => Math.sign(Number(a.top * b.bottom - b.top * a.bottom));
 
 /** The nearest whole number, with halves rounded up, and 0 for anything below zero. */
-export const round = ({ top, bottom }) =>
-  top <= 0n ? 0 : Number((2n * top + bottom) / (2n * bottom));
+const round = ({ top, bottom }) => (top <= 0n ? 0 : Number((2n * top + bottom) / (2n * bottom)));
 
 export const divide = (top, bottom) => round(ratio(top, bottom));
 

@@ -14,6 +14,10 @@ export const DEFAULT_CATEGORY_NAMES = {
   other: { en: 'Other', tr: 'Diğer' },
 };
 
+export const DEFAULT_CATEGORIES = Object.entries(DEFAULT_CATEGORY_NAMES).map(
+  ([builtInName, { en }]) => ({ name: en, builtInName }),
+);
+
 export const BUILT_IN_NAMES = { ...DEFAULT_CATEGORY_NAMES, home: { en: 'Home', tr: 'Ev' } };
 
 /** A category or profile with a `builtInName` follows the language until it is renamed. */
@@ -36,6 +40,12 @@ export const foldText = (text) =>
   tidyName(text)
     .toLowerCase()
     .replace(/ı|i\u0307/g, 'i');
+
+/** Folded, and without accents too. */
+export const unaccented = (text) =>
+  foldText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
 
 const ENGLISH_BY_TURKISH = new Map(
   Object.values(DEFAULT_CATEGORY_NAMES).map(({ en, tr }) => [foldText(tr), foldText(en)]),

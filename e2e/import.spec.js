@@ -1,5 +1,5 @@
 import { utils, write } from 'xlsx';
-import { csvOf } from './support/app';
+import { asUpload, csvOf } from './support/app';
 import { expect, inBothLanguages, test } from './support/test';
 
 const sample = (name) => `tests/cases/import/${name}`;
@@ -7,11 +7,7 @@ const sample = (name) => `tests/cases/import/${name}`;
 function workbookOf(rows, bookType = 'xlsx') {
   const book = utils.book_new(utils.aoa_to_sheet([['Nothing here']]), 'Cover');
   utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'Bills');
-  return {
-    name: `bills.${bookType}`,
-    mimeType: 'application/octet-stream',
-    buffer: write(book, { type: 'buffer', bookType }),
-  };
+  return asUpload(`bills.${bookType}`, write(book, { type: 'buffer', bookType }));
 }
 
 inBothLanguages(() => {

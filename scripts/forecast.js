@@ -1,6 +1,7 @@
 // Forecasts a bill file with the app's own reader and engine, and stores nothing.
 import { forecastHousehold } from '@/core/forecast/household';
 import { explainForecast } from '@/text/explanation';
+import { rangeText } from '@/text/trust';
 import { readBillFile } from './lib/billFile';
 import { OPTIONS_HELP, READING_OPTIONS } from './lib/choices';
 import { alignColumns } from './lib/columns';
@@ -16,21 +17,21 @@ function asTable({ import: { imported, errors }, total, categories }, text) {
     amount(forecast.forecastMinor),
     String(forecast.confidence),
     signedPercent(forecast.changePct),
-    range ? `${amount(range.lowMinor)} – ${amount(range.highMinor)}` : '',
+    range ? rangeText(range, amount) : '',
   ]);
   const table = alignColumns([
     [
       t('common.category'),
       text.period(total.period),
-      ...['confidence', 'change', 'range'].map((key) => t(`importing.command.${key}`)),
+      ...['confidence.title', 'working.titles.change', 'range.title'].map((key) => t(key)),
     ],
     ...rows,
     [t('common.total'), amount(total.forecastMinor), String(total.confidence ?? ''), '', ''],
   ]);
   const explanations = categories.map(({ name, explanation }) => `${name}: ${explanation}`);
   const reading = [
-    t('importing.command.read', { bills: imported, errors: errors.length }),
-    ...errors.map(({ row, message }) => `${t('importing.command.row', { row })} ${message}`),
+    t('importing.billsRead', { bills: imported, errors: errors.length }),
+    ...errors.map(({ row, message }) => `${t('importScreen.row', { row })}: ${message}`),
   ];
   return [table, explanations.join('\n'), reading.join('\n')].filter(Boolean).join('\n\n');
 }

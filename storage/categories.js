@@ -2,7 +2,7 @@
 import { colorAt } from '@/constants/categoryColors';
 import { DEFAULT_SETTINGS } from '@/core/forecast/outlook';
 import { MAX_CATEGORIES, MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
-import { DEFAULT_CATEGORY_NAMES, nameFault, nameKey, tidyName } from '@/core/names';
+import { nameFault, nameKey, tidyName } from '@/core/names';
 import { Refusal, refuseFault } from '@/core/refusal';
 import { newId } from './ids';
 import { settleSnapshots } from './snapshots';
@@ -45,14 +45,6 @@ export async function addCategories(db, profileId, drafts) {
   const added = all.slice(existingCount);
   await categories.insert(db, added);
   return added;
-}
-
-export function addDefaultCategories(db, profileId) {
-  const drafts = Object.entries(DEFAULT_CATEGORY_NAMES).map(([builtInName, names]) => ({
-    builtInName,
-    name: names.en,
-  }));
-  return addCategories(db, profileId, drafts);
 }
 
 /** Leave `name` out to keep it, and with it a built-in name's translation. */

@@ -1,15 +1,12 @@
 // Reading all of a profile's bills, for an export or a backup.
 import { toPeriod } from '@/core/periods';
+import { bills } from './tables';
 
 const BILLS_PER_READ = 5000;
 
 // Packed as JSON, since every row that crosses from SQLite to JavaScript has a price.
 const NEXT_BATCH = `
-  SELECT json_group_array(json_object(
-      'id', id, 'profileId', profile_id, 'categoryId', category_id, 'period', period,
-      'amountMinor', amount_minor, 'note', note, 'source', source,
-      'createdAt', created_at, 'updatedAt', updated_at
-    ) ORDER BY period, id) AS packed
+  SELECT json_group_array(${bills.asJson} ORDER BY period, id) AS packed
   FROM (SELECT * FROM bills WHERE profile_id = ? AND (period, id) > (?, ?) AND period <= ?
     ORDER BY period, id LIMIT ${BILLS_PER_READ})`;
 

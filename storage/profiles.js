@@ -1,8 +1,8 @@
 // Profiles: one for each home, with its own currency, categories, bills and budgets.
 import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
-import { BUILT_IN_NAMES, nameFault, tidyName } from '@/core/names';
+import { BUILT_IN_NAMES, DEFAULT_CATEGORIES, nameFault, tidyName } from '@/core/names';
 import { Refusal, refuseFault } from '@/core/refusal';
-import { addDefaultCategories } from './categories';
+import { addCategories } from './categories';
 import { newId } from './ids';
 import { profiles } from './tables';
 
@@ -16,7 +16,7 @@ function checkedName(name) {
 async function insertProfile(db, fields) {
   const profile = { ...fields, id: newId(), createdAt: db.timestamp };
   await profiles.insert(db, [profile]);
-  await addDefaultCategories(db, profile.id);
+  await addCategories(db, profile.id, DEFAULT_CATEGORIES);
   return profile;
 }
 

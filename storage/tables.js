@@ -26,6 +26,8 @@ function table(name, fields, conversions = {}) {
 
   return {
     columns,
+    /** SQL for a row as a JSON record, with no conversions. */
+    asJson: `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`,
     load,
 
     select: async (db, clause, ...values) =>

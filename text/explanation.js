@@ -2,7 +2,7 @@
 // A step is `{ key, title, lines }`, and a line is `{ text }`, `{ label, value }` or `{ formula }`.
 import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
 import { TREND_CAP_PCT } from '@/core/forecast/formula';
-import { monthOf, monthsBetween, yearOf } from '@/core/periods';
+import { monthsBetween, yearOf } from '@/core/periods';
 
 const monthLine = (text, month) => ({
   label: text.period(month.period),
@@ -27,7 +27,7 @@ function summaryOf(forecast, text, currentPeriod) {
     : 'none';
   const template = recent ? 'recent' : `${baselineKind(forecast, currentPeriod)}.${trend}`;
   return text.t(`summary.${template}`, {
-    month: text.monthName(monthOf(months[0].period)),
+    month: text.periodMonth(months[0].period),
     period: text.period(months[0].period),
     months: months.length,
     baseline: text.amount(minor),
@@ -41,7 +41,7 @@ function summaryOf(forecast, text, currentPeriod) {
 
 function baselineLines({ period, working }, text) {
   const { method, months, weightSum, minor } = working.standard.baseline;
-  const month = text.monthName(monthOf(period));
+  const month = text.periodMonth(period);
   if (method === 'seasonal') {
     const years = yearOf(period) - yearOf(months[0].period);
     const sentence = text.t(years === 1 ? 'working.seasonal' : 'working.seasonalOld', {

@@ -9,10 +9,12 @@ export function monthFormats(language) {
   const { localize } = LOCALES[language];
   const monthName = (month) => localize.month(month - 1, { width: 'wide' });
   const shortMonthName = (month) => localize.month(month - 1, { width: 'abbreviated' });
+  const periodMonth = (period) => monthName(monthOf(period));
   return {
+    periodMonth,
     monthName,
     shortMonthName,
-    period: (period) => `${monthName(monthOf(period))} ${yearOf(period)}`,
+    period: (period) => `${periodMonth(period)} ${yearOf(period)}`,
     date: (date) => `${date.getDate()} ${monthName(date.getMonth() + 1)} ${date.getFullYear()}`,
     shortPeriod: (period) => `${shortMonthName(monthOf(period))} ${yearOf(period)}`,
   };

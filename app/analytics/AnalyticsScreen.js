@@ -11,7 +11,6 @@ import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { analyseYear, billedYears } from '@/core/analytics';
-import { monthOf } from '@/core/periods';
 import { NoBillsYet } from '../NoBillsYet';
 
 export function AnalyticsScreen() {
@@ -53,7 +52,7 @@ export function AnalyticsScreen() {
       <Figure label={t('analytics.average')} value={text.money(figures.averageMinor)} isSum />
       <Figure
         label={t('analytics.costliest')}
-        value={`${text.monthName(monthOf(costliest.period))}, ${text.money(costliest.amountMinor)}`}
+        value={`${text.periodMonth(costliest.period)}, ${text.money(costliest.amountMinor)}`}
         isSum
       />
       <Hint>{t('analytics.averageOver', { count: figures.billedMonthCount })}</Hint>

@@ -10,7 +10,6 @@ import { layout } from '@/constants/layout';
 import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { monthOf } from '@/core/periods';
 import { useBudgets } from '@/hooks/useBudgets';
 import { OverrunBadges, useBudgetName } from './Overruns';
 
@@ -20,13 +19,11 @@ function BudgetCard({ name, color, budget, onPress }) {
   const text = useText();
   const { limitMinor, spentMinor, forecastMinor } = budget;
   const { currentPeriod, forecast } = useHousehold();
-  const [month, nextMonth] = [currentPeriod, forecast.total.period].map((period) =>
-    text.monthName(monthOf(period)),
-  );
+  const [month, nextMonth] = [currentPeriod, forecast.total.period].map(text.periodMonth);
   const worded = (key, minor) =>
     text.t(`budgets.${key}`, { amount: text.money(minor), month, nextMonth });
   return (
-    <Card ground={tintOf(color)} onPress={onPress} testID="budget-card">
+    <Card ground={tintOf(color)} onPress={onPress}>
       <View style={layout.ends}>
         <Text variant="strong" style={layout.shrink}>
           {name}

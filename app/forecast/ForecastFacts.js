@@ -2,7 +2,7 @@
 import { Pill } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useText } from '@/context/text';
-import { monthOf, monthsBetween } from '@/core/periods';
+import { monthsBetween } from '@/core/periods';
 import { confidenceText, rangeText } from '@/text/trust';
 
 const DIRECTIONS = {
@@ -16,8 +16,7 @@ export function ChangePill({ forecast: { period, direction, changePct, working }
   const percent = (direction === 'flat' ? text.signedPercent : text.percent)(changePct);
   // The year is named when the latest bill is too old for its month to be obvious.
   const latest = working.latest.period;
-  const month =
-    monthsBetween(latest, period) < 12 ? text.monthName(monthOf(latest)) : text.period(latest);
+  const month = monthsBetween(latest, period) < 12 ? text.periodMonth(latest) : text.period(latest);
   return (
     <Pill {...DIRECTIONS[direction]} label={text.t(`forecast.${direction}`, { percent, month })} />
   );

@@ -9,11 +9,11 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useBudgets } from '@/hooks/useBudgets';
-import { confidenceText } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
 import { NoBillsYet } from '../NoBillsYet';
 import { ProBadge } from '../pro/proOnly';
 import { ForecastCard } from './ForecastCard';
+import { ConfidencePill } from './ForecastFacts';
 import { StillToEnter } from './StillToEnter';
 
 // Most homes have fewer categories than this; the rest are drawn as they scroll near.
@@ -38,11 +38,6 @@ export function ForecastScreen({ navigation }) {
       </Screen>
     );
   }
-
-  const trust =
-    total.confidence === null
-      ? text.t('forecast.nothingDue')
-      : text.t('forecast.confidence', { value: confidenceText(total.confidence, text) });
 
   return (
     <Screen
@@ -69,7 +64,11 @@ export function ForecastScreen({ navigation }) {
               figure={text.money(total.forecastMinor)}
               testID="forecast-total"
             >
-              <Pill label={trust} />
+              {total.confidence === null ? (
+                <Pill label={text.t('forecast.nothingDue')} />
+              ) : (
+                <ConfidencePill forecast={total} />
+              )}
             </SummaryCard>
             <OverrunBanner budgets={budgets} />
             <StillToEnter />

@@ -9,7 +9,6 @@ import { tintOf } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { monthOf } from '@/core/periods';
 
 const SHOWN_AT_FIRST = 12;
 
@@ -24,7 +23,7 @@ export function StillToEnter() {
   return (
     <View style={layout.tight} testID="still-to-enter">
       <Text variant="label">
-        {text.t('forecast.stillToEnter', { month: text.monthName(monthOf(currentPeriod)) })}
+        {text.t('forecast.stillToEnter', { month: text.periodMonth(currentPeriod) })}
       </Text>
       <View style={layout.wrap}>
         {forecast.stillToEnter.slice(0, limit).map((category) => (

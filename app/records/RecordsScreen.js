@@ -110,7 +110,6 @@ export function RecordsScreen({ navigation }) {
       {items?.length > 0 && (
         <FlashList
           key={chosen?.id}
-          testID="records"
           data={items}
           renderItem={drawItem}
           keyExtractor={(item) => item.key}

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { textFor } from '@/text';
 
+export const asUpload = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+
 /** A tidy CSV of `[period, category, amount, note?]` rows. */
 export const csvOf = (rows) => ({
   name: 'bills.csv',
@@ -66,7 +68,7 @@ export function driveApp(page, language = 'en') {
       await button.click();
       const download = await started;
       const buffer = await readFile(await download.path());
-      return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
+      return asUpload(download.suggestedFilename(), buffer);
     },
 
     async previewImport(file) {
@@ -84,11 +86,10 @@ export function driveApp(page, language = 'en') {
 
     importRows: (rows) => app.importFile(csvOf(rows)),
 
-    async addBill(category, amount, period) {
+    async addBill(category, amount) {
       await app.tab('records');
       await app.id('add-bill').click();
       await app.id('bill-category').selectOption({ label: category });
-      if (period) await app.named('radio', text.period(period)).click();
       await app.id('bill-amount').fill(amount);
       await app.id('bill-save').click();
       await app.sheetClosed();

@@ -4,15 +4,10 @@ import path from 'node:path';
 import { monthlyActuals } from '@/core/forecast/history';
 import { DEFAULT_SETTINGS } from '@/core/forecast/outlook';
 import { planImport } from '@/core/importPlan';
-import { DEFAULT_CATEGORY_NAMES } from '@/core/names';
+import { DEFAULT_CATEGORIES } from '@/core/names';
 import { checkImportSize, openTable, readBills } from '@/transfer/import';
 import { checkChoices, mappingFrom } from './choices';
 import { UsageError } from './command';
-
-const BUILT_IN_CATEGORIES = Object.entries(DEFAULT_CATEGORY_NAMES).map(([builtInName, { en }]) => ({
-  name: en,
-  builtInName,
-}));
 
 function readBytes(file) {
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
@@ -26,10 +21,8 @@ function readBytes(file) {
 }
 
 function categoriesOf(bills) {
-  const plan = planImport(bills, { categories: BUILT_IN_CATEGORIES, billCounts: {} }, 'add');
-  const billsOf = new Map(
-    [...BUILT_IN_CATEGORIES, ...plan.newCategories].map((each) => [each, []]),
-  );
+  const plan = planImport(bills, { categories: DEFAULT_CATEGORIES, billCounts: {} }, 'add');
+  const billsOf = new Map([...DEFAULT_CATEGORIES, ...plan.newCategories].map((each) => [each, []]));
   for (const bill of plan.written) billsOf.get(plan.categoryOf(bill)).push(bill);
   return [...billsOf]
     .filter(([, own]) => own.length > 0)

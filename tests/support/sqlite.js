@@ -4,8 +4,8 @@ import initSqlJs from 'sql.js';
 const engine = initSqlJs();
 
 /** Set `beforeStatement` on the result to watch statements, or to fail one by throwing. */
-export async function openConnection(bytes) {
-  const database = new (await engine).Database(bytes);
+export async function openConnection() {
+  const database = new (await engine).Database();
 
   function query(sql, values) {
     connection.beforeStatement?.(sql);

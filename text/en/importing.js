@@ -64,11 +64,5 @@ export const importing = {
     note: { tooLong: 'The note “{{value}}” is longer than 500 characters.' },
   },
 
-  command: {
-    confidence: 'Confidence',
-    change: 'Change',
-    range: 'Likely range',
-    read: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
-    row: 'Row {{row}}:',
-  },
+  billsRead: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
 };

@@ -61,11 +61,5 @@ export const importing = {
     note: { tooLong: '“{{value}}” notu 500 karakterden uzun.' },
   },
 
-  command: {
-    confidence: 'Güven',
-    change: 'Değişim',
-    range: 'Olası aralık',
-    read: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
-    row: '{{row}}. satır:',
-  },
+  billsRead: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
 };

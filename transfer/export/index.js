@@ -1,5 +1,5 @@
 // Exports a profile's bills as a file, and hands it to the device.
-import { foldText } from '@/core/names';
+import { unaccented } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { sharePdf } from '@/device/printing';
@@ -36,9 +36,7 @@ async function readRows(db, profileId, year, text) {
 
 // Plain letters and digits only: a profile's name may hold a slash, or what a receiver rejects.
 const fileStem = (words) =>
-  foldText(words.join(' '))
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  unaccented(words.join(' '))
     .match(/[a-z\d]+/g)
     .join('-');
 

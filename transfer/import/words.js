@@ -1,14 +1,11 @@
 // The English and Turkish words that say what a column or a row holds.
-import { DEFAULT_CATEGORY_NAMES, foldText } from '@/core/names';
+import { DEFAULT_CATEGORY_NAMES, unaccented } from '@/core/names';
 import { cellText } from './cells';
 
 const LONGEST_LABEL = 80;
 
 /** Without case, accents or invisible marks. Turkish is often typed without its own letters. */
-export const plainText = (text) =>
-  foldText(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\u200b-\u200f\u202a-\u202e]/g, '');
+export const plainText = (text) => unaccented(text).replace(/[\u200b-\u200f\u202a-\u202e]/g, '');
 
 /** "billDate" and "Bill_date (UTC)" both start with the words bill and date. */
 export function wordsOf(cell) {
