@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'xlsx'];
 
 module.exports = {
   preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   setupFiles: ['<rootDir>/tests/support/setup.js'],
   // The build of xlsx that the app ships.
