@@ -6,4 +6,5 @@ export * from './exporting';
 export * from './faults';
 export * from './forecast';
 export * from './importing';
+export * from './importScreen';
 export * from './settings';
