@@ -2,6 +2,7 @@ const { version } = require('./package.json');
 
 const APP_ID = 'app.billforecaster';
 const GREEN = '#27592D';
+const NIGHT = '#121518';
 const APP_NAMES = { en: 'Bill Forecaster', tr: 'Fatura Tahmini' };
 
 // All that the native template and the installed libraries would ask for.
@@ -25,7 +26,7 @@ module.exports = {
   slug: 'bill-forecaster',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
   ios: { bundleIdentifier: APP_ID },
@@ -44,7 +45,12 @@ module.exports = {
     ['expo-localization', { supportedLocales: Object.keys(APP_NAMES) }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 200, backgroundColor: GREEN },
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: GREEN,
+        dark: { backgroundColor: NIGHT },
+      },
     ],
     './plugins/withMetroInDebugBuilds',
     './plugins/withNoAndroidTransfer',

@@ -13,6 +13,7 @@ import { HouseholdProvider } from '@/context/household';
 import { PreferencesProvider, usePreferences } from '@/context/preferences';
 import { ProProvider } from '@/context/pro';
 import { TextProvider } from '@/context/text';
+import { ThemeProvider } from '@/context/theme';
 import { Refusal } from '@/core/refusal';
 import { RootNavigator } from './RootNavigator';
 import { startUp } from './startup';
@@ -53,10 +54,12 @@ export function App() {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider>
-        <StatusBar style="dark" />
-        <PreferencesProvider initial={started.preferences}>
-          <Started {...started} />
-        </PreferencesProvider>
+        <ThemeProvider>
+          <StatusBar style="auto" />
+          <PreferencesProvider initial={started.preferences}>
+            <Started {...started} />
+          </PreferencesProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,9 @@
 // The tabs, with the pages and sheets that open over them from more than one place.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { colors } from '@/constants/theme';
+import { useMemo } from 'react';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { useMonthTurnover } from '@/hooks/useMonthTurnover';
 import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
@@ -15,7 +16,18 @@ import { ProfileSheet } from './settings/ProfileSheet';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+const navigatorTheme = ({ colors, isDark }) => ({
+  ...DefaultTheme,
+  dark: isDark,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.link,
+    background: colors.ground,
+    card: colors.ground,
+    text: colors.text,
+    border: colors.line,
+  },
+});
 
 const RootStack = stackOf(
   { Tabs, Import: ImportScreen, Budgets: proOnly(BudgetsScreen), Pro: ProScreen },
@@ -23,12 +35,14 @@ const RootStack = stackOf(
 );
 
 export function RootNavigator() {
+  const theme = useTheme();
+  const forNavigator = useMemo(() => navigatorTheme(theme), [theme]);
   const { t } = useText();
   useMonthTurnover();
   return (
     <NavigationContainer
       onReady={hideSplashScreen}
-      theme={THEME}
+      theme={forNavigator}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <RootStack />

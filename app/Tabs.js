@@ -2,8 +2,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
-import { colors, fonts, size, space } from '@/constants/theme';
+import { fonts, size, space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { AnalyticsScreen } from './analytics/AnalyticsScreen';
 import { CategoryScreen } from './forecast/detail/CategoryScreen';
 import { ForecastScreen } from './forecast/ForecastScreen';
@@ -47,6 +48,7 @@ const TABS = {
 const Tab = createBottomTabNavigator();
 
 export function Tabs() {
+  const { colors } = useTheme();
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
 
@@ -62,7 +64,7 @@ export function Tabs() {
       <Icon
         name={focused ? TABS[name].icon : `${TABS[name].icon}-outline`}
         size={24}
-        color={color}
+        tone={color}
       />
     ),
   });

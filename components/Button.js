@@ -1,17 +1,18 @@
 // Buttons: with a label, with an icon alone, and the floating "+".
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, shadow, size, space } from '@/constants/theme';
+import { radius, shadow, size, space } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const KINDS = {
-  main: { ground: colors.action, tone: 'onDark' },
-  soft: { ground: colors.actionTint, tone: 'header' },
-  danger: { ground: colors.dangerTint, tone: 'danger' },
+  main: { ground: 'action', tone: 'onFill' },
+  soft: { ground: 'goodTint', tone: 'good' },
+  danger: { ground: 'dangerTint', tone: 'danger' },
   plain: { ground: 'transparent', tone: 'link' },
-  disabled: { ground: colors.soft, tone: 'muted' },
+  disabled: { ground: 'soft', tone: 'muted' },
 };
 
 export function Button({
@@ -25,16 +26,17 @@ export function Button({
   onPress,
   ...props
 }) {
+  const { paint } = useTheme();
   const { ground, tone } = KINDS[disabled ? 'disabled' : kind];
   return (
     <Touchable
-      style={[styles.button, !small && styles.large, { backgroundColor: ground }, style]}
+      style={[styles.button, !small && styles.large, { backgroundColor: paint(ground) }, style]}
       disabled={disabled}
       aria-busy={busy}
       onPress={() => onPress()}
       {...props}
     >
-      {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
+      {busy && <ActivityIndicator color={paint(tone)} aria-hidden />}
       {icon && !busy && <Icon name={icon} tone={tone} />}
       <Text
         variant={small ? 'label' : 'strong'}
@@ -55,9 +57,10 @@ export function IconButton({ icon, label, tone = 'text', style, ...props }) {
   );
 }
 
-export const AddButton = (props) => (
-  <IconButton icon="add" tone="onDark" style={styles.floating} {...props} />
-);
+export function AddButton(props) {
+  const ground = { backgroundColor: useTheme().colors.action };
+  return <IconButton icon="add" tone="onFill" style={[styles.floating, ground]} {...props} />;
+}
 
 /** Room to leave at the end of a list that has an AddButton over it. */
 export const ADD_BUTTON_CLEARANCE = size.fab + 2 * space.lg;
@@ -81,6 +84,5 @@ const styles = StyleSheet.create({
     width: size.fab,
     height: size.fab,
     borderRadius: size.fab / 2,
-    backgroundColor: colors.action,
   },
 });

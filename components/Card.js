@@ -1,23 +1,25 @@
 // Cards: a pastel one, the cyan summary, and a small pill for a figure on a card.
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, shadow, space, type } from '@/constants/theme';
+import { radius, shadow, space, type } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DIGITS_AT_FULL_SIZE = 13;
 
-export function Card({ ground = colors.soft, style, ...props }) {
+export function Card({ ground = 'soft', style, ...props }) {
+  const { paint } = useTheme();
   const Frame = props.onPress ? Touchable : View;
-  return <Frame style={[styles.card, { backgroundColor: ground }, style]} {...props} />;
+  return <Frame style={[styles.card, { backgroundColor: paint(ground) }, style]} {...props} />;
 }
 
 export function SummaryCard({ caption, figure, testID, children }) {
   // A long amount shrinks, since it is never shortened or wrapped.
   const fontSize = type.figure.fontSize * Math.min(1, DIGITS_AT_FULL_SIZE / figure.length);
   return (
-    <Card ground={colors.summary} style={styles.summary}>
+    <Card ground="summary" style={styles.summary}>
       <Text variant="small" style={layout.centered}>
         {caption}
       </Text>
@@ -35,9 +37,10 @@ export function SummaryCard({ caption, figure, testID, children }) {
   );
 }
 
-export function Pill({ label, icon, tone = 'text', ground = colors.veil, testID }) {
+export function Pill({ label, icon, tone = 'text', ground = 'veil', testID }) {
+  const { paint } = useTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: ground }]} testID={testID}>
+    <View style={[styles.pill, { backgroundColor: paint(ground) }]} testID={testID}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="caption" tone={tone} style={layout.shrink}>
         {label}

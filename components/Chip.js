@@ -1,17 +1,19 @@
 // A pill to tap. As a radio or checkbox it is `selected`, shown by a filled ground and bold text.
 import { StyleSheet } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, selected, ground = colors.soft, style, ...props }) {
-  const tone = selected ? 'onDark' : props.disabled ? 'disabled' : 'text';
+export function Chip({ label, icon, selected, ground = 'soft', style, ...props }) {
+  const { paint } = useTheme();
+  const tone = selected ? 'onFill' : props.disabled ? 'disabled' : 'text';
   return (
     <Touchable
       aria-checked={selected}
-      style={[styles.chip, { backgroundColor: selected ? colors.header : ground }, style]}
+      style={[styles.chip, { backgroundColor: paint(selected ? 'chosen' : ground) }, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}

@@ -1,15 +1,17 @@
 // What a screen shows when it has nothing else: an icon, a sentence and what to do next.
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
 import { Icon } from './Icon';
 import { Hint, Text } from './Text';
 
 export function EmptyState({ icon, title, hint, children }) {
+  const styles = useStyles();
   return (
     <View style={styles.frame}>
       <View style={styles.disc}>
-        <Icon name={icon} size={40} />
+        <Icon name={icon} size={40} tone="onAccent" />
       </View>
       <Text variant="heading" style={layout.centered}>
         {title}
@@ -20,7 +22,7 @@ export function EmptyState({ icon, title, hint, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
   disc: {
     alignSelf: 'center',
@@ -31,4 +33,4 @@ const styles = StyleSheet.create({
     borderRadius: 44,
     backgroundColor: colors.accent,
   },
-});
+}));

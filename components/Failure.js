@@ -1,14 +1,15 @@
 // The screen for something that went wrong, and the boundary that shows it for a rendering error.
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function Failure({ title, hint, onRetry }) {
+  const styles = useStyles();
   const { t } = useText();
   useEffect(() => hideSplashScreen(), []);
   return (
@@ -34,7 +35,7 @@ export class FailureBoundary extends Component {
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { backgroundColor: colors.ground },
   body: { flexGrow: 1 },
-});
+}));

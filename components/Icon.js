@@ -1,7 +1,7 @@
 // An icon. It is decoration: the words beside it, or its button's label, carry the meaning.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { colors } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 
-export const Icon = ({ name, size = 20, tone = 'text', color = colors[tone] }) => (
-  <Ionicons name={name} size={size} color={color} aria-hidden />
-);
+export function Icon({ name, size = 20, tone = 'text' }) {
+  return <Ionicons name={name} size={size} color={useTheme().paint(tone)} aria-hidden />;
+}

@@ -1,26 +1,32 @@
 // A row that leads somewhere: an icon, a label over an optional detail, and a chevron.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function ListRow({
   icon,
-  iconColor = colors.header,
+  iconColor = 'good',
   label,
   detail,
   badge,
-  ground = colors.soft,
+  ground = 'soft',
   end = 'chevron-forward',
   busy,
   style,
   ...props
 }) {
+  const { paint } = useTheme();
   return (
-    <Touchable style={[styles.row, { backgroundColor: ground }, style]} aria-busy={busy} {...props}>
-      <Icon name={icon} color={iconColor} />
+    <Touchable
+      style={[styles.row, { backgroundColor: paint(ground) }, style]}
+      aria-busy={busy}
+      {...props}
+    >
+      <Icon name={icon} tone={iconColor} />
       <View style={layout.fill}>
         <Text variant="strong">{label}</Text>
         {detail && <Hint>{detail}</Hint>}

@@ -1,21 +1,23 @@
 // A tinted message in the flow of a screen. Nothing is drawn without a message.
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Announced } from './Announced';
 import { Icon } from './Icon';
 
 const KINDS = {
-  done: { icon: 'checkmark-circle', tone: 'header', ground: colors.actionTint },
-  caution: { icon: 'alert-circle', tone: 'caution', ground: colors.cautionTint },
-  error: { icon: 'warning', tone: 'danger', ground: colors.dangerTint },
+  done: { icon: 'checkmark-circle', tone: 'good', ground: 'goodTint' },
+  caution: { icon: 'alert-circle', tone: 'caution', ground: 'cautionTint' },
+  error: { icon: 'warning', tone: 'danger', ground: 'dangerTint' },
 };
 
 export function Notice({ kind, message }) {
+  const { paint } = useTheme();
   if (!message) return null;
   const { icon, tone, ground } = KINDS[kind];
   return (
-    <View style={[styles.notice, { backgroundColor: ground }]}>
+    <View style={[styles.notice, { backgroundColor: paint(ground) }]}>
       <Icon name={icon} tone={tone} />
       <Announced tone={tone} urgent={kind === 'error'} style={layout.fill}>
         {message}

@@ -1,8 +1,11 @@
 // A bar filled to `share`, from 0 to 1.
-import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '@/constants/theme';
+import { View } from 'react-native';
+import { radius } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/context/theme';
 
-export function ProgressBar({ share, label, tone = 'action' }) {
+export function ProgressBar({ share, label, tone = 'progress' }) {
+  const { paint } = useTheme();
+  const styles = useStyles();
   const percent = Math.round(100 * Math.min(1, share));
   return (
     <View
@@ -13,12 +16,12 @@ export function ProgressBar({ share, label, tone = 'action' }) {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: paint(tone) }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { height: 10, borderRadius: radius.sm, overflow: 'hidden', backgroundColor: colors.line },
+const useStyles = themedStyles((colors) => ({
+  track: { height: 10, borderRadius: radius.sm, overflow: 'hidden', backgroundColor: colors.track },
   fill: { height: '100%' },
-});
+}));

@@ -2,15 +2,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
 import { Text } from './Text';
 
 export function Screen({ title, back, action, footer, floating, scrolls = true, children }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
   const insets = useSafeAreaInsets();
@@ -56,6 +58,7 @@ export function Screen({ title, back, action, footer, floating, scrolls = true, 
 }
 
 export function Section({ title, testID, children }) {
+  const styles = useStyles();
   return (
     <View style={styles.section} testID={testID}>
       <Text role="heading" aria-level={2} variant="heading">
@@ -66,7 +69,7 @@ export function Section({ title, testID, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: {
     flexDirection: 'row',
@@ -81,4 +84,4 @@ const styles = StyleSheet.create({
   bodyUnderButton: { paddingBottom: ADD_BUTTON_CLEARANCE },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   section: { gap: space.sm, marginTop: space.md },
-});
+}));

@@ -1,16 +1,18 @@
 // A form in a sheet. Save sits outside the scrolling part, so the keyboard never covers it.
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { Button, IconButton } from './Button';
 import { FormScroll } from './fields/FormScroll';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
 export function Sheet({ title, form, saveTestID, secondAction, children }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
   const insets = useSafeAreaInsets();
@@ -54,11 +56,11 @@ export function Sheet({ title, form, saveTestID, secondAction, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
@@ -77,4 +79,4 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   save: { flexGrow: 1 },
-});
+}));

@@ -1,6 +1,7 @@
 // A table of text. The first column is set left and the figures right.
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, space, type } from '@/constants/theme';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { space, type } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
 import { Text } from './Text';
 
 const LONGEST_LABEL = 13;
@@ -12,6 +13,7 @@ const longestWord = (cells) =>
 
 /** With `namesAbove`, the first cell gets a line of its own and the figures the whole width. */
 export function Table({ header, rows, footer, namesAbove, testID }) {
+  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const all = [header, ...rows, ...(footer ? [footer] : [])];
   const widths = header.map((_, column) => {
@@ -55,7 +57,7 @@ export function Table({ header, rows, footer, namesAbove, testID }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { flexGrow: 0 },
   wide: { flexGrow: 1 },
   row: {
@@ -71,4 +73,4 @@ const styles = StyleSheet.create({
   first: { flexGrow: 2 },
   figure: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   edge: { fontFamily: type.label.fontFamily },
-});
+}));

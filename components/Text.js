@@ -1,10 +1,12 @@
 // Text in one of the theme's type styles and colours.
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { colors, type } from '@/constants/theme';
+import { type } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
+  const { paint } = useTheme();
   return (
-    <NativeText style={[styles.text, type[variant], { color: colors[tone] }, style]} {...props} />
+    <NativeText style={[styles.text, type[variant], { color: paint(tone) }, style]} {...props} />
   );
 }
 

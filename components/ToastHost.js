@@ -1,16 +1,18 @@
 // Draws toasts above the tab bar. A toast's `data` may be a `{ label, onPress }` action.
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { layout } from '@/constants/layout';
-import { colors, radius, size, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
 import { Announced } from './Announced';
 import { ADD_BUTTON_CLEARANCE } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 function Toast({ message, type, data: action, onHide }) {
+  const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, size.widestContent) - 2 * space.lg;
   const isError = type === 'danger';
   // A second tap can land before the toast has gone.
@@ -25,7 +27,7 @@ function Toast({ message, type, data: action, onHide }) {
 
   return (
     <View testID="toast" style={[styles.toast, { width }, isError && styles.error]}>
-      <Announced tone="onDark" urgent={isError} style={[layout.fill, styles.message]}>
+      <Announced tone="onFill" urgent={isError} style={[layout.fill, styles.message]}>
         {message}
       </Announced>
       {action && (
@@ -55,7 +57,7 @@ export function ToastHost({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,8 +65,8 @@ const styles = StyleSheet.create({
     marginTop: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.row,
-    backgroundColor: colors.text,
+    backgroundColor: colors.toast,
   },
-  error: { backgroundColor: colors.danger },
+  error: { backgroundColor: colors.alarm },
   message: { paddingVertical: space.md },
-});
+}));

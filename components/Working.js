@@ -1,10 +1,12 @@
 // Lines of working from text/: sentences, labelled figures and formulas.
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
 import { Hint, Text } from './Text';
 
 export function Figure({ label, value, isSum }) {
+  const styles = useStyles();
   const variant = isSum ? 'label' : 'small';
   return (
     <View style={layout.ends}>
@@ -19,6 +21,7 @@ export function Figure({ label, value, isSum }) {
 }
 
 function Line({ text, formula, ...figure }) {
+  const styles = useStyles();
   if (text) return <Hint>{text}</Hint>;
   if (!formula) return <Figure {...figure} />;
   return (
@@ -29,15 +32,14 @@ function Line({ text, formula, ...figure }) {
 }
 
 export const Working = ({ lines }) => (
-  <View style={styles.lines}>
+  <View style={layout.close}>
     {lines.map((line, index) => (
       <Line key={index} {...line} />
     ))}
   </View>
 );
 
-const styles = StyleSheet.create({
-  lines: { gap: space.sm },
+const useStyles = themedStyles((colors) => ({
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   formula: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.soft },
-});
+}));

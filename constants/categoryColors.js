@@ -13,12 +13,5 @@ export const CATEGORY_COLORS = {
 };
 
 const ROTATION = Object.values(CATEGORY_COLORS);
-const TINT_STRENGTH = 0.12;
 
 export const colorAt = (position) => ROTATION[position % ROTATION.length];
-
-/** The pastel of a colour, for the ground of its rows and cards. */
-export function tintOf(color) {
-  const channels = color.match(/[\da-f]{2}/gi).map((pair) => parseInt(pair, 16));
-  return `rgb(${channels.map((value) => Math.round(255 - (255 - value) * TINT_STRENGTH))})`;
-}

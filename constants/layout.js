@@ -1,11 +1,12 @@
 // Arrangements that many components share.
 import { StyleSheet } from 'react-native';
-import { radius, size, space, colors, type } from './theme';
+import { size, space } from './theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   stack: { gap: space.md },
+  close: { gap: space.sm },
   tight: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
@@ -19,15 +20,4 @@ export const layout = StyleSheet.create({
   },
   column: { width: '100%', maxWidth: size.widestContent, alignSelf: 'center' },
   centered: { textAlign: 'center' },
-  input: {
-    fontFamily: type.body.fontFamily,
-    fontSize: type.body.fontSize,
-    color: colors.text,
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    borderRadius: radius.row,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.soft,
-  },
 });

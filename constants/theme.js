@@ -1,27 +1,4 @@
-// The look, as named values. LOOK.md says where each is used.
-export const colors = {
-  ground: '#FFFFFF',
-  text: '#1B1F23',
-  muted: '#525A61',
-  disabled: '#A0A6AB',
-  onDark: '#FFFFFF',
-  line: '#E0E3E6',
-  soft: '#F5F5F5',
-  summary: '#9BE8F0',
-  accent: '#FFDE1A',
-  action: '#2E7D32',
-  actionTint: '#E8F5E9',
-  header: '#27592D',
-  link: '#1769AA',
-  linkTint: '#E3F2FD',
-  danger: '#C62828',
-  dangerTint: '#FFEBEE',
-  caution: '#8A4B00',
-  cautionTint: '#FFF3E0',
-  veil: 'rgba(255, 255, 255, 0.7)',
-  backdrop: 'rgba(0, 0, 0, 0.3)',
-};
-
+// The look's measures and type, as named values. LOOK.md says where each is used.
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { sm: 8, row: 12, card: 16, sheet: 20, round: 30 };
 export const size = { touch: 44, fab: 56, tabBar: 70, widestContent: 640 };

@@ -1,5 +1,7 @@
 // Asks a yes-or-no question in a dialog element, since Alert does nothing in a browser.
-import { colors, fonts, radius, size, space } from '@/constants/theme';
+import { Appearance } from 'react-native';
+import { THEMES } from '@/constants/palettes';
+import { fonts, radius, size, space } from '@/constants/theme';
 
 function element(tag, properties, style, children = []) {
   const node = Object.assign(document.createElement(tag), properties);
@@ -17,17 +19,18 @@ const button = (textContent, value, color) =>
   );
 
 export function confirm({ title, body, accept, decline, destructive = true }) {
+  const { colors } = THEMES[Appearance.getColorScheme()];
   const dialog = element(
     'dialog',
     { role: 'alertdialog', ariaLabel: title },
     `box-sizing: border-box; width: 320px; padding: ${space.lg}px; border: 0; border-radius: ${radius.sheet}px;
-     color: ${colors.text}; overflow-wrap: anywhere; box-shadow: 0 0 0 100vmax ${colors.backdrop}`,
+     color: ${colors.text}; background: ${colors.sheet}; overflow-wrap: anywhere; box-shadow: 0 0 0 100vmax ${colors.backdrop}`,
     [
       element('h2', { textContent: title }, `margin: 0; font: 18px ${fonts.heading}`),
       element('p', { textContent: body }, `font: 15px/1.4 ${fonts.regular}; white-space: pre-line`),
       element('form', { method: 'dialog' }, 'text-align: right', [
         button(decline, 'no', colors.link),
-        button(accept, 'yes', destructive ? colors.danger : colors.action),
+        button(accept, 'yes', destructive ? colors.danger : colors.good),
       ]),
     ],
   );

@@ -7,13 +7,14 @@ import { Screen, Section } from '@/components/Screen';
 import { Table } from '@/components/Table';
 import { Hint } from '@/components/Text';
 import { Figure } from '@/components/Working';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { analyseYear, billedYears } from '@/core/analytics';
 import { NoBillsYet } from '../NoBillsYet';
 
 export function AnalyticsScreen() {
+  const { colors } = useTheme();
   const { categories } = useHousehold();
   const text = useText();
   const { t } = text;

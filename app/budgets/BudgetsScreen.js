@@ -5,17 +5,18 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen, Section } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
-import { tintOf } from '@/constants/categoryColors';
+import { CATEGORY_COLORS } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { useBudgets } from '@/hooks/useBudgets';
 import { OverrunBadges, useBudgetName } from './Overruns';
 
-const TOTAL = { id: null, color: colors.header };
+const TOTAL = { id: null, color: CATEGORY_COLORS.green };
 
 function BudgetCard({ name, color, budget, onPress }) {
+  const { tintOf } = useTheme();
   const text = useText();
   const { limitMinor, spentMinor, forecastMinor } = budget;
   const { currentPeriod, forecast } = useHousehold();
@@ -37,7 +38,7 @@ function BudgetCard({ name, color, budget, onPress }) {
       <ProgressBar
         share={spentMinor / limitMinor}
         label={worded('spent', spentMinor)}
-        tone={spentMinor > limitMinor ? 'danger' : 'action'}
+        tone={spentMinor > limitMinor ? 'danger' : 'progress'}
       />
       <View style={layout.wrap}>
         <Pill label={worded('forecast', forecastMinor)} />

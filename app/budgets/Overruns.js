@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 
@@ -28,16 +27,16 @@ export function OverrunBanner({ budgets }) {
   const exceeded = [...budgets.values()].filter(({ overruns }) => overruns.length > 0);
   if (exceeded.length === 0) return null;
   return (
-    <Card ground={colors.danger} onPress={() => navigate('Budgets')} testID="overrun-banner">
-      <Text variant="strong" tone="onDark">
+    <Card ground="alarm" onPress={() => navigate('Budgets')} testID="overrun-banner">
+      <Text variant="strong" tone="onFill">
         {text.t('budgets.overTitle')}
       </Text>
       {exceeded.map(({ id, categoryId, overruns }) => (
         <View key={id}>
-          <Text variant="label" tone="onDark">
+          <Text variant="label" tone="onFill">
             {nameOf(categoryId)}
           </Text>
-          <Text variant="small" tone="onDark">
+          <Text variant="small" tone="onFill">
             {overruns.map((overrun) => overrunText(overrun, text)).join('\n')}
           </Text>
         </View>
@@ -53,8 +52,8 @@ export function OverrunBadges({ budget }) {
       key={overrun.basis}
       icon="warning"
       label={overrunText(overrun, text)}
-      tone="onDark"
-      ground={colors.danger}
+      tone="onFill"
+      ground="alarm"
     />
   ));
 }

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
 import { Hint, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { tintOf } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { OverrunBadges } from '../budgets/Overruns';
 import { ChangePill, ConfidencePill, LikelyRange } from './ForecastFacts';
 import { Suggestion } from './Suggestion';
 
 export function ForecastCard({ category, outlook, suggestions, budget }) {
+  const { tintOf } = useTheme();
   const { navigate } = useNavigation();
   const text = useText();
   const { forecast, isDue, range, accuracy } = outlook;

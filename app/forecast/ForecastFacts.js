@@ -7,7 +7,7 @@ import { confidenceText, rangeText } from '@/text/trust';
 
 const DIRECTIONS = {
   up: { icon: 'arrow-up', tone: 'danger' },
-  down: { icon: 'arrow-down', tone: 'header' },
+  down: { icon: 'arrow-down', tone: 'good' },
   flat: { icon: 'arrow-forward', tone: 'text' },
 };
 

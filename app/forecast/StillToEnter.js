@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { tintOf } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 
 const SHOWN_AT_FIRST = 12;
 
 export function StillToEnter() {
+  const { tintOf } = useTheme();
   const { navigate } = useNavigation();
   const { forecast, currentPeriod } = useHousehold();
   const text = useText();

@@ -1,15 +1,17 @@
 // A suggested setting with its evidence. One tap accepts it, and one dismisses it for good.
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { useCategorySettings } from '@/hooks/useCategorySettings';
 import { suggestionSentence } from '@/text/trust';
 
 export function Suggestion({ category, suggestion }) {
+  const styles = useStyles();
   const text = useText();
   const { accept, dismiss } = useCategorySettings();
   return (
@@ -38,7 +40,7 @@ export function Suggestion({ category, suggestion }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: {
     gap: space.sm,
     padding: space.sm,
@@ -47,4 +49,4 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.ground,
   },
-});
+}));

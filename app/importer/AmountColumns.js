@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CategoryField } from '@/components/fields/CategoryField';
 import { TextField } from '@/components/fields/TextField';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { nameKey } from '@/core/names';
@@ -69,7 +68,7 @@ export function AmountColumns({ columns, mapping, onChange }) {
   return (
     <>
       {amounts.map((entry, at) => (
-        <Card key={at} ground={colors.ground}>
+        <Card key={at} ground="ground">
           {columnField(at)}
           <CategoryOfColumn
             name={entry.category ?? ''}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Hint, Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import { useText } from '@/context/text';
 
 const ROWS_AT_A_TIME = 50;
@@ -37,7 +36,7 @@ export function ImportSummary({ plan, errors, onDone }) {
 
   return (
     <>
-      <Card ground={colors.summary} testID="import-summary">
+      <Card ground="summary" testID="import-summary">
         <Text role="heading" aria-level={2} variant="heading">
           {t('importScreen.summary')}
         </Text>

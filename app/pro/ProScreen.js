@@ -61,7 +61,7 @@ export function ProScreen({ back = true }) {
       {product.isError && <Hint>{t('pro.unavailable')}</Hint>}
       {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
         <View key={feature} style={layout.row}>
-          <Icon name={icon} tone="action" />
+          <Icon name={icon} tone="progress" />
           <Text style={layout.fill}>{t(`pro.features.${feature}`)}</Text>
         </View>
       ))}

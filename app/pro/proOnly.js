@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pill } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { colors } from '@/constants/theme';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
 import { ProScreen } from './ProScreen';
@@ -28,7 +27,7 @@ export function ProPart({ pitch, children }) {
       icon="lock-closed"
       label={t('pro.unlock')}
       detail={pitch}
-      ground={colors.cautionTint}
+      ground="cautionTint"
       onPress={() => navigation.navigate('Pro')}
     />
   );
@@ -38,5 +37,7 @@ export function ProPart({ pitch, children }) {
 /** Marks a row that leads to a Pro screen, until Pro is unlocked. */
 export function ProBadge() {
   const { t } = useText();
-  return <Gate locked={<Pill label={t('pro.badge')} ground={colors.accent} />}>{null}</Gate>;
+  return (
+    <Gate locked={<Pill label={t('pro.badge')} ground="accent" tone="onAccent" />}>{null}</Gate>
+  );
 }

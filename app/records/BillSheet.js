@@ -10,7 +10,6 @@ import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { layout } from '@/constants/layout';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useBillForm } from '@/hooks/useBillForm';
@@ -94,7 +93,7 @@ export function BillSheet({ route }) {
           <View style={layout.wrap}>
             <Chip
               icon="repeat"
-              ground={colors.linkTint}
+              ground="linkTint"
               label={t('editor.sameAsLast', { amount: text.money(hints.lastAmountMinor) })}
               onPress={() => form.set('amount')(text.amount(hints.lastAmountMinor))}
             />

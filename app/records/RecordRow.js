@@ -1,25 +1,27 @@
 // One bill in the list. A tap edits it and a swipe to the left deletes it.
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { Icon } from '@/components/Icon';
 import { Hint, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { tintOf } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { themedStyles, useTheme } from '@/context/theme';
 
 const SWIPE_TO_DELETE = 80;
 
 const DeleteGround = () => (
-  <View style={styles.deleteGround}>
-    <Icon name="trash" size={24} tone="onDark" />
+  <View style={useStyles().deleteGround}>
+    <Icon name="trash" size={24} tone="onFill" />
   </View>
 );
 
 /** `onDelete` resolves to whether the bill was deleted. */
 export const RecordRow = memo(function RecordRow({ bill, category, onEdit, onDelete }) {
+  const { tintOf } = useTheme();
+  const styles = useStyles();
   const text = useText();
   const swipeable = useRef(null);
   // In a browser, the end of a drag also counts as a press.
@@ -36,7 +38,7 @@ export const RecordRow = memo(function RecordRow({ bill, category, onEdit, onDel
       ref={swipeable}
       containerStyle={styles.frame}
       rightThreshold={SWIPE_TO_DELETE}
-      renderRightActions={DeleteGround}
+      renderRightActions={() => <DeleteGround />}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableClose={() => (dragged.current = false)}
       onSwipeableWillOpen={remove}
@@ -67,7 +69,7 @@ export const RecordRow = memo(function RecordRow({ bill, category, onEdit, onDel
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { marginBottom: space.sm, borderRadius: radius.row },
   opaque: { backgroundColor: colors.ground },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
@@ -77,6 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.xl,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.alarm,
   },
-});
+}));

@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { choiceChips } from '@/components/fields/ChoiceField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { tintOf } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { useAttempt } from '@/hooks/useAction';
 import { useDeleteBill } from '@/hooks/useDeleteBill';
 import { useRecords } from '@/hooks/useRecords';
@@ -35,6 +35,7 @@ function MonthHeading({ period, totalMinor }) {
 }
 
 function CategoryFilter({ chosen, onChange }) {
+  const { tintOf } = useTheme();
   const text = useText();
   const offered = useHousehold().categories.filter((each) => each.billCount > 0 || each === chosen);
   if (offered.length === 0) return null;

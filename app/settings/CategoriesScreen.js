@@ -3,11 +3,12 @@ import { AddButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { tintOf } from '@/constants/categoryColors';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 
 export function CategoriesScreen({ navigation }) {
+  const { tintOf } = useTheme();
   const { categories } = useHousehold();
   const { t, name } = useText();
   const edit = (categoryId) => () => navigation.navigate('CategorySheet', { categoryId });

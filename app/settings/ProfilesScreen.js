@@ -5,7 +5,6 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
-import { colors } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { usePreferences } from '@/context/preferences';
 import { useText } from '@/context/text';
@@ -26,7 +25,7 @@ export function ProfilesScreen({ navigation }) {
           icon={isActive ? 'checkmark-circle' : 'ellipse-outline'}
           label={name(profile)}
           detail={isActive ? `${profile.currency} · ${t('profiles.active')}` : profile.currency}
-          ground={isActive ? colors.actionTint : colors.soft}
+          ground={isActive ? 'goodTint' : 'soft'}
           end={null}
           style={layout.fill}
           onPress={() => attempt(() => setPreference('activeProfileId', profile.id))}

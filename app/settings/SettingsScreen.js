@@ -1,7 +1,7 @@
 // The Settings tab: language, currency, the screens that manage data, and Pro.
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { CurrencyField } from '@/components/fields/CurrencyField';
@@ -9,12 +9,13 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
-import { colors, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { usePreferences } from '@/context/preferences';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { useAttempt } from '@/hooks/useAction';
 import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
@@ -27,6 +28,7 @@ const LANGUAGE_OPTIONS = [
 ];
 
 export function SettingsScreen({ navigation }) {
+  const styles = useStyles();
   const { profile } = useHousehold();
   const { language, setPreference } = usePreferences();
   const { write } = useDatabase();
@@ -46,10 +48,10 @@ export function SettingsScreen({ navigation }) {
     <View style={[styles.screen, { paddingTop: top }]}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.header, layout.column]}>
-        <Text role="heading" variant="title" tone="onDark">
+        <Text role="heading" variant="title" tone="onFill">
           {t('tabs.settings')}
         </Text>
-        <Text variant="small" tone="onDark" numberOfLines={1}>
+        <Text variant="small" tone="onFill" numberOfLines={1}>
           {name(profile)}
         </Text>
       </View>
@@ -93,7 +95,7 @@ export function SettingsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   header: { padding: space.lg },
   sheet: {
@@ -104,4 +106,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ground,
   },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xl },
-});
+}));

@@ -1,29 +1,31 @@
 // What the charts share: a theme, and a frame that measures the width they may use.
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { colors, fonts } from '@/constants/theme';
+import { fonts } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 
 const HEIGHT = 190;
 
-const THEME = {
-  background: colors.ground,
-  plotBackground: colors.ground,
+const chartTheme = (colors) => ({
+  background: 'transparent',
+  plotBackground: 'transparent',
   grid: colors.line,
   text: colors.text,
   mutedText: colors.muted,
   typography: { fontFamily: fonts.regular, axisLabelSize: 11 },
-};
+});
 
 /** `children` gets the props that every chart takes. */
 export function ChartFrame({ children }) {
+  const { colors } = useTheme();
+  const theme = useMemo(() => chartTheme(colors), [colors]);
   const [width, setWidth] = useState(0);
   return (
     <View
       style={{ height: HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 &&
-        children({ width, height: HEIGHT, theme: THEME, xKey: 'period', legend: false })}
+      {width > 0 && children({ width, height: HEIGHT, theme, xKey: 'period', legend: false })}
     </View>
   );
 }

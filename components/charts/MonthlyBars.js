@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { layout } from '@/constants/layout';
-import { tintOf } from '@/constants/categoryColors';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { monthOf } from '@/core/periods';
 import { Disclosure } from '../Disclosure';
 import { Table } from '../Table';
@@ -18,12 +18,18 @@ import { ChartFrame } from './ChartFrame';
 const LEAST_HEIGHT = 2;
 
 function Bar({ kind, color, selected, x, bottom, width, height }) {
+  const { colors, tintOf, inkOf } = useTheme();
   const drawn = Math.max(LEAST_HEIGHT, height);
   const top = bottom - drawn;
   const paint = {
-    billed: { fill: color },
+    billed: { fill: inkOf(color) },
     baseline: { fill: colors.text },
-    projected: { fill: tintOf(color), stroke: color, strokeWidth: 1.5, strokeDasharray: '3 2' },
+    projected: {
+      fill: tintOf(color),
+      stroke: inkOf(color),
+      strokeWidth: 1.5,
+      strokeDasharray: '3 2',
+    },
   }[kind];
   return (
     <G>

@@ -1,12 +1,11 @@
 // A score from 0 to 100 over `{ period, score }` months.
 import { LineChart } from 'react-native-chart-kit/v2';
-import { colors } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
 import { ChartFrame } from './ChartFrame';
 
-const SERIES = [{ yKey: 'score', color: colors.link }];
-
 export function ScoreLine({ months }) {
+  const { colors } = useTheme();
   const text = useText();
   const scores = months.map(({ period, score }) => `${text.period(period)}: ${score}`).join(', ');
   return (
@@ -15,7 +14,7 @@ export function ScoreLine({ months }) {
         <LineChart
           {...shared}
           data={months}
-          series={SERIES}
+          series={[{ yKey: 'score', color: colors.link }]}
           yDomain={[0, 100]}
           showDots
           showHorizontalGridLines

@@ -17,7 +17,7 @@ export function AmountField({ minor, children, ...props }) {
       {...props}
     >
       {minor !== undefined && !props.error && (
-        <Text variant="label" tone="header" testID="amount-echo">
+        <Text variant="label" tone="good" testID="amount-echo">
           = {text.money(minor)}
         </Text>
       )}

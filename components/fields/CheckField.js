@@ -17,7 +17,7 @@ export function CheckField({ label, hint, value, onChange }) {
         <Icon
           name={value ? 'checkbox' : 'square-outline'}
           size={26}
-          tone={value ? 'action' : 'muted'}
+          tone={value ? 'progress' : 'muted'}
         />
         <Text variant="label" style={layout.fill}>
           {label}

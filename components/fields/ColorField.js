@@ -22,7 +22,7 @@ export function ColorField({ value, onChange }) {
             onPress={() => onChange(color)}
             style={[styles.swatch, { backgroundColor: color }]}
           >
-            {color === value && <Icon name="checkmark" size={24} tone="onDark" />}
+            {color === value && <Icon name="checkmark" size={24} tone="onFill" />}
           </Touchable>
         ))}
       </View>

@@ -3,13 +3,16 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
+import { useTheme } from '@/context/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
+import { useInputStyles } from './inputStyles';
 
 // On iOS the picker is a tall wheel, so it stays folded behind a row until it is wanted.
 function FoldedWheel({ label, chosen, children }) {
+  const input = useInputStyles();
   const [open, setOpen] = useState(false);
   function toggle() {
     Keyboard.dismiss();
@@ -21,7 +24,7 @@ function FoldedWheel({ label, chosen, children }) {
         aria-label={`${label}, ${chosen}`}
         aria-expanded={open}
         onPress={toggle}
-        style={[layout.input, layout.row]}
+        style={[input.box, layout.row]}
       >
         <Text numberOfLines={1} style={layout.fill}>
           {chosen}
@@ -34,13 +37,17 @@ function FoldedWheel({ label, chosen, children }) {
 }
 
 export function SelectField({ label, options, value, onChange, testID }) {
+  const input = useInputStyles();
+  const { colors } = useTheme();
   const picker = (
     <Picker
       aria-label={label}
       accessibilityLabel={label}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
-      style={Platform.OS === 'web' && layout.input}
+      style={Platform.OS === 'web' ? input.box : { color: colors.text }}
+      itemStyle={{ color: colors.text }}
+      dropdownIconColor={colors.muted}
       testID={testID}
     >
       {options.map((option) => (
@@ -57,7 +64,7 @@ export function SelectField({ label, options, value, onChange, testID }) {
             {picker}
           </FoldedWheel>
         ),
-        android: <View style={[layout.input, styles.flush]}>{picker}</View>,
+        android: <View style={[input.box, styles.flush]}>{picker}</View>,
         web: picker,
       })}
     </Field>

@@ -1,12 +1,15 @@
 // A text input. Inside a FormScroll, it and the messages under it stay in view while it has focus.
 import { use, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { layout } from '@/constants/layout';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
 import { Field } from './Field';
 import { RevealContext } from './FormScroll';
+import { useInputStyles } from './inputStyles';
 
 export function TextField({ label, error, onChange, style, children, ...props }) {
+  const input = useInputStyles();
+  const { colors } = useTheme();
   const reveal = use(RevealContext);
   const field = useRef(null);
   return (
@@ -18,7 +21,7 @@ export function TextField({ label, error, onChange, style, children, ...props })
         onChangeText={onChange}
         onFocus={() => reveal?.(field)}
         onBlur={() => reveal?.(null)}
-        style={[layout.input, props.multiline && styles.multiline, error && styles.invalid, style]}
+        style={[input.box, props.multiline && styles.multiline, error && input.invalid, style]}
         {...props}
       />
       {children}
@@ -28,5 +31,4 @@ export function TextField({ label, error, onChange, style, children, ...props })
 
 const styles = StyleSheet.create({
   multiline: { maxHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.danger },
 });

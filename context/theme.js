@@ -1,0 +1,29 @@
+// The light or dark theme, following the phone.
+import { createContext, use, useEffect } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { THEMES } from '@/constants/palettes';
+
+const ThemeContext = createContext(THEMES.light);
+
+/** `{ colors, isDark, paint, tintOf, inkOf }`: see constants/palettes.js. */
+export const useTheme = () => use(ThemeContext);
+
+export function ThemeProvider({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // In a browser, scroll bars and a picker's list follow this.
+  useEffect(
+    () => globalThis.document?.documentElement.style.setProperty('color-scheme', scheme),
+    [scheme],
+  );
+  return <ThemeContext value={THEMES[scheme]}>{children}</ThemeContext>;
+}
+
+/** A hook for a style sheet that needs colours. Each theme's sheet is built once. */
+export function themedStyles(describe) {
+  const [light, dark] = [THEMES.light, THEMES.dark].map(({ colors }) =>
+    StyleSheet.create(describe(colors)),
+  );
+  return function useStyles() {
+    return useTheme().isDark ? dark : light;
+  };
+}
