@@ -1,9 +1,9 @@
+const { DEFAULT_LANGUAGE, LANGUAGE, LANGUAGES } = require('./core/languages.js');
 const { version } = require('./package.json');
 
 const APP_ID = 'app.billforecaster';
 const GREEN = '#27592D';
 const NIGHT = '#121518';
-const APP_NAMES = { en: 'Bill Forecaster', tr: 'Fatura Tahmini' };
 
 // All that the native template and the installed libraries would ask for.
 const UNNEEDED_PERMISSIONS = [
@@ -15,14 +15,14 @@ const UNNEEDED_PERMISSIONS = [
 ];
 
 const locales = Object.fromEntries(
-  Object.entries(APP_NAMES).map(([language, name]) => [
+  Object.entries(LANGUAGE).map(([language, { appName }]) => [
     language,
-    { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
+    { ios: { CFBundleDisplayName: appName }, android: { app_name: appName } },
   ]),
 );
 
 module.exports = {
-  name: APP_NAMES.en,
+  name: LANGUAGE[DEFAULT_LANGUAGE].appName,
   slug: 'bill-forecaster',
   version,
   orientation: 'portrait',
@@ -42,7 +42,7 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-localization', { supportedLocales: Object.keys(APP_NAMES) }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
       {

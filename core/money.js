@@ -1,10 +1,10 @@
 // Money is a whole number of minor units. This module reads it from what a person types.
+import { LANGUAGE } from './languages';
 import { MAX_AMOUNT_MINOR } from './limits';
 
 export const CURRENCY_SYMBOLS = { USD: '$', TRY: '₺', EUR: '€', GBP: '£' };
 export const CURRENCIES = Object.keys(CURRENCY_SYMBOLS);
 
-const GROUP_MARKS = { en: ',', tr: '.' };
 const CURRENCY = `(?:[${Object.values(CURRENCY_SYMBOLS).join('')}]|${CURRENCIES.join('|')}|TL)`;
 const CURRENCY_AT_EDGE = new RegExp(`^(?:${CURRENCY} ?){1,2}|(?: ?${CURRENCY}){1,2}$`, 'gi');
 const SIGN_AT_EDGE = /^[-‐-―−(]|[-‐-―−)]$/g;
@@ -28,7 +28,7 @@ function splitAtDecimalMark(figure, language) {
   if (at < 0) return [figure, ''];
   const [whole, mark, fraction] = [figure.slice(0, at), figure[at], figure.slice(at + 1)];
   const isGroupMark =
-    whole.includes(mark) || (mark === GROUP_MARKS[language] && ungroup(figure) !== null);
+    whole.includes(mark) || (mark === LANGUAGE[language].groupMark && ungroup(figure) !== null);
   return isGroupMark ? [figure, ''] : [whole, fraction];
 }
 

@@ -1,8 +1,6 @@
 // Names of categories and profiles: the built-in ones, and how names are compared and checked.
 import { isLongerThan } from './limits';
 
-export const LANGUAGES = ['en', 'tr'];
-
 export const DEFAULT_CATEGORY_NAMES = {
   electricity: { en: 'Electricity', tr: 'Elektrik' },
   water: { en: 'Water', tr: 'Su' },

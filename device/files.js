@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { logError } from './log';
 
 const OUTBOX = 'Outbox';
 // The last two are where expo-document-picker and expo-print put their files.
@@ -16,8 +17,9 @@ let shareCount = 0;
 function discard(fileOrFolder) {
   try {
     if (fileOrFolder.exists) fileOrFolder.delete();
-  } catch {
+  } catch (error) {
     // The user's own action has not failed, and the next start tries again.
+    logError(error);
   }
 }
 

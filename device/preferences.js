@@ -1,18 +1,18 @@
 // The three values kept outside the database, and what the device's locale suggests for them.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { DEFAULT_LANGUAGE, LANGUAGE, LANGUAGES } from '@/core/languages';
 import { CURRENCIES } from '@/core/money';
-import { LANGUAGES } from '@/core/names';
 
 export const deviceLanguage = () =>
   getLocales()
     .map((locale) => locale.languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+    .find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 
 export function deviceCurrency() {
   const [{ currencyCode }] = getLocales();
   if (CURRENCIES.includes(currencyCode)) return currencyCode;
-  return deviceLanguage() === 'tr' ? 'TRY' : 'USD';
+  return LANGUAGE[deviceLanguage()].currency;
 }
 
 export async function loadPreferences() {

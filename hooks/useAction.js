@@ -1,6 +1,7 @@
 // Running what the user asked for, with its failure shown and a second tap ignored.
 import { useCallback, useRef, useState } from 'react';
 import { useText } from '@/context/text';
+import { logError } from '@/device/log';
 import { useToasts } from './useToasts';
 
 /** Returns `attempt(work)`, which shows a failure as a toast and says whether the work was done. */
@@ -13,6 +14,7 @@ export function useAttempt(fallback) {
         await work();
         return true;
       } catch (error) {
+        logError(error);
         toasts.warn(text.error(error, fallback));
         return false;
       }

@@ -1,5 +1,6 @@
 // All wording and formatting for one language and currency, behind one object.
 import { createInstance } from 'i18next';
+import { DEFAULT_LANGUAGE } from '@/core/languages';
 import { displayName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import * as en from './en';
@@ -8,7 +9,7 @@ import { numberFormats } from './numbers';
 import * as tr from './tr';
 
 export const i18n = createInstance({
-  lng: 'en',
+  lng: DEFAULT_LANGUAGE,
   resources: { en: { translation: { ...en } }, tr: { translation: { ...tr } } },
   initAsync: false,
   interpolation: { escapeValue: false },

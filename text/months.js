@@ -3,10 +3,10 @@ import { enUS } from 'date-fns/locale/en-US';
 import { tr } from 'date-fns/locale/tr';
 import { monthOf, yearOf } from '@/core/periods';
 
-const LOCALES = { en: enUS, tr };
+const CALENDARS = [enUS, tr];
 
 export function monthFormats(language) {
-  const { localize } = LOCALES[language];
+  const { localize } = CALENDARS.find(({ code }) => code.split('-')[0] === language);
   const monthName = (month) => localize.month(month - 1, { width: 'wide' });
   const shortMonthName = (month) => localize.month(month - 1, { width: 'abbreviated' });
   const periodMonth = (period) => monthName(monthOf(period));

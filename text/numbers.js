@@ -1,34 +1,37 @@
-// The one place where amounts and percentages become text.
+// The one place where amounts and percentages become text. Intl is not used: on iOS it rounds
+// 12.5 to 12, and on Hermes it writes "TRY" for ₺ and is slow.
+import { LANGUAGE } from '@/core/languages';
 import { CURRENCY_SYMBOLS } from '@/core/money';
 
-const LOCALES = { en: 'en-US', tr: 'tr-TR' };
+// Halves round up. The product is tidied first, since 1.005 × 100 is 100.49999… in floating point.
+const inLastPlace = (size, decimals) => Math.round(Number((size * 10 ** decimals).toFixed(6)));
 
 export function numberFormats(language, currency) {
-  // Formatters are slow to make on Hermes, so each is made once.
-  const formats = {};
-  const format = (value, least, most) =>
-    (formats[`${least} ${most}`] ??= new Intl.NumberFormat(LOCALES[language], {
-      minimumFractionDigits: least,
-      maximumFractionDigits: most,
-    })).format(value);
+  const { decimalMark, groupMark, minus, percent: withPercentSign } = LANGUAGE[language];
 
-  const number = (value, decimals = 0) => format(value, 0, decimals);
-  const amount = (minor) => format(minor / 100, 2, 2);
-
-  function percent(value, decimals = 1) {
-    const figure = number(Math.abs(value), decimals);
-    return language === 'tr' ? `%${figure}` : `${figure}%`;
+  function written(units, decimals, isNegative) {
+    const digits = String(units).padStart(decimals + 1, '0');
+    const point = digits.length - decimals;
+    const whole = digits.slice(0, point).replace(/\B(?=(?:\d{3})+$)/g, groupMark);
+    const sign = isNegative && units > 0 ? '-' : '';
+    return sign + whole + (decimals > 0 ? decimalMark + digits.slice(point) : '');
   }
 
-  // The word joiner keeps a line from breaking between the minus and a leading percent sign.
-  const minus = language === 'tr' ? '−\u2060' : '−';
+  /** With at most `decimals` decimals: zeros at the end are left out. */
+  function number(value, decimals = 0) {
+    let [units, places] = [inLastPlace(Math.abs(value), decimals), decimals];
+    while (places > 0 && units % 10 === 0) [units, places] = [units / 10, places - 1];
+    return written(units, places, value < 0);
+  }
+
+  const amount = (minor) => written(Math.round(Math.abs(minor)), 2, minor < 0);
+  const percent = (value, decimals = 1) => withPercentSign(number(Math.abs(value), decimals));
 
   function signedPercent(value, decimals = 1) {
     const figure = percent(value, decimals);
     return /[1-9]/.test(figure) ? (value > 0 ? '+' : minus) + figure : figure;
   }
 
-  // The symbol is added here because Hermes ignores `narrowSymbol` and would write "TRY".
   const symbol = CURRENCY_SYMBOLS[currency];
   const money = (minor) => symbol + amount(minor);
   return { number, amount, money, symbol, percent, signedPercent };

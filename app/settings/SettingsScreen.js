@@ -16,16 +16,14 @@ import { usePreferences } from '@/context/preferences';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
+import { LANGUAGE, LANGUAGES } from '@/core/languages';
 import { useAttempt } from '@/hooks/useAction';
 import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
 import { ProBadge } from '../pro/proOnly';
 
 // Each language is named in itself, so that it can be found from the other.
-const LANGUAGE_OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'tr', label: 'Türkçe' },
-];
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE[value].ownName }));
 
 export function SettingsScreen({ navigation }) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 // What the commands share: options, the language, and failing with one line on standard error.
 import { parseArgs } from 'node:util';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { periodOfDate } from '@/core/periods';
 import { Refusal } from '@/core/refusal';
 import { textFor } from '@/text';

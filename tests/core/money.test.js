@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { CURRENCIES, parseTypedAmount } from '@/core/money';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { textFor } from '@/text';
 import cases from '../cases/amounts.json';
 

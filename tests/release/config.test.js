@@ -5,7 +5,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { dependencies, version } from '@/package.json';
 import { textFor } from '@/text';
 
@@ -39,7 +39,7 @@ function permissionsOf(document) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.config.js', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.js', 'package.json', 'assets', 'core', 'plugins']) {
     cpSync(path.join(root, name), path.join(project, name), { recursive: true });
   }
   symlinkSync(modules, path.join(project, 'node_modules'), 'junction');

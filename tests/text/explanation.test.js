@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { outlookFor } from '@/core/forecast/outlook';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { addMonths } from '@/core/periods';
 import { textFor } from '@/text';
 import { explainForecast } from '@/text/explanation';

@@ -1,5 +1,7 @@
+import { LANGUAGE } from '@/core/languages';
+
 export const common = {
-  appName: 'Bill Forecaster',
+  appName: LANGUAGE.en.appName,
   list: '{{others}} and {{last}}',
   save: 'Save',
   cancel: 'Cancel',

@@ -1,5 +1,7 @@
+import { LANGUAGE } from '@/core/languages';
+
 export const common = {
-  appName: 'Fatura Tahmini',
+  appName: LANGUAGE.tr.appName,
   list: '{{others}} ve {{last}}',
   save: 'Kaydet',
   cancel: 'Vazgeç',

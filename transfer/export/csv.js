@@ -1,12 +1,8 @@
 // Bills as CSV, written the way that Excel expects it in each language.
 import Papa from 'papaparse';
+import { LANGUAGE } from '@/core/languages';
 import { guardText } from '../textGuard';
 import { columnHeaders } from './columns';
-
-const DIALECTS = {
-  en: { delimiter: ',', decimalMark: '.' },
-  tr: { delimiter: ';', decimalMark: ',' },
-};
 
 // Without it, Excel reads the file in the system's code page and garbles Turkish letters.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -18,7 +14,7 @@ const plainAmount = (minor, decimalMark) =>
 const textCell = (value) => guardText(value.replaceAll('\ufffd', '?'));
 
 export function billsAsCsv(rows, text) {
-  const { delimiter, decimalMark } = DIALECTS[text.language];
+  const { csvDelimiter: delimiter, decimalMark } = LANGUAGE[text.language];
   const data = rows.map(({ period, category, amountMinor, note }) => [
     period,
     textCell(category),

@@ -1,5 +1,5 @@
 // Reads the month that a date names, as it is written, whatever time or zone follows it.
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { ALL_MONTHS, toPeriod } from '@/core/periods';
 import { monthFormats } from '@/text/months';
 import { cellText } from './cells';

@@ -2,7 +2,8 @@
 import { noteFault, periodFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { amountFault } from '@/core/money';
-import { LANGUAGES, nameFault } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
+import { nameFault } from '@/core/names';
 import { toPeriod } from '@/core/periods';
 import { textFor } from '@/text';
 import { columnHeaders } from '../export/columns';

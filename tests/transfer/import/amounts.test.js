@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { textFor } from '@/text';
 import { csv, outcome, read, refusal } from './files';
 

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { CFB } from 'xlsx';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_UNZIPPED_BYTES } from '@/core/limits';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { i18n } from '@/text';
 import { checkImportSize, openTable } from '@/transfer/import';
 import { csv, HEADER, read, refusal, withSheetXml, workbook } from './files';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { LANGUAGES } from '@/core/names';
+import { LANGUAGES } from '@/core/languages';
 import { textFor } from '@/text';
 import { billsAsCsv } from '@/transfer/export/csv';
 import { billsAsXlsx } from '@/transfer/export/xlsx';
