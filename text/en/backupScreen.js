@@ -1,0 +1,16 @@
+export const backupScreen = {
+  title: 'Backup and restore',
+  backUp: 'Back up',
+  backUpHint:
+    'Saves every profile, with its bills, categories, budgets and accuracy history, in one file. The file is not encrypted, so keep it somewhere private.',
+  restore: 'Restore from a file',
+  restoreHint:
+    'Replaces everything in the app with a backup. The file is checked first, and you are asked before anything changes.',
+  confirmTitle: 'Replace all data?',
+  confirmBody:
+    'This backup is from {{date}}.\n\nProfiles: {{profiles, number}}\nCategories: {{categories, number}}\nBills: {{bills, number}}\nBudgets: {{budgets, number}}\nSaved forecasts: {{snapshots, number}}\n\nEverything now in the app will be replaced.',
+  confirm: 'Replace all data',
+  restoring: 'Restoring…',
+  restored: 'The backup was restored.',
+  failed: 'The backup could not be restored, and nothing was changed.',
+};

@@ -1,0 +1,23 @@
+export const pro = {
+  title: 'Bill Forecaster Pro',
+  badge: 'Pro',
+  once: 'One purchase, no subscription',
+  features: {
+    projection: 'A 12-month projection, month by month',
+    analytics: 'Yearly totals, averages and extremes',
+    accuracy: 'Accuracy over time',
+    budgets: 'Budgets with overrun alerts',
+    export: 'Export to CSV, Excel or PDF',
+    backup: 'Backup and restore',
+    profiles: 'Profiles for more than one home',
+  },
+  buy: 'Buy',
+  restore: 'Restore purchases',
+  unlock: 'Unlock with Pro',
+  status: 'Pro status',
+  active: 'Pro is unlocked',
+  free: 'Free version',
+  local: 'In this version the purchase is local, and no money is taken.',
+  unavailable: 'Store unavailable, try again later',
+  nothingToRestore: 'No earlier purchase was found.',
+};

@@ -1,0 +1,16 @@
+export const backupScreen = {
+  title: 'Yedekleme',
+  backUp: 'Yedekle',
+  backUpHint:
+    'Bütün profilleri; faturaları, kategorileri, bütçeleri ve isabet geçmişiyle birlikte tek dosyaya kaydeder. Dosya şifrelenmez; güvenli bir yerde saklayın.',
+  restore: 'Dosyadan geri yükle',
+  restoreHint:
+    'Uygulamadaki her şeyi bir yedekle değiştirir. Dosya önce denetlenir ve bir şey değişmeden önce size sorulur.',
+  confirmTitle: 'Bütün veriler değiştirilsin mi?',
+  confirmBody:
+    'Bu yedek {{date}} tarihli.\n\nProfil: {{profiles, number}}\nKategori: {{categories, number}}\nFatura: {{bills, number}}\nBütçe: {{budgets, number}}\nKayıtlı tahmin: {{snapshots, number}}\n\nUygulamadaki her şey bunlarla değiştirilecek.',
+  confirm: 'Hepsini değiştir',
+  restoring: 'Geri yükleniyor…',
+  restored: 'Yedek geri yüklendi.',
+  failed: 'Yedek geri yüklenemedi; hiçbir şey değişmedi.',
+};

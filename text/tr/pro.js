@@ -1,0 +1,23 @@
+export const pro = {
+  title: 'Fatura Tahmini Pro',
+  badge: 'Pro',
+  once: 'Tek seferlik ödeme, abonelik yok',
+  features: {
+    projection: 'Ay ay 12 aylık öngörü',
+    analytics: 'Yıllık toplamlar, ortalamalar ve uç değerler',
+    accuracy: 'Zaman içinde isabet',
+    budgets: 'Aşım uyarılı bütçeler',
+    export: 'CSV, Excel ya da PDF olarak dışa aktarma',
+    backup: 'Yedekleme ve geri yükleme',
+    profiles: 'Birden fazla ev için profiller',
+  },
+  buy: 'Satın al',
+  restore: 'Satın alımları geri yükle',
+  unlock: 'Pro ile aç',
+  status: 'Pro durumu',
+  active: 'Pro etkin',
+  free: 'Ücretsiz sürüm',
+  local: 'Bu sürümde satın alma cihazda yapılır ve ücret alınmaz.',
+  unavailable: 'Mağazaya ulaşılamıyor, daha sonra tekrar deneyin',
+  nothingToRestore: 'Önceki bir satın alım bulunamadı.',
+};
