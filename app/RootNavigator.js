@@ -12,6 +12,7 @@ import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
 import { BillSheet } from './records/BillSheet';
 import { CategorySheet } from './settings/CategorySheet';
+import { HomeSheet } from './settings/HomeSheet';
 import { ProfileSheet } from './settings/ProfileSheet';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
@@ -31,7 +32,13 @@ const navigatorTheme = ({ colors, isDark }) => ({
 
 const RootStack = stackOf(
   { Tabs, Import: ImportScreen, Budgets: proOnly(BudgetsScreen), Pro: ProScreen },
-  { BillSheet, CategorySheet, ProfileSheet, BudgetSheet: proOnly(BudgetSheet) },
+  {
+    BillSheet,
+    CategorySheet,
+    HomeSheet: proOnly(HomeSheet),
+    ProfileSheet,
+    BudgetSheet: proOnly(BudgetSheet),
+  },
 );
 
 export function RootNavigator() {

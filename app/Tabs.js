@@ -17,7 +17,6 @@ import { ExportScreen } from './settings/ExportScreen';
 import { ProfilesScreen } from './settings/ProfilesScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { stackOf } from './stack';
-import { TabBarShield } from './TabBarShield';
 
 const TABS = {
   forecast: {
@@ -70,13 +69,10 @@ export function Tabs() {
   });
 
   return (
-    <>
-      <Tab.Navigator screenOptions={optionsFor}>
-        {Object.entries(TABS).map(([name, { stack }]) => (
-          <Tab.Screen key={name} name={name} component={stack} />
-        ))}
-      </Tab.Navigator>
-      <TabBarShield height={size.tabBar + bottom} />
-    </>
+    <Tab.Navigator screenOptions={optionsFor}>
+      {Object.entries(TABS).map(([name, { stack }]) => (
+        <Tab.Screen key={name} name={name} component={stack} />
+      ))}
+    </Tab.Navigator>
   );
 }

@@ -1,12 +1,15 @@
 // A message that screen readers speak when it appears or changes.
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Text } from './Text';
 
-export function Announced({ children: message, urgent, ...props }) {
+/** With `onlyChanges`, the message that it starts with is not spoken. */
+export function Announced({ children: message, urgent, onlyChanges, ...props }) {
+  const spoken = useRef(onlyChanges ? message : null);
   // Phones speak the announcement, and browsers go by the role.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== spoken.current) AccessibilityInfo.announceForAccessibility(String(message));
+    spoken.current = message;
   }, [message]);
   return (
     <Text role={urgent ? 'alert' : 'status'} variant="small" {...props}>

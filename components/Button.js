@@ -15,17 +15,7 @@ const KINDS = {
   disabled: { ground: 'soft', tone: 'muted' },
 };
 
-export function Button({
-  label,
-  icon,
-  kind = 'main',
-  small,
-  busy,
-  disabled,
-  style,
-  onPress,
-  ...props
-}) {
+export function Button({ label, icon, kind = 'main', small, busy, disabled, style, ...props }) {
   const { paint } = useTheme();
   const { ground, tone } = KINDS[disabled ? 'disabled' : kind];
   return (
@@ -33,7 +23,6 @@ export function Button({
       style={[styles.button, !small && styles.large, { backgroundColor: paint(ground) }, style]}
       disabled={disabled}
       aria-busy={busy}
-      onPress={() => onPress()}
       {...props}
     >
       {busy && <ActivityIndicator color={paint(tone)} aria-hidden />}

@@ -1,13 +1,15 @@
 // Cards: a pastel one, the cyan summary, and a small pill for a figure on a card.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { radius, shadow, space, type } from '@/constants/theme';
+import { radius, size, space, type } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DIGITS_AT_FULL_SIZE = 13;
+// As a share of the font size.
+const DIGIT_WIDTH = 0.62;
+const ASIDE_WIDTH = 56;
 
 export function Card({ ground = 'soft', style, ...props }) {
   const { paint } = useTheme();
@@ -15,23 +17,42 @@ export function Card({ ground = 'soft', style, ...props }) {
   return <Frame style={[styles.card, { backgroundColor: paint(ground) }, style]} {...props} />;
 }
 
-export function SummaryCard({ caption, figure, testID, children }) {
+/** `badge` shares the caption's line, and `aside` stands to the right of caption and figure. */
+export function SummaryCard({
+  caption,
+  figure,
+  badge,
+  aside,
+  ground = 'summary',
+  testID,
+  children,
+}) {
+  const { width, fontScale } = useWindowDimensions();
   // A long amount shrinks, since it is never shortened or wrapped.
-  const fontSize = type.figure.fontSize * Math.min(1, DIGITS_AT_FULL_SIZE / figure.length);
+  const room = Math.min(width, size.widestContent) - 4 * space.lg - (aside ? ASIDE_WIDTH : 0);
+  const fontSize = Math.min(type.figure.fontSize, room / (figure.length * DIGIT_WIDTH * fontScale));
   return (
-    <Card ground="summary" style={styles.summary}>
-      <Text variant="small" style={layout.centered}>
-        {caption}
-      </Text>
-      <Text
-        variant="figure"
-        style={{ fontSize }}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        testID={testID}
-      >
-        {figure}
-      </Text>
+    <Card ground={ground}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <View style={layout.ends}>
+            <Text variant="small" style={layout.shrink}>
+              {caption}
+            </Text>
+            {badge}
+          </View>
+          <Text
+            variant="figure"
+            style={{ fontSize }}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            testID={testID}
+          >
+            {figure}
+          </Text>
+        </View>
+        {aside}
+      </View>
       {children}
     </Card>
   );
@@ -50,8 +71,7 @@ export function Pill({ label, icon, tone = 'text', ground = 'veil', testID }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...shadow, gap: space.sm, padding: space.lg, borderRadius: radius.card },
-  summary: { alignItems: 'center', gap: space.xs },
+  card: { gap: space.sm, padding: space.lg, borderRadius: radius.card },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,16 @@
-// A row that leads somewhere: an icon, a label over an optional detail, and a chevron.
+// A row that leads somewhere: an icon or a category's, a label over an optional detail, and a chevron.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
+import { CategoryIcon } from './CategoryIcon';
 import { Icon } from './Icon';
 import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function ListRow({
   icon,
+  category,
   iconColor = 'good',
   label,
   detail,
@@ -26,7 +28,8 @@ export function ListRow({
       aria-busy={busy}
       {...props}
     >
-      <Icon name={icon} tone={iconColor} />
+      {category && <CategoryIcon category={category} size={36} icon={icon} />}
+      {icon && !category && <Icon name={icon} tone={iconColor} />}
       <View style={layout.fill}>
         <Text variant="strong">{label}</Text>
         {detail && <Hint>{detail}</Hint>}

@@ -9,9 +9,21 @@ import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
 import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
+import { ScreenTitle, TabTitle } from './ScreenTitle';
 import { Text } from './Text';
 
-export function Screen({ title, back, action, footer, floating, scrolls = true, children }) {
+/** A `tab` names the home: as its title, or under the `title` that it is given. */
+export function Screen({
+  title,
+  subtitle,
+  tab,
+  back,
+  action,
+  footer,
+  floating,
+  scrolls = true,
+  children,
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
@@ -30,14 +42,13 @@ export function Screen({ title, back, action, footer, floating, scrolls = true, 
               onPress={() => navigation.goBack()}
             />
           )}
-          <Text
-            role="heading"
-            variant={back ? 'heading' : 'title'}
-            numberOfLines={2}
-            style={layout.fill}
-          >
-            {title}
-          </Text>
+          <View style={layout.fill}>
+            {tab ? (
+              <TabTitle title={title} />
+            ) : (
+              <ScreenTitle title={title} subtitle={subtitle} variant={back ? 'heading' : 'title'} />
+            )}
+          </View>
           {action}
         </View>
         {scrolls ? (

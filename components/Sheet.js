@@ -1,23 +1,59 @@
-// A form in a sheet. Save sits outside the scrolling part, so the keyboard never covers it.
-import { useNavigation } from '@react-navigation/native';
+// A sheet that slides up over the screen. Its footer sits outside the scrolling part, so the
+// keyboard never covers it.
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
-import { radius, space } from '@/constants/theme';
+import { MOTION_MS, radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
+import { guardSpot } from '@/device/secondTap';
+import { useEscapeKey } from '@/hooks/useEscapeKey';
+import { useToasts } from '@/hooks/useToasts';
 import { Button, IconButton } from './Button';
 import { FormScroll } from './fields/FormScroll';
-import { Notice } from './Notice';
 import { Text } from './Text';
 
-export function Sheet({ title, form, saveTestID, secondAction, children }) {
+const SLIDE_UP = {
+  animationName: { from: { transform: [{ translateY: '100%' }] } },
+  animationDuration: MOTION_MS,
+  animationTimingFunction: 'ease-out',
+};
+
+function SaveRow({ form, saveTestID, secondAction }) {
+  const { t } = useText();
+  return (
+    <View style={layout.row}>
+      {secondAction}
+      <Button
+        label={t('common.save')}
+        onPress={form.save}
+        testID={saveTestID}
+        style={layout.grow}
+      />
+    </View>
+  );
+}
+
+/** With a `form` the footer is Save, after any `secondAction`. Otherwise it is `footer`, if any. */
+export function Sheet({ title, footer, testID, children, ...saving }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
   const insets = useSafeAreaInsets();
-  const close = () => navigation.isFocused() && navigation.goBack();
+  const isStill = useReducedMotion();
+  const close = useCallback(() => navigation.isFocused() && navigation.goBack(), [navigation]);
+  useEscapeKey(close);
+  useFocusEffect(useToasts().makeRoomForSheet);
 
+  function closeFromBackdrop(event) {
+    guardSpot(event?.nativeEvent);
+    close();
+  }
+
+  const actions = footer ?? (saving.form && <SaveRow {...saving} />);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -25,12 +61,18 @@ export function Sheet({ title, form, saveTestID, secondAction, children }) {
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.backdrop, { paddingTop: insets.top + space.sm }]}
     >
-      <Pressable style={layout.fill} onPress={close} accessible={false} tabIndex={-1} />
-      <View
+      <Pressable style={layout.fill} onPress={closeFromBackdrop} accessible={false} tabIndex={-1} />
+      <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.sheet, layout.column, { paddingBottom: insets.bottom }]}
+        testID={testID}
+        style={[
+          styles.sheet,
+          layout.column,
+          { paddingBottom: insets.bottom },
+          !isStill && SLIDE_UP,
+        ]}
       >
         <View style={styles.header}>
           <Text role="heading" variant="heading" numberOfLines={1} style={layout.fill}>
@@ -39,25 +81,14 @@ export function Sheet({ title, form, saveTestID, secondAction, children }) {
           <IconButton icon="close" label={t('common.close')} onPress={close} />
         </View>
         <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
-        <View style={styles.footer}>
-          <Notice kind="error" message={form.failure} />
-          <View style={layout.row}>
-            {secondAction}
-            <Button
-              label={t('common.save')}
-              onPress={form.save}
-              testID={saveTestID}
-              style={styles.save}
-            />
-          </View>
-        </View>
-      </View>
+        {actions && <View style={styles.footer}>{actions}</View>}
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.sheet,
@@ -78,5 +109,4 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  save: { flexGrow: 1 },
 }));

@@ -1,32 +1,33 @@
-// Draws toasts above the tab bar. A toast's `data` may be a `{ label, onPress }` action.
+// Draws the newest toasts: above the tab bar and the "+", or at the top while a sheet is open.
 import { useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastProvider } from 'react-native-toast-notifications';
 import { layout } from '@/constants/layout';
-import { radius, size, space } from '@/constants/theme';
+import { radius, shadow, size, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
+import { ToastProvider, useShownToasts } from '@/context/toasts';
+import { useToasts } from '@/hooks/useToasts';
 import { Announced } from './Announced';
 import { ADD_BUTTON_CLEARANCE } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Toast({ message, type, data: action, onHide }) {
+function Toast({ id, message, isError, action }) {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, size.widestContent) - 2 * space.lg;
-  const isError = type === 'danger';
+  const { hide } = useToasts();
   // A second tap can land before the toast has gone.
   const used = useRef(false);
 
   function act() {
     if (used.current) return;
     used.current = true;
-    onHide();
+    hide(id);
     action.onPress();
   }
 
   return (
-    <View testID="toast" style={[styles.toast, { width }, isError && styles.error]}>
+    <View testID="toast" style={[styles.toast, isError && styles.error, !action && styles.inert]}>
       <Announced tone="onFill" urgent={isError} style={[layout.fill, styles.message]}>
         {message}
       </Announced>
@@ -41,32 +42,49 @@ function Toast({ message, type, data: action, onHide }) {
   );
 }
 
-export function ToastHost({ children }) {
-  const { bottom } = useSafeAreaInsets();
+function Toasts() {
+  const styles = useStyles();
+  const { toasts, isOverSheet } = useShownToasts();
+  const { top, bottom } = useSafeAreaInsets();
+  if (toasts.length === 0) return null;
+  // The tallest sheet loses only its title, and keeps its Close button.
+  const place = isOverSheet
+    ? { top: top + space.sm, paddingRight: size.touch + space.sm }
+    : { bottom: bottom + size.tabBar + ADD_BUTTON_CLEARANCE - space.sm };
   return (
-    <ToastProvider
-      animationDuration={0}
-      swipeEnabled={false}
-      offsetBottom={bottom + size.tabBar + ADD_BUTTON_CLEARANCE - space.sm}
-      renderToast={({ message, type, data, onHide }) => (
-        <Toast {...{ message, type, data, onHide }} />
-      )}
-    >
-      {children}
-    </ToastProvider>
+    <View style={[styles.stack, layout.column, place]}>
+      {toasts.slice(isOverSheet ? -1 : -2).map((toast) => (
+        <Toast key={toast.id} {...toast} />
+      ))}
+    </View>
   );
 }
 
+export const ToastHost = ({ children }) => (
+  <ToastProvider>
+    {children}
+    <Toasts />
+    <TapShield />
+  </ToastProvider>
+);
+
 const useStyles = themedStyles((colors) => ({
+  stack: {
+    position: 'absolute',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
   toast: {
+    ...shadow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    marginTop: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.row,
     backgroundColor: colors.toast,
   },
   error: { backgroundColor: colors.alarm },
+  inert: { pointerEvents: 'none' },
   message: { paddingVertical: space.md },
 }));

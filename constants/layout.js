@@ -4,6 +4,7 @@ import { size, space } from './theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   stack: { gap: space.md },
   close: { gap: space.sm },

@@ -2,6 +2,7 @@
 import { Appearance } from 'react-native';
 import { THEMES } from '@/constants/palettes';
 import { fonts, radius, size, space } from '@/constants/theme';
+import { afterSecondTap, guardSpot } from './secondTap';
 
 function element(tag, properties, style, children = []) {
   const node = Object.assign(document.createElement(tag), properties);
@@ -36,6 +37,9 @@ export function confirm({ title, body, accept, decline, destructive = true }) {
   );
   document.body.append(dialog);
   dialog.showModal();
+  dialog.style.pointerEvents = 'none';
+  afterSecondTap(() => (dialog.style.pointerEvents = ''));
+  dialog.onclick = guardSpot;
   return new Promise((resolve) => {
     dialog.onclose = () => {
       dialog.remove();

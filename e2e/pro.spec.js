@@ -164,6 +164,6 @@ test('a cut backup names its fault and changes nothing', async ({ app }) => {
     ...file,
     buffer: file.buffer.subarray(0, -40),
   });
-  await expect(app.toast(app.t('backup.unreadable'))).toBeVisible();
+  await expect(app.words(app.t('backup.unreadable'))).toBeVisible();
   expect((await backUp(app)).rows).toEqual(rows);
 });

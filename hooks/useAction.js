@@ -1,30 +1,35 @@
-// Running what the user asked for, with its failure shown and a second tap ignored.
+// Running what the user asked for, with its failure shown once and a second tap ignored.
 import { useCallback, useRef, useState } from 'react';
 import { useText } from '@/context/text';
 import { logError } from '@/device/log';
 import { useToasts } from './useToasts';
+
+async function succeeds(work, onFailure) {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    logError(error);
+    onFailure(error);
+    return false;
+  }
+}
 
 /** Returns `attempt(work)`, which shows a failure as a toast and says whether the work was done. */
 export function useAttempt(fallback) {
   const toasts = useToasts();
   const text = useText();
   return useCallback(
-    async (work) => {
-      try {
-        await work();
-        return true;
-      } catch (error) {
-        logError(error);
-        toasts.warn(text.error(error, fallback));
-        return false;
-      }
-    },
+    (work) => succeeds(work, (error) => toasts.warn(text.error(error, fallback))),
     [toasts, text, fallback],
   );
 }
 
-/** `run(work)` is `attempt`, one at a time, and keeps the last failure's message in `failure`. */
-export function useAction(fallback) {
+/**
+ * `run(work)` is `attempt`, one at a time. With `inPlace` there is no toast: the screen shows
+ * `failure`, which suits a message that takes time to read and act on.
+ */
+export function useAction(fallback, { inPlace } = {}) {
   const attempt = useAttempt(fallback);
   const text = useText();
   // State alone would let in a second tap that lands before the next render.
@@ -37,12 +42,7 @@ export function useAction(fallback) {
     running.current = true;
     setBusy(true);
     setError(null);
-    await attempt(() =>
-      work().catch((thrown) => {
-        setError(thrown);
-        throw thrown;
-      }),
-    );
+    await (inPlace ? succeeds(work, setError) : attempt(work));
     running.current = false;
     setBusy(false);
   }

@@ -16,7 +16,7 @@ export function useBackup() {
   const toasts = useToasts();
   const text = useText();
   const backingUp = useAction('exportScreen.failed');
-  const restoring = useAction('backupScreen.failed');
+  const restoring = useAction('backupScreen.failed', { inPlace: true });
   const [progress, setProgress] = useState(null);
   useLeaveGuard({ isWriting: progress !== null });
 
@@ -37,7 +37,7 @@ export function useBackup() {
     if (!accepted) return;
     setProgress(0);
     await database.write(replaceEverything, data, setProgress).finally(() => setProgress(null));
-    toasts.tell(text.t('backupScreen.restored'));
+    toasts.tell(text.t('backupScreen.restored'), { isForAllHomes: true });
   }
 
   return {

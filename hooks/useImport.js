@@ -49,7 +49,7 @@ function usePreview(source, policy) {
 export function useImport() {
   const { write } = useDatabase();
   const { profile } = useHousehold();
-  const [reading, writing] = [useAction('importScreen.readFailed'), useAction()];
+  const [reading, writing] = [useAction('importScreen.readFailed', { inPlace: true }), useAction()];
   const [source, setSource] = useState(null);
   const [policy, setPolicy] = useState('skip');
   const [progress, setProgress] = useState(0);
@@ -90,7 +90,7 @@ export function useImport() {
     outcome,
     isReading: reading.busy,
     isWriting: writing.busy,
-    failure: reading.failure ?? writing.failure,
+    failure: reading.failure,
     canConfirm:
       !reading.busy && !preview.isStale && preview.plan !== undefined && preview.bills.length > 0,
     setPolicy,

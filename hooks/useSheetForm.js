@@ -31,7 +31,6 @@ export function useSheetForm(initialValues) {
     /** The values that the form opened with, or was last restarted with. */
     saved,
     busy: action.busy || closing,
-    failure: action.failure,
     set: (name) => (value) => setValues((current) => ({ ...current, [name]: value })),
     run,
     submit(faults, work) {

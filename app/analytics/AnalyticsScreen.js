@@ -23,7 +23,7 @@ export function AnalyticsScreen() {
 
   if (years.length === 0) {
     return (
-      <Screen title={t('tabs.analytics')}>
+      <Screen tab title={t('tabs.analytics')}>
         <SummaryCard caption={t('common.total')} figure={text.money(0)} testID="analytics-total" />
         <NoBillsYet icon="bar-chart-outline" title={t('analytics.empty')} />
       </Screen>
@@ -35,6 +35,7 @@ export function AnalyticsScreen() {
   const { costliest } = figures;
   return (
     <Screen
+      tab
       title={t('tabs.analytics')}
       action={
         <YearStepper

@@ -22,14 +22,14 @@ const CARDS_DRAWN_AT_ONCE = 16;
 const Gap = () => <View style={styles.gapAbove} />;
 
 export function ForecastScreen({ navigation }) {
-  const { profile, forecast } = useHousehold();
+  const { forecast } = useHousehold();
   const text = useText();
   const budgets = useBudgets();
   const { entries, total } = forecast;
 
   if (entries.length === 0) {
     return (
-      <Screen title={text.name(profile)}>
+      <Screen tab>
         <NoBillsYet
           icon="trending-up"
           title={text.t('forecast.empty')}
@@ -41,7 +41,7 @@ export function ForecastScreen({ navigation }) {
 
   return (
     <Screen
-      title={text.name(profile)}
+      tab
       scrolls={false}
       floating={
         <AddButton label={text.t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />

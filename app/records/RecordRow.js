@@ -1,7 +1,7 @@
 // One bill in the list. A tap edits it and a swipe to the left deletes it.
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/Icon';
 import { Hint, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

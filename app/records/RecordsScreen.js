@@ -83,6 +83,7 @@ export function RecordsScreen({ navigation }) {
   const add = () => navigation.navigate('BillSheet', { categoryId: chosen?.id });
   return (
     <Screen
+      tab
       title={text.t('tabs.records')}
       scrolls={false}
       action={

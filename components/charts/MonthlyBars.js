@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { monthOf } from '@/core/periods';
+import { Announced } from '../Announced';
 import { Disclosure } from '../Disclosure';
 import { Table } from '../Table';
 import { Text } from '../Text';
@@ -89,14 +90,14 @@ export function MonthlyBars({ months, color, isOneYear }) {
 
   return (
     <View style={layout.tight}>
-      <Text
+      <Announced
+        onlyChanges
         variant={tapped ? 'label' : 'small'}
         tone={tapped ? 'text' : 'muted'}
-        aria-live="polite"
         testID="chart-readout"
       >
         {tapped ? `${text.period(tapped.period)}: ${describe(tapped)}` : text.t('detail.tapHint')}
-      </Text>
+      </Announced>
       <ChartFrame>
         {(shared) => (
           <BarChart

@@ -2,13 +2,14 @@
 import { View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
+import { Announced } from '../Announced';
 import { IconButton } from '../Button';
-import { Text } from '../Text';
 
 export function YearStepper({ year, previous, next, onChange }) {
   const { t } = useText();
   const arrow = (icon, label, target) => (
     <IconButton
+      repeats
       icon={icon}
       label={t(label)}
       disabled={target === undefined}
@@ -18,9 +19,9 @@ export function YearStepper({ year, previous, next, onChange }) {
   return (
     <View style={layout.row}>
       {arrow('chevron-back', 'common.previousYear', previous)}
-      <Text variant="strong" aria-live="polite">
+      <Announced onlyChanges variant="strong">
         {year}
-      </Text>
+      </Announced>
       {arrow('chevron-forward', 'common.nextYear', next)}
     </View>
   );

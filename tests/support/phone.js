@@ -37,7 +37,8 @@ export const tapButton = (name) => tap(screen.getByRole('button', { name }));
 export async function answerAlert(label) {
   const buttons = Alert.alert.mock.lastCall[2];
   await act(async () => buttons.find(({ text }) => text === label).onPress());
-  await wait();
+  // Long enough for the screen to take taps again.
+  await wait(500);
 }
 
 /** Starts the app on a household that `prepare` has filled, and returns that household. */

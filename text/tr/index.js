@@ -7,6 +7,7 @@ export * from './exporting';
 export * from './failure';
 export * from './faults';
 export * from './forecast';
+export * from './homes';
 export * from './importScreen';
 export * from './importing';
 export * from './pro';

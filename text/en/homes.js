@@ -1,0 +1,4 @@
+export const homes = {
+  title: 'Your homes',
+  switch: 'Switch home',
+};

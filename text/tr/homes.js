@@ -1,0 +1,4 @@
+export const homes = {
+  title: 'Evleriniz',
+  switch: 'Ev değiştir',
+};
