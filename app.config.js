@@ -1,18 +1,10 @@
 const { DEFAULT_LANGUAGE, LANGUAGE, LANGUAGES } = require('./core/languages.js');
 const { version } = require('./package.json');
+const UNNEEDED_PERMISSIONS = require('./plugins/unneededPermissions');
 
 const APP_ID = 'app.billforecaster';
 const GREEN = '#27592D';
 const NIGHT = '#121518';
-
-// All that the native template and the installed libraries would ask for.
-const UNNEEDED_PERMISSIONS = [
-  'android.permission.INTERNET',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.VIBRATE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-];
 
 const locales = Object.fromEntries(
   Object.entries(LANGUAGE).map(([language, { appName }]) => [
@@ -42,6 +34,8 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Built with Xcode 27, the app stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
@@ -55,5 +49,7 @@ module.exports = {
     './plugins/withMetroInDebugBuilds',
     './plugins/withNoAndroidTransfer',
     './plugins/withNoICloudBackup',
+    './plugins/withNoPushService',
+    ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
   ],
 };

@@ -37,6 +37,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,components,hooks,context,device}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-notifications',
+          message: 'Its index sets up push registration. Import from expo-notifications/build/.',
+        },
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     rules: {
       'no-restricted-imports': [

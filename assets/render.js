@@ -12,6 +12,7 @@ const IMAGES = {
   icon: { size: 1024, style: '' },
   'adaptive-icon': { size: 1024, style: barsAlone(0.6) },
   splash: { size: 1024, style: barsAlone(0.9) },
+  notification: { size: 96, style: `${barsAlone(1.25)} svg { filter: brightness(0) invert(1) }` },
   favicon: { size: 96, style: 'svg { border-radius: 20% }' },
 };
 

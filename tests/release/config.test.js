@@ -10,8 +10,12 @@ import { dependencies, version } from '@/package.json';
 import { textFor } from '@/text';
 
 const INTERNET = 'android.permission.INTERNET';
+const FOR_REMINDERS = ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'].map(
+  (name) => `android.permission.${name}`,
+);
 const MAIN = 'android/app/src/main';
 const APP_DELEGATE = 'ios/BillForecaster/AppDelegate.swift';
+const INFO_PLIST = 'ios/BillForecaster/Info.plist';
 
 const root = path.join(__dirname, '../..');
 const modules = path.join(root, 'node_modules');
@@ -49,7 +53,7 @@ beforeAll(() => {
 afterAll(() => rmSync(project, { recursive: true }));
 
 describe('Android', () => {
-  test('the release asks for no permission, and removes each one that a library asks for', async () => {
+  test('the release removes each permission that a library asks for, but for reminders', async () => {
     const { asked, removed } = permissionsOf(await manifestIn(MAIN));
     expect(asked).toEqual([]);
 
@@ -60,7 +64,41 @@ describe('Android', () => {
     );
     const askedByLibraries = libraries.flatMap((library) => permissionsOf(library).asked);
     expect(askedByLibraries).toContain(INTERNET);
-    expect(removed).toEqual(expect.arrayContaining(askedByLibraries));
+    expect(askedByLibraries.filter((name) => !removed.includes(name)).sort()).toEqual(
+      FOR_REMINDERS,
+    );
+  });
+
+  test('no push service can start, and local notifications keep their receiver', async () => {
+    const applicationIn = async (folder) => (await manifestIn(folder)).manifest.application[0];
+    const library = await applicationIn(path.join(modules, 'expo-notifications/android/src/main'));
+    const app = await applicationIn(MAIN);
+    const nameOf = ({ $ }) => $['android:name'].replace(/^\./, 'expo.modules.notifications.');
+    const removed = [...app.provider, ...app.receiver, ...app.service]
+      .filter(({ $ }) => $['tools:node'] === 'remove')
+      .map(nameOf);
+
+    expect(removed).toEqual(
+      expect.arrayContaining([
+        ...library.service.map(nameOf),
+        'com.google.firebase.provider.FirebaseInitProvider',
+        'com.google.firebase.iid.FirebaseInstanceIdReceiver',
+      ]),
+    );
+    expect(removed).not.toContain(nameOf(library.receiver[0]));
+    expect(read('android/app/build.gradle')).not.toContain('google-services');
+  });
+
+  test('notifications bring no Maven library whose permissions have not been looked at', () => {
+    const librariesOf = (name) =>
+      readFileSync(path.join(modules, name, 'android/build.gradle'), 'utf8').match(
+        /(?<=\bimplementation ')(?!androidx|org\.jetbrains)[^']+/g,
+      );
+    expect(['expo-notifications', 'expo-application'].flatMap(librariesOf)).toEqual([
+      'com.google.firebase:firebase-messaging:25.0.1',
+      'me.leolin:ShortcutBadger:1.1.22@aar',
+      'com.android.installreferrer:installreferrer:2.2',
+    ]);
   });
 
   test.each(['debug', 'debugOptimized'])('a %s build may reach Metro', async (buildType) => {
@@ -91,9 +129,24 @@ test("on iOS, expo-sqlite's folder is excluded from backups before JavaScript st
     `appendingPathComponent\\("${folder}"`,
     'isExcludedFromBackup = true',
     'setResourceValues',
-    'startReactNative',
+    'return super.application',
   ];
   expect(read(APP_DELEGATE)).toMatch(new RegExp(steps.join('.*'), 's'));
+});
+
+test('iOS adopts the scene life cycle', () => {
+  expect(read(INFO_PLIST)).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+  expect(read(APP_DELEGATE)).toContain('ExpoReactNativeFactoryProvider');
+});
+
+test('iOS has no push entitlement and no background mode', () => {
+  expect(read('ios/BillForecaster/BillForecaster.entitlements')).not.toContain('aps-environment');
+  expect(read(INFO_PLIST)).not.toContain('UIBackgroundModes');
+});
+
+test('the app and its splash screen follow the phone into dark mode', () => {
+  expect(read(INFO_PLIST)).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
+  expect(read(`${MAIN}/res/values-night/colors.xml`)).toContain('splashscreen_background');
 });
 
 test.each(LANGUAGES)('the home screen shows the name that the app uses in %s', (language) => {
