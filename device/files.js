@@ -1,7 +1,8 @@
-// Files on a phone: the document picker and the share sheet, which both work through the cache.
+// Files on a phone: the document picker and the share sheet.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { logError } from './log';
 
 const OUTBOX = 'Outbox';
@@ -14,7 +15,7 @@ const KEEP_SHARED_MS = 5 * 60_000;
 
 let shareCount = 0;
 
-function discard(fileOrFolder) {
+export function discard(fileOrFolder) {
   try {
     if (fileOrFolder.exists) fileOrFolder.delete();
   } catch (error) {
@@ -25,18 +26,23 @@ function discard(fileOrFolder) {
 
 /** `{ name, bytes }`, or null when cancelled. `checkSize` may throw to stop the file being read. */
 export async function pickFile(checkSize) {
+  // Android would copy a file of any size on the main thread, to where Expo Go cannot read it.
+  const isCopy = Platform.OS !== 'android';
   // Android reports CSV and JSON under several types, so any file may be picked.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (canceled) return null;
+  const picked = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
+  if (picked.canceled) return null;
 
-  const [{ name, uri }] = assets;
-  const copy = new File(uri);
+  const [{ name, uri, size }] = picked.assets;
+  const file = new File(uri);
   try {
-    // The copy is measured, since a document provider need not report a size.
-    checkSize(copy.size);
-    return { name, bytes: await copy.bytes() };
+    checkSize(size ?? file.size);
+    const bytes = await file.bytes();
+    // A document provider need not know the size.
+    checkSize(bytes.length);
+    return { name, bytes };
   } finally {
-    discard(copy);
+    // Anything but a copy is the user's own file.
+    if (isCopy) discard(file);
   }
 }
 

@@ -39,12 +39,16 @@ function FoldedWheel({ label, chosen, children }) {
 export function SelectField({ label, options, value, onChange, testID }) {
   const input = useInputStyles();
   const { colors } = useTheme();
+  // Android also reports the item that is already chosen, and null when none is.
+  function choose(chosen) {
+    if (chosen !== null && chosen !== value) onChange(chosen);
+  }
   const picker = (
     <Picker
       aria-label={label}
       accessibilityLabel={label}
       selectedValue={value}
-      onValueChange={(chosen) => onChange(chosen)}
+      onValueChange={choose}
       style={Platform.OS === 'web' ? input.box : { color: colors.text }}
       itemStyle={{ color: colors.text }}
       dropdownIconColor={colors.muted}

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { clearSharedFiles, pickFile, shareFile } from '@/device/files';
 import {
   cachedFiles,
@@ -14,11 +15,10 @@ const sharedFile = (call) => new File(nativeShare.mock.calls[call][0]);
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('picking', () => {
+describe('picking on iOS', () => {
   const bytes = Uint8Array.of(0xff, 0xfe, 0, 65);
 
   beforeEach(() => {
-    // Android leaves `size` out when the document's provider does not know it.
     nativePicker.mockImplementation(async () => ({
       canceled: false,
       assets: [{ name: 'Aidatı.csv', uri: putInCache('DocumentPicker', '1.csv', bytes).uri }],
@@ -58,10 +58,48 @@ describe('picking', () => {
   });
 
   test('still gives the file when its copy cannot be deleted', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(File.prototype, 'delete').mockImplementation(() => {
       throw new Error('busy');
     });
     expect((await pickFile(jest.fn())).bytes).toEqual(bytes);
+  });
+});
+
+describe('picking on Android', () => {
+  const uri = 'content://com.android.providers.downloads.documents/document/raw%3A%2Fbills.csv';
+  const atMost = (limit) => (size) => {
+    if (size > limit) throw new Error('too large');
+  };
+  let read, remove;
+
+  function offer(size) {
+    nativePicker.mockResolvedValue({ canceled: false, assets: [{ name: 'bills.csv', uri, size }] });
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(File.prototype, 'exists', 'get').mockReturnValue(true);
+    read = jest.spyOn(File.prototype, 'bytes').mockResolvedValue(Uint8Array.of(1, 2, 3));
+    remove = jest.spyOn(File.prototype, 'delete').mockImplementation(() => {});
+  });
+
+  test("reads the user's own file with no copy, and never deletes it", async () => {
+    offer(3);
+    expect((await pickFile(atMost(3))).bytes).toHaveLength(3);
+    expect(nativePicker.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+    expect(read.mock.contexts.map((file) => file.uri)).toEqual([uri]);
+    expect(remove).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['known', 3, 0],
+    ['unknown', undefined, 1],
+  ])('refuses a large file of %s size, and keeps it', async (_, size, reads) => {
+    offer(size);
+    await expect(pickFile(atMost(2))).rejects.toThrow('too large');
+    expect(read).toHaveBeenCalledTimes(reads);
+    expect(remove).not.toHaveBeenCalled();
   });
 });
 

@@ -7,8 +7,9 @@ const nativePrint = ExpoPrint.printToFileAsync;
 const REPORT = { name: 'bills-home.pdf', html: '<h1>Bills</h1>' };
 
 beforeEach(() => {
-  nativePrint.mockImplementation(async ({ html }) => ({
+  nativePrint.mockImplementation(async ({ html, base64 }) => ({
     uri: putInCache('Print', 'random.pdf', `PDF of ${html}`).uri,
+    base64: base64 && btoa(`PDF of ${html}`),
     numberOfPages: 1,
   }));
 });
@@ -22,6 +23,12 @@ test('shares the rendered file under its proper name, and later deletes it', asy
   expect(cachedFiles().map((file) => file.name)).toEqual([REPORT.name]);
   jest.runAllTimers();
   expect(cachedFiles()).toEqual([]);
+});
+
+test('shares a PDF whose printed file is out of reach, as in Expo Go', async () => {
+  nativePrint.mockResolvedValue({ uri: 'file:///host/cache/Print/1.pdf', base64: btoa('PDF') });
+  await sharePdf(REPORT);
+  expect(new File(nativeShare.mock.lastCall[0]).textSync()).toBe('PDF');
 });
 
 test('passes only options that the native module declares', async () => {
