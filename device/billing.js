@@ -4,24 +4,29 @@
 //   restore()         the entitlement
 //   getEntitlement()  the entitlement, without prompting the user
 // A call may reject or hang; the app then keeps the cached entitlement.
-import { loadPreferences, savePreference } from './preferences';
+import { hasMarker, leaveMarker } from './dataFolder';
+import { logError } from './log';
+import { loadPreferences } from './preferences';
 
 const PRODUCT = { id: 'pro', localizedPrice: '$4.99' };
+// Beside the database and not in it, so no backup, restore or damage touches it.
+const RECEIPT = 'pro-receipt';
 
 // A test sets an outcome as `globalThis.billingOutcomes = { purchase: () => 'cancelled' }`.
 async function outcomeOf(call, usual) {
   return (globalThis.billingOutcomes?.[call] ?? usual)();
 }
 
-const storedEntitlement = async () => (await loadPreferences()).proUnlocked;
+async function entitlement() {
+  const { proUnlocked } = await loadPreferences();
+  // Version 1.0.0 gave no receipt, so the flag earns one.
+  if (proUnlocked) await leaveMarker(RECEIPT).catch(logError);
+  return proUnlocked;
+}
 
 export const billing = {
   getProduct: () => outcomeOf('getProduct', () => PRODUCT),
-  purchase: () =>
-    outcomeOf('purchase', async () => {
-      await savePreference('proUnlocked', true);
-      return 'purchased';
-    }),
-  restore: () => outcomeOf('restore', storedEntitlement),
-  getEntitlement: () => outcomeOf('getEntitlement', storedEntitlement),
+  purchase: () => outcomeOf('purchase', () => leaveMarker(RECEIPT).then(() => 'purchased')),
+  restore: () => outcomeOf('restore', async () => (await hasMarker(RECEIPT)) || entitlement()),
+  getEntitlement: () => outcomeOf('getEntitlement', entitlement),
 };

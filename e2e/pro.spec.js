@@ -149,7 +149,9 @@ test('a profile shows nothing of another, and losing Pro deletes nothing', async
   await page.evaluate(() => localStorage.removeItem('proUnlocked'));
   await app.open();
   await expect(app.id('forecast-total')).toHaveText('€7.00');
-  await app.buyPro();
+  await app.tab('analytics');
+  await app.id('pro-restore').click();
+  await expect(app.id('analytics-total')).toBeVisible();
   await app.openSetting('profiles.title');
   await app.id('profile-row').filter({ hasText: 'Home' }).click();
   await app.tab('forecast');

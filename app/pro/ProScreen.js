@@ -1,6 +1,5 @@
 // What Pro adds, its price, and the Buy and Restore buttons.
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { SummaryCard } from '@/components/Card';
@@ -11,7 +10,7 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
-import { usePurchases } from '@/hooks/usePurchases';
+import { usePrice, usePurchases } from '@/hooks/usePurchases';
 
 const FEATURE_ICONS = {
   projection: 'calendar-outline',
@@ -26,15 +25,9 @@ const FEATURE_ICONS = {
 export function ProScreen({ back = true }) {
   const navigation = useNavigation();
   const { t } = useText();
-  const { isPro, getProduct } = usePro();
+  const { isPro } = usePro();
   const purchases = usePurchases();
-  // Static, so that a write does not ask the store again.
-  const product = useQuery({
-    queryKey: ['product'],
-    queryFn: getProduct,
-    staleTime: 'static',
-    throwOnError: false,
-  });
+  const { price, isUnavailable } = usePrice();
 
   const footer = isPro ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -52,13 +45,13 @@ export function ProScreen({ back = true }) {
       {isPro ? (
         <Notice kind="done" message={t('pro.active')} />
       ) : (
-        <SummaryCard caption={t('pro.once')} figure={product.data?.localizedPrice ?? '…'}>
+        <SummaryCard caption={t('pro.once')} figure={price ?? '…'}>
           <Text variant="caption" style={layout.centered}>
             {t('pro.local')}
           </Text>
         </SummaryCard>
       )}
-      {product.isError && <Hint>{t('pro.unavailable')}</Hint>}
+      {isUnavailable && <Hint>{t('pro.unavailable')}</Hint>}
       {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
         <View key={feature} style={layout.row}>
           <Icon name={icon} tone="progress" />
@@ -71,6 +64,7 @@ export function ProScreen({ back = true }) {
           label={t('pro.restore')}
           busy={purchases.isRestoring}
           onPress={purchases.restore}
+          testID="pro-restore"
         />
       )}
     </Screen>

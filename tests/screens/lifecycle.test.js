@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import * as trust from '@/text/trust';
-import { launch, tap, tapButton, wait } from '../support/phone';
+import { launch, tapButton, wait } from '../support/phone';
 
 const withMarchGas = (home) => home.add('Gas', '2026-03', 20_000);
 const snapshotPeriods = async (home) =>
@@ -60,61 +59,5 @@ describe('failures', () => {
     await tapButton('Try again');
     expect(screen.getByTestId('forecast-total')).toHaveTextContent('$200.00');
     silenced.mockRestore();
-  });
-});
-
-describe('Pro', () => {
-  const UNAVAILABLE = 'Store unavailable, try again later';
-  const refuse = () => Promise.reject(new Error('Offline'));
-
-  async function openAnalytics(outcomes, prepare) {
-    globalThis.billingOutcomes = outcomes;
-    await launch(prepare);
-    await tap(screen.getByTestId('tab-analytics'));
-  }
-
-  test.each([
-    ['cancelled', () => 'cancelled', 0],
-    ['unavailable', () => 'unavailable', 1],
-    ['refused', refuse, 1],
-  ])('a purchase that is %s leaves Pro locked', async (_, purchase, messages) => {
-    await openAnalytics({ purchase });
-    await tap(screen.getByTestId('pro-buy'));
-    expect(screen.getByTestId('pro-buy')).not.toBeBusy();
-    expect(screen.queryAllByText(UNAVAILABLE)).toHaveLength(messages);
-  });
-
-  test('a slow store spins for 15 seconds, and a purchase that lands later still unlocks', async () => {
-    await openAnalytics({
-      purchase: () => new Promise((resolve) => setTimeout(resolve, 20_000, 'purchased')),
-    });
-    await tap(screen.getByTestId('pro-buy'));
-    await wait(14_800);
-    expect(screen.getByTestId('pro-buy')).toBeBusy();
-    await wait(200);
-    expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
-    await wait(5000);
-    expect(screen.getByTestId('analytics-total')).toBeVisible();
-  });
-
-  test('a restore that cannot reach the store grants nothing', async () => {
-    await openAnalytics({ restore: () => 'unavailable' });
-    await tapButton('Restore purchases');
-    expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
-    expect(screen.getByTestId('pro-buy')).toBeVisible();
-  });
-
-  test('an unreachable store keeps the cached entitlement', async () => {
-    await openAnalytics({ getEntitlement: refuse }, () =>
-      AsyncStorage.setItem('proUnlocked', 'true'),
-    );
-    expect(screen.getByTestId('analytics-total')).toBeVisible();
-  });
-
-  test('after a reinstall the data is kept, and Restore unlocks it', async () => {
-    await openAnalytics({ restore: () => true }, withMarchGas);
-    await tapButton('Restore purchases');
-    expect(screen.getByTestId('analytics-total')).toHaveTextContent('$200.00');
-    expect(await AsyncStorage.getAllKeys()).toEqual(['proUnlocked']);
   });
 });

@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Alert } from 'react-native';
 import { App } from '@/app/App';
@@ -21,6 +22,7 @@ beforeEach(async () => {
   jest.spyOn(Alert, 'alert').mockClear();
   globalThis.billingOutcomes = undefined;
   await AsyncStorage.clear();
+  for (const entry of Paths.document.list()) entry.delete();
 });
 
 afterEach(() => jest.useRealTimers());

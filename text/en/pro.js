@@ -18,6 +18,7 @@ export const pro = {
   active: 'Pro is unlocked',
   free: 'Free version',
   local: 'In this version the purchase is local, and no money is taken.',
+  cancelled: 'The purchase was cancelled.',
   unavailable: 'Store unavailable, try again later',
   nothingToRestore: 'No earlier purchase was found.',
 };

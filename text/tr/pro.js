@@ -18,6 +18,7 @@ export const pro = {
   active: 'Pro etkin',
   free: 'Ücretsiz sürüm',
   local: 'Bu sürümde satın alma cihazda yapılır ve ücret alınmaz.',
+  cancelled: 'Satın alma iptal edildi.',
   unavailable: 'Mağazaya ulaşılamıyor, daha sonra tekrar deneyin',
   nothingToRestore: 'Önceki bir satın alım bulunamadı.',
 };
