@@ -15,18 +15,27 @@ import { ProProvider } from '@/context/pro';
 import { TextProvider } from '@/context/text';
 import { ThemeProvider } from '@/context/theme';
 import { Refusal } from '@/core/refusal';
+import { isDamage } from '@/storage/damage';
+import { DamagedScreen } from './DamagedScreen';
 import { RootNavigator } from './RootNavigator';
 import { startUp } from './startup';
 
 SplashScreen.preventAutoHideAsync();
 
-function Started({ store, error }) {
-  const { language } = usePreferences();
+function Unopened({ error, onRecovered }) {
+  if (isDamage(error)) return <DamagedScreen onRecovered={onRecovered} />;
   const hint = error instanceof Refusal ? error.code : 'failure.open';
+  return <Failure title="failure.openTitle" hint={hint} onRetry={reloadAppAsync} />;
+}
+
+function Started({ opened }) {
+  const { language } = usePreferences();
+  const [{ store, error }, setOpened] = useState(opened);
+  useEffect(() => store?.watchDamage((damage) => setOpened({ error: damage })), [store]);
   return (
     <TextProvider language={language}>
       {error ? (
-        <Failure title="failure.openTitle" hint={hint} onRetry={reloadAppAsync} />
+        <Unopened error={error} onRecovered={(fresh) => setOpened({ store: fresh })} />
       ) : (
         <FailureBoundary>
           <DatabaseProvider store={store}>
@@ -57,7 +66,7 @@ export function App() {
         <ThemeProvider>
           <StatusBar style="auto" />
           <PreferencesProvider initial={started.preferences}>
-            <Started {...started} />
+            <Started opened={started.opened} />
           </PreferencesProvider>
         </ThemeProvider>
       </SafeAreaProvider>

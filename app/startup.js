@@ -6,21 +6,25 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { now } from '@/device/clock';
 import { clearSharedFiles } from '@/device/files';
-import { deviceCurrency, deviceLanguage, loadPreferences } from '@/device/preferences';
+import { logError } from '@/device/log';
+import { defaultPreferences, deviceCurrency, loadPreferences } from '@/device/preferences';
 import { openStore } from '@/storage/open';
 
-/** Never rejects: gives `{ preferences, store }`, or `{ preferences, error }`. */
+export const storeOptions = () => ({ now, firstCurrency: deviceCurrency() });
+
+/** Never rejects: gives `{ preferences, opened }`, where `opened` has a `store` or an `error`. */
 export async function startUp() {
-  const [store, preferences] = await Promise.allSettled([
-    openStore({ now, firstCurrency: deviceCurrency() }),
+  const steps = await Promise.allSettled([
+    openStore(storeOptions()),
+    // The app still works if any of these fails.
     loadPreferences(),
-    // The app still works if either of these fails.
     loadAsync({ Inter_400Regular, Inter_600SemiBold, Poppins_700Bold, ...Ionicons.font }),
     Promise.resolve().then(clearSharedFiles),
   ]);
+  for (const { status, reason } of steps) if (status === 'rejected') logError(reason);
+  const [store, preferences] = steps;
   return {
-    store: store.value,
-    preferences: preferences.value ?? { language: deviceLanguage() },
-    error: store.reason ?? preferences.reason,
+    opened: { store: store.value, error: store.reason },
+    preferences: preferences.value ?? defaultPreferences(),
   };
 }

@@ -2,20 +2,32 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, useEffect } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
+import { logError } from '@/device/log';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export function Failure({ title, hint, onRetry }) {
+/** `children` are better things to do than to try again. */
+export function Failure({ title, hint, onRetry, children }) {
   const styles = useStyles();
   const { t } = useText();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => hideSplashScreen(), []);
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={[styles.body, layout.column]}>
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={[
+        styles.body,
+        layout.column,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
       <EmptyState icon="warning-outline" title={t(title)} hint={t(hint)}>
-        <Button label={t('common.retry')} onPress={onRetry} />
+        {children}
+        <Button kind={children ? 'plain' : 'main'} label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </ScrollView>
   );
@@ -26,6 +38,10 @@ export class FailureBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    logError(error);
   }
 
   render() {

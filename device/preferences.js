@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { DEFAULT_LANGUAGE, LANGUAGE, LANGUAGES } from '@/core/languages';
 import { CURRENCIES } from '@/core/money';
 
-export const deviceLanguage = () =>
+const deviceLanguage = () =>
   getLocales()
     .map((locale) => locale.languageCode)
     .find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
@@ -15,14 +15,17 @@ export function deviceCurrency() {
   return LANGUAGE[deviceLanguage()].currency;
 }
 
+const preferencesFrom = (stored) => ({
+  language: LANGUAGES.includes(stored.language) ? stored.language : deviceLanguage(),
+  activeProfileId: stored.activeProfileId ?? null,
+  proUnlocked: stored.proUnlocked === 'true',
+});
+
+export const defaultPreferences = () => preferencesFrom({});
+
 export async function loadPreferences() {
   const keys = ['language', 'activeProfileId', 'proUnlocked'];
-  const stored = Object.fromEntries(await AsyncStorage.multiGet(keys));
-  return {
-    language: LANGUAGES.includes(stored.language) ? stored.language : deviceLanguage(),
-    activeProfileId: stored.activeProfileId,
-    proUnlocked: stored.proUnlocked === 'true',
-  };
+  return preferencesFrom(Object.fromEntries(await AsyncStorage.multiGet(keys)));
 }
 
 export const savePreference = (name, value) => AsyncStorage.setItem(name, String(value));

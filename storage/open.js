@@ -1,6 +1,9 @@
 // Opens the app's database, and brings it up to date for this version and this month.
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Refusal } from '@/core/refusal';
+import { setDatabaseAside } from '@/device/dataFolder';
+import { logError } from '@/device/log';
+import { diagnosed, isDamage, watchedForDamage } from './damage';
 import { migrate } from './migrations';
 import { ensureFirstProfile } from './profiles';
 import { refreshEverySnapshot } from './snapshots';
@@ -8,10 +11,18 @@ import { createStore } from './store';
 
 const DATABASE_NAME = 'bills.db';
 
-export async function prepareDatabase(db, firstCurrency) {
-  await migrate(db);
-  await ensureFirstProfile(db, firstCurrency);
-  await refreshEverySnapshot(db);
+// Android remounts the app when the font size changes. A second open would share the first one's
+// native handle, which is closed when either is collected, so there is one for the runtime.
+let opening = null;
+
+export async function prepareStore(store, firstCurrency) {
+  await store.write(migrate);
+  await store.write(ensureFirstProfile, firstCurrency);
+  // With storage full this fails, but the records can still be read. The next write catches up.
+  await store.write(refreshEverySnapshot).catch((error) => {
+    if (isDamage(error)) throw error;
+    logError(error);
+  });
 }
 
 // In a browser, only one tab can hold the database's file.
@@ -19,14 +30,37 @@ function explainOpenFailure(error) {
   throw /Access ?Handle/.test(error.message) ? new Refusal('failure.otherTab') : error;
 }
 
-export async function openStore({ now, firstCurrency }) {
+async function open({ now, firstCurrency }) {
   const connection = await openDatabaseAsync(DATABASE_NAME).catch(explainOpenFailure);
   try {
-    const store = await createStore(connection, now);
-    await store.write(prepareDatabase, firstCurrency);
-    return store;
+    const store = watchedForDamage(await createStore(connection, now), connection);
+    await prepareStore(store, firstCurrency);
+    return { ...store, close: () => store.read(() => connection.closeAsync()) };
   } catch (error) {
-    await connection.closeAsync();
-    throw error;
+    const explained = await diagnosed(error, connection);
+    await connection.closeAsync().catch(logError);
+    throw explained;
   }
+}
+
+export function openStore(options) {
+  opening ??= open(options).catch((error) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
+}
+
+export async function closeStore() {
+  const store = await opening;
+  opening = null;
+  await store?.close();
+}
+
+/** Keeps the damaged file under a name with the time in it, and opens a new, empty one. */
+export async function replaceDamagedStore(options) {
+  await closeStore();
+  const time = options.now().toISOString().replace(/\D/g, '');
+  await setDatabaseAside(DATABASE_NAME, `bills-damaged-${time}.db`);
+  return openStore(options);
 }

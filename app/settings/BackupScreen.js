@@ -2,11 +2,11 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { useBackup } from '@/hooks/useBackup';
+import { Stage } from './Stage';
 
 export function BackupScreen() {
   const { t } = useText();
@@ -31,9 +31,7 @@ export function BackupScreen() {
           busy={backup.isRestoring}
           onPress={backup.restore}
         />
-        {backup.progress !== null && (
-          <ProgressBar share={backup.progress} label={t('backupScreen.restoring')} />
-        )}
+        <Stage stage={backup.stage} />
         <Notice kind="error" message={backup.failure} />
       </Card>
     </Screen>

@@ -2,7 +2,7 @@
 import { forecastHousehold } from '@/core/forecast/household';
 import { addBill } from '@/storage/bills';
 import { readHistories } from '@/storage/histories';
-import { prepareDatabase } from '@/storage/open';
+import { prepareStore } from '@/storage/open';
 import { readProfiles } from '@/storage/profiles';
 import { createStore } from '@/storage/store';
 import { openConnection } from './sqlite';
@@ -23,7 +23,7 @@ export async function openHousehold(firstDay = '2026-03-20') {
     /** Starts the app on a day. */
     async openOn(day) {
       home.setClock(day);
-      await store.write(prepareDatabase, 'USD');
+      await prepareStore(store, 'USD');
     },
     categories: () => store.read(readHistories, home.profileId),
     category: async (name) => (await home.categories()).find((each) => each.name === name),

@@ -7,6 +7,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Alert } from 'react-native';
 import { App } from '@/app/App';
 import { now } from '@/device/clock';
+import { closeStore } from '@/storage/open';
 import { openHousehold } from './household';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -43,13 +44,19 @@ export async function answerAlert(label) {
   await wait(500);
 }
 
+/** Starts the app in a new runtime, on whatever `openDatabaseAsync` gives. */
+export async function start() {
+  await closeStore();
+  render(<App />);
+  await wait();
+  await wait();
+}
+
 /** Starts the app on a household that `prepare` has filled, and returns that household. */
 export async function launch(prepare) {
   const home = await openHousehold(now().toISOString().slice(0, 10));
   await prepare?.(home);
   openDatabaseAsync.mockResolvedValue(home.connection);
-  render(<App />);
-  await wait();
-  await wait();
+  await start();
   return home;
 }

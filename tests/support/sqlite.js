@@ -4,8 +4,8 @@ import initSqlJs from 'sql.js';
 const engine = initSqlJs();
 
 /** Set `beforeStatement` on the result to watch statements, or to fail one by throwing. */
-export async function openConnection() {
-  const database = new (await engine).Database();
+export async function openConnection(bytes) {
+  const database = new (await engine).Database(bytes);
 
   function query(sql, values) {
     connection.beforeStatement?.(sql);
@@ -27,6 +27,7 @@ export async function openConnection() {
     runAsync: async (sql, values) => void query(sql, values),
     getAllAsync: async (sql, values) => query(sql, values),
     getFirstAsync: async (sql, values) => query(sql, values)[0] ?? null,
+    serializeAsync: async () => database.export(),
     closeAsync: async () => {},
   };
   return connection;

@@ -10,7 +10,13 @@ export const backupScreen = {
   confirmBody:
     'This backup is from {{date}}.\n\nProfiles: {{profiles, number}}\nCategories: {{categories, number}}\nBills: {{bills, number}}\nBudgets: {{budgets, number}}\nSaved forecasts: {{snapshots, number}}\n\nEverything now in the app will be replaced.',
   confirm: 'Replace all data',
-  restoring: 'Restoring…',
   restored: 'The backup was restored.',
   failed: 'The backup could not be restored, and nothing was changed.',
+};
+
+export const stage = {
+  checking: 'Checking the backup…',
+  restoring: 'Restoring…',
+  reading: 'Reading your bills…',
+  writing: 'Making the file. With many bills, this takes a few seconds.',
 };

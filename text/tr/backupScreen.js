@@ -10,7 +10,13 @@ export const backupScreen = {
   confirmBody:
     'Bu yedek {{date}} tarihli.\n\nProfil: {{profiles, number}}\nKategori: {{categories, number}}\nFatura: {{bills, number}}\nBütçe: {{budgets, number}}\nKayıtlı tahmin: {{snapshots, number}}\n\nUygulamadaki her şey bunlarla değiştirilecek.',
   confirm: 'Hepsini değiştir',
-  restoring: 'Geri yükleniyor…',
   restored: 'Yedek geri yüklendi.',
   failed: 'Yedek geri yüklenemedi; hiçbir şey değişmedi.',
+};
+
+export const stage = {
+  checking: 'Yedek denetleniyor…',
+  restoring: 'Geri yükleniyor…',
+  reading: 'Faturalarınız okunuyor…',
+  writing: 'Dosya hazırlanıyor. Fatura sayısı çoksa birkaç saniye sürer.',
 };

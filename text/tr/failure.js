@@ -7,3 +7,14 @@ export const failure = {
   screenTitle: 'Bu ekran gösterilemedi',
   screen: 'Kayıtlarınız güvende.',
 };
+
+export const damage = {
+  title: 'Kayıtlarınızın tutulduğu dosya bozulmuş',
+  hint: 'Bir yedeği geri yükleyin ya da sıfırdan başlayın. İki durumda da bozuk dosya bu cihazda kalır ve Pro gerekmez.',
+  restore: 'Yedeği geri yükle',
+  startAgain: 'Sıfırdan başla',
+  confirmTitle: 'Sıfırdan başlansın mı?',
+  confirmBody:
+    'Eski kayıtlarınız artık uygulamada görünmez. Yedeğiniz varsa bunun yerine onu geri yükleyin.',
+  failed: 'İşlem tamamlanamadı. Cihazda boş yer olduğundan emin olup tekrar deneyin.',
+};
