@@ -3,7 +3,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { MOTION_MS, radius, space } from '@/constants/theme';
@@ -19,7 +19,7 @@ import { Text } from './Text';
 const SLIDE_UP = {
   animationName: { from: { transform: [{ translateY: '100%' }] } },
   animationDuration: MOTION_MS,
-  animationTimingFunction: 'ease-out',
+  animationTimingFunction: cubicBezier(0.05, 0.7, 0.1, 1),
 };
 
 function SaveRow({ form, saveTestID, secondAction }) {

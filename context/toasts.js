@@ -47,7 +47,7 @@ export function ToastProvider({ children }) {
   const [toasts, setToasts] = useState([]);
   const [sheetCount, setSheetCount] = useState(0);
   const [actions] = useState(() => createActions(setToasts, setSheetCount));
-  const homeId = useHousehold().profile.id;
+  const homeId = useHousehold()?.profile.id;
   useEffect(() => actions.leaveHome, [actions, homeId]);
 
   const shown = useMemo(() => ({ toasts, isOverSheet: sheetCount > 0 }), [toasts, sheetCount]);

@@ -1,7 +1,7 @@
 // A year's figures. Averages, minimums and maximums use only months that have bills.
 import { divide, sum } from './exact';
 import { amountsOf, monthlyActuals, toHistory } from './forecast/history';
-import { periodsFrom, toPeriod, yearOf } from './periods';
+import { addMonths, periodsFrom, toPeriod, yearOf } from './periods';
 
 /** The years that have bills, newest first. */
 export function billedYears(categories) {
@@ -17,6 +17,11 @@ function summarise(months) {
     minMinor: Math.min(...amounts),
     maxMinor: Math.max(...amounts),
   };
+}
+
+function totalIn(categories, period) {
+  const billed = categories.filter(({ actuals }) => period in actuals);
+  return billed.length > 0 ? sum(billed.map(({ actuals }) => actuals[period])) : null;
 }
 
 /** `year` is one of `billedYears`. Of equally expensive months, the earliest is named. */
@@ -35,11 +40,63 @@ export function analyseYear(categories, year) {
   const months = toHistory(totals);
   const { totalMinor, averageMinor, maxMinor } = summarise(months);
   return {
-    months: periods.map((period) => ({ period, amountMinor: totals[period] ?? null })),
+    months: periods.map((period) => ({
+      period,
+      amountMinor: totals[period] ?? null,
+      earlierMinor: totalIn(categories, addMonths(period, -12)),
+    })),
     billedMonthCount: months.length,
     totalMinor,
     averageMinor,
     costliest: months.find((month) => month.amountMinor === maxMinor),
     categories: billed.map(({ category, months }) => ({ category, ...summarise(months) })),
+  };
+}
+
+/** The largest `most` of a year's categories, with the rest as one share that has a `count`. */
+export function sharesOf({ categories, totalMinor }, most) {
+  const share = (amountMinor) => ({ amountMinor, percent: (100 * amountMinor) / totalMinor });
+  const largestFirst = categories
+    .filter((each) => each.totalMinor > 0)
+    .map((each) => ({ category: each.category, ...share(each.totalMinor) }))
+    .sort((a, b) => b.amountMinor - a.amountMinor);
+  if (largestFirst.length <= most + 1) return largestFirst;
+  const rest = largestFirst.slice(most);
+  return [...largestFirst.slice(0, most), { count: rest.length, ...share(sum(amountsOf(rest))) }];
+}
+
+function changeBetween(earlierMinor, amountMinor) {
+  const byMinor = Math.abs(amountMinor - earlierMinor);
+  const percent = earlierMinor > 0 ? (100 * byMinor) / earlierMinor : null;
+  if (byMinor === 0) return { kind: 'same', byMinor, percent };
+  if (earlierMinor === 0) return { kind: 'began', byMinor, percent };
+  if (amountMinor === 0) return { kind: 'ended', byMinor, percent };
+  return { kind: amountMinor > earlierMinor ? 'more' : 'less', byMinor, percent };
+}
+
+/**
+ * A year against the one before, over the months that have bills in both, or null if none has.
+ * In the current month a category counts only once its bill is in. `changes` are largest first.
+ */
+export function compareYears(categories, year, currentPeriod) {
+  const hasBills = (period) => categories.some(({ actuals }) => period in actuals);
+  const periods = periodsFrom(toPeriod(year, 1), 12).filter(
+    (period) => hasBills(period) && hasBills(addMonths(period, -12)),
+  );
+  if (periods.length === 0) return null;
+
+  const totals = categories.map(({ actuals }) => {
+    const counted = periods.filter((period) => period !== currentPeriod || period in actuals);
+    return [-12, 0].map((shift) =>
+      sum(counted.map((each) => actuals[addMonths(each, shift)] ?? 0)),
+    );
+  });
+  return {
+    monthCount: periods.length,
+    total: changeBetween(...[0, 1].map((side) => sum(totals.map((pair) => pair[side])))),
+    changes: categories
+      .map((category, at) => ({ category, ...changeBetween(...totals[at]) }))
+      .filter(({ kind }) => kind !== 'same')
+      .sort((a, b) => b.byMinor - a.byMinor),
   };
 }

@@ -1,82 +1,131 @@
-// The Analytics tab: one year's totals, and each category's smallest, largest and average month.
-import { useState } from 'react';
-import { SummaryCard } from '@/components/Card';
-import { MonthlyBars } from '@/components/charts/MonthlyBars';
+// The Analytics tab: one year's totals against the year before, and each category's part in them.
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, SummaryCard } from '@/components/Card';
 import { YearStepper } from '@/components/fields/YearStepper';
 import { Screen, Section } from '@/components/Screen';
 import { Table } from '@/components/Table';
-import { Hint } from '@/components/Text';
-import { Figure } from '@/components/Working';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useTheme } from '@/context/theme';
-import { analyseYear, billedYears } from '@/core/analytics';
+import { analyseYear, billedYears, compareYears } from '@/core/analytics';
+import { useWhileInView } from '@/hooks/useWhileInView';
 import { NoBillsYet } from '../NoBillsYet';
+import { Changes, TotalChange } from './Changes';
+import { Shares } from './Shares';
+import { YearBars } from './YearBars';
 
-export function AnalyticsScreen() {
-  const { colors } = useTheme();
-  const { categories } = useHousehold();
+const COLUMNS = ['common.category', 'analytics.min', 'analytics.max', 'analytics.mean'];
+
+const Tile = ({ label, figure, remark, testID }) => (
+  <Card style={styles.tile} accessible testID={testID}>
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+    <Text variant="strong">{figure}</Text>
+    <Text variant="caption" tone="muted">
+      {remark}
+    </Text>
+  </Card>
+);
+
+function Year({ year, categories, currentPeriod }) {
   const text = useText();
   const { t } = text;
-  const [chosenYear, setChosenYear] = useState(null);
-  const years = billedYears(categories);
-
-  if (years.length === 0) {
-    return (
-      <Screen tab title={t('tabs.analytics')}>
-        <SummaryCard caption={t('common.total')} figure={text.money(0)} testID="analytics-total" />
-        <NoBillsYet icon="bar-chart-outline" title={t('analytics.empty')} />
-      </Screen>
-    );
-  }
-
-  const at = Math.max(0, years.indexOf(chosenYear));
-  const figures = analyseYear(categories, years[at]);
-  const { costliest } = figures;
+  const figures = analyseYear(categories, year);
+  const comparison = compareYears(categories, year, currentPeriod);
   return (
-    <Screen
-      tab
-      title={t('tabs.analytics')}
-      action={
-        <YearStepper
-          year={years[at]}
-          previous={years[at + 1]}
-          next={years[at - 1]}
-          onChange={setChosenYear}
-        />
-      }
-    >
+    <>
       <SummaryCard
-        caption={t('analytics.totalFor', { year: years[at] })}
+        caption={t('analytics.totalFor', { year })}
         figure={text.money(figures.totalMinor)}
         testID="analytics-total"
-      />
-      <Figure label={t('analytics.average')} value={text.money(figures.averageMinor)} isSum />
-      <Figure
-        label={t('analytics.costliest')}
-        value={`${text.periodMonth(costliest.period)}, ${text.money(costliest.amountMinor)}`}
-        isSum
-      />
-      <Hint>{t('analytics.averageOver', { count: figures.billedMonthCount })}</Hint>
-      <Section title={t('analytics.monthlyTotals')}>
-        <MonthlyBars
-          months={figures.months.map((month) => ({ ...month, kind: 'billed' }))}
-          color={colors.link}
-          isOneYear
+      >
+        {comparison && <TotalChange comparison={comparison} year={year} />}
+      </SummaryCard>
+      <View style={styles.tiles}>
+        <Tile
+          label={t('analytics.average')}
+          figure={text.money(figures.averageMinor)}
+          remark={t('analytics.averageOver', { count: figures.billedMonthCount })}
+          testID="analytics-average"
         />
+        <Tile
+          label={t('analytics.costliest')}
+          figure={text.money(figures.costliest.amountMinor)}
+          remark={text.periodMonth(figures.costliest.period)}
+          testID="analytics-costliest"
+        />
+      </View>
+      <Section title={t('analytics.monthlyTotals')}>
+        <YearBars year={year} months={figures.months} />
       </Section>
+      {comparison && <Changes comparison={comparison} year={year} />}
+      <Shares figures={figures} />
       <Section title={t('analytics.byCategory')}>
         <Table
           namesAbove
-          header={['common.category', 'analytics.min', 'analytics.max', 'analytics.mean'].map(
-            (key) => t(key),
-          )}
+          header={COLUMNS.map((key) => t(key))}
           rows={figures.categories.map(({ category, minMinor, maxMinor, averageMinor }) => [
             text.name(category),
             ...[minMinor, maxMinor, averageMinor].map(text.money),
           ])}
         />
       </Section>
+    </>
+  );
+}
+
+function HomeAnalytics({ categories, currentPeriod }) {
+  const text = useText();
+  const [chosenYear, setChosenYear] = useState(null);
+  const years = billedYears(categories);
+  const at = Math.max(0, years.indexOf(chosenYear));
+  const year = years[at];
+  return (
+    <Screen
+      tab
+      title={text.t('tabs.analytics')}
+      action={
+        year && (
+          <YearStepper
+            year={year}
+            previous={years[at + 1]}
+            next={years[at - 1]}
+            onChange={setChosenYear}
+          />
+        )
+      }
+    >
+      {year ? (
+        <Year {...{ year, categories, currentPeriod }} />
+      ) : (
+        <>
+          <SummaryCard
+            caption={text.t('common.total')}
+            figure={text.money(0)}
+            testID="analytics-total"
+          />
+          <NoBillsYet icon="bar-chart-outline" title={text.t('analytics.empty')} />
+        </>
+      )}
     </Screen>
   );
 }
+
+export function AnalyticsScreen() {
+  const household = useHousehold();
+  const { profile } = household;
+  const { categories, currentPeriod } = useWhileInView(household);
+  // The key starts each home at its newest year.
+  return useMemo(
+    () => <HomeAnalytics key={profile.id} {...{ categories, currentPeriod }} />,
+    [profile.id, categories, currentPeriod],
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, flexBasis: 140, gap: 2, padding: space.md },
+});

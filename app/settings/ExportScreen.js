@@ -32,7 +32,8 @@ export function ExportScreen() {
     { value: ALL, label: text.t('exportScreen.allYears') },
     ...years.map(String).map((each) => ({ value: each, label: each })),
   ];
-  const share = () => exporting.run(() => exportBills(database, { profile, format, year }, text));
+  const share = () =>
+    exporting.run(() => exportBills(database, { profile, format, year }, text.plain));
 
   return (
     <Screen title={text.t('exportScreen.title')} back>

@@ -66,17 +66,3 @@ export const budgets = {
     forecast: 'Forecast: {{amount}} over',
   },
 };
-
-export const analytics = {
-  totalFor: 'Total for {{year}}',
-  monthlyTotals: 'Monthly totals',
-  average: 'Monthly average',
-  averageOver_one: 'Averaged over the one month with bills.',
-  averageOver_other: 'Averaged over the {{count}} months with bills.',
-  costliest: 'Most expensive month',
-  byCategory: 'Monthly cost by category',
-  min: 'Min',
-  max: 'Max',
-  mean: 'Average',
-  empty: 'Add or import bills to see your yearly figures',
-};

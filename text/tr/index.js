@@ -1,3 +1,4 @@
+export * from './analytics';
 export * from './backup';
 export * from './backupScreen';
 export * from './bills';

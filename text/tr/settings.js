@@ -66,17 +66,3 @@ export const budgets = {
     forecast: 'Tahmin: {{amount}} fazla',
   },
 };
-
-export const analytics = {
-  totalFor: '{{year}} toplamı',
-  monthlyTotals: 'Aylık toplamlar',
-  average: 'Aylık ortalama',
-  averageOver_one: 'Faturası olan tek ayın ortalaması.',
-  averageOver_other: 'Faturası olan {{count}} ayın ortalaması.',
-  costliest: 'En pahalı ay',
-  byCategory: 'Kategoriye göre aylık tutar',
-  min: 'En az',
-  max: 'En çok',
-  mean: 'Ortalama',
-  empty: 'Yıllık rakamlarınızı görmek için fatura ekleyin veya içe aktarın',
-};
