@@ -1,8 +1,7 @@
 // The active profile with its categories, budgets and forecast, kept current for every screen.
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 import { forecastHousehold } from '@/core/forecast/household';
-import { outlookFor } from '@/core/forecast/outlook';
 import { readHousehold } from '@/storage/household';
 import { HOUSEHOLD_QUERY, useDatabase } from './database';
 import { usePreferences } from './preferences';
@@ -12,14 +11,15 @@ const HouseholdContext = createContext(null);
 
 export const useHousehold = () => use(HouseholdContext);
 
-// A category that a write left alone keeps its identity, so only the changed one is recomputed.
-const outlooks = new WeakMap();
-
-function rememberedOutlook(category, target) {
-  if (outlooks.get(category)?.target !== target) {
-    outlooks.set(category, { target, outlook: outlookFor(category, target) });
-  }
-  return outlooks.get(category).outlook;
+// Categories are passed on as they are, since what the engine has worked out is kept with them.
+function keepUnchanged(old, { categories, ...rest }) {
+  const { categories: oldCategories, ...oldRest } = old ?? {};
+  const areSame =
+    oldCategories?.length === categories.length &&
+    categories.every((category, at) => category === oldCategories[at]);
+  const shared = replaceEqualDeep(oldRest, rest);
+  if (areSame && shared === oldRest) return old;
+  return { ...shared, categories: areSame ? oldCategories : categories };
 }
 
 export function HouseholdProvider({ children }) {
@@ -29,11 +29,12 @@ export function HouseholdProvider({ children }) {
     queryKey: [HOUSEHOLD_QUERY, activeProfileId],
     queryFn: () => read(readHousehold, activeProfileId),
     placeholderData: keepPreviousData,
+    structuralSharing: keepUnchanged,
   });
 
   const household = useMemo(() => {
     if (!data) return null;
-    const forecast = forecastHousehold(data.categories, data.currentPeriod, rememberedOutlook);
+    const forecast = forecastHousehold(data.categories, data.currentPeriod);
     const categoriesById = new Map(data.categories.map((category) => [category.id, category]));
     return { ...data, forecast, categoriesById };
   }, [data]);

@@ -1,8 +1,9 @@
 // Accuracy: how close frozen forecasts came to the bills that followed them.
 import { addRatios, ONE, ratio, scale, subtractRatios } from './exact';
+import { isPartlyBilled } from './forecast/parts';
 import { missOf } from './forecast/replay';
 
-const SCORED_MONTHS = 6;
+export const SCORED_MONTHS = 6;
 
 export const missPct = (month) => (100 * missOf(month)) / month.actualMinor;
 
@@ -16,26 +17,32 @@ export function scoreOf(months) {
   return { score: scale(100, subtractRatios(ONE, meanMiss)), count: scored.length };
 }
 
-const resultOf = ({ period, forecastMinor }, actuals) => ({
+/** Pairs a snapshot with its month's present actual, or null. */
+const withActual = ({ period, forecastMinor }, actuals) => ({
   period,
   forecastMinor,
   actualMinor: actuals[period] ?? null,
 });
 
-/** Pairs each frozen snapshot, oldest first, with its month's present actual, or null. */
-export const frozenResults = (snapshots, actuals) =>
-  snapshots.filter((snapshot) => snapshot.frozen).map((snapshot) => resultOf(snapshot, actuals));
+const awaitedPeriod = (category, currentPeriod) =>
+  isPartlyBilled(category, currentPeriod) ? currentPeriod : null;
 
 /**
- * Every forecast whose month has come, oldest first. A scored month has the score as of then,
- * and any other has `leftOut`: noBill or zeroBill.
+ * Every forecast whose month has been billed or is over, oldest first. A scored month has the
+ * score as of then, and any other has `leftOut`: noBill or zeroBill. The month in progress is
+ * not listed until all of its bills are in.
  */
-export function accuracyOverTime(snapshots, actuals, currentPeriod) {
+export function accuracyOverTime(snapshots, category, currentPeriod) {
+  const awaited = awaitedPeriod(category, currentPeriod);
   const scored = [];
   return snapshots
-    .filter(({ frozen, period }) => frozen || period <= currentPeriod)
+    .filter(({ period, frozen, dormant }) =>
+      period in category.actuals
+        ? period !== awaited
+        : period < currentPeriod && (frozen || !dormant),
+    )
     .map((snapshot) => {
-      const month = resultOf(snapshot, actuals);
+      const month = withActual(snapshot, category.actuals);
       if (month.actualMinor === null) return { ...month, leftOut: 'noBill' };
       if (month.actualMinor === 0) return { ...month, leftOut: 'zeroBill' };
       scored.push(month);
@@ -43,6 +50,14 @@ export function accuracyOverTime(snapshots, actuals, currentPeriod) {
     });
 }
 
+/** The score of a category's frozen forecasts, as `scoreOf` gives it. */
+export function accuracyOf(category, currentPeriod) {
+  const awaited = awaitedPeriod(category, currentPeriod);
+  const scored = category.scored.filter(({ period }) => period !== awaited);
+  return scoreOf(scored.map((snapshot) => withActual(snapshot, category.actuals)));
+}
+
 /** The month whose bill will give the first score: the next open forecast from now on. */
 export const firstScoredPeriod = (snapshots, currentPeriod) =>
-  snapshots.find(({ frozen, period }) => !frozen && period >= currentPeriod)?.period;
+  snapshots.find(({ frozen, dormant, period }) => !frozen && !dormant && period >= currentPeriod)
+    ?.period;

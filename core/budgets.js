@@ -9,8 +9,8 @@ export const limitFault = (minor) => (minor === 0 ? 'zero' : amountFault(minor))
  * Where one budget stands; a null `categoryId` is the total. `overruns` has a
  * `{ basis, overMinor }` for each excess, with a basis of actual or forecast.
  */
-export function budgetStanding(budget, household, currentPeriod) {
-  const entries = household.entries.filter(
+export function budgetStanding(budget, forecast, currentPeriod) {
+  const entries = forecast.entries.filter(
     ({ category }) => budget.categoryId === null || category.id === budget.categoryId,
   );
   const amounts = {

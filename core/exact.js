@@ -16,7 +16,17 @@ export const compareRatios = (a, b) => Math.sign(Number(a.top * b.bottom - b.top
 /** The nearest whole number, with halves rounded up, and 0 for anything below zero. */
 const round = ({ top, bottom }) => (top <= 0n ? 0 : Number((2n * top + bottom) / (2n * bottom)));
 
-export const divide = (top, bottom) => round(ratio(top, bottom));
+// Up to here, doubles hold every step of a rounded division exactly, and are much faster.
+const SMALL = 2 ** 50;
+
+export const divide = (top, bottom) =>
+  typeof top === 'number' && top <= SMALL && bottom <= SMALL
+    ? Math.max(0, Math.floor((2 * top + bottom) / (2 * bottom)))
+    : round(ratio(top, bottom));
+
+/** `amount × times ÷ over`, rounded. */
+export const prorate = (amount, times, over) =>
+  divide(amount * times <= SMALL ? amount * times : BigInt(amount) * BigInt(times), over);
 
 export const scale = (amount, factor) => divide(BigInt(amount) * factor.top, factor.bottom);
 
@@ -28,3 +38,13 @@ const ascending = (a, b) => a - b;
 
 export const lowerMedian = (values, compare = ascending) =>
   [...values].sort(compare)[Math.floor((values.length - 1) / 2)];
+
+/** The middle value, or the rounded mean of the two middle ones. */
+export function median(values) {
+  const sorted = [...values].sort(ascending);
+  return divide(sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1], 2);
+}
+
+/** Whether `amount` is within `pct` percent of `reference`, the edge included. */
+export const isWithinPct = (amount, reference, pct) =>
+  Math.abs(amount - reference) * 100 <= reference * pct;

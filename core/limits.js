@@ -4,6 +4,9 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_CATEGORY_NAME_LENGTH = 30;
 export const MAX_PROFILE_NAME_LENGTH = 40;
 export const MAX_CATEGORIES = 200;
+export const MAX_PRICE_CHANGES = 120;
+// In hundredths of a percent: from −99% to +1,000%.
+export const PRICE_CHANGE_BASIS_POINTS = { least: -9900, most: 100_000 };
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;

@@ -33,9 +33,13 @@ export const tidyName = (name) =>
     .trim()
     .normalize('NFC');
 
-/** Text without case, with İ, I, ı and i as one letter. */
+// Characters that take no room, or draw only a blank: joiners, direction marks, fillers, tags.
+const INVISIBLE =
+  /[\u007f-\u009f\u00ad\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufff9-\ufffb]|\u034f|[\ufe00-\ufe0f]|\udb40[\udc00-\uddff]/g;
+
+/** Text as it looks, without case, and with İ, I, ı and i as one letter. */
 export const foldText = (text) =>
-  tidyName(text)
+  tidyName(text.replace(INVISIBLE, ''))
     .toLowerCase()
     .replace(/ı|i\u0307/g, 'i');
 
@@ -55,11 +59,18 @@ export function nameKey(name) {
   return ENGLISH_BY_TURKISH.get(folded) ?? folded;
 }
 
+const spellingsOf = ({ name, builtInName }) =>
+  builtInName ? Object.values(BUILT_IN_NAMES[builtInName]) : [name];
+
+/** The one of `others` that already has this name, in either language. */
+export function holderOfName(name, others) {
+  const key = nameKey(name);
+  return others.find((other) => spellingsOf(other).some((spelling) => nameKey(spelling) === key));
+}
+
 /** What is wrong with a name among `others` (empty, tooLong or taken), or null. */
 export function nameFault(name, limit, others = []) {
-  const tidy = tidyName(name);
-  if (tidy === '') return 'empty';
-  if (isLongerThan(tidy, limit)) return 'tooLong';
-  const key = nameKey(tidy);
-  return others.some((other) => nameKey(other.name) === key) ? 'taken' : null;
+  if (foldText(name) === '') return 'empty';
+  if (isLongerThan(tidyName(name), limit)) return 'tooLong';
+  return holderOfName(name, others) ? 'taken' : null;
 }

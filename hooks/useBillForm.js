@@ -7,6 +7,7 @@ import { earlierEmptyPeriod, noteFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { parseTypedAmount } from '@/core/money';
 import { nameFault } from '@/core/names';
+import { confirm } from '@/device/confirm';
 import { saveBill } from '@/storage/bills';
 import { resultSentence } from '@/text/trust';
 import { useBillHints } from './useBillHints';
@@ -25,17 +26,13 @@ export function useBillForm({ bill, categoryId: chosenId }) {
   const text = useText();
   const toasts = useToasts();
   const deleteBill = useDeleteBill();
-  const { offerToResume } = useCategorySettings();
+  const { resume } = useCategorySettings();
   const offeredIds = useRef(new Set());
   const [lastSaved, setLastSaved] = useState(null);
 
   const form = useSheetForm({
     ...BLANK,
-    categoryId:
-      bill?.categoryId ??
-      chosenId ??
-      (forecast.stillToEnter[0] ?? categories[0])?.id ??
-      NEW_CATEGORY,
+    categoryId: bill?.categoryId ?? chosenId ?? categories[0]?.id ?? NEW_CATEGORY,
     period: bill?.period ?? currentPeriod,
     ...(bill && { amount: text.amount(bill.amountMinor), note: bill.note ?? '' }),
   });
@@ -53,13 +50,26 @@ export function useBillForm({ bill, categoryId: chosenId }) {
     note: noteFault(tidyNote(note)),
   };
 
+  async function offerToResume() {
+    const entry = forecast.entries.find((each) => each.category === category);
+    if (!entry?.outlook.schedule.isStopped) return;
+    const accepted = await confirm({
+      title: text.t('editor.resumeTitle', { name: text.name(category) }),
+      body: text.t('editor.resumeBody'),
+      accept: text.t('editor.resume'),
+      decline: text.t('editor.keepStopped'),
+      destructive: false,
+    });
+    if (accepted) await resume(category);
+  }
+
   async function store() {
     const owner = isNewCategory ? { newCategoryName } : { categoryId };
     const draft = { id: bill?.id, ...owner, period, amountMinor, note };
     const { bill: stored, result } = await write(saveBill, profile.id, draft);
     if (category && category.id !== bill?.categoryId && !offeredIds.current.has(category.id)) {
       offeredIds.current.add(category.id);
-      await offerToResume(category);
+      await offerToResume();
     }
     const receipt = text.t('editor.saved', {
       amount: text.money(amountMinor),

@@ -1,6 +1,5 @@
-// Prints each method's one-month-ahead error, and the likely range's coverage, on bill files.
+// Prints each method's error for a month and for a year, and the range's coverage, on bill files.
 import path from 'node:path';
-import { toHistory } from '@/core/forecast/history';
 import { backtest } from './lib/backtest';
 import { readBillFile } from './lib/billFile';
 import { OPTIONS_HELP, READING_OPTIONS } from './lib/choices';
@@ -10,19 +9,20 @@ import { runCommand } from './lib/command';
 const usage = `Usage: npm run -s backtest -- FILE... [options]\n\n${OPTIONS_HELP}`;
 
 const HEADINGS = [
-  ...['File', 'Category', 'Months', 'Standard', 'Recent', 'Last bill', 'Mean of 3'],
-  ...['In range', 'In range (recent)'],
+  ...['File', 'Category', 'Months', 'Standard', 'Adaptive', 'Last bill', 'Mean of 3'],
+  ...['In range (standard)', 'In range (adaptive)', 'Year (standard)', 'Year (adaptive)'],
 ];
 const LEGEND = `Error is the summed absolute miss ÷ the summed bills, from the 16th month on.
-"In range" is the share of those bills that fell within the likely range.`;
+"In range" is the share of those bills that fell within the likely range.
+"Year" is the same error for the total of the twelve months from each of those months on.`;
 
 const percent = (value) => (value === null ? '-' : `${value.toFixed(1)}%`);
 
-const rowOf = ({ file, category, months, errorPct, coveragePct }) => [
+const rowOf = ({ file, category, months, errorPct, coveragePct, yearErrorPct }) => [
   file,
   category,
   String(months),
-  ...[errorPct, coveragePct].flatMap(Object.values).map(percent),
+  ...[errorPct, coveragePct, yearErrorPct].flatMap(Object.values).map(percent),
 ];
 
 runCommand({ usage, options: READING_OPTIONS }, async ({ files, values, text, currentPeriod }) => {
@@ -35,7 +35,7 @@ runCommand({ usage, options: READING_OPTIONS }, async ({ files, values, text, cu
       results.push({
         file,
         category: text.name(category),
-        ...backtest(toHistory(category.actuals)),
+        ...backtest(category),
       });
     }
   }

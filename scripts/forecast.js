@@ -1,56 +1,83 @@
 // Forecasts a bill file with the app's own reader and engine, and stores nothing.
-import { forecastHousehold } from '@/core/forecast/household';
 import { explainForecast } from '@/text/explanation';
-import { rangeText } from '@/text/trust';
+import { answerLabel, suggestionSentence } from '@/text/suggestions';
+import { rangeEnds } from '@/text/trust';
 import { readBillFile } from './lib/billFile';
 import { OPTIONS_HELP, READING_OPTIONS } from './lib/choices';
 import { alignColumns } from './lib/columns';
 import { runCommand, UsageError } from './lib/command';
+import { FORECAST_HELP, FORECAST_OPTIONS, forecastWith } from './lib/forecastOptions';
 import { reportOf } from './lib/report';
 
-const usage = `Usage: npm run -s forecast -- FILE [options]\n\n${OPTIONS_HELP}`;
+const usage = `Usage: npm run -s forecast -- FILE [options]\n\n${OPTIONS_HELP}\n${FORECAST_HELP}`;
+const options = { ...READING_OPTIONS, ...FORECAST_OPTIONS };
 
-function asTable({ import: { imported, errors }, total, categories }, text) {
-  const { t, amount, signedPercent } = text;
-  const rows = categories.map(({ name, forecast, range }) => [
+function rowOf({ name, isDue, forecast, range }, text) {
+  if (!isDue) return [name, text.t(forecast ? 'summary.notDue' : 'summary.leftOut'), '', '', ''];
+  const ends = rangeEnds(range, text);
+  return [
     name,
-    amount(forecast.forecastMinor),
+    text.amount(forecast.forecastMinor),
     String(forecast.confidence),
-    signedPercent(forecast.changePct),
-    range ? rangeText(range, amount) : '',
-  ]);
+    text.signedPercent(forecast.changePct),
+    ends ? `${ends.low} – ${ends.high}` : '',
+  ];
+}
+
+function asTable({ import: { imported, errors }, total, categories }, questions, text) {
+  const { t } = text;
   const table = alignColumns([
     [
       t('common.category'),
       text.period(total.period),
       ...['confidence.title', 'working.titles.change', 'range.title'].map((key) => t(key)),
     ],
-    ...rows,
-    [t('common.total'), amount(total.forecastMinor), String(total.confidence ?? ''), '', ''],
+    ...categories.map((category) => rowOf(category, text)),
+    [t('common.total'), text.amount(total.forecastMinor), String(total.confidence ?? ''), '', ''],
   ]);
   const explanations = categories.map(({ name, explanation }) => `${name}: ${explanation}`);
+  // A file has no currency.
+  const plain = { ...text, money: text.amount };
+  const asked = questions.map(
+    (each) =>
+      `${text.name(each.category)}: ${suggestionSentence(each, plain)} [${answerLabel(each, each.answer, plain)}]`,
+  );
   const reading = [
     t('importing.billsRead', { bills: imported, errors: errors.length }),
     ...errors.map(({ row, message }) => `${t('importScreen.row', { row })}: ${message}`),
   ];
-  return [table, explanations.join('\n'), reading.join('\n')].filter(Boolean).join('\n\n');
+  return [[table], explanations, asked, reading]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
 }
 
-runCommand({ usage, options: READING_OPTIONS }, async ({ files, values, text, currentPeriod }) => {
+function explanationOf(entry, text, currentPeriod) {
+  const { forecast, schedule } = entry.outlook;
+  if (!forecast) return text.t(schedule.isStopped ? 'summary.stopped' : 'summary.onlyOneOffs');
+  const { summary, notes, caveats } = explainForecast(entry, text, currentPeriod);
+  return [summary, ...notes, ...caveats].join(' ');
+}
+
+runCommand({ usage, options }, async ({ files, values, text, currentPeriod }) => {
   if (files.length > 1) throw new UsageError('Name one bill file at a time.');
   const { imported, errors, categories } = await readBillFile(files[0], values, currentPeriod);
-  const { entries, total } = forecastHousehold(categories, currentPeriod);
+  const { entries, total, questions } = forecastWith(values, categories, currentPeriod);
   const result = {
     import: {
       imported,
       errors: errors.map(({ row, code, details }) => ({ row, message: text.t(code, details) })),
     },
     total,
-    categories: entries.map(({ category, outlook }) => ({
-      name: text.name(category),
-      explanation: explainForecast(outlook.forecast, text, currentPeriod).summary,
-      ...reportOf(outlook),
+    categories: entries.map((entry) => ({
+      name: text.name(entry.category),
+      explanation: explanationOf(entry, text, currentPeriod),
+      isDue: entry.outlook.isDue,
+      suggestions: questions
+        .filter((each) => each.category === entry.category)
+        .map(({ kind }) => kind),
+      ...reportOf(entry.outlook),
     })),
   };
-  return values.json ? JSON.stringify(result, null, 2) : asTable(result, text);
+  return values.json ? JSON.stringify(result, null, 2) : asTable(result, questions, text);
 });

@@ -1,9 +1,9 @@
 // Everything that a backup holds, read out and written back. Derived values are rebuilt instead.
-import { nameKey } from '@/core/names';
 import { readBillsForExport } from './exports';
+import { forgetHistories } from './histories';
 import { readProfiles } from './profiles';
-import { refreshEverySnapshot } from './snapshots';
-import { bills, budgets, categories, profiles, snapshots } from './tables';
+import { settleSnapshots } from './snapshots';
+import { bills, budgets, categories, importMappings, profiles, snapshots } from './tables';
 
 const BY_ID = 'ORDER BY id';
 
@@ -13,10 +13,11 @@ export async function readEverything(db) {
   for (const { id } of everyProfile) billsOfEach.push(await readBillsForExport(db, id, null));
   return {
     profiles: everyProfile,
-    categories: (await categories.select(db, BY_ID)).map(({ nameKey, ...category }) => category),
+    categories: await categories.select(db, BY_ID),
     bills: billsOfEach.flat(),
     snapshots: await snapshots.select(db, BY_ID),
     budgets: await budgets.select(db, BY_ID),
+    importMappings: await importMappings.select(db, BY_ID),
   };
 }
 
@@ -25,12 +26,11 @@ export async function replaceEverything(db, data, onProgress) {
   // The cascade takes every other row, and is the only way that a frozen snapshot may go.
   await db.exec('DELETE FROM profiles');
   await profiles.insert(db, data.profiles);
-  await categories.insert(
-    db,
-    data.categories.map((category) => ({ ...category, nameKey: nameKey(category.name) })),
-  );
+  await categories.insert(db, data.categories);
   await bills.insert(db, data.bills, onProgress);
   await snapshots.insert(db, data.snapshots);
   await budgets.insert(db, data.budgets);
-  await refreshEverySnapshot(db);
+  await importMappings.insert(db, data.importMappings);
+  forgetHistories(db, null);
+  for (const { id } of data.profiles) await settleSnapshots(db, id);
 }

@@ -1,37 +1,30 @@
-// Writing bills. Adding, editing, deleting, undoing and importing all go through `changeBills`.
+// Writing single bills.
 import { checkBill, tidyNote } from '@/core/bills';
+import { answering, answerKey } from '@/core/forecast/answers';
+import { BILL_DETAILS, recordOf } from '@/core/records';
 import { Refusal } from '@/core/refusal';
 import { addCategories, readCategory } from './categories';
+import { changeBills } from './changes';
 import { newId } from './ids';
-import { readOpenForecast, settleSnapshots } from './snapshots';
-import { bills } from './tables';
+import { readOpenForecast } from './snapshots';
+import { bills, categories } from './tables';
 
-/** Runs `change`, then freezes and refreshes snapshots in the same transaction. */
-export async function changeBills(db, profileId, categoryIds, change) {
-  await change();
-  await settleSnapshots(db, profileId, categoryIds);
+function checkedDetails(draft, latestPeriod) {
+  const details = recordOf(BILL_DETAILS, draft);
+  details.note = tidyNote(details.note);
+  checkBill(details, latestPeriod);
+  return details;
 }
 
-function checkedFields({ period, amountMinor, note }, latestPeriod) {
-  const fields = { period, amountMinor, note: tidyNote(note) };
-  checkBill(fields, latestPeriod);
-  return fields;
-}
-
-export function newBill(db, category, draft, source) {
-  const { period, amountMinor, note } = checkedFields(draft, db.currentPeriod);
-  return {
+export const newBill = (db, category, draft, source) =>
+  Object.assign(checkedDetails(draft, db.currentPeriod), {
     id: newId(),
     profileId: category.profileId,
     categoryId: category.id,
-    period,
-    amountMinor,
-    note,
     source,
     createdAt: db.timestamp,
     updatedAt: db.timestamp,
-  };
-}
+  });
 
 async function readBill(db, id) {
   const [bill] = await bills.select(db, 'WHERE id = ?', id);
@@ -40,9 +33,9 @@ async function readBill(db, id) {
 }
 
 // A category typed into the editor is made with the bill, so a failed save leaves neither.
-async function categoryFor(db, profileId, { categoryId, newCategoryName }) {
+async function categoryFor(db, profileId, { categoryId, newCategoryName, billingMonths }) {
   if (newCategoryName === undefined) return readCategory(db, categoryId);
-  return (await addCategories(db, profileId, [{ name: newCategoryName }]))[0];
+  return (await addCategories(db, profileId, [{ name: newCategoryName, billingMonths }]))[0];
 }
 
 async function insertBill(db, bill) {
@@ -50,26 +43,53 @@ async function insertBill(db, bill) {
   return bill;
 }
 
-export async function addBill(db, profileId, draft) {
-  return insertBill(db, newBill(db, await categoryFor(db, profileId, draft), draft, 'manual'));
+const removeBill = (db, bill) =>
+  changeBills(db, bill.profileId, [bill.categoryId], () => bills.remove(db, bill.id));
+
+async function newManualBill(db, profileId, draft) {
+  return newBill(db, await categoryFor(db, profileId, draft), draft, 'manual');
 }
 
-export async function updateBill(db, id, draft) {
+export async function addBill(db, profileId, draft) {
+  return insertBill(db, await newManualBill(db, profileId, draft));
+}
+
+/** Takes a bill out of its month and returns it as `draft` has it, for `insertBill`. */
+async function takeOutEdited(db, id, draft) {
   const old = await readBill(db, id);
   // With the clock set back, a bill may stay in the month that it already has.
-  const fields = checkedFields(draft, draft.period === old.period ? old.period : db.currentPeriod);
+  const latestPeriod = draft.period === old.period ? old.period : db.currentPeriod;
+  const details = checkedDetails({ isOneOff: old.isOneOff, ...draft }, latestPeriod);
   const category = await categoryFor(db, old.profileId, draft);
-  const changes = { ...fields, categoryId: category.id, updatedAt: db.timestamp };
-  await changeBills(db, old.profileId, [old.categoryId, category.id], () =>
-    bills.update(db, id, changes),
-  );
-  return { ...old, ...changes };
+  if (old.isOneOff && !details.isOneOff) {
+    await categories.update(
+      db,
+      category.id,
+      answering(category, answerKey('oneOff', details.period)),
+    );
+  }
+
+  const edited = { ...old, ...details, categoryId: category.id, updatedAt: db.timestamp };
+  // A moved bill first leaves its old month, or it would be scored against a forecast made from it.
+  const isMoved = edited.period !== old.period || edited.categoryId !== old.categoryId;
+  await (isMoved ? removeBill(db, old) : bills.remove(db, id));
+  return edited;
 }
+
+export const updateBill = async (db, id, draft) =>
+  insertBill(db, await takeOutEdited(db, id, draft));
+
+/** Marks a bill as a one-off, or takes the mark off. */
+export const setOneOff = async (db, id, isOneOff) =>
+  updateBill(db, id, { ...(await readBill(db, id)), isOneOff });
 
 /** Adds or, given an `id`, edits. A month's first bill also has the `result` of its forecast. */
 export async function saveBill(db, profileId, draft) {
-  const forecastMinor = await readOpenForecast(db, draft.categoryId ?? null, draft.period);
-  const bill = await (draft.id ? updateBill(db, draft.id, draft) : addBill(db, profileId, draft));
+  const bill = await (draft.id
+    ? takeOutEdited(db, draft.id, draft)
+    : newManualBill(db, profileId, draft));
+  const forecastMinor = await readOpenForecast(db, bill.categoryId, bill.period);
+  await insertBill(db, bill);
   const result = forecastMinor === null ? null : { forecastMinor, actualMinor: bill.amountMinor };
   return { bill, result };
 }
@@ -77,7 +97,7 @@ export async function saveBill(db, profileId, draft) {
 /** Returns the bill, which `restoreBill` puts back exactly as it was. */
 export async function deleteBill(db, id) {
   const bill = await readBill(db, id);
-  await changeBills(db, bill.profileId, [bill.categoryId], () => bills.remove(db, id));
+  await removeBill(db, bill);
   return bill;
 }
 

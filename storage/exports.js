@@ -17,7 +17,7 @@ export async function readBillsForExport(db, profileId, year) {
   let after = { period: year ? toPeriod(year, 1) : '', id: '' };
   while (after) {
     const { packed } = await db.first(NEXT_BATCH, profileId, after.period, after.id, lastPeriod);
-    batches.push(JSON.parse(packed));
+    batches.push(bills.unpack(packed));
     after = batches.at(-1)[BILLS_PER_READ - 1];
   }
   return batches.flat();

@@ -1,7 +1,8 @@
 // Writing a file's rows, all in the caller's one transaction.
 import { planImport } from '@/core/importPlan';
-import { changeBills, newBill } from './bills';
+import { newBill } from './bills';
 import { addCategories, readCategories } from './categories';
+import { changeBills } from './changes';
 import { readBillCounts } from './histories';
 import { bills } from './tables';
 

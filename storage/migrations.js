@@ -1,117 +1,35 @@
-// The schema, as ordered steps. A released step is never edited: add another.
+// Brings the schema up to date. A step is SQL or a function, and a released one is never edited.
 import { Refusal } from '@/core/refusal';
+import { VERSION_1 } from './schema/version1';
+import { toVersion2 } from './schema/version2';
+import { inTransaction } from './store';
 
-const PERIOD = `TEXT NOT NULL CHECK (
-  period GLOB '[0-9][0-9][0-9][0-9]-[01][0-9]' AND substr(period, 6) BETWEEN '01' AND '12'
-  AND period >= '1970-01')`;
+export const MIGRATIONS = [VERSION_1, toVersion2];
 
-// Naming the profile too keeps a row from pointing at another profile's category.
-const IN_CATEGORY = `FOREIGN KEY (category_id, profile_id)
-  REFERENCES categories (id, profile_id) ON DELETE CASCADE`;
+// With foreign keys on, dropping a table to rebuild it would delete its children. Without the
+// legacy setting, a trigger that names the dropped table would stop the new one being renamed.
+const FOR_REBUILDING = 'PRAGMA foreign_keys = OFF; PRAGMA legacy_alter_table = ON';
+const AS_USUAL = 'PRAGMA foreign_keys = ON; PRAGMA legacy_alter_table = OFF';
 
-const ADD_TO_TOTAL = `
-  INSERT INTO monthly_totals VALUES (new.category_id, new.period, new.amount_minor, 1)
-  ON CONFLICT DO UPDATE
-    SET total_minor = total_minor + new.amount_minor, bill_count = bill_count + 1;`;
+async function runSteps(db, steps, version) {
+  for (const step of steps) await (typeof step === 'string' ? db.exec(step) : step(db));
+  const orphan = await db.first('PRAGMA foreign_key_check');
+  if (orphan) throw new Error(`A migration left a row of ${orphan.table} with no ${orphan.parent}`);
+  await db.exec(`PRAGMA user_version = ${version}`);
+}
 
-const TAKE_FROM_TOTAL = `
-  DELETE FROM monthly_totals
-    WHERE category_id = old.category_id AND period = old.period AND bill_count = 1;
-  UPDATE monthly_totals
-    SET total_minor = total_minor - old.amount_minor, bill_count = bill_count - 1
-    WHERE category_id = old.category_id AND period = old.period;`;
-
-const REFUSE_CHANGE = `BEGIN SELECT RAISE(ABORT, 'A frozen snapshot cannot change'); END`;
-
-const FIRST_SCHEMA = `
-CREATE TABLE profiles (
-  id TEXT NOT NULL PRIMARY KEY,
-  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
-  built_in_name TEXT,
-  currency TEXT NOT NULL CHECK (currency IN ('USD', 'TRY', 'EUR', 'GBP')),
-  created_at TEXT NOT NULL
-) STRICT;
-
-CREATE TABLE categories (
-  id TEXT NOT NULL PRIMARY KEY,
-  profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
-  name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
-  name_key TEXT NOT NULL,
-  built_in_name TEXT,
-  color TEXT NOT NULL CHECK (length(color) = 7 AND color GLOB '#*'
-    AND substr(color, 2) NOT GLOB '*[^0-9A-Fa-f]*'),
-  is_default INTEGER NOT NULL CHECK (is_default IN (0, 1)),
-  sort_order INTEGER NOT NULL,
-  billing_months TEXT NOT NULL CHECK (json_type(billing_months) = 'array'),
-  follows_recent INTEGER NOT NULL CHECK (follows_recent IN (0, 1)),
-  dismissed TEXT NOT NULL CHECK (json_type(dismissed) = 'array'),
-  UNIQUE (profile_id, name_key),
-  UNIQUE (id, profile_id)
-) STRICT;
-
-CREATE TABLE bills (
-  id TEXT NOT NULL PRIMARY KEY,
-  profile_id TEXT NOT NULL,
-  category_id TEXT NOT NULL,
-  period ${PERIOD},
-  amount_minor INTEGER NOT NULL CHECK (amount_minor BETWEEN 0 AND 999999999),
-  note TEXT CHECK (length(note) <= 500),
-  source TEXT NOT NULL CHECK (source IN ('manual', 'import')),
-  created_at TEXT NOT NULL,
-  updated_at TEXT NOT NULL,
-  ${IN_CATEGORY}
-) STRICT;
-CREATE INDEX bills_by_profile ON bills (profile_id, period, id);
-CREATE INDEX bills_by_category ON bills (category_id, profile_id, period, id);
-
-CREATE TABLE monthly_totals (
-  category_id TEXT NOT NULL,
-  period TEXT NOT NULL,
-  total_minor INTEGER NOT NULL,
-  bill_count INTEGER NOT NULL,
-  PRIMARY KEY (category_id, period)
-) STRICT, WITHOUT ROWID;
-CREATE TRIGGER total_on_insert AFTER INSERT ON bills BEGIN ${ADD_TO_TOTAL} END;
-CREATE TRIGGER total_on_delete AFTER DELETE ON bills BEGIN ${TAKE_FROM_TOTAL} END;
-CREATE TRIGGER total_on_update AFTER UPDATE ON bills BEGIN ${TAKE_FROM_TOTAL} ${ADD_TO_TOTAL} END;
-
-CREATE TABLE snapshots (
-  id TEXT NOT NULL PRIMARY KEY,
-  profile_id TEXT NOT NULL,
-  category_id TEXT NOT NULL,
-  period ${PERIOD},
-  forecast_minor INTEGER NOT NULL CHECK (forecast_minor >= 0),
-  confidence INTEGER NOT NULL CHECK (confidence BETWEEN 0 AND 100),
-  method TEXT NOT NULL CHECK (method IN ('seasonal', 'weighted3', 'recent')),
-  trend_pct REAL NOT NULL CHECK (trend_pct BETWEEN -20 AND 20),
-  frozen INTEGER NOT NULL CHECK (frozen IN (0, 1)),
-  created_at TEXT NOT NULL,
-  UNIQUE (category_id, period),
-  ${IN_CATEGORY}
-) STRICT;
-CREATE TRIGGER frozen_on_update BEFORE UPDATE ON snapshots WHEN old.frozen ${REFUSE_CHANGE};
--- In a cascade the category has already gone, so its snapshots may follow.
-CREATE TRIGGER frozen_on_delete BEFORE DELETE ON snapshots
-  WHEN old.frozen AND EXISTS (SELECT 1 FROM categories WHERE id = old.category_id)
-  ${REFUSE_CHANGE};
-
-CREATE TABLE budgets (
-  id TEXT NOT NULL PRIMARY KEY,
-  profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
-  category_id TEXT,
-  limit_minor INTEGER NOT NULL CHECK (limit_minor BETWEEN 1 AND 999999999),
-  ${IN_CATEGORY}
-) STRICT;
-CREATE UNIQUE INDEX one_budget_each ON budgets (profile_id, coalesce(category_id, ''));
-`;
-
-export const MIGRATIONS = [FIRST_SCHEMA];
-
-/** Runs inside a transaction, so a failed step leaves the database at its old version. */
+/**
+ * Call it through `read`: it opens its own transaction, since foreign keys cannot be switched
+ * inside one. A failed step leaves the database at its old version.
+ */
 export async function migrate(db, migrations = MIGRATIONS) {
   const { user_version: version } = await db.first('PRAGMA user_version');
   if (version > migrations.length) throw new Refusal('failure.newer');
   if (version === migrations.length) return;
-  for (const step of migrations.slice(version)) await db.exec(step);
-  await db.exec(`PRAGMA user_version = ${migrations.length}`);
+  await db.exec(FOR_REBUILDING);
+  try {
+    await inTransaction(db, runSteps, migrations.slice(version), migrations.length);
+  } finally {
+    await db.exec(AS_USUAL);
+  }
 }

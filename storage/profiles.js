@@ -1,6 +1,7 @@
 // Profiles: one for each home, with its own currency, categories, bills and budgets.
 import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
 import { BUILT_IN_NAMES, DEFAULT_CATEGORIES, nameFault, tidyName } from '@/core/names';
+import { PROFILE, recordOf } from '@/core/records';
 import { Refusal, refuseFault } from '@/core/refusal';
 import { addCategories } from './categories';
 import { newId } from './ids';
@@ -8,13 +9,14 @@ import { profiles } from './tables';
 
 export const readProfiles = (db) => profiles.select(db, 'ORDER BY id');
 
-function checkedName(name) {
-  refuseFault('profileName', nameFault(name, MAX_PROFILE_NAME_LENGTH));
+async function checkedName(db, name, ownId) {
+  const others = (await readProfiles(db)).filter(({ id }) => id !== ownId);
+  refuseFault('profileName', nameFault(name, MAX_PROFILE_NAME_LENGTH, others));
   return { name: tidyName(name), builtInName: null };
 }
 
 async function insertProfile(db, fields) {
-  const profile = { ...fields, id: newId(), createdAt: db.timestamp };
+  const profile = recordOf(PROFILE, { ...fields, id: newId(), createdAt: db.timestamp });
   await profiles.insert(db, [profile]);
   await addCategories(db, profile.id, DEFAULT_CATEGORIES);
   return profile;
@@ -25,12 +27,16 @@ export async function ensureFirstProfile(db, currency) {
   await insertProfile(db, { name: BUILT_IN_NAMES.home.en, builtInName: 'home', currency });
 }
 
-export const addProfile = async (db, { name, currency }) =>
-  insertProfile(db, { ...checkedName(name), currency });
+/** `draft` has a `name`, a `currency` and any other fields. */
+export const addProfile = async (db, draft) =>
+  insertProfile(db, { ...draft, ...(await checkedName(db, draft.name)) });
 
 /** Leave `name` out to keep it, and with it a built-in name's translation. */
 export const updateProfile = async (db, id, { name, currency }) =>
-  profiles.update(db, id, { currency, ...(name !== undefined && checkedName(name)) });
+  profiles.update(db, id, {
+    currency,
+    ...(name !== undefined && (await checkedName(db, name, id))),
+  });
 
 export async function deleteProfile(db, id) {
   await profiles.remove(db, id);

@@ -1,65 +1,71 @@
 // The snapshot life cycle. Every write that can move a forecast ends in `settleSnapshots`.
-import { targetPeriod } from '@/core/forecast/forecast';
+import { calendarOf } from '@/core/forecast/schedule';
 import { planSnapshots } from '@/core/snapshots';
 import { readHistories } from './histories';
 import { newId } from './ids';
 import { profiles, snapshots } from './tables';
 
-const freezeBilledMonths = (db, profileId) =>
-  db.run(
-    `UPDATE snapshots SET frozen = 1
-     WHERE NOT frozen AND profile_id = ? AND EXISTS (SELECT 1 FROM monthly_totals AS total
-       WHERE total.category_id = snapshots.category_id AND total.period = snapshots.period)`,
-    profileId,
-  );
+const OPEN_BUT_BILLED = `NOT frozen AND profile_id = ? AND EXISTS (SELECT 1 FROM monthly_totals AS total
+  WHERE total.category_id = snapshots.category_id AND total.period = snapshots.period)`;
 
+/** Freezes the snapshots whose month now has a bill. A dormant one was not on show, so it goes. */
+export async function freezeBilledMonths(db, profileId) {
+  await db.run(`DELETE FROM snapshots WHERE dormant AND ${OPEN_BUT_BILLED}`, profileId);
+  await db.run(`UPDATE snapshots SET frozen = 1 WHERE ${OPEN_BUT_BILLED}`, profileId);
+}
+
+/** All of a category's snapshots, oldest first. */
+export async function readSnapshots(db, categoryId) {
+  const { packed } = await db.first(
+    `SELECT json_group_array(${snapshots.asJson} ORDER BY period) AS packed
+     FROM snapshots WHERE category_id = ?`,
+    categoryId,
+  );
+  return snapshots.unpack(packed);
+}
+
+/** The amount that a first bill in this month would be scored against, or null. */
 export async function readOpenForecast(db, categoryId, period) {
-  const clause = 'WHERE category_id = ? AND period = ? AND NOT frozen';
+  const clause = 'WHERE category_id = ? AND period = ? AND NOT frozen AND NOT dormant';
   const [open] = await snapshots.select(db, clause, categoryId, period);
   return open?.forecastMinor ?? null;
 }
 
-async function readTarget(db, profileId) {
-  const { latest } = await db.first(
-    'SELECT max(period) AS latest FROM bills WHERE profile_id = ?',
+async function readUnsettled(db, profileId) {
+  const { packed } = await db.first(
+    `SELECT json_group_array(${snapshots.asJson}) AS packed FROM (
+       SELECT * FROM snapshots WHERE profile_id = ?1 AND NOT frozen
+       UNION ALL SELECT * FROM snapshots WHERE frozen AND period >= ?2
+         AND category_id IN (SELECT id FROM categories WHERE profile_id = ?1))`,
     profileId,
+    db.currentPeriod,
   );
-  return targetPeriod(latest, db.currentPeriod);
+  return snapshots.unpack(packed);
 }
 
-async function idsWithoutSnapshot(db, profileId, period) {
-  const rows = await db.all(
-    `SELECT id FROM categories WHERE profile_id = ? AND NOT EXISTS
-       (SELECT 1 FROM snapshots WHERE category_id = categories.id AND period = ?)`,
-    profileId,
-    period,
-  );
-  return rows.map(({ id }) => id);
-}
-
-/**
- * Freezes the snapshots whose month now has a bill, before anything recomputes them, and then
- * refreshes the open ones: of `changedIds`, or of every category when that is null.
- */
-export async function settleSnapshots(db, profileId, changedIds) {
-  await freezeBilledMonths(db, profileId);
-  const target = await readTarget(db, profileId);
-  // The target may have moved, so unchanged categories can need a new snapshot too.
-  const ids = changedIds && [...changedIds, ...(await idsWithoutSnapshot(db, profileId, target))];
+/** Brings a profile's open snapshots up to date. One category's bills can change another's months. */
+export async function settleSnapshots(db, profileId, { opensCurrentMonth = false } = {}) {
+  const categories = await readHistories(db, profileId);
+  const calendar = calendarOf(categories, db.currentPeriod);
+  const unsettled = await readUnsettled(db, profileId);
 
   const created = [];
-  for (const category of await readHistories(db, profileId, ids)) {
-    const { create, update, remove } = planSnapshots(category, target);
+  for (const category of categories) {
+    const own = unsettled.filter(({ categoryId }) => categoryId === category.id);
+    const { create, update, remove } = planSnapshots(category, own, calendar, opensCurrentMonth);
     for (const id of remove) await snapshots.remove(db, id);
     for (const { id, ...figures } of update) await snapshots.update(db, id, figures);
-    if (create) {
-      const owner = { profileId, categoryId: category.id };
-      created.push({ ...create, ...owner, id: newId(), frozen: false, createdAt: db.timestamp });
-    }
+    const owner = { profileId, categoryId: category.id, frozen: false, createdAt: db.timestamp };
+    created.push(...create.map((figures) => ({ id: newId(), ...figures, ...owner })));
   }
   await snapshots.insert(db, created);
 }
 
+/** For when this month's expected amounts are about to be shown, so that they will be scored. */
+export const openCurrentMonth = (db, profileId) =>
+  settleSnapshots(db, profileId, { opensCurrentMonth: true });
+
+/** For a start, a return to the foreground and the turn of the month. */
 export async function refreshEverySnapshot(db) {
-  for (const profile of await profiles.select(db, '')) await settleSnapshots(db, profile.id, null);
+  for (const profile of await profiles.select(db, '')) await openCurrentMonth(db, profile.id);
 }

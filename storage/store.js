@@ -9,19 +9,38 @@ const CONNECTION_SETTINGS = `
   -- Up to 32 MB. With the default 2 MB, a large import keeps writing out and rereading its indexes.
   PRAGMA cache_size = -32000;`;
 
+// What was read stays good until a write says otherwise: see histories.js.
+const caches = new WeakMap();
+
 /** What a repository function gets as `db`: the connection, and one moment for the whole job. */
 const handleOn = (connection, moment) => ({
   exec: (sql) => connection.execAsync(sql),
   run: (sql, ...values) => connection.runAsync(sql, values),
   all: (sql, ...values) => connection.getAllAsync(sql, values),
   first: (sql, ...values) => connection.getFirstAsync(sql, values),
+  cache: caches.get(connection),
   timestamp: moment.toISOString(),
   currentPeriod: periodOfDate(moment),
 });
 
+export async function inTransaction(db, job, ...args) {
+  try {
+    await db.exec('BEGIN IMMEDIATE');
+    const result = await job(db, ...args);
+    await db.exec('COMMIT');
+    return result;
+  } catch (error) {
+    db.cache.clear();
+    // After some failures, such as a full disk, SQLite has already rolled back.
+    await db.exec('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
 /** `read` and `write` call `job(db, ...args)` in turn. A write is one transaction. */
 export async function createStore(connection, now) {
   await connection.execAsync(CONNECTION_SETTINGS);
+  caches.set(connection, new Map());
   let queue = Promise.resolve();
 
   function read(job, ...args) {
@@ -30,19 +49,5 @@ export async function createStore(connection, now) {
     return result;
   }
 
-  const write = (job, ...args) =>
-    read(async (db) => {
-      try {
-        await db.exec('BEGIN IMMEDIATE');
-        const result = await job(db, ...args);
-        await db.exec('COMMIT');
-        return result;
-      } catch (error) {
-        // After some failures, such as a full disk, SQLite has already rolled back.
-        await db.exec('ROLLBACK').catch(() => {});
-        throw error;
-      }
-    });
-
-  return { read, write };
+  return { read, write: (job, ...args) => read(inTransaction, job, ...args) };
 }

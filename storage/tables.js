@@ -1,21 +1,30 @@
-// How records map to rows. A record's field is its column's name in camel case.
+// How the records of core/records.js map to rows. A field is its column's name in camel case.
+import * as records from '@/core/records';
 
-const flag = { store: Number, load: Boolean };
-const list = { store: JSON.stringify, load: JSON.parse };
+const CONVERSIONS = {
+  flag: { store: Number, load: Boolean },
+  json: { store: JSON.stringify, load: JSON.parse },
+};
 
 const ROWS_PER_INSERT = 5000;
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-function table(name, fields, conversions = {}) {
-  const store = (record, field) => {
-    const value = record[field] ?? null;
-    return conversions[field] ? conversions[field].store(value) : value;
-  };
+function table(name, shape) {
+  const fields = Object.keys(shape);
+  const converted = fields.filter((field) => shape[field].kind);
 
-  /** Turns a row read through `columns` into a record, in place. */
+  // A field that is left out becomes NULL, which a required column refuses.
+  function store(record, field) {
+    const [value, { kind }] = [record[field] ?? null, shape[field]];
+    return kind && value !== null ? CONVERSIONS[kind].store(value) : value;
+  }
+
+  /** Turns a row into a record, in place. */
   function load(row) {
-    for (const field in conversions) row[field] = conversions[field].load(row[field]);
+    for (const field of converted) {
+      if (row[field] !== null) row[field] = CONVERSIONS[shape[field].kind].load(row[field]);
+    }
     return row;
   }
 
@@ -26,9 +35,11 @@ function table(name, fields, conversions = {}) {
 
   return {
     columns,
-    /** SQL for a row as a JSON record, with no conversions. */
-    asJson: `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`,
     load,
+    /** SQL for a row as JSON. Many rows cross from SQLite much faster as one array of these. */
+    asJson: `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`,
+    /** The records of such an array. */
+    unpack: (packed) => JSON.parse(packed).map(load),
 
     select: async (db, clause, ...values) =>
       (await db.all(`SELECT ${columns} FROM ${name} ${clause}`, ...values)).map(load),
@@ -42,40 +53,23 @@ function table(name, fields, conversions = {}) {
       }
     },
 
-    update(db, id, changes) {
-      const changed = fields.filter((field) => field in changes);
+    /** Sets the fields that `changes` gives a value, or null. */
+    async update(db, id, changes) {
+      const changed = fields.filter((field) => changes[field] !== undefined);
+      if (changed.length === 0) return;
       const assignments = changed.map((field) => `${columnOf(field)} = ?`);
       const values = changed.map((field) => store(changes, field));
-      return db.run(`UPDATE ${name} SET ${assignments} WHERE id = ?`, ...values, id);
+      await db.run(`UPDATE ${name} SET ${assignments} WHERE id = ?`, ...values, id);
     },
 
     remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, id),
   };
 }
 
-export const profiles = table('profiles', ['id', 'name', 'builtInName', 'currency', 'createdAt']);
-
-export const categories = table(
-  'categories',
-  // prettier-ignore
-  ['id', 'profileId', 'name', 'nameKey', 'builtInName', 'color', 'isDefault', 'sortOrder',
-    'billingMonths', 'followsRecent', 'dismissed'],
-  { isDefault: flag, billingMonths: list, followsRecent: flag, dismissed: list },
-);
-
-export const bills = table(
-  'bills',
-  // prettier-ignore
-  ['id', 'profileId', 'categoryId', 'period', 'amountMinor', 'note', 'source', 'createdAt',
-    'updatedAt'],
-);
-
-export const snapshots = table(
-  'snapshots',
-  // prettier-ignore
-  ['id', 'profileId', 'categoryId', 'period', 'forecastMinor', 'confidence', 'method', 'trendPct',
-    'frozen', 'createdAt'],
-  { frozen: flag },
-);
-
-export const budgets = table('budgets', ['id', 'profileId', 'categoryId', 'limitMinor']);
+export const profiles = table('profiles', records.PROFILE);
+export const categories = table('categories', records.CATEGORY);
+export const bills = table('bills', records.BILL);
+export const snapshots = table('snapshots', records.SNAPSHOT);
+export const budgets = table('budgets', records.BUDGET);
+export const importMappings = table('import_mappings', records.IMPORT_MAPPING);
+export const lastImports = table('last_imports', records.LAST_IMPORT);

@@ -1,16 +1,33 @@
-// How far to trust a forecast, as lines in the form that explanation.js describes.
+// How far to trust a forecast, as lines in the form that working/lines.js describes.
 import { missPct } from '@/core/accuracy';
-import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
-import { missOf, shareMissedPct } from '@/core/forecast/replay';
+import {
+  confidenceAhead,
+  confidenceLabel,
+  LOSS_PER_MONTH_AHEAD,
+  SHORT_HISTORY,
+} from '@/core/forecast/confidence';
 
 export const confidenceText = (score, text) =>
   `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
 
-export const rangeText = ({ lowMinor, highMinor }, format) =>
-  `${format(lowMinor)} – ${format(highMinor)}`;
+/** A range's ends as text, rounded outward to whole units, or null if it has no width. */
+export function rangeEnds(range, text) {
+  if (!range || range.lowMinor === range.highMinor) return null;
+  const [low, high] = [Math.floor(range.lowMinor / 100), Math.ceil(range.highMinor / 100)];
+  return { low: text.number(low), high: text.number(high) };
+}
+
+/** "Usually $185 to $230", or null. */
+export function rangeSentence(range, text) {
+  const ends = rangeEnds(range, text);
+  return (
+    ends && text.t('range.usually', { low: text.symbol + ends.low, high: text.symbol + ends.high })
+  );
+}
 
 export function explainConfidence(confidence, text) {
-  const { months, meanMinor, spreadMinor, unlimited, score } = confidence;
+  const { months, meanMinor, spreadMinor, unlimited, score, monthsAhead } = confidence;
+  const shown = confidenceAhead(score, monthsAhead);
   const [mean, spread] = [meanMinor, spreadMinor].map(text.amount);
   const span = [...new Set([months[0], months.at(-1)])].map(({ period }) =>
     text.shortPeriod(period),
@@ -27,34 +44,39 @@ export function explainConfidence(confidence, text) {
     { label: text.t('confidence.spread'), value: spread },
     isAllZero ? { text: text.t('confidence.allZero') } : arithmetic,
     months.length < SHORT_HISTORY.months && { text: text.t('confidence.limited') },
-    { label: text.t('confidence.title'), value: confidenceText(score, text), isSum: true },
+    monthsAhead > 0 && {
+      text: text.t('confidence.ahead', {
+        count: monthsAhead,
+        loss: LOSS_PER_MONTH_AHEAD * monthsAhead,
+      }),
+    },
+    { label: text.t('confidence.title'), value: confidenceText(shown, text), isSum: true },
     { text: text.t('confidence.labels') },
   ].filter(Boolean);
 }
 
-export function explainRange(range, forecastMinor, text) {
+export function explainRange({ range, forecast }, text) {
+  if (forecast.working.price) return [{ text: text.t('range.givenPrice') }];
   if (!range) return [{ text: text.t('range.tooFew') }];
-  const { rank, count, decidingMonth: month } = range;
   if (range.lowMinor === range.highMinor) return [{ text: text.t('range.noWidth') }];
 
-  const share = `${text.amount(missOf(month))} ÷ ${text.amount(month.forecastMinor)}`;
-  const figures = {
-    rank,
-    count,
-    period: text.period(month.period),
-    share: text.percent(shareMissedPct(month)),
-  };
+  const { rank, count, decidingMonth: month } = range;
+  const [amount, larger, smaller, low, high] = [
+    forecast.forecastMinor,
+    range.largerMinor,
+    range.smallerMinor,
+    range.lowMinor,
+    range.highMinor,
+  ].map(text.amount);
+  const factor = text.number(range.largerMinor / range.smallerMinor, 2);
   return [
-    { text: text.t('range.replayed', figures) },
-    { text: text.t('range.deciding', figures) },
+    { text: text.t('range.replayed', { count, factor }) },
+    { text: text.t('range.deciding', { rank, count, period: text.period(month.period) }) },
     { label: text.t('accuracy.forecast'), value: text.amount(month.forecastMinor) },
     { label: text.t('accuracy.actual'), value: text.amount(month.actualMinor) },
-    { label: text.t('accuracy.miss'), value: text.amount(missOf(month)), isSum: true },
-    {
-      formula: `${text.amount(forecastMinor)} × (1 ± ${share}) = ${rangeText(range, text.amount)}`,
-    },
-    missOf(month) > month.forecastMinor && { text: text.t('range.floored') },
-  ].filter(Boolean);
+    { formula: `${amount} × ${smaller} ÷ ${larger} = ${low}` },
+    { formula: `${amount} × ${larger} ÷ ${smaller} = ${high}` },
+  ];
 }
 
 /** One frozen forecast against its bill, in a sentence. */
@@ -64,21 +86,3 @@ export const resultSentence = (month, text) =>
     actual: text.amount(month.actualMinor),
     miss: month.actualMinor > 0 && text.percent(missPct(month)),
   });
-
-/** The evidence for a suggestion, in the household's own figures. */
-export function suggestionSentence(suggestion, text) {
-  const { kind, change, count, latest, billedMinor, recentMiss, standardMiss } = suggestion;
-  if (kind === 'stopped') return text.t('suggestion.stopped.why', { period: text.period(latest) });
-  if (kind === 'schedule') {
-    const months = text.list(change.billingMonths.map(text.monthName));
-    return text.t('suggestion.schedule.why', { months });
-  }
-  // With bills that sum to zero, a miss has no percentage.
-  const format =
-    billedMinor > 0 ? (miss) => text.percent((100 * miss) / billedMinor, 0) : text.money;
-  return text.t('suggestion.recent.why', {
-    count,
-    recent: format(recentMiss),
-    standard: format(standardMiss),
-  });
-}

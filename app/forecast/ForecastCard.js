@@ -1,4 +1,4 @@
-// One category on the Forecast tab, with its first suggestion if it has one.
+// One category on the Forecast tab.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
@@ -10,9 +10,8 @@ import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { OverrunBadges } from '../budgets/Overruns';
 import { ChangePill, ConfidencePill, LikelyRange } from './ForecastFacts';
-import { Suggestion } from './Suggestion';
 
-export function ForecastCard({ category, outlook, suggestions, budget }) {
+export function ForecastCard({ category, outlook, budget }) {
   const { tintOf } = useTheme();
   const { navigate } = useNavigation();
   const text = useText();
@@ -52,11 +51,6 @@ export function ForecastCard({ category, outlook, suggestions, budget }) {
           <OverrunBadges budget={budget} />
         </View>
       </Touchable>
-      {suggestions[0] && (
-        <View style={styles.suggestion}>
-          <Suggestion category={category} suggestion={suggestions[0]} />
-        </View>
-      )}
     </Card>
   );
 }
@@ -66,5 +60,4 @@ const styles = StyleSheet.create({
   figures: { gap: space.sm, padding: space.lg },
   end: { marginLeft: 'auto' },
   amount: { fontSize: 20, lineHeight: 26 },
-  suggestion: { padding: space.sm, paddingTop: 0 },
 });

@@ -3,7 +3,7 @@ import { Pill } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { monthsBetween } from '@/core/periods';
-import { confidenceText, rangeText } from '@/text/trust';
+import { confidenceText, rangeSentence } from '@/text/trust';
 
 const DIRECTIONS = {
   up: { icon: 'arrow-up', tone: 'danger' },
@@ -33,7 +33,7 @@ export function LikelyRange({ range, style }) {
   if (!range || range.lowMinor === range.highMinor) return null;
   return (
     <Text variant="small" style={style}>
-      {text.t('forecast.likely', { range: rangeText(range, text.money) })}
+      {rangeSentence(range, text)}
     </Text>
   );
 }

@@ -14,7 +14,6 @@ import { NoBillsYet } from '../NoBillsYet';
 import { ProBadge } from '../pro/proOnly';
 import { ForecastCard } from './ForecastCard';
 import { ConfidencePill } from './ForecastFacts';
-import { StillToEnter } from './StillToEnter';
 
 // Most homes have fewer categories than this; the rest are drawn as they scroll near.
 const CARDS_DRAWN_AT_ONCE = 16;
@@ -71,7 +70,6 @@ export function ForecastScreen({ navigation }) {
               )}
             </SummaryCard>
             <OverrunBanner budgets={budgets} />
-            <StillToEnter />
           </>
         }
         ListFooterComponent={

@@ -18,7 +18,7 @@ export function chartMonths({ history, forecast }) {
       ? forecast.period
       : addMonths(latest, skipsMonths ? 1 + GAP_MONTHS : 1);
   const count = Math.min(PAST_MONTHS, monthsBetween(history[0].period, end));
-  const baseline = forecast?.working.standard.baseline.months.map(({ period }) => period) ?? [];
+  const baseline = forecast?.working.basis.map(({ period }) => period) ?? [];
 
   const months = periodsFrom(addMonths(end, -count), count).map((period) => ({
     period,

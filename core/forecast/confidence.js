@@ -4,6 +4,7 @@ import { amountsOf } from './history';
 
 const WINDOW = 12;
 export const SHORT_HISTORY = { months: 3, limit: 40 };
+export const LOSS_PER_MONTH_AHEAD = 5;
 const LABEL_FLOORS = { high: 70, medium: 40 };
 
 export function confidenceLabel(score) {
@@ -37,6 +38,9 @@ export function confidenceOf(past) {
     spreadMinor: Math.round(Math.sqrt(Number(scatter)) / months.length),
   };
 }
+
+export const confidenceAhead = (score, monthsAhead) =>
+  Math.max(0, score - LOSS_PER_MONTH_AHEAD * monthsAhead);
 
 /** The confidence of a sum of forecasts: weighted by amount, or equally if they sum to 0. */
 export function combinedConfidence(forecasts) {

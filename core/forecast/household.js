@@ -1,10 +1,10 @@
-// A profile's categories taken together: the target month, the totals and what is still to enter.
+// The forecast of a household, which is one profile's categories taken together.
 import { sum } from '../exact';
 import { periodsFrom } from '../periods';
+import { withLazy } from '../remember';
 import { combinedConfidence } from './confidence';
-import { targetPeriod } from './forecast';
 import { outlookFor } from './outlook';
-import { isDue } from './schedule';
+import { calendarOf, scheduleOf } from './schedule';
 import { suggestionsFor } from './suggestions';
 
 export const sumOfForecasts = (forecasts) => sum(forecasts.map((each) => each.forecastMinor));
@@ -15,22 +15,23 @@ const totalOf = (period, forecasts) => ({
   confidence: forecasts.length > 0 ? combinedConfidence(forecasts) : null,
 });
 
-/** `entries` has one `{ category, outlook, suggestions }` for each category that has bills. */
-export function forecastHousehold(categories, currentPeriod, outlookOf = outlookFor) {
-  const billedPeriods = new Set(categories.flatMap(({ actuals }) => Object.keys(actuals)));
-  const target = targetPeriod([...billedPeriods].sort().at(-1), currentPeriod);
-  const entries = categories.flatMap((category) => {
-    const outlook = outlookOf(category, target);
-    if (!outlook) return [];
-    const suggestions = suggestionsFor(category, outlook, { currentPeriod, billedPeriods });
-    return { category, outlook, suggestions };
-  });
-
+/**
+ * `entries` has a `{ category, outlook }` for each category that has bills, and `questions` every
+ * open suggestion, worked out when first read.
+ */
+export function forecastHousehold(categories, currentPeriod) {
+  const calendar = calendarOf(categories, currentPeriod);
+  const entries = categories
+    .filter(({ billCount }) => billCount > 0)
+    .map((category) => ({
+      category,
+      outlook: outlookFor(category, scheduleOf(category, calendar), calendar),
+    }));
   const due = entries.filter(({ outlook }) => outlook.isDue).map(({ outlook }) => outlook.forecast);
-  const stillToEnter = entries
-    .map(({ category }) => category)
-    .filter((each) => isDue(each.billingMonths, currentPeriod) && !(currentPeriod in each.actuals));
-  return { entries, total: totalOf(target, due), stillToEnter };
+  return withLazy(
+    { entries, calendar, total: totalOf(calendar.target, due) },
+    { questions: () => entries.flatMap(({ category }) => suggestionsFor(category, calendar)) },
+  );
 }
 
 /** The twelve months from the target on, with every category summed. */

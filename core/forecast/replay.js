@@ -1,43 +1,61 @@
 // The replay forecasts past months from the months before them. Its misses give the likely range.
-import { addRatios, compareRatios, ONE, ratio, scale, subtractRatios, sum } from '../exact';
-import { estimate } from './forecast';
+import { compareRatios, prorate, ratio, sum } from '../exact';
+import { amountBy } from './forecast';
+import { before, regularHistory } from './history';
+import { sinceFreshStart } from './knowledge';
+import { isPartlyBilled } from './parts';
 
 const REPLAYED_MONTHS = 24;
-const MIN_MISSES_FOR_RANGE = 5;
+const LEAST_FOR_RANGE = 5;
 
 export const missOf = ({ actualMinor, forecastMinor }) => Math.abs(actualMinor - forecastMinor);
 export const totalMiss = (months) => sum(months.map(missOf));
 export const totalBilled = (months) => sum(months.map((month) => month.actualMinor));
 
-/** `{ period, forecastMinor, actualMinor }` for the last months, oldest first. */
-export function replay(history, followsRecent, count = REPLAYED_MONTHS) {
-  const first = Math.max(1, history.length - count);
-  return history.slice(first).map(({ period, amountMinor }, offset) => ({
-    period,
-    forecastMinor: estimate(history.slice(0, first + offset), period, followsRecent).minor,
-    actualMinor: amountMinor,
-  }));
+/** `{ period, forecastMinor, actualMinor }` for the last months before `period`, oldest first. */
+export function replay(category, method, period, count = REPLAYED_MONTHS) {
+  const months = sinceFreshStart(before(regularHistory(category), period), category.freshStart);
+  const end = months.length > 1 && isPartlyBilled(category, months.at(-1).period) ? -1 : undefined;
+  return months
+    .slice(1, end)
+    .slice(-count)
+    .map((month) => ({
+      period: month.period,
+      forecastMinor: amountBy(category, method, month.period),
+      actualMinor: month.amountMinor,
+    }));
 }
 
-export const shareMissedPct = (month) => (100 * missOf(month)) / month.forecastMinor;
+const withSpread = (month) => ({
+  month,
+  largerMinor: Math.max(month.forecastMinor, month.actualMinor),
+  smallerMinor: Math.min(month.forecastMinor, month.actualMinor),
+});
 
-const shareMissed = (month) => ratio(missOf(month), month.forecastMinor);
+const spreadOf = ({ largerMinor, smallerMinor }) => ratio(largerMinor, smallerMinor);
 
-/** The forecast, give or take the miss that about four in five replayed months stayed within. */
+// Division never reverses an order, so only equal quotients need the exact comparison.
+const bySpread = (a, b) =>
+  a.largerMinor / a.smallerMinor - b.largerMinor / b.smallerMinor ||
+  compareRatios(spreadOf(a), spreadOf(b));
+
+/** The forecast, divided and multiplied by the factor that four in five replays stayed within. */
 export function likelyRange(forecastMinor, replayed) {
   const ranked = replayed
-    .filter((month) => month.forecastMinor > 0)
-    .sort((a, b) => compareRatios(shareMissed(a), shareMissed(b)));
-  if (ranked.length < MIN_MISSES_FOR_RANGE) return null;
+    .map(withSpread)
+    .filter(({ smallerMinor }) => smallerMinor > 0)
+    .sort(bySpread);
+  if (ranked.length < LEAST_FOR_RANGE) return null;
 
-  const rank = Math.ceil((4 * (ranked.length + 1)) / 5);
-  const decidingMonth = ranked[rank - 1];
-  const share = shareMissed(decidingMonth);
+  const rank = Math.ceil((4 * ranked.length) / 5);
+  const { month, largerMinor, smallerMinor } = ranked[rank - 1];
   return {
-    lowMinor: scale(forecastMinor, subtractRatios(ONE, share)),
-    highMinor: scale(forecastMinor, addRatios(ONE, share)),
+    lowMinor: prorate(forecastMinor, smallerMinor, largerMinor),
+    highMinor: prorate(forecastMinor, largerMinor, smallerMinor),
     rank,
     count: ranked.length,
-    decidingMonth,
+    decidingMonth: month,
+    largerMinor,
+    smallerMinor,
   };
 }

@@ -1,53 +1,103 @@
-// Settings that a category's own bills argue for. None changes anything until it is accepted.
-import { addMonths } from '../periods';
-import { replay, totalBilled, totalMiss } from './replay';
-import { isDue, observedSchedule, sameMonths } from './schedule';
+// Suggestions: questions that a category's bills raise, each with its likeliest answer filled in.
+// None changes anything until it is answered.
+import { sum } from '../exact';
+import { rememberedPer } from '../remember';
+import { answering } from './answers';
+import { partsIn } from './parts';
+import { scheduleOf } from './schedule';
+import { suggestAdaptive, suggestHeating, suggestNewPrice } from './suggest/method';
+import { suggestOneOff } from './suggest/oneOff';
+import { suggestSchedule } from './suggest/schedule';
+import { suggestYearlyRise } from './suggest/yearlyRise';
 
-export const SUGGESTION_KINDS = ['schedule', 'stopped', 'recent'];
+/**
+ * @typedef {object} Suggestion
+ * @property {string} id Unique in the household, and the same while the question stands.
+ * @property {import('./history').Category} category
+ * @property {string} kind One of `SUGGESTION_KINDS`.
+ * @property {string} key What is remembered once it is answered.
+ * @property {object} evidence
+ * @property {Object<string, Change>} options What each answer does, by its name.
+ * @property {string} answer The name of the likeliest one.
+ */
 
-const COMPARED_MONTHS = { least: 6, most: 12 };
-const MIN_BILLS_TO_STOP = 3;
-const MISSED_MONTHS_TO_STOP = 3;
+/** @typedef {{ settings?: (category: object) => object, oneOffIn?: string }} Change */
 
-/** The evidence for following recent bills, or null if it would not clearly have helped. */
-export function caseForRecent(history) {
-  const [standard, recent] = [false, true].map((followsRecent) =>
-    replay(history, followsRecent, COMPARED_MONTHS.most),
+/** A category's settings once a suggestion has this answer. */
+export const settingsAfter = (category, { key, options }, answer) => ({
+  ...options[answer].settings?.(category),
+  ...answering(category, key),
+});
+
+/** The sums once the largest bill of a month is a one-off. */
+function sumsWithOneOff(category, period) {
+  const others = partsIn(category, period).slice(1);
+  return {
+    withoutOneOffs: {
+      ...category.withoutOneOffs,
+      [period]: others.length > 0 ? sum(others) : null,
+    },
+    parts: { ...category.parts, [period]: others },
+  };
+}
+
+function answered(category, suggestion, answer = suggestion.answer) {
+  const { oneOffIn } = suggestion.options[answer];
+  return {
+    ...category,
+    ...settingsAfter(category, suggestion, answer),
+    ...(oneOffIn && sumsWithOneOff(category, oneOffIn)),
+  };
+}
+
+/** The categories as they would be after `answers`, each `{ suggestion, answer? }`. */
+export const withAnswers = (categories, answers) =>
+  categories.map((category) =>
+    answers
+      .filter(({ suggestion }) => suggestion.category === category)
+      .reduce((soFar, { suggestion, answer }) => answered(soFar, suggestion, answer), category),
   );
-  const [standardMiss, recentMiss] = [totalMiss(standard), totalMiss(recent)];
-  const billedMinor = totalBilled(standard);
-  const helps =
-    standard.length >= COMPARED_MONTHS.least &&
-    recentMiss * 5 < standardMiss * 4 &&
-    (standardMiss - recentMiss) * 50 > billedMinor;
-  return helps ? { count: standard.length, standardMiss, recentMiss, billedMinor } : null;
-}
 
-function looksStopped({ billCount, billingMonths }, latest, { currentPeriod, billedPeriods }) {
-  if (billCount < MIN_BILLS_TO_STOP) return false;
-  let missed = 0;
-  for (let at = addMonths(latest, 1); at < currentPeriod; at = addMonths(at, 1)) {
-    if (isDue(billingMonths, at)) missed = billedPeriods.has(at) ? missed + 1 : 0;
-    if (missed === MISSED_MONTHS_TO_STOP) return true;
-  }
-  return false;
-}
+const FROM_AMOUNTS = [
+  suggestOneOff,
+  suggestHeating,
+  suggestNewPrice,
+  suggestAdaptive,
+  suggestYearlyRise,
+];
 
-/** Each suggestion is `{ kind, change }` with its evidence. `change` is what accepting it sets. */
-export function suggestionsFor(category, { history, recentEvidence }, household) {
-  if (category.billingMonths.length === 0) return [];
+// Each is asked as if the earlier ones had been accepted, so that accepting all raises no more.
+const suggestFromAmounts = rememberedPer(
+  (category, schedule, calendar) => {
+    const suggestions = [];
+    let soFar = category;
+    for (const suggest of FROM_AMOUNTS) {
+      for (let next; (next = suggest(soFar, schedule, calendar)); soFar = answered(soFar, next)) {
+        suggestions.push(next);
+      }
+    }
+    return suggestions;
+  },
+  ({ months }, { target }) => `${months} ${target}`,
+);
 
+/** @returns {Suggestion[]} */
+export function suggestionsFor(category, calendar) {
   const suggestions = [];
-  const isOpen = (kind) => !category.dismissed.includes(kind);
-  const schedule = observedSchedule(history);
-  const latest = history.at(-1).period;
-  if (isOpen('schedule') && schedule && !sameMonths(schedule, category.billingMonths)) {
-    suggestions.push({ kind: 'schedule', change: { billingMonths: schedule } });
-  } else if (isOpen('stopped') && looksStopped(category, latest, household)) {
-    suggestions.push({ kind: 'stopped', change: { billingMonths: [] }, latest });
+  let soFar = category;
+  let schedule = scheduleOf(category, calendar);
+  for (let next; (next = suggestSchedule(soFar, schedule, calendar));) {
+    suggestions.push(next);
+    soFar = answered(soFar, next);
+    schedule = scheduleOf(soFar, calendar);
   }
-  if (isOpen('recent') && recentEvidence && !category.followsRecent) {
-    suggestions.push({ kind: 'recent', change: { followsRecent: true }, ...recentEvidence });
-  }
-  return suggestions;
+  // If it has probably stopped, nothing else about it is worth asking.
+  const worthAsking = schedule.isStopped
+    ? suggestions.slice(-1)
+    : [...suggestions, ...suggestFromAmounts(category, schedule, calendar)];
+  return worthAsking.map((each) => ({
+    ...each,
+    category,
+    id: `${category.id ?? category.name} ${each.key}`,
+  }));
 }

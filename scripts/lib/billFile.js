@@ -1,10 +1,10 @@
 // Reads a bill file into the categories that a fresh profile would have after importing it.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { monthlyActuals } from '@/core/forecast/history';
-import { DEFAULT_SETTINGS } from '@/core/forecast/outlook';
+import { sumsOfBills } from '@/core/forecast/history';
 import { planImport } from '@/core/importPlan';
 import { DEFAULT_CATEGORIES } from '@/core/names';
+import { DEFAULT_SETTINGS } from '@/core/records';
 import { checkImportSize, openTable, readBills } from '@/transfer/import';
 import { checkChoices, mappingFrom } from './choices';
 import { UsageError } from './command';
@@ -29,9 +29,7 @@ function categoriesOf(bills) {
     .map(([category, own]) => ({
       ...category,
       ...DEFAULT_SETTINGS,
-      actuals: monthlyActuals(own),
-      billCount: own.length,
-      snapshots: [],
+      ...sumsOfBills(own),
     }));
 }
 

@@ -16,8 +16,10 @@ test.concurrent('each method is scored from the 16th month on', async () => {
     file: 'bills.csv',
     category: 'Dues',
     months: 2,
-    errorPct: { standard: 45, recent: 25, lastBill: 25, meanOfThree: 41.6675 },
-    coveragePct: { standard: 0, recent: 50 },
+    errorPct: { standard: 45, adaptive: 25, lastBill: 25, meanOfThree: 41.6675 },
+    coveragePct: { standard: 0, adaptive: 50 },
+    years: 0,
+    yearErrorPct: { standard: null, adaptive: null },
   });
 });
 

@@ -1,12 +1,8 @@
 import { addBill, deleteBill, restoreBill, saveBill, updateBill } from '@/storage/bills';
-import {
-  addCategories,
-  changeCategorySettings,
-  deleteCategory,
-  updateCategory,
-} from '@/storage/categories';
+import { addCategories, deleteCategory, updateCategory } from '@/storage/categories';
 import { importBills } from '@/storage/imports';
 import { PAGE_SIZE, readOtherBills, readRecordsPage } from '@/storage/records';
+import { changeCategorySettings } from '@/storage/settings';
 import { openHousehold } from '../support/household';
 
 let home, write, march;
@@ -155,11 +151,12 @@ describe('categories', () => {
 
   test('open snapshots follow the settings', async () => {
     await write(changeCategorySettings, march.categoryId, () => ({
-      followsRecent: true,
+      method: 'adaptive',
       billingMonths: [5],
     }));
     expect((await home.category('Gas')).snapshots).toMatchObject([
-      { period: '2026-05', method: 'recent' },
+      { period: '2026-04', dormant: true },
+      { period: '2026-05', method: 'adaptive', dormant: false },
     ]);
   });
 });

@@ -1,6 +1,7 @@
 // Bills go in one at a time, so that the sums and snapshots are the ones the app would have.
 import fc from 'fast-check';
 import { toHistory } from '@/core/forecast/history';
+import { reportOf } from '@/scripts/lib/report';
 import { anyActuals } from '../support/categories';
 import { openHousehold } from '../support/household';
 
@@ -11,7 +12,12 @@ async function resultsOf(bills) {
   const home = await openHousehold('2026-12-20');
   for (const { period, amountMinor } of bills) await home.add('Gas', period, amountMinor);
   const [{ outlook, category }] = (await home.forecast()).entries;
-  return { outlook, snapshots: category.snapshots.map(({ id, ...figures }) => figures) };
+  return {
+    report: reportOf(outlook),
+    snapshots: category.snapshots
+      .filter(({ dormant }) => !dormant)
+      .map(({ id, profileId, categoryId, ...figures }) => figures),
+  };
 }
 
 test('the order of bills never changes a result', () => {

@@ -1,4 +1,4 @@
-import { frozenResults, scoreOf } from '@/core/accuracy';
+import { accuracyOf } from '@/core/accuracy';
 import { deleteBill, restoreBill, updateBill } from '@/storage/bills';
 import { importBills } from '@/storage/imports';
 import cases from '../cases/snapshots.json';
@@ -30,5 +30,5 @@ test.each(cases)('$name', async ({ steps, snapshots, accuracy }) => {
   const gas = await home.category('Gas');
   const stored = gas.snapshots.map((each) => [each.period, [each.forecastMinor, each.frozen]]);
   expect(Object.fromEntries(stored)).toEqual(snapshots);
-  expect(scoreOf(frozenResults(gas.snapshots, gas.actuals))?.score ?? null).toBe(accuracy);
+  expect(accuracyOf(gas, '2026-12')?.score ?? null).toBe(accuracy);
 });

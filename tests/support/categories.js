@@ -1,17 +1,25 @@
 import fc from 'fast-check';
-import { DEFAULT_SETTINGS } from '@/core/forecast/outlook';
+import { sumsOfBills, toHistory } from '@/core/forecast/history';
+import { forecastHousehold } from '@/core/forecast/household';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { addMonths, periodsFrom } from '@/core/periods';
+import { DEFAULT_SETTINGS } from '@/core/records';
 
-/** A category as the engine reads it, with one bill in each month of `actuals`. */
-export const categoryWith = (actuals, fields = {}) => ({
+/** A category as the engine reads it, with these bills. */
+export const categoryOf = (bills, fields = {}) => ({
   id: 'category',
+  name: 'Bill',
   ...DEFAULT_SETTINGS,
-  actuals,
-  billCount: Object.keys(actuals).length,
-  snapshots: [],
+  ...sumsOfBills(bills),
   ...fields,
 });
+
+/** The same, with one bill in each month of `actuals`. */
+export const categoryWith = (actuals, fields) => categoryOf(toHistory(actuals), fields);
+
+/** A lone category's entry, in the month before `target`. */
+export const entryFor = (category, target) =>
+  forecastHousehold([category], addMonths(target, -1)).entries[0];
 
 /** Actuals for consecutive months from `first`. A null amount leaves its month out. */
 export const monthsFrom = (first, amounts) =>

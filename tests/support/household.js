@@ -2,15 +2,22 @@
 import { forecastHousehold } from '@/core/forecast/household';
 import { addBill } from '@/storage/bills';
 import { readHistories } from '@/storage/histories';
+<<<<<<< HEAD
 import { prepareStore } from '@/storage/open';
+=======
+import { migrate } from '@/storage/migrations';
+import { prepareDatabase } from '@/storage/open';
+>>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
 import { readProfiles } from '@/storage/profiles';
+import { readSnapshots } from '@/storage/snapshots';
 import { createStore } from '@/storage/store';
 import { openConnection } from './sqlite';
 
 const TABLES = ['profiles', 'categories', 'bills', 'monthly_totals', 'snapshots', 'budgets'];
 
-export async function openHousehold(firstDay = '2026-03-20') {
-  const connection = await openConnection();
+/** `file` is the bytes of a database to start from. */
+export async function openHousehold(firstDay = '2026-03-20', file = undefined) {
+  const connection = await openConnection(file);
   let today;
   const store = await createStore(connection, () => new Date(`${today}T12:00`));
 
@@ -23,9 +30,22 @@ export async function openHousehold(firstDay = '2026-03-20') {
     /** Starts the app on a day. */
     async openOn(day) {
       home.setClock(day);
+<<<<<<< HEAD
       await prepareStore(store, 'USD');
+=======
+      await store.read(migrate);
+      await store.write(prepareDatabase, 'USD');
+>>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
     },
-    categories: () => store.read(readHistories, home.profileId),
+    /** As the engine reads them, each with all of its `snapshots` too. */
+    categories: () =>
+      store.read(async (db) => {
+        const all = [];
+        for (const category of await readHistories(db, home.profileId)) {
+          all.push({ ...category, snapshots: await readSnapshots(db, category.id) });
+        }
+        return all;
+      }),
     category: async (name) => (await home.categories()).find((each) => each.name === name),
     forecast: async () => forecastHousehold(await home.categories(), today.slice(0, 7)),
     async add(name, period, amountMinor, note) {

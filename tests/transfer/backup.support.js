@@ -1,6 +1,6 @@
 // Households with every kind of record, made through the real repositories.
 import fc from 'fast-check';
-import { SUGGESTION_KINDS } from '@/core/forecast/suggestions';
+import { SUGGESTION_KINDS } from '@/core/forecast/answers';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { CURRENCIES } from '@/core/money';
 import { addMonths, ALL_MONTHS } from '@/core/periods';
@@ -13,6 +13,7 @@ import * as categories from '@/storage/categories';
 import { readBillsForExport } from '@/storage/exports';
 import { importBills } from '@/storage/imports';
 import { addProfile, readProfiles } from '@/storage/profiles';
+import { changeCategorySettings } from '@/storage/settings';
 import { readBackup, shareBackup } from '@/transfer/backup';
 import { openHousehold } from '../support/household';
 
@@ -62,8 +63,17 @@ const step = fc.record({
   amount: fc.oneof(fc.nat(50_000), fc.constantFrom(0, MAX_AMOUNT_MINOR)),
   currency: fc.constantFrom(...CURRENCIES),
   settings: fc.record({
-    billingMonths: fc.subarray(ALL_MONTHS),
-    followsRecent: fc.boolean(),
+    billingMonths: fc.option(fc.subarray(ALL_MONTHS)),
+    isStopped: fc.boolean(),
+    method: fc.constantFrom('standard', 'adaptive'),
+    heatsHome: fc.boolean(),
+    priceChanges: fc.subarray([
+      { period: '2026-01', basisPoints: -1250 },
+      { period: '2026-06', amountMinor: 8999 },
+    ]),
+    freshStart: fc.constantFrom(null, '2026-02'),
+    dueDay: fc.constantFrom(null, 31),
+    noBillMonths: fc.subarray(['2026-02']),
     dismissed: fc.subarray(SUGGESTION_KINDS),
   }),
 });
@@ -76,7 +86,14 @@ async function act(db, { action, choice, text, amount, currency, settings }) {
   const { id, name } = among(await categories.readCategories(db, profileId));
   const period = db.currentPeriod;
   const actions = {
-    bill: () => addBill(db, profileId, { categoryId: id, period, amountMinor: amount, note: text }),
+    bill: () =>
+      addBill(db, profileId, {
+        categoryId: id,
+        period,
+        amountMinor: amount,
+        note: text,
+        isOneOff: choice === 2,
+      }),
     // Enough months for a trend, so that snapshots hold fractions.
     history: () =>
       importBills(db, profileId, {
@@ -94,7 +111,7 @@ async function act(db, { action, choice, text, amount, currency, settings }) {
     profile: () => addProfile(db, { name: text, currency }),
     category: () => categories.addCategories(db, profileId, [{ name: text }]),
     rename: () => categories.updateCategory(db, id, { name: text, color: '#a1B2c3' }),
-    settings: () => categories.changeCategorySettings(db, id, () => settings),
+    settings: () => changeCategorySettings(db, id, () => settings),
     budget: () => setBudget(db, profileId, { categoryId: choice ? id : null, limitMinor: amount }),
   };
   await actions[action]();

@@ -59,9 +59,9 @@ test('the file is dated, and holds no derived value and no entitlement', async (
     mimeType: 'application/json',
   });
   expect(Object.keys(file).join(' ')).toBe(
-    'format schemaVersion createdAt profiles categories bills snapshots budgets',
+    'format schemaVersion createdAt profiles categories bills snapshots budgets importMappings',
   );
-  expect(file.categories[0]).not.toHaveProperty('nameKey');
+  expect(file.categories[0]).not.toHaveProperty('actuals');
 });
 
 test('bills dated after the clock restore, and can be backed up again', async () => {
@@ -145,7 +145,7 @@ describe('a damaged backup restores whole, or is refused with nothing changed', 
   });
 
   test("with a field given any value, or another record's", async () => {
-    const lists = Object.keys(toFile(bytes)).filter((key) => Array.isArray(toFile(bytes)[key]));
+    const lists = Object.keys(toFile(bytes)).filter((key) => toFile(bytes)[key][0]?.id);
     const anyValue = fc.oneof(
       fc.jsonValue({ maxDepth: 1 }),
       fc.constantFrom(undefined, 1, -1, 0.5, 1e21, true, '1969-12', '2999-12', '9999-12'),

@@ -34,13 +34,14 @@ test('the summary says what the file holds', () => {
     bills: 4,
     snapshots: 3,
     budgets: 2,
+    importMappings: 0,
   });
 });
 
 test.each([
   ['notBackup', (file) => delete file.format],
   ['notBackup', (file) => (file.schemaVersion = '1')],
-  ['newer', (file) => (file.schemaVersion = 2)],
+  ['newer', (file) => (file.schemaVersion = 3)],
   ['unknownVersion', (file) => (file.schemaVersion = 0)],
   ['badPart', (file) => delete file.bills],
   ['badPart', (file) => (file.createdAt = '2026-13-01T00:00:00.000Z')],
@@ -51,7 +52,8 @@ test.each([
   ['duplicate', (file) => file.snapshots.push(copyOf(file.snapshots[0]))],
   [
     'duplicate',
-    (file) => file.categories.push(copyOf(file.categories[0], { name: 'SU', builtInName: null })),
+    (file) =>
+      file.categories.push(copyOf(file.categories[0], { name: 'Water', builtInName: null })),
   ],
   ['unknownProfile', (file) => file.profiles.pop()],
   ['unknownProfile', (file) => (file.budgets[1].profileId = 'gone')],
@@ -80,6 +82,12 @@ test.each([
   ['categories', 'billingMonths', [0]],
   ['categories', 'billingMonths', [1, 1]],
   ['categories', 'dismissed', ['everything']],
+  ['categories', 'method', 'recent'],
+  ['categories', 'priceChanges', [{ period: '2026-01' }]],
+  ['categories', 'priceChanges', [{ period: '2026-01', basisPoints: -10_000 }]],
+  ['categories', 'priceChanges', [null]],
+  ['categories', 'dueDay', 32],
+  ['bills', 'isOneOff', 0],
   ['bills', 'id', ''],
   ['bills', 'period', '1969-12'],
   ['bills', 'period', '9999-12'],

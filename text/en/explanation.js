@@ -21,9 +21,22 @@ export const summary = {
   single: {
     none: 'Based on {{period}} ({{baseline}}), the only month billed so far, with no trend yet.',
   },
-  recent:
-    'Follows recent bills: the middle of the standard forecast ({{standard}}, on a baseline of {{baseline}}), the latest bill ({{latest}}) and that bill after its usual step ({{stepped}}), from {{history}}.',
+  steady: 'The same as the latest bill ({{amount}}, {{period}}), because this bill seldom changes.',
+  repeat:
+    'The same as the latest bill ({{amount}}, {{period}}), until a year of bills shows the seasons.',
+  level: {
+    own: 'An average month now costs about {{level}}, and your bills put {{month}} at {{share}} of that, from {{history}}.',
+    heating:
+      'An average month costs about {{level}}, and a typical heating bill in {{month}} is {{share}} of that, from {{history}}.',
+    even: 'Based on the average of the last year’s bills ({{level}}), from {{history}}.',
+  },
+  price: 'The price that you gave from {{period}}, until a bill confirms it.',
+  stopped: 'This bill has stopped, so it is left out of the forecast.',
+  onlyOneOffs: 'Every bill here is a one-off, so there is nothing to forecast.',
+  notDue: 'not due',
+  leftOut: 'left out',
   history: {
+    old: 'history that ends in {{period}}',
     short_one: 'only 1 month of history',
     short_other: 'only {{count}} months of history',
     high: '{{count}} months of stable history',
@@ -38,7 +51,16 @@ export const working = {
     weighted3: 'Baseline: weighted average',
     trend: 'Trend',
     result: 'Baseline × trend',
-    recent: 'Following recent bills',
+    repricing: 'Earlier bills at the new price',
+    price: 'The price that you gave',
+    steady: 'A steady bill',
+    repeat: 'The latest bill',
+    seasons: 'Season shares',
+    recent: 'Level of the recent bills',
+    year: 'Level of the last year',
+    rise: 'A lasting rise',
+    blend: 'The two levels together',
+    share: 'Level × season share',
     change: 'Change',
   },
   seasonal: 'The starting point is the same month a year earlier.',
@@ -65,15 +87,6 @@ export const working = {
   cappedRise: 'That rise is past the cap, so +20% is used.',
   cappedFall: 'That fall is past the cap, so −20% is used.',
   result: 'The trend is applied to the baseline, and the result is rounded to two decimals.',
-  usualStep:
-    'The usual step is how the bill moved between the same two months in earlier years. The middle step is used, or the lower of two middle ones.',
-  noUsualStep:
-    'Fewer than two earlier years show how the bill moves between these months, so the usual step is no change.',
-  middle: 'The forecast is the middle one of these three figures.',
-  standardFigure: 'Baseline × trend',
-  latestFigure: 'Latest bill',
-  steppedFigure: 'Latest bill × usual step',
-  middleFigure: 'The middle one',
   change: 'The forecast is compared with the latest billed month, {{period}}.',
   changeFlat:
     'The forecast is within 2% of the latest billed month, {{period}}, so it counts as flat.',
@@ -94,19 +107,33 @@ export const confidence = {
   floored: 'The spread is larger than the average, so the score is 0.',
   allZero: 'Every month is zero, so nothing varies and the score is 100.',
   limited: 'With fewer than three months, confidence is limited to 40.',
+  ahead_one: 'This bill is due a month later than the forecast month, which takes off {{loss}}.',
+  ahead_other:
+    'This bill is due {{count}} months later than the forecast month, which takes off {{loss}}.',
   labels: 'High is 70 or more, Medium is 40 to 69, and Low is under 40.',
 };
 
 export const range = {
   title: 'Likely range',
-  tooFew:
-    'There is no range yet. It needs five earlier months to replay with a forecast above zero.',
-  noWidth: 'There is no range to show, since both of its ends equal the forecast.',
+  usually: 'Usually {{low}} to {{high}}',
+  tooFew: 'There is no range yet. It needs six months of bills above zero.',
+  noWidth: 'There is no range to show, since this bill has nearly always come as forecast.',
+  givenPrice: 'There is no range, since the forecast is a price that you gave.',
   replayed:
-    'Your last {{count}} billed months were forecast again, each from the months before it. About four in five missed by {{share}} of the forecast or less.',
+    'Your last {{count}} billed months were forecast again, each from the months before it. In four out of five, the larger of forecast and bill was at most {{factor}} times the smaller.',
   deciding:
-    'That limit is the miss of {{period}}, which is in place {{rank}} of {{count}} from the smallest.',
-  floored: 'The range never goes below zero.',
+    'That factor is the one of {{period}}, which is in place {{rank}} of {{count}} from the smallest.',
+};
+
+export const caveat = {
+  noWinter: {
+    short: 'No winter bill yet',
+    full: 'This forecast has not yet seen a winter bill, so the cold months may cost much more.',
+  },
+  oldBills: {
+    short: 'Last bill: {{period}}',
+    full: 'The last bill is from {{period}}, so prices may have changed since. Enter a recent bill to bring it up to date.',
+  },
 };
 
 export const accuracy = {
@@ -142,21 +169,4 @@ export const backtest = {
     'How today’s method would have done on your last {{count}} bills. It is worked out after the fact, so it never counts as accuracy.',
   none: 'A back-test needs a bill above zero after the first month.',
   months: 'The replayed months',
-  missOfForecast: 'Miss ÷ forecast',
-};
-
-export const suggestion = {
-  dismiss: 'No thanks',
-  schedule: {
-    why: 'This bill seems to come only in {{months}}.',
-    accept: 'Use these months',
-  },
-  stopped: {
-    why: 'There has been no bill since {{period}}, while others kept coming. Has it stopped?',
-    accept: 'Mark as stopped',
-  },
-  recent: {
-    why: 'Over your last {{count}} bills, following recent bills would have missed by {{recent}} instead of {{standard}}.',
-    accept: 'Follow recent bills',
-  },
 };

@@ -16,6 +16,12 @@ export const period = {
 
 export const note = { tooLong: 'A note can have at most 500 characters.' };
 
+export const priceChange = {
+  invalid: 'That is not a price change that can be stored.',
+  outOfRange: 'Enter a change between −99% and +1,000%.',
+  tooMany: 'A category can have at most 120 price changes. Remove an old one first.',
+};
+
 export const categoryName = {
   empty: 'Enter a name for the category.',
   tooLong: 'A category name can have at most 30 characters.',

@@ -1,3 +1,4 @@
+export * from './adaptive';
 export * from './analytics';
 export * from './backup';
 export * from './backupScreen';
@@ -13,3 +14,4 @@ export * from './importScreen';
 export * from './importing';
 export * from './pro';
 export * from './settings';
+export * from './suggestions';

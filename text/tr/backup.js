@@ -8,6 +8,7 @@ export const backup = {
     bills: 'fatura',
     snapshots: 'kayıtlı tahmin',
     budgets: 'bütçe',
+    importMappings: 'kayıtlı sütun eşleştirmesi',
   },
   tooLarge: 'Bu dosya çok büyük. Bir yedek en fazla {{limit}} MB olabilir.',
   unreadable: 'Bu dosya bir yedek değil ya da eksik kalmış. Yedeğin .json dosyasını seçin.',

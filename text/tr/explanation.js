@@ -23,9 +23,22 @@ export const summary = {
   single: {
     none: 'Faturası olan tek ay, {{period}} ({{baseline}}), baz alındı; henüz eğilim yok.',
   },
-  recent:
-    'Son faturalar esas alındı. Şu üç tutarın ortadaki seçildi: standart tahmin ({{standard}}; baz tutarı {{baseline}}), son fatura ({{latest}}) ve mevsime göre düzeltilmiş son fatura ({{stepped}}). Tahmin {{history}} dayanıyor.',
+  steady: 'Bu fatura pek değişmediği için son tutar ({{amount}}, {{period}}) aynen alındı.',
+  repeat:
+    'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik son tutar ({{amount}}, {{period}}) aynen alındı.',
+  level: {
+    own: 'Ortalama bir ay şu sıralar yaklaşık {{level}} tutuyor; faturalarınıza göre {{month}} ayının mevsim payı {{share}}. Tahmin {{history}} dayanıyor.',
+    heating:
+      'Ortalama bir ay yaklaşık {{level}} tutuyor; tipik bir ısınma faturasında {{month}} ayının mevsim payı {{share}}. Tahmin {{history}} dayanıyor.',
+    even: 'Son bir yıldaki faturaların ortalaması ({{level}}) baz alındı; tahmin {{history}} dayanıyor.',
+  },
+  price: 'Yeni bir fatura gelene kadar, {{period}} itibarıyla girdiğiniz fiyat kullanılıyor.',
+  stopped: 'Bu fatura sona erdiği için tahmine katılmıyor.',
+  onlyOneOffs: 'Buradaki bütün faturalar tek seferlik olduğu için tahmin yapılmıyor.',
+  notDue: 'beklenmiyor',
+  leftOut: 'katılmıyor',
   history: {
+    old: '{{period}} ile biten bir geçmişe',
     short_one: 'yalnızca 1 aylık geçmişe',
     short_other: 'yalnızca {{count}} aylık geçmişe',
     high: '{{count}} aylık istikrarlı bir geçmişe',
@@ -40,7 +53,16 @@ export const working = {
     weighted3: 'Baz tutar: ağırlıklı ortalama',
     trend: 'Eğilim',
     result: 'Baz tutar × eğilim',
-    recent: 'Son faturaları esas alma',
+    repricing: 'Eski faturaların yeni fiyatla karşılığı',
+    price: 'Girdiğiniz fiyat',
+    steady: 'Sabit fatura',
+    repeat: 'Son fatura',
+    seasons: 'Mevsim payları',
+    recent: 'Son faturaların düzeyi',
+    year: 'Son bir yılın düzeyi',
+    rise: 'Kalıcı artış',
+    blend: 'İki düzeyin birleşimi',
+    share: 'Düzey × mevsim payı',
     change: 'Değişim',
   },
   seasonal: 'Başlangıç noktası, bir yıl önceki aynı aydır.',
@@ -68,15 +90,6 @@ export const working = {
   cappedRise: 'Bu artış sınırı aştığı için +%20 kullanılır.',
   cappedFall: 'Bu düşüş sınırı aştığı için −%20 kullanılır.',
   result: 'Eğilim baz tutara uygulanır ve sonuç iki ondalık basamağa yuvarlanır.',
-  usualStep:
-    'Mevsim katsayısı, faturanın önceki yıllarda aynı iki ay arasındaki değişimidir. Ortadaki katsayı kullanılır; ortada iki katsayı varsa küçüğü alınır.',
-  noUsualStep:
-    'Faturanın bu aylar arasındaki değişimini gösteren en az iki yıl olmadığı için mevsim katsayısı 1 alınır.',
-  middle: 'Tahmin, bu üç tutarın ortadakidir.',
-  standardFigure: 'Baz tutar × eğilim',
-  latestFigure: 'Son fatura',
-  steppedFigure: 'Son fatura × mevsim katsayısı',
-  middleFigure: 'Ortadaki',
   change: 'Tahmin, faturası olan son ayla ({{period}}) karşılaştırılır.',
   changeFlat:
     'Tahmin, faturası olan son aydan ({{period}}) en çok %2 farklı olduğu için sabit sayılır.',
@@ -97,19 +110,32 @@ export const confidence = {
   floored: 'Standart sapma ortalamadan büyük olduğu için puan 0 olur.',
   allZero: 'Bütün aylar sıfır olduğu için değişkenlik yoktur ve puan 100 olur.',
   limited: 'Üç aydan az veri varken güven en fazla 40 olabilir.',
+  ahead_one: 'Bu fatura tahmin ayından bir ay sonra geleceği için {{loss}} puan düşülür.',
+  ahead_other: 'Bu fatura tahmin ayından {{count}} ay sonra geleceği için {{loss}} puan düşülür.',
   labels: '70 ve üzeri Yüksek, 40 ile 69 arası Orta, 40’ın altı Düşük sayılır.',
 };
 
 export const range = {
   title: 'Olası aralık',
-  tooFew:
-    'Henüz aralık yok. Tahmini sıfırdan büyük olan beş geçmiş ayın yeniden hesaplanması gerekir.',
-  noWidth: 'İki ucu da tahmine eşit olduğu için gösterilecek bir aralık yok.',
+  usually: 'Genellikle {{low}} ile {{high}} arası',
+  tooFew: 'Henüz aralık yok. Bunun için faturası sıfırdan büyük altı ay gerekir.',
+  noWidth: 'Bu fatura hemen her zaman tahmin edildiği gibi geldiği için aralık gösterilmiyor.',
+  givenPrice: 'Tahmin sizin girdiğiniz fiyat olduğu için aralık yok.',
   replayed:
-    'Faturası olan son {{count}} ay, her biri önceki aylardan olmak üzere yeniden tahmin edildi. Yaklaşık beşte dördünde sapma, tahmine göre en çok {{share}} oldu.',
+    'Faturası olan son {{count}} ayın her biri, yalnızca kendinden önceki aylara bakılarak yeniden tahmin edildi. Bunların beşte dördünde tahmin ile fatura arasındaki oran en çok {{factor}} kat oldu.',
   deciding:
-    'Bu sınır, küçükten büyüğe {{count}} sapma içinde {{rank}}. sırada olan {{period}} sapmasıdır.',
-  floored: 'Aralık hiçbir zaman sıfırın altına inmez.',
+    'Bu oran {{period}} dönemine ait; küçükten büyüğe dizilen {{count}} oranın içinde {{rank}}. sırada.',
+};
+
+export const caveat = {
+  noWinter: {
+    short: 'Henüz kış faturası yok',
+    full: 'Henüz hiç kış faturası girilmediği için soğuk aylar tahminden çok daha pahalı gelebilir.',
+  },
+  oldBills: {
+    short: 'Son fatura: {{period}}',
+    full: 'Son fatura {{period}} dönemine ait; o günden beri fiyatlar değişmiş olabilir. Tahmini güncellemek için yeni bir fatura girin.',
+  },
 };
 
 export const accuracy = {
@@ -145,21 +171,4 @@ export const backtest = {
     'Bugünkü yöntemin son {{count}} faturanızda nasıl sonuç vereceğini gösterir. Sonradan hesaplandığı için isabet sayılmaz.',
   none: 'Bu test için ilk aydan sonra sıfırdan büyük bir fatura gerekir.',
   months: 'Yeniden hesaplanan aylar',
-  missOfForecast: 'Sapma ÷ tahmin',
-};
-
-export const suggestion = {
-  dismiss: 'Hayır',
-  schedule: {
-    why: 'Bu fatura yalnızca şu aylarda geliyor gibi görünüyor: {{months}}.',
-    accept: 'Bu ayları kullan',
-  },
-  stopped: {
-    why: 'Diğer faturalar gelmeye devam ederken {{period}} sonrasında bu fatura gelmedi. Sona mı erdi?',
-    accept: 'Sona erdi olarak işaretle',
-  },
-  recent: {
-    why: 'Son faturalar esas alınsaydı, son {{count}} faturanızda sapma {{standard}} yerine {{recent}} olurdu.',
-    accept: 'Son faturaları esas al',
-  },
 };

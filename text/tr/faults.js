@@ -15,6 +15,12 @@ export const period = {
 
 export const note = { tooLong: 'Not en fazla 500 karakter olabilir.' };
 
+export const priceChange = {
+  invalid: 'Bu fiyat değişikliği kaydedilemez.',
+  outOfRange: '−%99 ile +%1.000 arasında bir oran girin.',
+  tooMany: 'Bir kategoride en fazla 120 fiyat değişikliği olabilir. Önce eskilerden birini silin.',
+};
+
 export const categoryName = {
   empty: 'Kategoriye bir ad verin.',
   tooLong: 'Kategori adı en fazla 30 karakter olabilir.',

@@ -4,9 +4,9 @@ import { MAX_BACKUP_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
 import { checkRelations } from './relations';
 import { checkedShape } from './shapes';
+import { SCHEMA_VERSION, upgraded } from './upgrades';
 
 const FORMAT = 'bill-forecaster-backup';
-const SCHEMA_VERSION = 1;
 
 export function checkBackupSize(byteLength, code = 'backup.tooLarge') {
   if (byteLength > MAX_BACKUP_BYTES)
@@ -26,7 +26,7 @@ function checkVersion(file) {
   if (file?.format !== FORMAT || !Number.isInteger(file.schemaVersion)) {
     throw new Refusal('backup.notBackup');
   }
-  if (file.schemaVersion !== SCHEMA_VERSION) {
+  if (file.schemaVersion < 1 || file.schemaVersion > SCHEMA_VERSION) {
     const code = file.schemaVersion > SCHEMA_VERSION ? 'backup.newer' : 'backup.unknownVersion';
     throw new Refusal(code, { version: file.schemaVersion });
   }
@@ -34,7 +34,7 @@ function checkVersion(file) {
 
 function checkedContents(file) {
   checkVersion(file);
-  const { createdAt, ...data } = checkedShape(file);
+  const { createdAt, ...data } = checkedShape(upgraded(file));
   checkRelations(data);
   return { createdAt, data };
 }

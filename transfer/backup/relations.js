@@ -1,16 +1,16 @@
 // What the records of a backup must be to one another. The schema would stop most of these faults
 // too, but only after the user had agreed to restore, and without naming the record.
 import { MAX_CATEGORIES } from '@/core/limits';
-import { nameKey } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 
 const monthKey = ({ categoryId, period }) => `${categoryId} ${period}`;
 
 // What no two records of a list may share, besides an id.
 const UNIQUE_KEYS = {
-  categories: ({ profileId, name }) => `${profileId} ${nameKey(name)}`,
+  categories: ({ profileId, name }) => `${profileId} ${name}`,
   snapshots: monthKey,
   budgets: ({ profileId, categoryId }) => `${profileId} ${categoryId ?? ''}`,
+  importMappings: ({ profileId, headers }) => `${profileId} ${headers}`,
 };
 
 /** Refuses the first record of `data[list]` that `isFaulty`. */
@@ -44,7 +44,7 @@ function checkReferences(data) {
   const lacksCategory = ({ profileId, categoryId }) =>
     Boolean(categoryId) && profileOfCategory.get(categoryId) !== profileId;
 
-  for (const list of ['categories', 'bills', 'snapshots', 'budgets']) {
+  for (const list of Object.keys(data).filter((name) => name !== 'profiles')) {
     refuseAny(data, list, 'backup.unknownProfile', lacksProfile);
     refuseAny(data, list, 'backup.unknownCategory', lacksCategory);
   }

@@ -6,13 +6,14 @@ import { Figure } from '@/components/Working';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { accuracyOverTime, firstScoredPeriod, missPct } from '@/core/accuracy';
+import { useSnapshots } from '@/hooks/useSnapshots';
 import { ProPart } from '../../pro/proOnly';
 import { ResultsTable } from './ResultsTable';
 
 export function Accuracy({ category, outlook: { accuracy, forecast } }) {
   const { currentPeriod } = useHousehold();
   const text = useText();
-  const firstPeriod = firstScoredPeriod(category.snapshots, currentPeriod) ?? forecast?.period;
+  const firstPeriod = firstScoredPeriod(useSnapshots(category), currentPeriod) ?? forecast?.period;
   const waiting = firstPeriod
     ? text.t('accuracy.firstScore', { period: text.period(firstPeriod) })
     : text.t('accuracy.noneWhileStopped');
@@ -32,7 +33,7 @@ export function Accuracy({ category, outlook: { accuracy, forecast } }) {
 export function AccuracyOverTime({ category }) {
   const { currentPeriod } = useHousehold();
   const text = useText();
-  const months = accuracyOverTime(category.snapshots, category.actuals, currentPeriod);
+  const months = accuracyOverTime(useSnapshots(category), category, currentPeriod);
   const scored = months.filter((month) => !month.leftOut);
   const missOf = (month) =>
     month.leftOut ? text.t(`accuracy.${month.leftOut}`) : text.percent(missPct(month));

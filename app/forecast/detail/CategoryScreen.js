@@ -15,7 +15,6 @@ import { explainConfidence, explainRange } from '@/text/trust';
 import { ProPart } from '../../pro/proOnly';
 import { ChangePill, ConfidencePill, LikelyRange } from '../ForecastFacts';
 import { ProjectionTable } from '../ProjectionTable';
-import { Suggestion } from '../Suggestion';
 import { Accuracy, AccuracyOverTime } from './Accuracy';
 import { Backtest } from './Backtest';
 import { ForecastSettings } from './ForecastSettings';
@@ -76,7 +75,7 @@ function Reasons({ outlook: { forecast, range }, steps }) {
         <Working lines={explainConfidence(forecast.working.confidence, text)} />
       </Section>
       <Section title={text.t('range.title')}>
-        <Working lines={explainRange(range, forecast.forecastMinor, text)} />
+        <Working lines={explainRange({ range, forecast }, text)} />
       </Section>
     </>
   );
@@ -93,8 +92,8 @@ export function CategoryScreen({ route, navigation }) {
   }, [entry, navigation]);
   if (!entry) return null;
 
-  const { category, outlook, suggestions } = entry;
-  const explanation = outlook.forecast && explainForecast(outlook.forecast, text, currentPeriod);
+  const { category, outlook } = entry;
+  const explanation = outlook.forecast && explainForecast(entry, text, currentPeriod);
   return (
     <Screen title={text.name(category)} back>
       {explanation ? (
@@ -102,9 +101,6 @@ export function CategoryScreen({ route, navigation }) {
       ) : (
         <Text>{text.t('detail.stoppedBody')}</Text>
       )}
-      {suggestions.map((suggestion) => (
-        <Suggestion key={suggestion.kind} category={category} suggestion={suggestion} />
-      ))}
       <History {...entry} />
       {explanation && <Reasons outlook={outlook} steps={explanation.steps} />}
       <Backtest {...entry} />
@@ -117,7 +113,7 @@ export function CategoryScreen({ route, navigation }) {
           </ProPart>
         </Section>
       )}
-      <ForecastSettings category={category} />
+      <ForecastSettings {...entry} />
     </Screen>
   );
 }

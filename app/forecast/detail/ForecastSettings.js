@@ -16,7 +16,7 @@ import { useBudgets } from '@/hooks/useBudgets';
 import { useCategorySettings } from '@/hooks/useCategorySettings';
 import { ProBadge } from '../../pro/proOnly';
 
-export function ForecastSettings({ category }) {
+export function ForecastSettings({ category, outlook: { schedule } }) {
   const { navigate } = useNavigation();
   const { isPro } = usePro();
   const text = useText();
@@ -26,11 +26,15 @@ export function ForecastSettings({ category }) {
   const chipFor = (month) => ({
     role: 'checkbox',
     'aria-label': text.monthName(month),
-    selected: category.billingMonths.includes(month),
-    onPress: () => settings.toggleMonth(category, month),
+    selected: schedule.months.includes(month),
+    onPress: () =>
+      settings.setMonths(
+        category,
+        ALL_MONTHS.filter((each) => schedule.months.includes(each) !== (each === month)),
+      ),
   });
   const preset = (label, months) =>
-    months.length !== category.billingMonths.length && (
+    months.length !== schedule.months.length && (
       <Button
         kind="soft"
         small
@@ -45,15 +49,11 @@ export function ForecastSettings({ category }) {
         <Hint>{text.t('detail.billingMonthsHint')}</Hint>
         <MonthGrid role="group" aria-label={text.t('detail.billingMonths')} chipFor={chipFor} />
       </Field>
-      <View style={layout.wrap}>
-        {preset('detail.everyMonth', ALL_MONTHS)}
-        {preset('suggestion.stopped.accept', [])}
-      </View>
+      <View style={layout.wrap}>{preset('detail.everyMonth', ALL_MONTHS)}</View>
       <CheckField
-        label={text.t('detail.followRecent')}
-        hint={text.t('detail.followRecentHint')}
-        value={category.followsRecent}
-        onChange={(on) => settings.setFollowsRecent(category, on)}
+        label={text.t('method.adaptive')}
+        value={category.method === 'adaptive'}
+        onChange={(on) => settings.setMethod(category, on ? 'adaptive' : 'standard')}
       />
       <ListRow
         icon="wallet-outline"

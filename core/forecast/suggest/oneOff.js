@@ -1,0 +1,91 @@
+// The suggestion that an unusually high month was a one-off.
+import { median } from '../../exact';
+import { addMonths, monthOf, monthsBetween } from '../../periods';
+import { answerKey, wasAnswered } from '../answers';
+import { actualIn, amountsOf, before, since } from '../history';
+import { pastFor } from '../knowledge';
+import { partsIn } from '../parts';
+import { HEATING_SHARES, knowsSeasons } from '../seasons';
+import { steadinessOf } from '../steady';
+import { probablyHeats, unusualMonth } from '../unusual';
+
+// The trend reads the last three months, and the same three a year earlier.
+const MONTHS_IN_TRENDS = 15;
+const LATER_BILLS_READ = 3;
+// Past this, even a steady bill is likelier to have had a mishap than a new price.
+const NEW_PRICE_AT_MOST_TIMES = 4;
+const FIRST_BILL_TIMES = 5;
+const HEATING_SEASON_SHARE = 65;
+
+const isAboutAsHigh = (minor, highMinor) => 3 * minor > 2 * highMinor;
+
+/** The months that the standard method would read over the next twelve. */
+function monthsInUse(months) {
+  const latest = months.at(-1).period;
+  return months
+    .slice(-MONTHS_IN_TRENDS)
+    .filter(
+      ({ period }, at, last) =>
+        monthsBetween(period, latest) < MONTHS_IN_TRENDS ||
+        !last.slice(at + 1).some((later) => monthOf(later.period) === monthOf(period)),
+    );
+}
+
+/** What was expected of an unusually high month, or null. A first bill goes by those after it. */
+function expectedInsteadOf(category, month, earlier, later) {
+  if (earlier.length > 0) {
+    const unusual = unusualMonth(category, month.period);
+    return unusual?.direction === 'high' ? unusual.expectedMinor : null;
+  }
+  const standsOut = later.every(
+    (minor) => minor > 0 && month.amountMinor > FIRST_BILL_TIMES * minor,
+  );
+  return later.length === LATER_BILLS_READ && standsOut ? median(later) : null;
+}
+
+function oneOffEvidence(category, months, month) {
+  const { period, amountMinor } = month;
+  const later = amountsOf(since(months, addMonths(period, 1)).slice(0, LATER_BILLS_READ));
+  const stayedHigh = later.length > 0 && isAboutAsHigh(median(later), amountMinor);
+  const recurs = [-12, 12].some((step) =>
+    isAboutAsHigh(actualIn(months, addMonths(period, step))?.amountMinor, amountMinor),
+  );
+  if (stayedHigh || recurs || wasAnswered(category, 'oneOff', period)) return null;
+
+  const earlier = before(months, period);
+  const isFirstWinter =
+    probablyHeats(category) &&
+    HEATING_SHARES[monthOf(period) - 1] >= HEATING_SEASON_SHARE &&
+    !(earlier.length > 0 && knowsSeasons(earlier));
+  const expectedMinor = !isFirstWinter && expectedInsteadOf(category, month, earlier, later);
+  if (!expectedMinor) return null;
+
+  const billedMinor = month.billedMinor ?? amountMinor;
+  const isNewPrice =
+    later.length === 0 &&
+    billedMinor <= NEW_PRICE_AT_MOST_TIMES * expectedMinor &&
+    steadinessOf(months, category.heatsHome);
+  // Marking its largest bill must go far to explain the month.
+  const [billMinor] = partsIn(category, period);
+  const isExplained =
+    category.parts[period] !== null && 2 * billMinor >= billedMinor - expectedMinor;
+  return isNewPrice || !isExplained ? null : { period, billedMinor, billMinor, expectedMinor };
+}
+
+export function suggestOneOff(category, _, { target }) {
+  const months = pastFor(category, target)?.months;
+  if (!months) return null;
+  for (const month of monthsInUse(months)) {
+    const evidence = oneOffEvidence(category, months, month);
+    if (evidence) {
+      return {
+        kind: 'oneOff',
+        key: answerKey('oneOff', month.period),
+        evidence,
+        options: { oneOff: { oneOffIn: month.period }, keep: {} },
+        answer: 'oneOff',
+      };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,14 @@
+// The one way that bills change. Adding, editing, deleting, undoing and importing all come here.
+import { forgetHistories } from './histories';
+import { freezeBilledMonths, settleSnapshots } from './snapshots';
+
+/**
+ * Runs `change`, which may touch the bills of `categoryIds`, or of any category when that is null.
+ * Snapshots are frozen as they stood before anything recomputes them, in the same transaction.
+ */
+export async function changeBills(db, profileId, categoryIds, change) {
+  await change();
+  await freezeBilledMonths(db, profileId);
+  forgetHistories(db, categoryIds);
+  await settleSnapshots(db, profileId);
+}
