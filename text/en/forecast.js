@@ -51,3 +51,21 @@ export const projection = {
   yearTotal: '12-month total',
   household: 'All categories together',
 };
+
+export const howOften = {
+  label: 'How often?',
+  1: 'Monthly',
+  2: 'Every 2 months',
+  3: 'Every 3 months',
+  6: 'Every 6 months',
+  12: 'Yearly',
+  chosen: 'Chosen months',
+  pickMonth: 'Tap a month in which the bill comes.',
+  tickMonths: 'Tick each month in which the bill comes.',
+};
+
+export const check = {
+  title: 'Check your bills',
+  empty: 'Nothing to check',
+  emptyHint: 'When your bills raise a question, such as a new price or a one-off, it appears here.',
+};

@@ -51,3 +51,21 @@ export const projection = {
   yearTotal: '12 aylık toplam',
   household: 'Tüm kategoriler birlikte',
 };
+
+export const howOften = {
+  label: 'Ne sıklıkla?',
+  1: 'Her ay',
+  2: '2 ayda bir',
+  3: '3 ayda bir',
+  6: '6 ayda bir',
+  12: 'Yılda bir',
+  chosen: 'Belirli aylar',
+  pickMonth: 'Faturanın geldiği aylardan birine dokunun.',
+  tickMonths: 'Faturanın geldiği ayları işaretleyin.',
+};
+
+export const check = {
+  title: 'Fatura kontrolü',
+  empty: 'Kontrol edilecek bir şey yok',
+  emptyHint: 'Yeni bir fiyat ya da tek seferlik bir tutar gibi bir durum çıkarsa burada sorulur.',
+};
