@@ -7,6 +7,7 @@ import { useTheme } from '@/context/theme';
 import { useMonthTurnover } from '@/hooks/useMonthTurnover';
 import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
+import { CheckScreen } from './forecast/check/CheckScreen';
 import { ImportScreen } from './importer/ImportScreen';
 import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
@@ -31,7 +32,13 @@ const navigatorTheme = ({ colors, isDark }) => ({
 });
 
 const RootStack = stackOf(
-  { Tabs, Import: ImportScreen, Budgets: proOnly(BudgetsScreen), Pro: ProScreen },
+  {
+    Tabs,
+    Import: ImportScreen,
+    Budgets: proOnly(BudgetsScreen),
+    Check: CheckScreen,
+    Pro: ProScreen,
+  },
   {
     BillSheet,
     CategorySheet,
