@@ -11,24 +11,18 @@ import { createStore } from './store';
 
 const DATABASE_NAME = 'bills.db';
 
-<<<<<<< HEAD
 // Android remounts the app when the font size changes. A second open would share the first one's
 // native handle, which is closed when either is collected, so there is one for the runtime.
 let opening = null;
 
 export async function prepareStore(store, firstCurrency) {
-  await store.write(migrate);
+  await store.read(migrate);
   await store.write(ensureFirstProfile, firstCurrency);
   // With storage full this fails, but the records can still be read. The next write catches up.
   await store.write(refreshEverySnapshot).catch((error) => {
     if (isDamage(error)) throw error;
     logError(error);
   });
-=======
-export async function prepareDatabase(db, firstCurrency) {
-  await ensureFirstProfile(db, firstCurrency);
-  await refreshEverySnapshot(db);
->>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
 }
 
 // In a browser, only one tab can hold the database's file.
@@ -39,16 +33,9 @@ function explainOpenFailure(error) {
 async function open({ now, firstCurrency }) {
   const connection = await openDatabaseAsync(DATABASE_NAME).catch(explainOpenFailure);
   try {
-<<<<<<< HEAD
     const store = watchedForDamage(await createStore(connection, now), connection);
     await prepareStore(store, firstCurrency);
     return { ...store, close: () => store.read(() => connection.closeAsync()) };
-=======
-    const store = await createStore(connection, now);
-    await store.read(migrate);
-    await store.write(prepareDatabase, firstCurrency);
-    return store;
->>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
   } catch (error) {
     const explained = await diagnosed(error, connection);
     await connection.closeAsync().catch(logError);

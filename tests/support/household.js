@@ -2,12 +2,7 @@
 import { forecastHousehold } from '@/core/forecast/household';
 import { addBill } from '@/storage/bills';
 import { readHistories } from '@/storage/histories';
-<<<<<<< HEAD
 import { prepareStore } from '@/storage/open';
-=======
-import { migrate } from '@/storage/migrations';
-import { prepareDatabase } from '@/storage/open';
->>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
 import { readProfiles } from '@/storage/profiles';
 import { readSnapshots } from '@/storage/snapshots';
 import { createStore } from '@/storage/store';
@@ -30,12 +25,7 @@ export async function openHousehold(firstDay = '2026-03-20', file = undefined) {
     /** Starts the app on a day. */
     async openOn(day) {
       home.setClock(day);
-<<<<<<< HEAD
       await prepareStore(store, 'USD');
-=======
-      await store.read(migrate);
-      await store.write(prepareDatabase, 'USD');
->>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
     },
     /** As the engine reads them, each with all of its `snapshots` too. */
     categories: () =>

@@ -4,13 +4,8 @@ import initSqlJs from 'sql.js';
 const engine = initSqlJs();
 
 /** Set `beforeStatement` on the result to watch statements, or to fail one by throwing. */
-<<<<<<< HEAD
 export async function openConnection(bytes) {
   const database = new (await engine).Database(bytes);
-=======
-export async function openConnection(file) {
-  const database = new (await engine).Database(file);
->>>>>>> 179eaea (Add the adaptive method, self-applying billing months and version 2 of the data)
 
   function query(sql, values) {
     connection.beforeStatement?.(sql);
