@@ -4,6 +4,7 @@ export * from './backup';
 export * from './backupScreen';
 export * from './bills';
 export * from './common';
+export * from './editor';
 export * from './explanation';
 export * from './exporting';
 export * from './failure';
