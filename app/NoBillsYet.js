@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useText } from '@/context/text';
+import { useSampleHome } from '@/hooks/useSampleHome';
 
 export function NoBillsYet(props) {
   const { navigate } = useNavigation();
   const { t } = useText();
+  const sample = useSampleHome();
   return (
     <EmptyState {...props}>
       <Button icon="add" label={t('editor.add')} onPress={() => navigate('BillSheet')} />
@@ -16,6 +18,16 @@ export function NoBillsYet(props) {
         label={t('importScreen.title')}
         onPress={() => navigate('Import')}
       />
+      {sample.isOffered && (
+        <Button
+          kind="plain"
+          small
+          label={t('sample.open')}
+          busy={sample.busy}
+          onPress={sample.open}
+          testID="sample-open"
+        />
+      )}
     </EmptyState>
   );
 }

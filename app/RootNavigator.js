@@ -9,11 +9,14 @@ import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
 import { CheckScreen } from './forecast/check/CheckScreen';
 import { ImportScreen } from './importer/ImportScreen';
+import { ownHomeOnly } from './ownHomeOnly';
 import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
 import { BillSheet } from './records/BillSheet';
 import { CategorySheet } from './settings/CategorySheet';
+import { FreshStartSheet } from './settings/FreshStartSheet';
 import { HomeSheet } from './settings/HomeSheet';
+import { MethodSheet } from './settings/MethodSheet';
 import { ProfileSheet } from './settings/ProfileSheet';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
@@ -34,13 +37,15 @@ const navigatorTheme = ({ colors, isDark }) => ({
 const RootStack = stackOf(
   {
     Tabs,
-    Import: ImportScreen,
+    Import: ownHomeOnly(ImportScreen),
     Budgets: proOnly(BudgetsScreen),
     Check: CheckScreen,
     Pro: ProScreen,
   },
   {
-    BillSheet,
+    BillSheet: ownHomeOnly(BillSheet, { isSheet: true }),
+    FreshStartSheet,
+    MethodSheet,
     CategorySheet,
     HomeSheet: proOnly(HomeSheet),
     ProfileSheet,

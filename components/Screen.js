@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
 import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
+import { SampleBanner } from './SampleBanner';
 import { ScreenTitle, TabTitle } from './ScreenTitle';
 import { Text } from './Text';
 
@@ -51,6 +52,7 @@ export function Screen({
           </View>
           {action}
         </View>
+        {tab && <SampleBanner />}
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

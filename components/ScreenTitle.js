@@ -49,7 +49,7 @@ export function TabTitle({ title, tone }) {
   const { isPro } = usePro();
   const text = useText();
   const name = text.name(profile);
-  const subtitle = title && profiles.length > 1 ? name : undefined;
+  const subtitle = title && !profile.isSample && profiles.length > 1 ? name : undefined;
   const switches = isPro && Boolean(!title || subtitle);
   const lines = <ScreenTitle title={title ?? name} {...{ subtitle, tone, switches }} />;
   if (!switches) return lines;

@@ -4,7 +4,7 @@ import { useHousehold } from '@/context/household';
 import { usePreferences } from '@/context/preferences';
 import { useText } from '@/context/text';
 import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
-import { nameFault } from '@/core/names';
+import { holderOfName, nameFault } from '@/core/names';
 import { confirm } from '@/device/confirm';
 import { addProfile, deleteProfile, updateProfile } from '@/storage/profiles';
 import { useSheetForm } from './useSheetForm';
@@ -20,10 +20,9 @@ export function useProfileForm(profileId) {
     currency: (profile ?? active).currency,
   });
   const { name, currency } = form.values;
-  const others = profiles
-    .filter((other) => other !== profile)
-    .map((other) => ({ name: text.name(other) }));
+  const others = profiles.filter((other) => other !== profile);
   const fault = !form.busy && nameFault(name, MAX_PROFILE_NAME_LENGTH, others);
+  const holder = fault === 'taken' && holderOfName(name, others);
 
   async function save() {
     if (profile) {
@@ -51,8 +50,10 @@ export function useProfileForm(profileId) {
 
   return {
     ...form,
-    isLast: profiles.length === 1,
-    nameError: form.messageFor('profileName', fault),
+    isLast: others.every(({ isSample }) => isSample),
+    nameError: holder
+      ? text.t('profiles.taken', { name: text.name(holder) })
+      : form.messageFor('profileName', fault),
     save: () => form.submit([fault], save),
     remove: () => form.run(remove),
   };

@@ -1,6 +1,7 @@
 // Each budget with its progress, and the categories that have none yet.
 import { View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
+import { CategoryIcon } from '@/components/CategoryIcon';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen, Section } from '@/components/Screen';
@@ -14,8 +15,9 @@ import { useBudgets } from '@/hooks/useBudgets';
 import { OverrunBadges, useBudgetName } from './Overruns';
 
 const TOTAL = { id: null, color: CATEGORY_COLORS.green };
+const iconFor = (category) => (category === TOTAL ? 'wallet' : undefined);
 
-function BudgetCard({ name, color, budget, onPress }) {
+function BudgetCard({ name, category, budget, onPress }) {
   const { tintOf } = useTheme();
   const text = useText();
   const { limitMinor, spentMinor, forecastMinor } = budget;
@@ -24,12 +26,15 @@ function BudgetCard({ name, color, budget, onPress }) {
   const worded = (key, minor) =>
     text.t(`budgets.${key}`, { amount: text.money(minor), month, nextMonth });
   return (
-    <Card ground={tintOf(color)} onPress={onPress}>
-      <View style={layout.ends}>
-        <Text variant="strong" style={layout.shrink}>
-          {name}
-        </Text>
-        <Text variant="label">{worded('limitOf', limitMinor)}</Text>
+    <Card ground={tintOf(category.color)} onPress={onPress}>
+      <View style={layout.row}>
+        <CategoryIcon category={category} icon={iconFor(category)} size={36} />
+        <View style={[layout.fill, layout.ends]}>
+          <Text variant="strong" style={layout.shrink}>
+            {name}
+          </Text>
+          <Text variant="label">{worded('limitOf', limitMinor)}</Text>
+        </View>
       </View>
       <View style={layout.ends}>
         <Hint>{worded('spent', spentMinor)}</Hint>
@@ -61,25 +66,25 @@ export function BudgetsScreen({ navigation }) {
       <Hint>{t('budgets.hint')}</Hint>
       {all
         .filter(({ id }) => budgets.has(id))
-        .map(({ id, color }) => (
+        .map((category) => (
           <BudgetCard
-            key={id}
-            name={nameOf(id)}
-            color={color}
-            budget={budgets.get(id)}
-            onPress={edit(id)}
+            key={category.id}
+            name={nameOf(category.id)}
+            category={category}
+            budget={budgets.get(category.id)}
+            onPress={edit(category.id)}
           />
         ))}
       {unset.length > 0 && (
         <Section title={t('budgets.unset')}>
-          {unset.map(({ id, color }) => (
+          {unset.map((category) => (
             <ListRow
-              key={id}
-              icon="ellipse"
-              iconColor={color}
-              label={nameOf(id)}
+              key={category.id}
+              category={category}
+              icon={iconFor(category)}
+              label={nameOf(category.id)}
               end="add"
-              onPress={edit(id)}
+              onPress={edit(category.id)}
             />
           ))}
         </Section>

@@ -1,84 +1,92 @@
 // One bill in the list. A tap edits it and a swipe to the left deletes it.
-import { memo, useRef } from 'react';
-import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from '@/components/Icon';
-import { Hint, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Mark, markOf } from '@/components/BillMarks';
+import { CategoryIcon } from '@/components/CategoryIcon';
+import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { Text } from '@/components/Text';
+import { iconOf } from '@/constants/categoryIcons';
 import { layout } from '@/constants/layout';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
-import { themedStyles, useTheme } from '@/context/theme';
+import { useTheme } from '@/context/theme';
+import { changeSinceLastTime } from '@/core/lastTime';
+import { monthOf, monthsBetween } from '@/core/periods';
 
-const SWIPE_TO_DELETE = 80;
+function changeOf(bill, category, text) {
+  const change = changeSinceLastTime(category, bill);
+  if (!change) return null;
+  const { period, percent } = change;
+  const size = Math.abs(percent);
+  const month =
+    monthsBetween(period, bill.period) < 12
+      ? text.shortMonthName(monthOf(period))
+      : text.shortPeriod(period);
+  const kind = size < 0.05 ? 'same' : percent > 0 ? 'up' : 'down';
+  return {
+    label: text.t(`recordList.${kind}`, { percent: text.percent(size, size < 10 ? 1 : 0), month }),
+    tone: { same: 'muted', up: 'danger', down: 'good' }[kind],
+  };
+}
 
-const DeleteGround = () => (
-  <View style={useStyles().deleteGround}>
-    <Icon name="trash" size={24} tone="onFill" />
-  </View>
-);
-
-/** `onDelete` resolves to whether the bill was deleted. */
-export const RecordRow = memo(function RecordRow({ bill, category, onEdit, onDelete }) {
-  const { tintOf } = useTheme();
-  const styles = useStyles();
+function Row({ bill, look, change, mark, onEdit, onDelete }) {
   const text = useText();
-  const swipeable = useRef(null);
-  // In a browser, the end of a drag also counts as a press.
-  const dragged = useRef(false);
-
-  async function remove() {
-    if (!(await onDelete(bill))) swipeable.current?.close();
-  }
-
+  const { tintOf } = useTheme();
   return (
-    <Swipeable
-      // Without a key, the list would hand an open row to another bill.
-      key={bill.id}
-      ref={swipeable}
-      containerStyle={styles.frame}
-      rightThreshold={SWIPE_TO_DELETE}
-      renderRightActions={() => <DeleteGround />}
-      onSwipeableOpenStartDrag={() => (dragged.current = true)}
-      onSwipeableClose={() => (dragged.current = false)}
-      onSwipeableWillOpen={remove}
+    <SwipeToDelete
+      id={bill.id}
+      testID="record-row"
+      style={[styles.row, { backgroundColor: tintOf(look.color) }]}
+      onPress={() => onEdit(bill)}
+      onDelete={() => onDelete(bill)}
     >
-      <View style={styles.opaque}>
-        <Touchable
-          testID="record-row"
-          style={[styles.row, { backgroundColor: tintOf(category.color) }]}
-          onPress={() => dragged.current || onEdit(bill)}
-          accessibilityActions={[{ name: 'delete', label: text.t('common.delete') }]}
-          onAccessibilityAction={remove}
-        >
-          <View style={layout.fill}>
-            <Text variant="strong" numberOfLines={2}>
-              {text.name(category)}
+      <CategoryIcon category={look} />
+      <View style={layout.fill}>
+        <View style={layout.ends}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
+            {look.name}
+          </Text>
+          <Text variant="strong">{text.money(bill.amountMinor)}</Text>
+        </View>
+        <View style={layout.ends}>
+          <Text variant="caption" tone="muted">
+            {text.shortPeriod(bill.period)}
+          </Text>
+          {change && (
+            <Text variant="caption" tone={change.tone} style={layout.shrink}>
+              {change.label}
             </Text>
-            {bill.note && <Hint numberOfLines={2}>{bill.note}</Hint>}
-          </View>
-          <View style={styles.figures}>
-            <Text variant="strong">{text.money(bill.amountMinor)}</Text>
-            <Text variant="caption" tone="muted">
-              {text.shortPeriod(bill.period)}
-            </Text>
-          </View>
-        </Touchable>
+          )}
+        </View>
+        {mark && <Mark {...mark} />}
+        {bill.note && (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {bill.note}
+          </Text>
+        )}
       </View>
-    </Swipeable>
+    </SwipeToDelete>
   );
-});
+}
 
-const useStyles = themedStyles((colors) => ({
-  frame: { marginBottom: space.sm, borderRadius: radius.row },
-  opaque: { backgroundColor: colors.ground },
+// Every write reads the bills again, so rows are compared by what they show.
+const RowIfChanged = memo(Row, (shown, next) => replaceEqualDeep(shown, next) === shown);
+
+export function RecordRow({ bill, category, ...actions }) {
+  const text = useText();
+  return (
+    <RowIfChanged
+      bill={bill}
+      look={{ name: text.name(category), color: category.color, icon: iconOf(category) }}
+      change={changeOf(bill, category, text)}
+      mark={markOf({ ...bill, category }, text)}
+      {...actions}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  figures: { alignItems: 'flex-end' },
-  deleteGround: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: space.xl,
-    backgroundColor: colors.alarm,
-  },
-}));
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+});

@@ -1,10 +1,11 @@
-// The Records tab: every bill by month, newest first, with a filter by category.
+// The Records tab: every bill by month, newest first, with a search and a filter.
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton, Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { choiceChips } from '@/components/fields/ChoiceField';
+import { SearchField } from '@/components/fields/SearchField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
@@ -12,13 +13,18 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
+import { MAX_SEARCH_LENGTH } from '@/core/search';
 import { useAttempt } from '@/hooks/useAction';
 import { useDeleteBill } from '@/hooks/useDeleteBill';
+import { useRecordFilter } from '@/hooks/useRecordFilter';
 import { useRecords } from '@/hooks/useRecords';
 import { RecordRow } from './RecordRow';
 
 // By default the list holds its place, which would hide a bill added at the top.
 const FOLLOW_THE_TOP = { disabled: true };
+
+const keyOf = (item) => item.key;
+const typeOf = (item) => (item.bill ? 'bill' : 'month');
 
 function MonthHeading({ period, totalMinor }) {
   const text = useText();
@@ -27,9 +33,11 @@ function MonthHeading({ period, totalMinor }) {
       <Text role="heading" aria-level={2} variant="label">
         {text.period(period)}
       </Text>
-      <Text variant="label" tone="muted">
-        {text.money(totalMinor)}
-      </Text>
+      {totalMinor !== null && (
+        <Text variant="label" tone="muted">
+          {text.money(totalMinor)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -40,7 +48,7 @@ function CategoryFilter({ chosen, onChange }) {
   const offered = useHousehold().categories.filter((each) => each.billCount > 0 || each === chosen);
   if (offered.length === 0) return null;
   const options = [
-    { value: undefined, label: text.t('records.all') },
+    { value: undefined, label: text.t('recordList.all') },
     ...offered.map((each) => ({
       value: each.id,
       label: text.name(each),
@@ -48,9 +56,10 @@ function CategoryFilter({ chosen, onChange }) {
     })),
   ];
   return (
-    <View role="radiogroup" aria-label={text.t('records.filter')}>
+    <View role="radiogroup" aria-label={text.t('recordList.filter')}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.filter}
       >
@@ -60,27 +69,62 @@ function CategoryFilter({ chosen, onChange }) {
   );
 }
 
-export function RecordsScreen({ navigation }) {
+function NoRecords({ category, isSearch }) {
   const text = useText();
+  const key = `recordList.${isSearch ? 'noMatch' : 'empty'}`;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.grow}>
+      <EmptyState
+        icon={isSearch ? 'search' : 'receipt-outline'}
+        title={category ? text.t(`${key}In`, { name: text.name(category) }) : text.t(key)}
+        hint={text.t(`${key}Hint`)}
+      />
+    </ScrollView>
+  );
+}
+
+/** One function for the list's whole life, or every write would redraw every row. */
+function useRemove() {
   const attempt = useAttempt();
   const deleteBill = useDeleteBill();
-  const [chosenId, setChosenId] = useState();
-  const chosen = useHousehold().categoriesById.get(chosenId);
-  const { items, loadMore } = useRecords(chosen);
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = (bill) => attempt(() => deleteBill(bill.id));
+  });
+  return useCallback((bill) => latest.current(bill), []);
+}
+
+function Records({ navigation }) {
+  const text = useText();
+  const hasBills = useHousehold().categories.some(({ billCount }) => billCount > 0);
+  const filter = useRecordFilter();
+  const { category, terms } = filter;
+  const { items, loadMore } = useRecords(filter);
+
+  const list = useRef(null);
+  const narrowing = [category?.id, ...terms.map(({ word }) => word)].join(' ');
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [narrowing]);
 
   const edit = useCallback((bill) => navigation.navigate('BillSheet', { bill }), [navigation]);
-  const remove = useCallback((bill) => attempt(() => deleteBill(bill.id)), [attempt, deleteBill]);
+  const remove = useRemove();
   const drawItem = useCallback(
-    ({ item: { bill, category, period, totalMinor } }) =>
-      bill ? (
-        <RecordRow bill={bill} category={category} onEdit={edit} onDelete={remove} />
+    ({ item }) =>
+      item.bill ? (
+        <RecordRow bill={item.bill} category={item.category} onEdit={edit} onDelete={remove} />
       ) : (
-        <MonthHeading period={period} totalMinor={totalMinor} />
+        <MonthHeading period={item.period} totalMinor={item.totalMinor} />
       ),
     [edit, remove],
   );
 
-  const add = () => navigation.navigate('BillSheet', { categoryId: chosen?.id });
+  function add() {
+    // A search would hide the new bill.
+    filter.setTyped('');
+    navigation.navigate('BillSheet', { categoryId: category?.id });
+  }
+
   return (
     <Screen
       tab
@@ -93,30 +137,34 @@ export function RecordsScreen({ navigation }) {
           icon="download-outline"
           label={text.t('importScreen.title')}
           onPress={() => navigation.navigate('Import')}
+          testID="import-open"
+          style={styles.import}
         />
       }
       floating={<AddButton label={text.t('editor.add')} onPress={add} testID="add-bill" />}
     >
-      <CategoryFilter chosen={chosen} onChange={setChosenId} />
-      {items?.length === 0 && (
-        <EmptyState
-          icon="receipt-outline"
-          title={
-            chosen
-              ? text.t('records.emptyIn', { name: text.name(chosen) })
-              : text.t('records.empty')
-          }
-          hint={text.t('records.emptyHint')}
-        />
+      {(hasBills || filter.typed !== '') && (
+        <View style={styles.search}>
+          <SearchField
+            label={text.t('recordList.search')}
+            value={filter.typed}
+            onChange={filter.setTyped}
+            maxLength={MAX_SEARCH_LENGTH}
+            testID="record-search"
+          />
+        </View>
       )}
+      <CategoryFilter chosen={category} onChange={filter.chooseCategory} />
+      {items?.length === 0 && <NoRecords category={category} isSearch={terms.length > 0} />}
       {items?.length > 0 && (
         <FlashList
-          key={chosen?.id}
+          ref={list}
           data={items}
           renderItem={drawItem}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => (item.bill ? 'bill' : 'month')}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          keyboardShouldPersistTaps="handled"
           // A hidden list in a browser has no height, and would ask for every page.
           onEndReached={() => navigation.isFocused() && loadMore()}
           onEndReachedThreshold={1}
@@ -127,8 +175,13 @@ export function RecordsScreen({ navigation }) {
   );
 }
 
+// The key drops one home's filter and search on the way to another.
+export const RecordsScreen = (props) => <Records key={useHousehold().profile.id} {...props} />;
+
 const styles = StyleSheet.create({
-  filter: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  import: { maxWidth: '50%' },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  filter: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
   heading: { paddingVertical: space.sm },
 });

@@ -24,8 +24,7 @@ export function CategoriesScreen({ navigation }) {
       {categories.map((category) => (
         <ListRow
           key={category.id}
-          icon="ellipse"
-          iconColor={category.color}
+          category={category}
           ground={tintOf(category.color)}
           label={name(category)}
           detail={t('common.bills', { count: category.billCount })}

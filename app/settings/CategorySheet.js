@@ -1,8 +1,11 @@
-// Adds a category, or renames, recolours or deletes one.
+// Adds a category, or changes its name, colour and icon, or deletes it.
 import { Button } from '@/components/Button';
 import { ColorField } from '@/components/fields/ColorField';
+import { IconField } from '@/components/fields/IconField';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/Sheet';
+import { iconOf } from '@/constants/categoryIcons';
+import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { useCategoryForm } from '@/hooks/useCategoryForm';
 
@@ -11,7 +14,21 @@ export function CategorySheet({ route }) {
   const { t } = useText();
   const form = useCategoryForm(categoryId);
   return (
-    <Sheet title={t(categoryId ? 'categories.edit' : 'categories.add')} form={form}>
+    <Sheet
+      title={t(categoryId ? 'categories.edit' : 'categories.add')}
+      form={form}
+      secondAction={
+        categoryId && (
+          <Button
+            kind="danger"
+            small
+            label={t('categories.delete')}
+            onPress={form.remove}
+            style={layout.shrink}
+          />
+        )
+      }
+    >
       <TextField
         label={t('common.name')}
         value={form.values.name}
@@ -20,7 +37,11 @@ export function CategorySheet({ route }) {
         autoFocus={!categoryId}
       />
       <ColorField value={form.values.color} onChange={form.set('color')} />
-      {categoryId && <Button kind="danger" label={t('categories.delete')} onPress={form.remove} />}
+      <IconField
+        value={iconOf(form.values)}
+        color={form.values.color}
+        onChange={form.set('icon')}
+      />
     </Sheet>
   );
 }

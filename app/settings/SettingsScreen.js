@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { CurrencyField } from '@/components/fields/CurrencyField';
 import { ListRow } from '@/components/ListRow';
+import { SampleBanner } from '@/components/SampleBanner';
 import { Section } from '@/components/Screen';
-import { Hint, Text } from '@/components/Text';
+import { TabTitle } from '@/components/ScreenTitle';
+import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useDatabase } from '@/context/database';
@@ -21,6 +23,7 @@ import { useAttempt } from '@/hooks/useAction';
 import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
 import { ProBadge } from '../pro/proOnly';
+import { HomeForecasts } from './HomeForecasts';
 
 // Each language is named in itself, so that it can be found from the other.
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE[value].ownName }));
@@ -31,7 +34,7 @@ export function SettingsScreen({ navigation }) {
   const { language, setPreference } = usePreferences();
   const { write } = useDatabase();
   const { isPro } = usePro();
-  const { t, name } = useText();
+  const { t } = useText();
   const attempt = useAttempt();
   const purchases = usePurchases();
   const { top } = useSafeAreaInsets();
@@ -46,12 +49,10 @@ export function SettingsScreen({ navigation }) {
     <View style={[styles.screen, { paddingTop: top }]}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.header, layout.column]}>
-        <Text role="heading" variant="title" tone="onFill">
-          {t('tabs.settings')}
-        </Text>
-        <Text variant="small" tone="onFill" numberOfLines={1}>
-          {name(profile)}
-        </Text>
+        <TabTitle title={t('tabs.settings')} tone="onFill" />
+      </View>
+      <View style={layout.column}>
+        <SampleBanner />
       </View>
       <View style={styles.sheet}>
         <ScrollView contentContainerStyle={[styles.body, layout.column]}>
@@ -70,6 +71,7 @@ export function SettingsScreen({ navigation }) {
             {link('Budgets', 'wallet-outline', 'budgets.title', pro)}
             {link('Profiles', 'home-outline', 'profiles.title', pro)}
           </Section>
+          <HomeForecasts />
           <Section title={t('settings.yourData')}>
             <Hint>{t('settings.privacy')}</Hint>
             {link('Export', 'share-outline', 'exportScreen.title', pro)}
@@ -95,7 +97,12 @@ export function SettingsScreen({ navigation }) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
-  header: { padding: space.lg },
+  header: {
+    justifyContent: 'center',
+    minHeight: 68,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   sheet: {
     flex: 1,
     overflow: 'hidden',

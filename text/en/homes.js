@@ -2,3 +2,35 @@ export const homes = {
   title: 'Your homes',
   switch: 'Switch home',
 };
+
+export const sample = {
+  name: 'Sample home',
+  open: 'Look around a sample home',
+  label: 'Sample home, made-up bills',
+  remove: 'Remove sample',
+  ownTitle: 'Ready for your own bills?',
+  ownHint: 'They belong in your own home, apart from these made-up ones.',
+  leave: 'Remove the sample and start',
+};
+
+export const homeSettings = {
+  title: 'Forecasts for this home',
+  method: 'Forecast method',
+  methods: { standard: 'Standard', adaptive: 'Adaptive' },
+  mixed_one: 'Adaptive for 1 category, standard for the rest',
+  mixed_other: 'Adaptive for {{count}} categories, standard for the rest',
+  about: {
+    standard: 'The same month last year, moved by the recent trend.',
+    adaptive:
+      'Follows new prices at once, and learns the seasons from all your years. It usually misses by less.',
+  },
+  methodHint: 'Saving sets the method of every category in this home, and of those you add later.',
+  freshStart: 'Fresh start after a move',
+  noFreshStart: 'Not set',
+  from: 'From {{period}}',
+  fromForSome_one: 'From {{period}}, for 1 category',
+  fromForSome_other: 'From {{period}}, for {{count}} categories',
+  freshStartHint:
+    'Choose the first month in the new home. Once a category has a bill from then on, its forecast leaves the older ones out. They stay in Records and Analytics.',
+  removeFreshStart: 'Remove the fresh start',
+};

@@ -3,8 +3,8 @@ export const pro = {
   badge: 'Pro',
   once: 'One purchase, no subscription',
   features: {
-    projection: 'A 12-month projection, month by month',
-    analytics: 'Yearly totals, averages and extremes',
+    projection: 'The next 12 months, and what to put aside',
+    analytics: 'Yearly totals, shares and what changed',
     accuracy: 'Accuracy over time',
     budgets: 'Budgets with overrun alerts',
     export: 'Export to CSV, Excel or PDF',

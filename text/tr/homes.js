@@ -2,3 +2,36 @@ export const homes = {
   title: 'Evleriniz',
   switch: 'Ev değiştir',
 };
+
+export const sample = {
+  name: 'Örnek ev',
+  open: 'Örnek bir eve göz at',
+  label: 'Örnek ev, hayalî faturalar',
+  remove: 'Örneği kaldır',
+  ownTitle: 'Sıra kendi faturalarınızda mı?',
+  ownHint: 'Faturalarınız bu örneklere karışmaz, kendi evinize kaydedilir.',
+  leave: 'Örneği kaldır ve başla',
+};
+
+export const homeSettings = {
+  title: 'Bu evin tahminleri',
+  method: 'Tahmin yöntemi',
+  methods: { standard: 'Standart', adaptive: 'Uyarlanan' },
+  mixed_one: '1 kategoride uyarlanan, diğerlerinde standart',
+  mixed_other: '{{count}} kategoride uyarlanan, diğerlerinde standart',
+  about: {
+    standard: 'Geçen yılın aynı ayını son eğilime göre düzeltir.',
+    adaptive:
+      'Yeni fiyatları hemen izler, mevsimleri bütün yıllarınızdan öğrenir. Genellikle daha az yanılır.',
+  },
+  methodHint:
+    'Kaydettiğiniz yöntem, bu evin bütün kategorilerinde ve sonradan eklediklerinizde kullanılır.',
+  freshStart: 'Taşınınca yeni başlangıç',
+  noFreshStart: 'Ayarlanmadı',
+  from: '{{period}} ve sonrası',
+  fromForSome_one: '1 kategoride {{period}} ve sonrası',
+  fromForSome_other: '{{count}} kategoride {{period}} ve sonrası',
+  freshStartHint:
+    'Yeni evdeki ilk ayı seçin. Bir kategoriye o aydan itibaren fatura girilince daha eskileri tahmine katılmaz. Eski faturalar Kayıtlar’da ve Analiz’de kalır.',
+  removeFreshStart: 'Yeni başlangıcı kaldır',
+};

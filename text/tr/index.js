@@ -14,5 +14,6 @@ export * from './homes';
 export * from './importScreen';
 export * from './importing';
 export * from './pro';
+export * from './records';
 export * from './settings';
 export * from './suggestions';

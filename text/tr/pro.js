@@ -3,8 +3,8 @@ export const pro = {
   badge: 'Pro',
   once: 'Tek seferlik ödeme, abonelik yok',
   features: {
-    projection: 'Ay ay 12 aylık öngörü',
-    analytics: 'Yıllık toplamlar, ortalamalar ve uç değerler',
+    projection: 'Önümüzdeki 12 ay ve kenara koyulacak tutar',
+    analytics: 'Yıllık toplamlar, paylar ve değişimler',
     accuracy: 'Zaman içinde isabet',
     budgets: 'Aşım uyarılı bütçeler',
     export: 'CSV, Excel ya da PDF olarak dışa aktarma',

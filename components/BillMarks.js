@@ -1,0 +1,45 @@
+// What sets a bill apart, in words: that it is a one-off, or that its month is unusual.
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
+import { useText } from '@/context/text';
+import { unusualMonth } from '@/core/forecast/unusual';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** What `Mark` takes, or null for an ordinary bill. */
+export function markOf({ category, period, isOneOff }, text) {
+  if (isOneOff)
+    return {
+      icon: 'bookmark',
+      tone: 'link',
+      label: text.t('marks.oneOff'),
+      testID: 'one-off-mark',
+    };
+  const unusual = unusualMonth(category, period);
+  if (!unusual) return null;
+  const times = unusual.amountMinor / unusual.expectedMinor;
+  const label = text.t(`marks.${unusual.direction}`, {
+    times: text.number(times, times < 10 ? 1 : 0),
+    percent: text.percent(100 * times, 0),
+  });
+  return { icon: 'alert-circle', tone: 'caution', label, testID: 'unusual-mark' };
+}
+
+export const Mark = ({ icon, tone, label, testID }) => (
+  <View style={styles.mark} testID={testID}>
+    <Icon name={icon} size={13} tone={tone} />
+    <Text variant="caption" tone={tone} style={layout.shrink}>
+      {label}
+    </Text>
+  </View>
+);
+
+export function BillMarks(bill) {
+  const mark = markOf(bill, useText());
+  return mark && <Mark {...mark} />;
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,21 @@
+export const recordList = {
+  all: 'Tümü',
+  filter: 'Kategoriye göre süz',
+  empty: 'Henüz fatura yok',
+  emptyIn: '{{name}} için henüz fatura yok',
+  emptyHint: '+ ile ekleyin ya da bir tabloyu içe aktarın.',
+  search: 'Faturalarda ara',
+  clearSearch: 'Aramayı temizle',
+  noMatch: 'Eşleşen fatura yok',
+  noMatchIn: '{{name}} için eşleşen fatura yok',
+  noMatchHint: 'Bir kategori, nottan bir sözcük, tutar, ay ya da yıl deneyin.',
+  up: '{{month}} ayına göre ↑ {{percent}}',
+  down: '{{month}} ayına göre ↓ {{percent}}',
+  same: '{{month}} ile aynı',
+};
+
+export const marks = {
+  oneOff: 'Tek seferlik',
+  high: 'Olağan dışı ay: beklenenin {{times}} katı',
+  low: 'Olağan dışı ay: beklenenin {{percent}} kadarı',
+};
