@@ -4,6 +4,7 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { unusualMonth } from '@/core/forecast/unusual';
+import { unusualText } from '@/text/unusual';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,11 +19,7 @@ export function markOf({ category, period, isOneOff }, text) {
     };
   const unusual = unusualMonth(category, period);
   if (!unusual) return null;
-  const times = unusual.amountMinor / unusual.expectedMinor;
-  const label = text.t(`marks.${unusual.direction}`, {
-    times: text.number(times, times < 10 ? 1 : 0),
-    percent: text.percent(100 * times, 0),
-  });
+  const label = text.t('marks.unusual', { how: unusualText(unusual, text) });
   return { icon: 'alert-circle', tone: 'caution', label, testID: 'unusual-mark' };
 }
 

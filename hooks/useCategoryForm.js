@@ -18,8 +18,9 @@ export function useCategoryForm(categoryId) {
     name: category ? text.name(category) : '',
     color: category?.color ?? colorAt(categories.length),
     icon: category?.icon ?? null,
+    billingMonths: null,
   });
-  const { name, color, icon } = form.values;
+  const { name, color, icon, billingMonths } = form.values;
   const others = categories.filter((other) => other !== category);
   const fault = !form.busy && nameFault(name, MAX_CATEGORY_NAME_LENGTH, others);
   const holder = fault === 'taken' && holderOfName(name, others);
@@ -27,7 +28,7 @@ export function useCategoryForm(categoryId) {
   async function save() {
     const newName = name === form.saved.name ? undefined : name;
     if (category) await write(updateCategory, category.id, { name: newName, color, icon });
-    else await write(addCategories, profile.id, [{ name, color, icon }]);
+    else await write(addCategories, profile.id, [{ name, color, icon, billingMonths }]);
     form.finish();
   }
 

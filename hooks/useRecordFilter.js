@@ -13,7 +13,8 @@ function useChosenCategory() {
   const { categories, categoriesById } = useHousehold();
   const billsOutside = (id) => sum(categories.map((each) => (each.id === id ? 0 : each.billCount)));
   const [choice, setChoice] = useState(null);
-  const choose = (id) => setChoice(id ? { id, outside: billsOutside(id) } : null);
+  const choose = (id) =>
+    setChoice(categoriesById.has(id) ? { id, outside: billsOutside(id) } : null);
 
   if (choice) {
     const outside = billsOutside(choice.id);
@@ -23,12 +24,19 @@ function useChosenCategory() {
   return [categoriesById.get(choice?.id), choose];
 }
 
-export function useRecordFilter() {
+/** Each new `request`, a `{ categoryId }` from another screen, shows that category's bills. */
+export function useRecordFilter(request) {
   const { categories } = useHousehold();
   const text = useText();
   const [category, chooseCategory] = useChosenCategory();
   const [typed, setTyped] = useState('');
   const [searched, setSearched] = useState('');
+  const [answered, setAnswered] = useState();
+  if (request !== answered) {
+    setAnswered(request);
+    chooseCategory(request?.categoryId);
+    setTyped('');
+  }
 
   useEffect(() => {
     const timer = setTimeout(setSearched, typed ? TYPING_PAUSE_MS : 0, typed);

@@ -40,5 +40,7 @@ export const updateProfile = async (db, id, { name, currency }) =>
 
 export async function deleteProfile(db, id) {
   await profiles.remove(db, id);
-  if ((await readProfiles(db)).length === 0) throw new Refusal('refused.lastProfile');
+  // The sample does not count, since it must always be removable.
+  const isLast = (await readProfiles(db)).every(({ isSample }) => isSample);
+  if (isLast) throw new Refusal('refused.lastProfile');
 }

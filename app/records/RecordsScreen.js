@@ -94,10 +94,10 @@ function useRemove() {
   return useCallback((bill) => latest.current(bill), []);
 }
 
-function Records({ navigation }) {
+function Records({ navigation, route }) {
   const text = useText();
   const hasBills = useHousehold().categories.some(({ billCount }) => billCount > 0);
-  const filter = useRecordFilter();
+  const filter = useRecordFilter(route.params);
   const { category, terms } = filter;
   const { items, loadMore } = useRecords(filter);
 

@@ -2,6 +2,7 @@
 import { Button } from '@/components/Button';
 import { ColorField } from '@/components/fields/ColorField';
 import { IconField } from '@/components/fields/IconField';
+import { RhythmField } from '@/components/fields/RhythmField';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/Sheet';
 import { iconOf } from '@/constants/categoryIcons';
@@ -36,6 +37,9 @@ export function CategorySheet({ route }) {
         onChange={form.set('name')}
         autoFocus={!categoryId}
       />
+      {!categoryId && (
+        <RhythmField value={form.values.billingMonths} onChange={form.set('billingMonths')} />
+      )}
       <ColorField value={form.values.color} onChange={form.set('color')} />
       <IconField
         value={iconOf(form.values)}

@@ -18,11 +18,7 @@ export function HomeForecasts() {
       <ListRow
         icon="calculator-outline"
         label={t('homeSettings.method')}
-        detail={
-          method
-            ? t(`homeSettings.methods.${method}`)
-            : t('homeSettings.mixed', { count: adaptiveCount })
-        }
+        detail={method ? t(`method.${method}`) : t('homeSettings.mixed', { count: adaptiveCount })}
         onPress={() => navigate('MethodSheet')}
       />
       <ListRow

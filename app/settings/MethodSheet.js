@@ -34,7 +34,7 @@ export function MethodSheet() {
             aria-checked={name === method}
             icon={name === method ? 'radio-button-on' : 'radio-button-off'}
             ground={name === method ? 'goodTint' : 'soft'}
-            label={t(`homeSettings.methods.${name}`)}
+            label={t(`method.${name}`)}
             detail={t(`homeSettings.about.${name}`)}
             end={null}
             onPress={() => form.set('method')(name)}

@@ -16,7 +16,6 @@ export const sample = {
 export const homeSettings = {
   title: 'Forecasts for this home',
   method: 'Forecast method',
-  methods: { standard: 'Standard', adaptive: 'Adaptive' },
   mixed_one: 'Adaptive for 1 category, standard for the rest',
   mixed_other: 'Adaptive for {{count}} categories, standard for the rest',
   about: {

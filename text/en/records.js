@@ -16,6 +16,7 @@ export const recordList = {
 
 export const marks = {
   oneOff: 'One-off',
-  high: 'Unusual month: {{times}}× what was expected',
-  low: 'Unusual month: {{percent}} of what was expected',
+  unusual: 'Unusual month: {{how}}',
+  high: '{{times}}× what was expected',
+  low: '{{percent}} of what was expected',
 };

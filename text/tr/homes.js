@@ -16,7 +16,6 @@ export const sample = {
 export const homeSettings = {
   title: 'Bu evin tahminleri',
   method: 'Tahmin yöntemi',
-  methods: { standard: 'Standart', adaptive: 'Uyarlanan' },
   mixed_one: '1 kategoride uyarlanan, diğerlerinde standart',
   mixed_other: '{{count}} kategoride uyarlanan, diğerlerinde standart',
   about: {

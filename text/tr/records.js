@@ -16,6 +16,7 @@ export const recordList = {
 
 export const marks = {
   oneOff: 'Tek seferlik',
-  high: 'Olağan dışı ay: beklenenin {{times}} katı',
-  low: 'Olağan dışı ay: beklenenin {{percent}} kadarı',
+  unusual: 'Olağan dışı ay: {{how}}',
+  high: 'Beklenenin {{times}} katı',
+  low: 'Beklenenin {{percent}} kadarı',
 };
