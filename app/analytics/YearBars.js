@@ -39,7 +39,7 @@ export function YearBars({ year, months }) {
   const [tappedPeriod, setTappedPeriod] = useState(null);
   const tapped = months.find(({ period }) => period === tappedPeriod);
   const series = [
-    { yKey: 'earlierMinor', label: String(year - 1), color: colors.disabled },
+    { yKey: 'earlierMinor', label: String(year - 1), color: colors.pastBar },
     { yKey: 'amountMinor', label: String(year), color: colors.link },
   ].filter(({ yKey }) => months.some((month) => month[yKey] !== null));
   const highest = Math.max(...months.flatMap((month) => series.map(({ yKey }) => month[yKey])));

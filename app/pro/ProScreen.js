@@ -29,7 +29,7 @@ export function ProScreen({ back = true }) {
   );
 
   return (
-    <Screen title={t('pro.title')} back={back} footer={footer}>
+    <Screen title={t('pro.title')} back={back} tab={!back} footer={footer}>
       {isPro ? (
         <Notice kind="done" message={t('pro.active')} />
       ) : (

@@ -29,6 +29,8 @@ export function driveApp(page, language = 'en') {
     text,
     t,
     id: (testId) => shown(page.getByTestId(testId)),
+    /** For a part that every tab has: the tabs behind this one are still in the page. */
+    inFront: (testId) => page.locator(`[data-testid=${testId}]:not([inert] *)`),
     words: (words) => shown(page.getByText(words)),
     named: (role, name) => page.getByRole(role, { name, exact: true }),
     button: (key, details) => app.named('button', t(key, details)),

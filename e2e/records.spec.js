@@ -1,0 +1,66 @@
+// The records list: filter, search, paging and the floating "+".
+import { SMALL_PHONE } from './support/browser';
+import { expect, inBothLanguages, test } from './support/test';
+
+const HISTORY = [
+  ['2026-01', 'Rent', '900'],
+  ['2026-02', 'Rent', '950', 'Işık ve asansör'],
+  ['2026-02', 'Gas', '80'],
+];
+
+async function openRecords(app, rows = HISTORY) {
+  await app.open('2026-03-20');
+  await app.importRows(rows);
+  await app.tab('records');
+}
+
+inBothLanguages(() => {
+  test('a search narrows the list, says when nothing matches, and is cleared', async ({ app }) => {
+    await openRecords(app);
+    await app.id('record-search').fill('IŞIK');
+    await expect(app.id('record-row')).toHaveText([/Rent.*950/]);
+    await app.id('record-search').fill('ışık 2025');
+    await expect(app.words(app.t('recordList.noMatch'))).toBeVisible();
+    await app.button('recordList.clearSearch').click();
+    await expect(app.id('record-row')).toHaveCount(3);
+  });
+});
+
+test('a bill saved outside the filter comes into view', async ({ app }) => {
+  await openRecords(app);
+  await app.named('radio', 'Rent').click();
+  await expect(app.id('record-month')).toHaveText(['February 2026$950.00', 'January 2026$900.00']);
+  await app.addBill('Water', '33');
+  await expect(app.id('record-row').filter({ hasText: 'Water' })).toContainText('$33.00');
+});
+
+test('further pages are read while scrolling, and the last row ends above the "+"', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openRecords(
+    app,
+    Array.from({ length: 300 }, (_, at) => [`${2025 - (at % 30)}-01`, 'Gas', at + 1]),
+  );
+  const last = app.id('record-row').filter({ hasText: '$30.00' });
+  const plus = await app.id('add-bill').boundingBox();
+  await page.mouse.move(150, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    const { y, height } = await last.boundingBox({ timeout: 200 });
+    expect(y + height).toBeLessThanOrEqual(plus.y);
+  }).toPass({ intervals: [50] });
+  expect(await app.id('record-row').count()).toBeLessThan(60);
+});
+
+test('rows that take the place of swiped ones are closed, and can be opened', async ({ app }) => {
+  await openRecords(app);
+  for (const left of [2, 1]) {
+    await app.swipeAway(app.id('record-row').filter({ hasText: 'Feb 2026' }).first());
+    await expect(app.id('record-row')).toHaveCount(left);
+  }
+  await app.toast('$950.00').getByRole('button').click();
+  await app.id('record-row').filter({ hasText: '$950.00' }).click();
+  await expect(app.id('bill-amount')).toHaveValue('950.00');
+});

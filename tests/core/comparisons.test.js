@@ -1,0 +1,84 @@
+import { analyseYear, compareYears, sharesOf } from '@/core/analytics';
+import { sumsOfBills } from '@/core/forecast/history';
+import { changeSinceLastTime } from '@/core/lastTime';
+
+const named = (name, actuals) => ({ name, actuals });
+
+describe('a year against the one before', () => {
+  const gas = named('Gas', {
+    '2025-01': 200,
+    '2025-02': 100,
+    '2025-06': 900,
+    '2026-01': 300,
+    '2026-02': 150,
+  });
+  const phone = named('Phone', { '2025-01': 40, '2025-02': 40, '2026-01': 30 });
+  const summary = ({ changes }) =>
+    changes.map(({ category, kind, byMinor }) => [category.name, kind, byMinor]);
+
+  test('compares only the months that both have', () => {
+    const comparison = compareYears([phone, gas], 2026, '2026-08');
+    expect(comparison).toMatchObject({ monthCount: 2, total: { kind: 'more', byMinor: 100 } });
+    expect(summary(comparison)).toEqual([
+      ['Gas', 'more', 150],
+      ['Phone', 'less', 50],
+    ]);
+  });
+
+  test('does not call a bill that is still to come this month a saving', () => {
+    expect(summary(compareYears([phone, gas], 2026, '2026-02')).at(-1)).toEqual([
+      'Phone',
+      'less',
+      10,
+    ]);
+  });
+
+  test('names what began and ended, and has nothing for a first year', () => {
+    const categories = [named('Old', { '2025-01': 5 }), named('New', { '2026-01': 9 })];
+    expect(summary(compareYears(categories, 2026, '2026-08'))).toEqual([
+      ['New', 'began', 9],
+      ['Old', 'ended', 5],
+    ]);
+    expect(compareYears(categories, 2025, '2026-08')).toBeNull();
+  });
+
+  test('gives each month last year’s total too', () => {
+    const { months } = analyseYear([phone, gas], 2026);
+    expect(months[0]).toEqual({ period: '2026-01', amountMinor: 330, earlierMinor: 240 });
+    expect(months[5]).toEqual({ period: '2026-06', amountMinor: null, earlierMinor: 900 });
+  });
+});
+
+test('shares are largest first, with the small ones together and none for zero', () => {
+  const year = (amounts) =>
+    analyseYear(
+      amounts.map((minor) => named('', { '2026-01': minor })),
+      2026,
+    );
+  expect(sharesOf(year([10, 50, 0, 25, 15]), 2)).toMatchObject([
+    { percent: 50 },
+    { percent: 25 },
+    { percent: 25, count: 2 },
+  ]);
+  expect(sharesOf(year([0]), 2)).toEqual([]);
+});
+
+test('a bill is compared with its last ordinary month, when it is alone in its own', () => {
+  const bills = [
+    { period: '2025-09', amountMinor: 0 },
+    { period: '2025-10', amountMinor: 200 },
+    { period: '2025-12', amountMinor: 900, isOneOff: true },
+    { period: '2026-01', amountMinor: 150 },
+    { period: '2026-02', amountMinor: 10 },
+    { period: '2026-02', amountMinor: 20 },
+  ];
+  const category = sumsOfBills(bills);
+  expect(bills.map((bill) => changeSinceLastTime(category, bill))).toEqual([
+    null,
+    null,
+    null,
+    { period: '2025-10', percent: -25 },
+    null,
+    null,
+  ]);
+});

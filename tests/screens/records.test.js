@@ -1,0 +1,39 @@
+import { launch, tap, tapButton, wait } from '../support/phone';
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as swipe from '@/components/SwipeToDelete';
+import { setOneOff } from '@/storage/bills';
+import { periodsFrom } from '@/core/periods';
+
+const rows = () => screen.getAllByTestId('record-row');
+
+async function openRecords(prepare) {
+  await launch(prepare);
+  await tap(screen.getByTestId('tab-records'));
+}
+
+test('rows say what changed, what is a one-off and what is unusual', async () => {
+  await openRecords(async (home) => {
+    for (const period of periodsFrom('2025-05', 9)) await home.add('Phone', period, 4000);
+    const repair = await home.add('Phone', '2026-02', 9900, 'New screen');
+    await home.store.write(setOneOff, repair.id, true);
+    await home.add('Phone', '2026-03', 12_000);
+  });
+  expect(rows()[0]).toHaveTextContent(/↑ 200% on Jan.*Unusual month: 3× what was expected/);
+  expect(rows()[1]).toHaveTextContent(/One-offNew screen/);
+  expect(rows()[2]).toHaveTextContent(/Same as Dec$/);
+});
+
+test('a write redraws only the rows that it changes', async () => {
+  await openRecords(async (home) => {
+    for (const period of periodsFrom('2025-12', 3)) await home.add('Gas', period, 4000);
+    await home.add('Water', '2026-01', 1500);
+  });
+  const drawn = jest.spyOn(swipe, 'SwipeToDelete');
+  await tap(rows()[0]);
+  fireEvent.changeText(screen.getByTestId('bill-amount'), '41');
+  await wait();
+  await tapButton('Save');
+  await wait();
+  expect(rows()[0]).toHaveTextContent(/\$41\.00/);
+  expect(new Set(drawn.mock.calls.map(([{ id }]) => id)).size).toBe(1);
+});

@@ -1,0 +1,45 @@
+import { forecastHousehold } from '@/core/forecast/household';
+import { unusualMonth } from '@/core/forecast/unusual';
+import { periodsFrom } from '@/core/periods';
+import { readHistories } from '@/storage/histories';
+import { deleteProfile } from '@/storage/profiles';
+import { addSampleHome, removeSampleHome } from '@/storage/sample';
+import { openHousehold } from '../support/household';
+
+const SAMPLE = { name: 'Sample home', currency: 'USD' };
+
+test.each(periodsFrom('2027-01', 12))(
+  'in %s the sample is up to date, scored and ordinary',
+  async (period) => {
+    const home = await openHousehold(`${period}-06`);
+    const sample = await home.store.write(addSampleHome, SAMPLE);
+    const categories = await home.store.read(readHistories, sample.id);
+    const { entries, calendar } = forecastHousehold(categories, period);
+    expect(calendar.latest).toBe(period);
+    expect(entries).toHaveLength(6);
+    for (const { category, outlook } of entries) {
+      expect(outlook.accuracy.score).toBeGreaterThan(80);
+      expect(unusualMonth(category, outlook.history.at(-1).period)).toBeNull();
+      expect(outlook.schedule.months).toHaveLength(category.name === 'Water' ? 4 : 12);
+    }
+  },
+);
+
+test('opening it twice and removing it leaves the user’s data as it was', async () => {
+  const home = await openHousehold();
+  await home.add('Gas', '2026-03', 100);
+  const before = await home.dump();
+  await home.store.write(addSampleHome, SAMPLE);
+  await home.store.write(addSampleHome, SAMPLE);
+  expect((await home.dump()).profiles).toHaveLength(2);
+  await home.store.write(removeSampleHome);
+  expect(await home.dump()).toEqual(before);
+});
+
+test('it cannot be left as the only home', async () => {
+  const home = await openHousehold();
+  await home.store.write(addSampleHome, SAMPLE);
+  await expect(home.store.write(deleteProfile, home.profileId)).rejects.toMatchObject({
+    code: 'refused.lastProfile',
+  });
+});
