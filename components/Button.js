@@ -46,9 +46,17 @@ export function IconButton({ icon, label, tone = 'text', style, ...props }) {
   );
 }
 
-export function AddButton(props) {
+/** It floats over the screen's corner, unless it is `docked` in a footer. */
+export function AddButton({ docked, ...props }) {
   const ground = { backgroundColor: useTheme().colors.action };
-  return <IconButton icon="add" tone="onFill" style={[styles.floating, ground]} {...props} />;
+  return (
+    <IconButton
+      icon="add"
+      tone="onFill"
+      style={[styles.add, !docked && styles.floating, ground]}
+      {...props}
+    />
+  );
 }
 
 /** Room to leave at the end of a list that has an AddButton over it. */
@@ -65,11 +73,9 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 48, paddingHorizontal: space.lg },
   icon: { alignItems: 'center' },
-  floating: {
+  floating: { position: 'absolute', right: space.lg, bottom: space.lg },
+  add: {
     ...shadow,
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
     width: size.fab,
     height: size.fab,
     borderRadius: size.fab / 2,

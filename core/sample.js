@@ -1,7 +1,7 @@
-// The sample home's made-up bills: two years up to the current month, the same for any one date.
+// The sample home's made-up bills: three years up to the current month, the same for any one date.
 import { addMonths, monthOf, periodsFrom } from './periods';
 
-const MONTHS = 25;
+const MONTHS = 37;
 const PRICE_LEVEL = { TRY: 15 };
 
 const ELECTRICITY = [112, 104, 92, 81, 84, 108, 141, 138, 101, 86, 95, 115];
@@ -11,7 +11,7 @@ const WATER = [88, 88, 90, 96, 108, 124, 132, 130, 116, 100, 92, 88];
 // Real bills wander a little from year to year, and prices creep up.
 const WOBBLE = [0, 4, -3, 2, -5, 3, -1];
 const wandering = (byMonth, offset) => (period, at) =>
-  Math.round(byMonth[monthOf(period) - 1] * (94 + at / 4 + WOBBLE[(at + offset) % WOBBLE.length]));
+  Math.round(byMonth[monthOf(period) - 1] * (88 + at / 2 + WOBBLE[(at + offset) % WOBBLE.length]));
 
 // `isIn` is whether the current month's bill has come yet.
 const BILLS = {

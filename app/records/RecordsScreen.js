@@ -2,7 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_CLEARANCE, AddButton, Button } from '@/components/Button';
+import { AddButton, Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { choiceChips } from '@/components/fields/ChoiceField';
 import { SearchField } from '@/components/fields/SearchField';
@@ -141,19 +141,7 @@ function Records({ navigation, route }) {
           style={styles.import}
         />
       }
-      floating={<AddButton label={text.t('editor.add')} onPress={add} testID="add-bill" />}
     >
-      {(hasBills || filter.typed !== '') && (
-        <View style={styles.search}>
-          <SearchField
-            label={text.t('recordList.search')}
-            value={filter.typed}
-            onChange={filter.setTyped}
-            maxLength={MAX_SEARCH_LENGTH}
-            testID="record-search"
-          />
-        </View>
-      )}
       <CategoryFilter chosen={category} onChange={filter.chooseCategory} />
       {items?.length === 0 && <NoRecords category={category} isSearch={terms.length > 0} />}
       {items?.length > 0 && (
@@ -171,6 +159,21 @@ function Records({ navigation, route }) {
           contentContainerStyle={styles.list}
         />
       )}
+      {/* Docked, since a floating "+" would cover an amount. */}
+      <View style={styles.dock}>
+        <View style={layout.fill}>
+          {(hasBills || filter.typed !== '') && (
+            <SearchField
+              label={text.t('recordList.search')}
+              value={filter.typed}
+              onChange={filter.setTyped}
+              maxLength={MAX_SEARCH_LENGTH}
+              testID="record-search"
+            />
+          )}
+        </View>
+        <AddButton docked label={text.t('editor.add')} onPress={add} testID="add-bill" />
+      </View>
     </Screen>
   );
 }
@@ -180,8 +183,15 @@ export const RecordsScreen = (props) => <Records key={useHousehold().profile.id}
 
 const styles = StyleSheet.create({
   import: { maxWidth: '50%' },
-  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  dock: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginTop: 'auto',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   filter: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: space.lg },
   heading: { paddingVertical: space.sm },
 });

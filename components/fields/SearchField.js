@@ -1,6 +1,6 @@
 // A search box with a button that empties it.
 import { StyleSheet, TextInput, View } from 'react-native';
-import { size, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { IconButton } from '../Button';
@@ -45,7 +45,7 @@ export function SearchField({ label, value, onChange, ...props }) {
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  box: { minHeight: size.touch, paddingHorizontal: size.touch, borderWidth: 0 },
+  box: { paddingHorizontal: size.touch, borderRadius: radius.round },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
