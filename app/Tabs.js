@@ -9,6 +9,7 @@ import { AnalyticsScreen } from './analytics/AnalyticsScreen';
 import { CategoryScreen } from './forecast/detail/CategoryScreen';
 import { ForecastScreen } from './forecast/ForecastScreen';
 import { YearAheadScreen } from './forecast/YearAheadScreen';
+import { MonthScreen } from './month/MonthScreen';
 import { proOnly } from './pro/proOnly';
 import { RecordsScreen } from './records/RecordsScreen';
 import { BackupScreen } from './settings/BackupScreen';
@@ -23,6 +24,7 @@ const TABS = {
     icon: 'trending-up',
     stack: stackOf({
       Forecast: ForecastScreen,
+      Month: MonthScreen,
       Category: CategoryScreen,
       YearAhead: proOnly(YearAheadScreen),
     }),

@@ -21,7 +21,7 @@ async function storeSettings(db, category, changes) {
   await categories.update(db, category.id, settings);
 }
 
-async function readWithHistory(db, id) {
+export async function readWithHistory(db, id) {
   const { profileId } = await readCategory(db, id);
   return (await readHistories(db, profileId)).find((category) => category.id === id);
 }
@@ -59,7 +59,7 @@ async function largestBill(db, { id, profileId }, period) {
   return bill;
 }
 
-const markOneOffs = (db, profileId, marked, isOneOff) =>
+export const markOneOffs = (db, profileId, marked, isOneOff) =>
   changeBills(
     db,
     profileId,

@@ -13,6 +13,7 @@ export * from './forecast';
 export * from './homes';
 export * from './importScreen';
 export * from './importing';
+export * from './month';
 export * from './pro';
 export * from './records';
 export * from './settings';

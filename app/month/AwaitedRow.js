@@ -1,0 +1,105 @@
+// A bill that is still to enter, with the figure that it will be scored against.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { layout } from '@/constants/layout';
+import { radius, space } from '@/constants/theme';
+import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
+import { sum } from '@/core/exact';
+import { amountsOf } from '@/core/forecast/history';
+import { ALL_MONTHS } from '@/core/periods';
+import { useMonthActions } from '@/hooks/useMonthActions';
+import { useNotedBills } from '@/hooks/useMonthOverview';
+import { dueDateText } from '@/text/month';
+import { rhythmText } from '@/text/suggestions';
+import { MonthRow } from './MonthRow';
+
+function detailOf({ category, schedule, period, enteredMinor, expectedMinor, fixed }, text) {
+  if (enteredMinor !== undefined) {
+    const [entered, expected] = [enteredMinor, expectedMinor].map(text.money);
+    return text.t('month.partlyIn', { entered, expected });
+  }
+  if (category.dueDay) return text.t('month.due', { date: dueDateText(category, period, text) });
+  if (schedule.months.length < ALL_MONTHS.length) return rhythmText(schedule.months, text);
+  return fixed.length > 0 ? text.t('month.sameEachTime') : null;
+}
+
+function FixedChips({ row, tapFor }) {
+  const text = useText();
+  return (
+    <View style={[layout.wrap, styles.chips]}>
+      {useNotedBills(row).map((bill, at) => {
+        const tap = tapFor(bill);
+        const note = bill.note && text.isolate(bill.note.split('\n')[0].slice(0, 30));
+        return (
+          <Chip
+            key={at}
+            icon="checkmark"
+            ground="goodTint"
+            label={[text.money(bill.amountMinor), note].filter(Boolean).join(' · ')}
+            aria-label={[tap.label, note].filter(Boolean).join(', ')}
+            onPress={tap.onPress}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** `row` is an `Awaited`. One that `isMissing` can also be marked as having had no bill. */
+export function AwaitedRow({ row, isMissing }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const text = useText();
+  const actions = useMonthActions();
+  const { category, period, restMinor, enteredMinor, fixed } = row;
+  const about = { name: text.name(category), period: text.period(period) };
+
+  const openEditor = () => navigation.navigate('BillSheet', { categoryId: category.id, period });
+  const tapFor = (bill) => ({
+    label: text.t('month.enterAmount', { ...about, amount: text.money(bill.amountMinor) }),
+    onPress: () => actions.enterFixed(period, [{ categoryId: category.id, ...bill }]),
+  });
+  // A tick enters the very figure beside it. Any other amount is spelled out on a chip.
+  const isExact = fixed.length > 0 && sum(amountsOf(fixed)) === restMinor;
+  const hasTick = isExact && fixed.length === 1 && enteredMinor === undefined;
+  const button = hasTick
+    ? { icon: 'checkmark', ...tapFor(fixed[0]) }
+    : { icon: 'add', label: text.t('month.enter', about), onPress: openEditor };
+
+  return (
+    <MonthRow
+      testID={isMissing ? 'month-missing' : 'month-to-come'}
+      category={category}
+      detail={detailOf(row, text)}
+      qualifier={!isExact && text.t(fixed.length > 0 ? 'month.forecast' : 'month.roughly')}
+      figure={text.money(restMinor)}
+      onPress={openEditor}
+      end={
+        <IconButton
+          {...button}
+          tone="good"
+          style={{ borderRadius: radius.round, backgroundColor: colors.goodTint }}
+        />
+      }
+    >
+      {fixed.length > 0 && !hasTick && <FixedChips row={row} tapFor={tapFor} />}
+      {isMissing && (
+        <Button
+          kind="plain"
+          small
+          label={text.t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
+          onPress={() => actions.markNoBill(category.id, period)}
+          style={styles.link}
+        />
+      )}
+    </MonthRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { maxWidth: '100%', paddingTop: space.xs },
+  link: { paddingHorizontal: 0, justifyContent: 'flex-start', alignItems: 'flex-start' },
+});
