@@ -13,6 +13,11 @@ export const MAX_IMPORT_ROWS = 50_000;
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNZIPPED_BYTES = 32 * MEGABYTE;
 export const MAX_BACKUP_BYTES = 64 * MEGABYTE;
+// Over all homes. A bill takes some 260 bytes of a backup, so these leave 6 MB for the rest.
+export const MAX_BILLS = 200_000;
+export const MAX_NOTE_BYTES = 8 * MEGABYTE;
+// A printed bill takes some 36 KB of memory, so 50,000 of them would need 1.8 GB.
+export const MAX_PDF_BILLS = 2000;
 
 /** Counts characters as SQLite does, so that an emoji is one and not two. */
 export const isLongerThan = (text, limit) =>

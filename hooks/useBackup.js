@@ -5,13 +5,14 @@ import { shareBackup } from '@/transfer/backup';
 import { useAction } from './useAction';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useRestore } from './useRestore';
+import { useSharing } from './useSharing';
 import { useToasts } from './useToasts';
 
 export function useBackup() {
   const database = useDatabase();
   const toasts = useToasts();
   const { t } = useText();
-  const backingUp = useAction('exportScreen.failed');
+  const backingUp = useSharing();
   const restoring = useAction('backupScreen.failed', { inPlace: true });
   const { stage, restore } = useRestore();
   useLeaveGuard({ isWriting: stage !== null });
@@ -25,9 +26,10 @@ export function useBackup() {
   return {
     isBackingUp: backingUp.busy,
     isRestoring: restoring.busy,
-    stage,
+    backUpStage: backingUp.stage,
+    restoreStage: stage,
     failure: restoring.failure,
-    backUp: () => backingUp.run(() => shareBackup(database)),
+    backUp: () => backingUp.share((onStage) => shareBackup(database, onStage)),
     restore: () => restoring.run(restoreAndTell),
   };
 }

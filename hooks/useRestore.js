@@ -4,7 +4,7 @@ import { useText } from '@/context/text';
 import { nextPaint } from '@/device/clock';
 import { confirm } from '@/device/confirm';
 import { pickFile } from '@/device/files';
-import { replaceEverything } from '@/storage/backups';
+import { restoreBackup } from '@/storage/backups';
 import { checkBackupSize, readBackup } from '@/transfer/backup';
 
 /** `stage` is null, `{ name: 'checking' }`, or `{ name: 'restoring', share }`. */
@@ -27,11 +27,11 @@ export function useRestore() {
   async function checkAndWrite(bytes, storeToFill) {
     setStage({ name: 'checking' });
     await nextPaint();
-    const { data, summary } = readBackup(bytes);
+    const backup = readBackup(bytes);
     setStage(null);
-    if (!(await isWanted(summary))) return false;
+    if (!(await isWanted(backup.summary))) return false;
     onProgress(0);
-    await (await storeToFill()).write(replaceEverything, data, onProgress);
+    await (await storeToFill()).write(restoreBackup, backup, onProgress);
     return true;
   }
 

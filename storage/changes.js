@@ -1,4 +1,5 @@
 // The one way that bills change. Adding, editing, deleting, undoing and importing all come here.
+import { checkCapacity } from './capacity';
 import { forgetHistories } from './histories';
 import { freezeBilledMonths, settleSnapshots } from './snapshots';
 
@@ -8,6 +9,7 @@ import { freezeBilledMonths, settleSnapshots } from './snapshots';
  */
 export async function changeBills(db, profileId, categoryIds, change) {
   await change();
+  await checkCapacity(db);
   await freezeBilledMonths(db, profileId);
   forgetHistories(db, categoryIds);
   await settleSnapshots(db, profileId);

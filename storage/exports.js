@@ -1,8 +1,11 @@
-// Reading all of a profile's bills, for an export or a backup.
-import { toPeriod } from '@/core/periods';
+// Reading a profile's bills for an export or a backup. A `year` of null means every year.
+import { FIRST_PERIOD, LAST_PERIOD, toPeriod } from '@/core/periods';
 import { bills } from './tables';
 
 const BILLS_PER_READ = 5000;
+
+const spanOf = (year) =>
+  year ? [toPeriod(year, 1), toPeriod(year, 12)] : [FIRST_PERIOD, LAST_PERIOD];
 
 // Packed as JSON, since every row that crosses from SQLite to JavaScript has a price.
 const NEXT_BATCH = `
@@ -10,15 +13,34 @@ const NEXT_BATCH = `
   FROM (SELECT * FROM bills WHERE profile_id = ? AND (period, id) > (?, ?) AND period <= ?
     ORDER BY period, id LIMIT ${BILLS_PER_READ})`;
 
-/** The bills of one year, or of every year when `year` is null, oldest first. */
-export async function readBillsForExport(db, profileId, year) {
-  const lastPeriod = toPeriod(year ?? 9999, 12);
-  const batches = [];
-  let after = { period: year ? toPeriod(year, 1) : '', id: '' };
+const TOTALS_IN_SPAN = `FROM monthly_totals
+  WHERE category_id IN (SELECT id FROM categories WHERE profile_id = ?) AND period BETWEEN ? AND ?`;
+
+/** Oldest first. `onRead` gets the number read so far. */
+export async function readBillsForExport(db, profileId, year, onRead) {
+  const [first, last] = spanOf(year);
+  const read = [];
+  let after = { period: first, id: '' };
   while (after) {
-    const { packed } = await db.first(NEXT_BATCH, profileId, after.period, after.id, lastPeriod);
-    batches.push(bills.unpack(packed));
-    after = batches.at(-1)[BILLS_PER_READ - 1];
+    const { packed } = await db.first(NEXT_BATCH, profileId, after.period, after.id, last);
+    const batch = bills.unpack(packed);
+    read.push(...batch);
+    onRead?.(read.length);
+    after = batch[BILLS_PER_READ - 1];
   }
-  return batches.flat();
+  return read;
 }
+
+export async function countBills(db, profileId, year) {
+  const query = `SELECT coalesce(sum(bill_count), 0) AS count ${TOTALS_IN_SPAN}`;
+  return (await db.first(query, profileId, ...spanOf(year))).count;
+}
+
+/** Each category's `amountMinor` and `billCount` in each month, oldest first. */
+export const readMonthlyTotals = (db, profileId, year) =>
+  db.all(
+    `SELECT period, category_id AS categoryId, total_minor AS amountMinor, bill_count AS billCount
+     ${TOTALS_IN_SPAN} ORDER BY period`,
+    profileId,
+    ...spanOf(year),
+  );

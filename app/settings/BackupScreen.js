@@ -6,14 +6,19 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { useBackup } from '@/hooks/useBackup';
+import { useLastBackup } from '@/hooks/useLastBackup';
 import { Stage } from './Stage';
 
 export function BackupScreen() {
   const { t } = useText();
   const backup = useBackup();
+  const lastBackup = useLastBackup();
   return (
     <Screen title={t('backupScreen.title')} back>
       <Card>
+        <Text variant="strong" testID="last-backup">
+          {lastBackup ?? ' '}
+        </Text>
         <Text variant="small">{t('backupScreen.backUpHint')}</Text>
         <Button
           icon="archive-outline"
@@ -21,6 +26,7 @@ export function BackupScreen() {
           busy={backup.isBackingUp}
           onPress={backup.backUp}
         />
+        <Stage stage={backup.backUpStage} />
       </Card>
       <Card>
         <Text variant="small">{t('backupScreen.restoreHint')}</Text>
@@ -31,7 +37,7 @@ export function BackupScreen() {
           busy={backup.isRestoring}
           onPress={backup.restore}
         />
-        <Stage stage={backup.stage} />
+        <Stage stage={backup.restoreStage} />
         <Notice kind="error" message={backup.failure} />
       </Card>
     </Screen>

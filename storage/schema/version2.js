@@ -1,5 +1,6 @@
 // From version 1 to 2: what the user knows about each bill, icons, due days and import's memory.
 import { categoryTo2, profilesTo2 } from '@/core/upgrades';
+import { CAPACITY } from './capacity';
 import { FROZEN_GUARDS, IN_CATEGORY, PERIOD } from './version1';
 
 const flag = (column) => `${column} INTEGER NOT NULL DEFAULT 0 CHECK (${column} IN (0, 1))`;
@@ -79,7 +80,7 @@ CREATE TABLE last_imports (
 ) STRICT;
 
 CREATE TABLE app_state (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL) STRICT;
-`;
+${CAPACITY}`;
 
 export async function toVersion2(db) {
   const profiles = await db.all('SELECT id, name, built_in_name AS builtInName FROM profiles');

@@ -1,4 +1,5 @@
 import { read } from 'xlsx';
+import { MAX_PDF_BILLS } from '@/core/limits';
 import { addBill } from '@/storage/bills';
 import { addProfile, updateProfile } from '@/storage/profiles';
 import { exported, householdWith } from './export.support';
@@ -7,7 +8,7 @@ const BILLS = [
   { period: '2026-01', category: 'Gas', amountMinor: 123456, note: 'a, b; "c"' },
   { period: '2025-12', category: '=1+1', amountMinor: 5, note: '@home' },
   { period: '2026-01', category: '<b>', amountMinor: 999999999, note: '<img src=x> &lt;' },
-  { period: '2026-02', category: 'Gas', amountMinor: 0 },
+  { period: '2026-02', category: 'Gas', amountMinor: 0, isOneOff: true },
 ];
 
 let home;
@@ -20,11 +21,11 @@ test('English CSV is oldest first, with formulas guarded', async () => {
     name: 'bills-home.csv',
     mimeType: 'text/csv',
     content: csvOf(
-      'Month,Category,Amount,Note',
-      "2025-12,'=1+1,0.05,'@home",
-      '2026-01,Gas,1234.56,"a, b; ""c"""',
-      '2026-01,<b>,9999999.99,<img src=x> &lt;',
-      '2026-02,Gas,0.00,',
+      'Month,Category,Amount,Note,One-off',
+      "2025-12,'=1+1,0.05,'@home,",
+      '2026-01,Gas,1234.56,"a, b; ""c""",',
+      '2026-01,<b>,9999999.99,<img src=x> &lt;,',
+      '2026-02,Gas,0.00,,Yes',
     ),
   });
 });
@@ -33,10 +34,10 @@ test('Turkish CSV of one year has semicolons, decimal commas and Turkish names',
   expect(await exported(home, 'csv', 'tr', 2026)).toMatchObject({
     name: 'faturalar-ev-2026.csv',
     content: csvOf(
-      'Ay;Kategori;Tutar;Not',
-      '2026-01;Doğalgaz;1234,56;"a, b; ""c"""',
-      '2026-01;<b>;9999999,99;"<img src=x> &lt;"',
-      '2026-02;Doğalgaz;0,00;',
+      'Ay;Kategori;Tutar;Not;Tek seferlik',
+      '2026-01;Doğalgaz;1234,56;"a, b; ""c""";',
+      '2026-01;<b>;9999999,99;"<img src=x> &lt;";',
+      '2026-02;Doğalgaz;0,00;;Evet',
     ),
   });
 });
@@ -49,7 +50,7 @@ test("a year's export has no later year's bills, and no other profile's", async 
     amountMinor: 1,
   });
   const { content } = await exported(home, 'csv', 'en', 2025);
-  expect(content.split('\r\n').slice(1)).toEqual(["2025-12,'=1+1,0.05,'@home"]);
+  expect(content.split('\r\n').slice(1)).toEqual(["2025-12,'=1+1,0.05,'@home,"]);
 });
 
 test('in XLSX, amounts are numbers and the rest is text', async () => {
@@ -57,11 +58,11 @@ test('in XLSX, amounts are numbers and the rest is text', async () => {
   const rows = read(content, { dense: true }).Sheets.Faturalar['!data'];
   expect(name).toBe('faturalar-ev.xlsx');
   expect(rows.map((row) => row.map(({ v }) => v))).toEqual([
-    ['Ay', 'Kategori', 'Tutar', 'Not'],
+    ['Ay', 'Kategori', 'Tutar', 'Not', 'Tek seferlik'],
     ['2025-12', '=1+1', 0.05, '@home'],
     ['2026-01', 'Doğalgaz', 1234.56, 'a, b; "c"'],
     ['2026-01', '<b>', 9999999.99, '<img src=x> &lt;'],
-    ['2026-02', 'Doğalgaz', 0],
+    ['2026-02', 'Doğalgaz', 0, undefined, 'Evet'],
   ]);
   expect(rows.flat().filter((cell) => cell.f)).toEqual([]);
 });
@@ -77,10 +78,33 @@ describe('the PDF', () => {
         'Total 4 $10,001,234.60',
         'December 2025 =1+1 $0.05 @home',
         'January 2026 Total $10,001,234.55',
+        'February 2026 Gas $0.00 One-off',
         '2025 Total $0.05',
         '2026 Total $10,001,234.55',
       ]),
     );
+  });
+
+  test('puts the costliest category first', async () => {
+    expect(linesOf((await exported(home, 'pdf')).html).slice(1, 4)).toEqual([
+      '&lt;b&gt; 1 $9,999,999.99',
+      'Gas 2 $1,234.56',
+      '=1+1 1 $0.05',
+    ]);
+  });
+
+  test('gives monthly totals once there is one bill more than it lists', async () => {
+    const busy = await householdWith(Array(MAX_PDF_BILLS).fill({ ...BILLS[0], amountMinor: 100 }));
+    expect((await exported(busy, 'pdf')).html.match(/<td>Gas/g)).toHaveLength(1 + MAX_PDF_BILLS);
+
+    await busy.add('Water', '2025-12', 5);
+    expect(linesOf((await exported(busy, 'pdf')).html)).toEqual([
+      ...['Category Number of bills Amount', 'Gas 2,000 $2,000.00', 'Water 1 $0.05'],
+      'Total 2,001 $2,000.05',
+      ...['Month Number of bills Amount', 'December 2025 1 $0.05', 'Total 1 $0.05'],
+      ...['Month Number of bills Amount', 'January 2026 2,000 $2,000.00', 'Total 2,000 $2,000.00'],
+    ]);
+    expect((await exported(busy, 'pdf', 'en', 2025)).html).toContain('<td>Water</td><td>$0.05');
   });
 
   test("follows the language and the profile's currency", async () => {

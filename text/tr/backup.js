@@ -26,6 +26,14 @@ export const backup = {
   tooManyCategories: `${DAMAGED} bir profil {{limit}} kategori sınırını aşıyor.`,
   tooLargeToWrite:
     'Yedek alınmadı: {{limit}} MB sınırını aşacağı için geri yüklenemezdi. Faturalarınızı dışa aktarın ya da artık kullanmadığınız bir profili silin.',
+  onlySample: 'Yedeklenecek bir şey yok: örnek ev yedeklere alınmaz.',
   unwritable:
     'Yedek alınmadı: kayıtlarınızdan biri bu yedekten geri yüklenemezdi. Bir kopya saklamak için faturalarınızı dışa aktarın.',
+};
+
+export const capacity = {
+  bills:
+    'Her zaman yedek alınabilmesi için uygulama toplam en fazla {{limit, number}} fatura tutar. Bazılarını ya da artık kullanmadığınız bir evi silin.',
+  notes:
+    'Her zaman yedek alınabilmesi için uygulama toplam en fazla {{limit}} MB not tutar. Not eklemeyin ya da bazı notları kısaltın.',
 };

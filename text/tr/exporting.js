@@ -3,6 +3,8 @@ export const exporting = {
   title: 'Faturalar: {{profile}}',
   byCategory: 'Kategori toplamları',
   billCount: 'Fatura sayısı',
+  oneOff: 'Tek seferlik',
+  yes: 'Evet',
   empty: 'Dışa aktarılacak fatura yok. Başka bir yıl seçin ya da önce fatura ekleyin.',
 };
 
@@ -11,6 +13,10 @@ export const exportScreen = {
   format: 'Biçim',
   range: 'Dönem',
   allYears: 'Tüm faturalar',
+  count_one: '1 fatura dışa aktarılacak.',
+  count_other: '{{count, number}} fatura dışa aktarılacak.',
+  totalsOnly:
+    'Fatura sayısı {{limit, number}} sınırını aştığı için PDF, tek tek faturalar yerine aylık toplamları verir. Tüm faturalar için daha kısa bir aralık, CSV ya da XLSX seçin.',
   run: 'Oluştur ve paylaş',
   empty: 'Henüz dışa aktarılacak fatura yok',
   failed: 'Dosya oluşturulamadı. Tekrar deneyin.',

@@ -4,6 +4,7 @@ import { MAX_BACKUP_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
 import { checkRelations } from './relations';
 import { checkedShape } from './shapes';
+import { checkStructure } from './structure';
 import { SCHEMA_VERSION, upgraded } from './upgrades';
 
 const FORMAT = 'bill-forecaster-backup';
@@ -55,6 +56,7 @@ export function writeBackup(data, createdAt) {
 /** Checks the whole file. `data` is for `replaceEverything`, and `summary` counts its records. */
 export function readBackup(bytes) {
   checkBackupSize(bytes.length);
+  checkStructure(bytes);
   const { createdAt, data } = checkedContents(parse(bytes));
   const counts = Object.entries(data).map(([list, records]) => [list, records.length]);
   return { data, summary: { createdAt, ...Object.fromEntries(counts) } };

@@ -15,11 +15,13 @@ const textCell = (value) => guardText(value.replaceAll('\ufffd', '?'));
 
 export function billsAsCsv(rows, text) {
   const { csvDelimiter: delimiter, decimalMark } = LANGUAGE[text.language];
-  const data = rows.map(({ period, category, amountMinor, note }) => [
+  const yes = text.t('exporting.yes');
+  const data = rows.map(({ period, category, amountMinor, note, isOneOff }) => [
     period,
     textCell(category),
     plainAmount(amountMinor, decimalMark),
     textCell(note ?? ''),
+    isOneOff ? yes : '',
   ]);
   return BYTE_ORDER_MARK + Papa.unparse([columnHeaders(text), ...data], { delimiter });
 }

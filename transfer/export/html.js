@@ -1,7 +1,7 @@
-// Bills as a page to print: the total of each category, then each year's bills month by month.
+// Bills as a page to print: the total of each category, then each year's bills or monthly totals.
 import { sum } from '@/core/exact';
 import { yearOf } from '@/core/periods';
-import { columnHeaders } from './columns';
+import { billHeaders } from './columns';
 import { REPORT_STYLE } from './reportStyle';
 
 // The time that Chromium takes to split a table into pages grows faster than the table does.
@@ -40,38 +40,62 @@ function groupBy(rows, keyOf) {
   return [...groups];
 }
 
-function categoryTotals(rows, text) {
-  const line = (label, bills) => [label, text.number(bills.length), text.money(totalOf(bills))];
-  const lines = groupBy(rows, (row) => row.category)
-    .sort(([, a], [, b]) => totalOf(b) - totalOf(a))
-    .map(([category, bills]) => plainRow(line(category, bills)));
-  const headers = ['common.category', 'exporting.billCount', 'common.amount'].map((key) =>
-    text.t(key),
-  );
-  const totals = line(text.t('common.total'), rows);
-  return table('categories', headers, [...lines, boldRow('total', totals)]);
+// A row is one bill, or else a month's total of `billCount` bills.
+const countOf = (rows) => sum(rows.map((row) => row.billCount ?? 1));
+
+const summaryLine = (label, rows, text) => [
+  label,
+  text.number(countOf(rows)),
+  text.money(totalOf(rows)),
+];
+
+/** A line for each `[label, rows]` group, and their total. */
+function summaryTable(subject, groups, text) {
+  const headers = [subject, 'exporting.billCount', 'common.amount'].map((key) => text.t(key));
+  const all = groups.flatMap(([, rows]) => rows);
+  return table('summary', headers, [
+    ...groups.map(([label, rows]) => plainRow(summaryLine(label, rows, text))),
+    boldRow('total', summaryLine(text.t('common.total'), all, text)),
+  ]);
 }
+
+function categoryTotals(rows, text) {
+  const groups = groupBy(rows, (row) => row.category);
+  return summaryTable(
+    'common.category',
+    groups.sort(([, a], [, b]) => totalOf(b) - totalOf(a)),
+    text,
+  );
+}
+
+const monthlyTotals = (year, rows, text) =>
+  summaryTable(
+    'common.month',
+    groupBy(rows, (row) => text.period(row.period)),
+    text,
+  );
 
 function monthLines([period, bills], text) {
   const month = text.period(period);
-  const lines = bills.map(({ category, amountMinor, note }) =>
-    plainRow([month, category, text.money(amountMinor), note ?? '']),
-  );
+  const lines = bills.map(({ category, amountMinor, note, isOneOff }) => {
+    const remarks = [isOneOff && text.t('exporting.oneOff'), note].filter(Boolean);
+    return plainRow([month, category, text.money(amountMinor), remarks.join(' · ')]);
+  });
   const totals = [month, text.t('common.total'), text.money(totalOf(bills)), ''];
   return [...lines, boldRow('subtotal', totals)];
 }
 
-function yearTable([year, bills], text) {
+function singleBills(year, bills, text) {
   const lines = groupBy(bills, (bill) => bill.period).flatMap((month) => monthLines(month, text));
   const totals = [String(year), text.t('common.total'), text.money(totalOf(bills)), ''];
-  lines.push(boldRow('total', totals));
-  return element('h2', String(year)) + table('bills', columnHeaders(text), lines);
+  return table('bills', billHeaders(text), [...lines, boldRow('total', totals)]);
 }
 
-/** `rows` hold at least one bill, oldest first. */
-export function billsAsHtml({ profileName, rows }, text) {
+/** There is at least one row, oldest first. */
+export function billsAsHtml({ profileName, rows, isTotalsOnly }, text) {
   const title = text.t('exporting.title', { profile: profileName });
   const span = new Set([rows[0], rows.at(-1)].map(({ period }) => text.period(period)));
+  const yearTable = isTotalsOnly ? monthlyTotals : singleBills;
   return [
     `<!DOCTYPE html><html lang="${text.language}"><head><meta charset="utf-8">`,
     `${element('title', title)}<style>${REPORT_STYLE}</style></head><body>`,
@@ -79,7 +103,9 @@ export function billsAsHtml({ profileName, rows }, text) {
     element('p', `${[...span].join(' – ')} · ${text.t('common.appName')}`),
     element('h2', text.t('exporting.byCategory')),
     categoryTotals(rows, text),
-    ...groupBy(rows, (row) => yearOf(row.period)).map((year) => yearTable(year, text)),
+    ...groupBy(rows, (row) => yearOf(row.period)).map(
+      ([year, ofYear]) => element('h2', String(year)) + yearTable(year, ofYear, text),
+    ),
     '</body></html>',
   ].join('\n');
 }

@@ -1,10 +1,11 @@
 // Exports a profile's bills as a file, and hands it to the device.
+import { MAX_PDF_BILLS } from '@/core/limits';
 import { unaccented } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { sharePdf } from '@/device/printing';
 import { readCategories } from '@/storage/categories';
-import { readBillsForExport } from '@/storage/exports';
+import { countBills, readBillsForExport, readMonthlyTotals } from '@/storage/exports';
 import { billsAsCsv } from './csv';
 import { billsAsHtml } from './html';
 import { billsAsXlsx } from './xlsx';
@@ -21,17 +22,23 @@ const SHARE_AS = {
 
 export const EXPORT_FORMATS = Object.keys(SHARE_AS);
 
-/** Rows of `{ period, category, amountMinor, note }`, which is also what an import gives. */
-async function readRows(db, profileId, year, text) {
-  const categories = await readCategories(db, profileId);
+export const givesTotalsOnly = (format, billCount) => format === 'pdf' && billCount > MAX_PDF_BILLS;
+
+/** `rows` are bills, or monthly totals with `isTotalsOnly`, each with its `category`'s name. */
+async function readReport(db, { profile, format, year }, text, onStage) {
+  const billCount = await countBills(db, profile.id, year);
+  if (billCount === 0) throw new Refusal('exporting.empty');
+
+  const isTotalsOnly = givesTotalsOnly(format, billCount);
+  const onRead = (count) => onStage?.({ name: 'reading', share: count / billCount });
+  const rows = await (isTotalsOnly
+    ? readMonthlyTotals(db, profile.id, year)
+    : readBillsForExport(db, profile.id, year, onRead));
+
+  const categories = await readCategories(db, profile.id);
   const names = new Map(categories.map((category) => [category.id, text.name(category)]));
-  const bills = await readBillsForExport(db, profileId, year);
-  return bills.map(({ period, categoryId, amountMinor, note }) => ({
-    period,
-    category: names.get(categoryId),
-    amountMinor,
-    note,
-  }));
+  for (const row of rows) row.category = names.get(row.categoryId);
+  return { profileName: text.name(profile), rows, isTotalsOnly };
 }
 
 // Plain letters and digits only: a profile's name may hold a slash, or what a receiver rejects.
@@ -40,12 +47,10 @@ const fileStem = (words) =>
     .match(/[a-z\d]+/g)
     .join('-');
 
-/** `year` is null for every year. */
-export async function exportBills(store, { profile, format, year }, text) {
-  const rows = await store.read(readRows, profile.id, year, text);
-  if (rows.length === 0) throw new Refusal('exporting.empty');
-
-  const profileName = text.name(profile);
-  const name = `${fileStem([text.t('exporting.bills'), profileName, year])}.${format}`;
-  await SHARE_AS[format](name, { profileName, rows }, text);
+/** `year` is null for every year. `onStage` is as for `shareBackup`. */
+export async function exportBills(store, { profile, format, year }, text, onStage) {
+  const report = await store.read(readReport, { profile, format, year }, text, onStage);
+  const name = `${fileStem([text.t('exporting.bills'), report.profileName, year])}.${format}`;
+  await onStage?.({ name: 'writing' });
+  await SHARE_AS[format](name, report, text);
 }

@@ -13,7 +13,7 @@ export const REPORT_STYLE = `
   .headers th { border-bottom: 1.5pt solid #27592d; color: #27592d; }
   .subtotal th { padding-bottom: 6pt; border-bottom: 0.5pt solid #bbb; }
   .total th { border-top: 1pt solid #27592d; color: #27592d; }
-  tr > :nth-child(3), .categories tr > :nth-child(2) { text-align: right; }
+  tr > :nth-child(3), .summary tr > :nth-child(2) { text-align: right; }
   .bills th:nth-child(1) { width: 21%; }
   .bills th:nth-child(2) { width: 20%; }
   .bills th:nth-child(3) { width: 21%; }
