@@ -25,7 +25,6 @@ export const backup = {
   tooManyCategories: `${DAMAGED} a profile has more than {{limit}} categories.`,
   tooLargeToWrite:
     'No backup was made: it would be over {{limit}} MB, too large to restore. Export your bills, or delete a profile that you no longer need.',
-  onlySample: 'There is nothing to back up: the sample home is left out of backups.',
   unwritable:
     'No backup was made: one of your records could not have been restored from it. Export your bills to keep a copy.',
 };

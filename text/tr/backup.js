@@ -26,7 +26,6 @@ export const backup = {
   tooManyCategories: `${DAMAGED} bir profil {{limit}} kategori sınırını aşıyor.`,
   tooLargeToWrite:
     'Yedek alınmadı: {{limit}} MB sınırını aşacağı için geri yüklenemezdi. Faturalarınızı dışa aktarın ya da artık kullanmadığınız bir profili silin.',
-  onlySample: 'Yedeklenecek bir şey yok: örnek ev yedeklere alınmaz.',
   unwritable:
     'Yedek alınmadı: kayıtlarınızdan biri bu yedekten geri yüklenemezdi. Bir kopya saklamak için faturalarınızı dışa aktarın.',
 };

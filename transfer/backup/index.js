@@ -1,6 +1,5 @@
 // Backup and restore: every profile's data as one JSON file.
 import { lightFormat } from 'date-fns/lightFormat';
-import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { logError } from '@/device/log';
 import { noteBackup, readEverything } from '@/storage/backups';
@@ -14,7 +13,6 @@ export async function shareBackup(store, onStage) {
     await readEverything(db, (share) => onStage?.({ name: 'reading', share })),
     db.timestamp,
   ]);
-  if (data.profiles.length === 0) throw new Refusal('backup.onlySample');
 
   await onStage?.({ name: 'writing' });
   await shareFile({
