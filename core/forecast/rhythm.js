@@ -1,5 +1,5 @@
 // The rhythm that a category's own bills show, such as every third month.
-import { ALL_MONTHS, ordinal } from '../periods';
+import { ALL_MONTHS, monthsBetween, ordinal, periodsFrom } from '../periods';
 import { rememberedPer } from '../remember';
 import { fullHistory, regularHistory } from './history';
 import { sinceFreshStart } from './knowledge';
@@ -102,6 +102,19 @@ function rhythmOf(history) {
   };
 }
 
+export const holdsForMost = (periods, holds) => 2 * periods.filter(holds).length > periods.length;
+
+/** Whether `hasBills` holds for most of the months that a rhythm's bills skip. */
+export function fillsMostGaps({ periods }, hasBills) {
+  const span = periodsFrom(periods[0], monthsBetween(periods[0], periods.at(-1)));
+  return holdsForMost(
+    span.filter((period) => !periods.includes(period)),
+    hasBills,
+  );
+}
+
+const strengthOf = (rhythm) => (rhythm ? (rhythm.isHint ? 1 : rhythm.periods.length) : 0);
+
 /**
  * `{ months, isHint, periods }`, with the billed months that show it, or null for a monthly or
  * irregular bill. A one-off can be an extra bill or stand in for the usual one, so both are tried.
@@ -111,6 +124,8 @@ export const observedRhythm = rememberedPer((category) => {
     sinceFreshStart(historyOf(category), category.freshStart),
   );
   const rhythm = rhythmOf(regular);
-  if ((rhythm && !rhythm.isHint) || regular.length === full.length) return rhythm;
-  return rhythmOf(full) ?? rhythm;
+  if (regular.length === full.length) return rhythm;
+  const withOneOffs = rhythmOf(full);
+  const isMadeByMarks = rhythm && fillsMostGaps(rhythm, (period) => period in category.actuals);
+  return isMadeByMarks || strengthOf(withOneOffs) > strengthOf(rhythm) ? withOneOffs : rhythm;
 });

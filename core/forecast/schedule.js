@@ -4,7 +4,7 @@ import { addMonths, ALL_MONTHS, laterOf, monthOf, monthsBetween, periodsFrom } f
 import { answering, answerKey, lastAnswered, wasAnswered } from './answers';
 import { targetPeriod } from './forecast';
 import { fullHistory } from './history';
-import { observedRhythm } from './rhythm';
+import { fillsMostGaps, holdsForMost, observedRhythm } from './rhythm';
 
 export const SILENT_MONTHS_TO_STOP = 13;
 
@@ -43,15 +43,8 @@ export const isDue = ({ months, isStopped }, period) =>
 export const nextDuePeriod = (schedule, period) =>
   periodsFrom(period, 12).find((candidate) => isDue(schedule, candidate));
 
-// A gap in which other bills were entered is the bill's own, and not the user's absence.
-const isOwnGap = (skipped, { hasBills }) => 2 * skipped.filter(hasBills).length > skipped.length;
-
-/** Whether a rhythm has bills enough, and other bills in most of the months that it skips. */
-export function isProven({ periods, isHint }, calendar) {
-  const span = periodsFrom(periods[0], monthsBetween(periods[0], periods.at(-1)));
-  const skipped = span.filter((period) => !periods.includes(period));
-  return !isHint && isOwnGap(skipped, calendar);
-}
+/** A gap in which other bills were entered is the bill's own, and not the user's absence. */
+export const isProven = (rhythm, { hasBills }) => !rhythm.isHint && fillsMostGaps(rhythm, hasBills);
 
 /** The last month in which the bill is known to have run: its latest bill, or the user's word. */
 export const lastKnownRunning = (category) =>
@@ -65,7 +58,7 @@ function hasProvablyStopped(category, calendar) {
   if (wasAnswered(category, 'stopped') || !isLongSilent(category, calendar)) return false;
   const firstSilent = addMonths(lastKnownRunning(category), 1);
   return [firstSilent, addMonths(calendar.currentPeriod, -SILENT_MONTHS_TO_STOP)].some((first) =>
-    isOwnGap(periodsFrom(first, SILENT_MONTHS_TO_STOP), calendar),
+    holdsForMost(periodsFrom(first, SILENT_MONTHS_TO_STOP), calendar.hasBills),
   );
 }
 

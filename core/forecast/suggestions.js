@@ -66,31 +66,31 @@ const FROM_AMOUNTS = [
   suggestYearlyRise,
 ];
 
-// Each is asked as if the earlier ones had been accepted, so that accepting all raises no more.
+/** Asks each as if the earlier ones had been accepted, so that accepting all raises no more. */
+function inTurn(category, nextFor) {
+  const suggestions = [];
+  let soFar = category;
+  for (let next = nextFor(soFar); next; next = nextFor(soFar)) {
+    suggestions.push(next);
+    soFar = answered(soFar, next);
+  }
+  return { suggestions, accepted: soFar };
+}
+
 const suggestFromAmounts = rememberedPer(
-  (category, schedule, calendar) => {
-    const suggestions = [];
-    let soFar = category;
-    for (const suggest of FROM_AMOUNTS) {
-      for (let next; (next = suggest(soFar, schedule, calendar)); soFar = answered(soFar, next)) {
-        suggestions.push(next);
-      }
-    }
-    return suggestions;
-  },
+  (category, schedule, calendar) =>
+    inTurn(category, (soFar) =>
+      FROM_AMOUNTS.reduce((found, suggest) => found ?? suggest(soFar, schedule, calendar), null),
+    ).suggestions,
   ({ months }, { target }) => `${months} ${target}`,
 );
 
 /** @returns {Suggestion[]} */
 export function suggestionsFor(category, calendar) {
-  const suggestions = [];
-  let soFar = category;
-  let schedule = scheduleOf(category, calendar);
-  for (let next; (next = suggestSchedule(soFar, schedule, calendar));) {
-    suggestions.push(next);
-    soFar = answered(soFar, next);
-    schedule = scheduleOf(soFar, calendar);
-  }
+  const { suggestions, accepted } = inTurn(category, (soFar) =>
+    suggestSchedule(soFar, scheduleOf(soFar, calendar), calendar),
+  );
+  const schedule = scheduleOf(accepted, calendar);
   // If it has probably stopped, nothing else about it is worth asking.
   const worthAsking = schedule.isStopped
     ? suggestions.slice(-1)

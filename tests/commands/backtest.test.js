@@ -28,3 +28,9 @@ test.concurrent('the table has a row for each category', async () => {
   expect(stdout).toMatch(/bills\.csv +Dues +2 +45\.0% +25\.0% +25\.0% +41\.7% +0\.0% +50\.0%/);
   expect(stdout).toMatch(/bills\.csv +Water +0 +- +-/);
 });
+
+test.concurrent('the year’s total is scored where twelve months followed', async () => {
+  const rows = periodsFrom('2024-01', 27).map((period, at) => `${period},${at < 15 ? 100 : 125}`);
+  const [dues] = jsonOf(await runOn('backtest', csv('Month,Dues', ...rows), ['--json']));
+  expect(dues).toMatchObject({ years: 1, yearErrorPct: { standard: 20, adaptive: 20 } });
+});

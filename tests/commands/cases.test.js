@@ -21,11 +21,17 @@ const periods = [...new Set(forecastCases.map(({ forecast }) => forecast.period)
 test.concurrent.each(periods)('every forecast case for %s', async (period) => {
   const cases = forecastCases
     .filter(({ forecast }) => forecast.period === period)
-    .map((each, at) => ({ ...each, name: `Case ${at}`, explanation: expect.stringMatching(/\d/) }));
+    .map((each, at) => ({
+      ...each,
+      name: `Case ${at}`,
+      explanation: expect.stringMatching(/\d/),
+      isDue: true,
+      suggestions: expect.any(Array),
+    }));
   const rows = cases.flatMap(({ name, actuals }) =>
     Object.entries(actuals).map(([month, minor]) => `${month},${name},${(minor / 100).toFixed(2)}`),
   );
-  const args = ['--json', '--today', `${addMonths(period, -1)}-15`];
+  const args = ['--json', '--every-month', '--today', `${addMonths(period, -1)}-15`];
   const output = jsonOf(await runOn('forecast', csv('Month,Category,Amount', ...rows), args));
   expect(output.categories).toEqual(cases);
 });

@@ -13,8 +13,8 @@ const PROGRAM = `
 
   const results = JSON.parse(readFileSync(0)).map(([category, wallClock]) => {
     const today = periodOfDate(new Date(wallClock));
-    const { total, entries: [{ outlook }] } = forecastHousehold([category], today);
-    return [total, outlook.projection, explainForecast(outlook.forecast, textFor('en'), today)];
+    const { total, entries: [entry] } = forecastHousehold([category], today);
+    return [total, entry.outlook.projection, explainForecast(entry, textFor('en'), today)];
   });
   console.log(JSON.stringify({ offset: new Date(2027, 0).getTimezoneOffset(), results }));`;
 

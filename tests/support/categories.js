@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { sumsOfBills, toHistory } from '@/core/forecast/history';
 import { forecastHousehold } from '@/core/forecast/household';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
-import { addMonths, periodsFrom } from '@/core/periods';
+import { addMonths, ALL_MONTHS, periodsFrom } from '@/core/periods';
 import { DEFAULT_SETTINGS } from '@/core/records';
 
 /** A category as the engine reads it, with these bills. */
@@ -40,3 +40,38 @@ export const anyActuals = fc
   .array(fc.option(amount, { freq: 8 }), { minLength: 1, maxLength: 60, size: 'max' })
   .map((amounts) => monthsFrom(addMonths('2027-01', -amounts.length), amounts))
   .filter((actuals) => Object.keys(actuals).length > 0);
+
+const anyPeriod = fc.nat(40).map((step) => addMonths('2024-06', step));
+
+const anyPriceChange = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      period: anyPeriod,
+      basisPoints: fc.integer({ min: -9900, max: 20_000 }),
+    }),
+  },
+  { weight: 1, arbitrary: fc.record({ period: anyPeriod, amountMinor: amount }) },
+);
+
+/** Any forecast settings that a running bill can have. */
+export const anySettings = fc.record({
+  billingMonths: fc.option(fc.subarray(ALL_MONTHS, { minLength: 1 }), { freq: 2 }),
+  method: fc.constantFrom('standard', 'adaptive'),
+  heatsHome: fc.boolean(),
+  freshStart: fc.option(anyPeriod, { freq: 2 }),
+  priceChanges: fc
+    .uniqueArray(anyPriceChange, { selector: ({ period }) => period, maxLength: 2 })
+    .map((changes) => changes.sort((a, b) => a.period.localeCompare(b.period))),
+});
+
+/** Bills as `anyActuals` has them, with some months' bills split in two or marked as one-offs. */
+export const anyBills = fc
+  .tuple(anyActuals, fc.array(fc.noBias(fc.nat(11)), { minLength: 60, maxLength: 60 }))
+  .map(([actuals, dice]) =>
+    toHistory(actuals).flatMap((bill, at) => {
+      const roll = dice[at];
+      const first = { ...bill, isOneOff: roll < 2 };
+      return roll % 4 === 1 ? [first, { ...bill, amountMinor: 999, isOneOff: false }] : first;
+    }),
+  );

@@ -1,104 +1,99 @@
 import fc from 'fast-check';
-import { outlookFor } from '@/core/forecast/outlook';
+import { toHistory } from '@/core/forecast/history';
+import { forecastHousehold } from '@/core/forecast/household';
 import { LANGUAGES } from '@/core/languages';
-import { addMonths } from '@/core/periods';
+import { addMonths, periodsFrom } from '@/core/periods';
 import { textFor } from '@/text';
 import { explainForecast } from '@/text/explanation';
-import { explainConfidence, explainRange, suggestionSentence } from '@/text/trust';
+import { answerLabel, rhythmText, suggestionSentence } from '@/text/suggestions';
+import { explainConfidence, explainRange, rangeSentence } from '@/text/trust';
 import cases from '../cases/forecast.json';
-import { anyActuals, categoryWith } from '../support/categories';
+import {
+  anyBills,
+  anySettings,
+  categoryOf,
+  categoryWith,
+  entryFor,
+  monthsFrom,
+} from '../support/categories';
+import { amountsIn, figuresOf, readForecast, rounded } from './calculator';
 
-// A reader with a calculator: everything below works from the printed text alone.
-const amountsIn = (printed) =>
-  printed.match(/\d[\d.,]*[.,]\d\d(?!\d)/g).map((each) => BigInt(each.replace(/\D/g, '')));
-const figuresOf = (lines) =>
-  lines.filter((line) => line.value).map((line) => amountsIn(line.value));
-const formulaOf = (lines) => lines.find((line) => line.formula)?.formula;
-const total = (amounts) => amounts.reduce((a, b) => a + b);
-const rounded = (top, bottom) => (2n * top + bottom) / (2n * bottom);
-const middleOf = (values, compare = (a, b) => Number(a - b)) =>
-  [...values].sort(compare)[(values.length - 1) >> 1];
-
-function readBaseline(lines) {
-  const amounts = figuresOf(lines).flat();
-  if (amounts.length === 1) return amounts[0];
-  const weights = lines.filter((line) => line.value).map((line) => BigInt(line.label.at(-1)));
-  const baseline = rounded(
-    total(amounts.map((amount, at) => amount * weights[at])),
-    total(weights),
+const risingBills = fc
+  .tuple(fc.integer({ min: 14, max: 30 }), fc.integer({ min: 102, max: 108 }))
+  .map(([count, pct]) =>
+    periodsFrom(addMonths('2027-01', -count), count).map((period, at) => ({
+      period,
+      amountMinor: Math.round((10_000 + (at % 3) * 700) * (pct / 100) ** at),
+    })),
   );
-  expect(amountsIn(formulaOf(lines))).toEqual([...amounts, baseline]);
-  return baseline;
-}
 
-function readTrend(lines) {
-  if (!formulaOf(lines)) return [100n];
-  const amounts = figuresOf(lines).flat();
-  const [now, before] = [total(amounts.slice(0, 3)), total(amounts.slice(4, 7))];
-  expect([amounts[3], amounts[7]]).toEqual([now, before]);
-  if (now * 10n > before * 12n) return [120n];
-  return now * 10n < before * 8n ? [80n] : [now, before];
-}
+const steadyBills = fc
+  .array(fc.constantFrom(4999, 4999, 4999, 5020, 8999), { minLength: 2, maxLength: 9 })
+  .map((amounts) => toHistory(monthsFrom('2026-04', amounts)));
 
-function readRecent(lines, standard) {
-  const figures = figuresOf(lines);
-  const [shownStandard, latest, shownStepped] = figures.slice(-4).flat();
-  const steps = figures.slice(0, -4);
-  const [to, from] =
-    steps.length > 0 ? middleOf(steps, (a, b) => Number(a[0] * b[1] - b[0] * a[1])) : [1n, 1n];
-  const stepped = rounded(latest * to, from);
-  expect([shownStandard, shownStepped]).toEqual([standard, stepped]);
-  return middleOf([standard, latest, stepped]);
-}
+const anyEntry = fc
+  .tuple(
+    fc.oneof(anyBills, anyBills, risingBills, steadyBills),
+    anySettings,
+    fc.constantFrom(0, 0, 1, 5, 13),
+  )
+  .map(([bills, settings, wait]) =>
+    entryFor(categoryOf(bills, settings), addMonths('2027-01', wait)),
+  )
+  .filter(({ outlook }) => outlook.forecast !== null);
 
 describe.each(LANGUAGES)('in %s', (language) => {
   const text = textFor(language);
-  const anyOutlook = fc
-    .tuple(anyActuals, fc.boolean(), fc.nat(13))
-    .map(([actuals, followsRecent, wait]) =>
-      outlookFor(categoryWith(actuals, { followsRecent }), addMonths('2027-01', wait)),
-    );
 
-  test('the figures that the working shows reproduce the forecast', () => {
+  test('the figures that the working shows reproduce the forecast, by either method', () => {
+    const seen = new Set();
     fc.assert(
-      fc.property(anyOutlook, ({ forecast }) => {
-        const { summary, steps } = explainForecast(forecast, text, '2026-12');
+      fc.property(anyEntry, (entry) => {
+        const { steps } = explainForecast(entry, text, '2026-12');
+        for (const { key } of steps) seen.add(key);
         const lines = Object.fromEntries(steps.map((step) => [step.key, step.lines]));
-        const baseline = readBaseline(lines.baseline);
-        const factor = readTrend(lines.trend);
-        const standard = rounded(baseline * factor[0], factor[1] ?? 100n);
-        expect(amountsIn(formulaOf(lines.result))).toEqual([baseline, ...factor, standard]);
-        expect(Number(lines.recent ? readRecent(lines.recent, standard) : standard)).toBe(
-          forecast.forecastMinor,
-        );
-        expect(amountsIn(summary)).toContain(baseline);
+        expect(Number(readForecast(lines))).toBe(entry.outlook.forecast.forecastMinor);
       }),
-      { numRuns: 400 },
+      { numRuns: 600 },
+    );
+    expect([...seen].sort().join(' ')).toBe(
+      'baseline blend change price recent repeat repricing result rise seasons share steady trend year',
     );
   });
 
   test('the figures shown reproduce the likely range', () => {
     fc.assert(
-      fc.property(anyOutlook, ({ forecast, range }) => {
-        fc.pre(range !== null && range.lowMinor < range.highMinor);
-        const [amount, miss, of, low, high] = amountsIn(
-          formulaOf(explainRange(range, forecast.forecastMinor, text)),
+      fc.property(anyEntry, ({ outlook }) => {
+        const { range } = outlook;
+        fc.pre(range !== null && range.lowMinor < range.highMinor && range.highMinor < 2 ** 53);
+        const lines = explainRange(outlook, text);
+        const [smaller, larger] = figuresOf(lines)
+          .flat()
+          .sort((a, b) => Number(a - b));
+        const amount = BigInt(outlook.forecast.forecastMinor);
+        expect(lines.filter((line) => line.formula).map((line) => amountsIn(line.formula))).toEqual(
+          [
+            [amount, smaller, larger, rounded(amount * smaller, larger)],
+            [amount, larger, smaller, rounded(amount * larger, smaller)],
+          ],
         );
-        expect([low, high]).toEqual([
-          miss > of ? 0n : rounded(amount * (of - miss), of),
-          rounded(amount * (of + miss), of),
-        ]);
       }),
     );
   });
 
   test('no sentence is left unfilled', () => {
     fc.assert(
-      fc.property(anyOutlook, ({ forecast, range }) => {
+      fc.property(anyEntry, (entry) => {
+        const { category, outlook } = entry;
+        const { questions } = forecastHousehold([{ ...category, name: 'Gas' }], '2027-02');
         const all = [
-          explainForecast(forecast, text, '2026-12'),
-          explainConfidence(forecast.working.confidence, text),
-          explainRange(range, forecast.forecastMinor, text),
+          explainForecast(entry, text, '2026-12'),
+          explainConfidence(outlook.forecast.working.confidence, text),
+          explainRange(outlook, text),
+          questions.map((each) => [
+            suggestionSentence(each, text),
+            Object.keys(each.options).map((answer) => answerLabel(each, answer, text)),
+          ]),
         ];
         expect(JSON.stringify(all)).not.toMatch(/\{\{|undefined|NaN|null|"[a-z]+\.[a-z]/);
       }),
@@ -107,15 +102,15 @@ describe.each(LANGUAGES)('in %s', (language) => {
   });
 });
 
-function forecastOf(name) {
+function entryOf(name) {
   const { actuals, forecast } = cases.find((each) => each.name === name);
-  return outlookFor(categoryWith(actuals), forecast.period).forecast;
+  return entryFor(categoryWith(actuals), forecast.period);
 }
 
-function explain(name, language = 'en') {
-  const forecast = forecastOf(name);
-  return explainForecast(forecast, textFor(language), addMonths(forecast.period, -1));
-}
+const forecastOf = (name) => entryOf(name).outlook.forecast;
+
+const explain = (name, language = 'en') =>
+  explainForecast(entryOf(name), textFor(language), addMonths(forecastOf(name).period, -1));
 
 test('the first sentence has the baseline, the trend and the history', () => {
   expect(explain('spec check 3').summary).toBe(
@@ -150,15 +145,53 @@ test('confidence shows its inputs, and the limit of 40 only where it applies', (
   expect(shown('two months weigh 3 and 2')).toContain('limited to 40');
 });
 
-test('a suggestion gives its evidence in the household’s own figures', () => {
-  const suggestion = {
-    kind: 'recent',
-    count: 12,
-    billedMinor: 1000,
-    recentMiss: 40,
-    standardMiss: 190,
-  };
-  expect(suggestionSentence(suggestion, textFor('en'))).toBe(
-    'Over your last 12 bills, following recent bills would have missed by 4% instead of 19%.',
-  );
+describe('what else a forecast says', () => {
+  const en = textFor('en');
+  const explained = (category, target = '2027-01') =>
+    explainForecast(entryFor(category, target), en, addMonths(target, -1));
+  const year = monthsFrom('2026-01', Array(12).fill(10_000));
+
+  test('old bills are not called stable history', () => {
+    const { summary, caveats } = explained(categoryWith(year), '2029-06');
+    expect(summary).toContain('from history that ends in December 2026.');
+    expect(caveats).toEqual([expect.stringContaining('The last bill is from December 2026')]);
+    expect(explained(categoryWith(year), '2027-04').caveats).toEqual([]);
+  });
+
+  test('gas that has seen no winter says so', () => {
+    const gas = (first) => categoryWith(monthsFrom(first, [190, 200, 185]), { name: 'Doğalgaz' });
+    expect(explained(gas('2026-07'), '2026-11').caveats).toEqual([
+      expect.stringContaining('winter'),
+    ]);
+    expect(explained(gas('2026-10')).caveats).toEqual([]);
+  });
+
+  test('one-offs, a fresh start and price changes are each named', () => {
+    const leak = { period: '2026-07', amountMinor: 90_000, isOneOff: true };
+    const category = categoryOf([...toHistory(year), leak], {
+      freshStart: '2026-05',
+      priceChanges: [
+        { period: '2027-01', basisPoints: 1250 },
+        { period: '2027-06', amountMinor: 15_000 },
+      ],
+    });
+    expect(explained(category).notes).toEqual([
+      'Left out as a one-off: July 2026 (900.00).',
+      'Bills from before your fresh start in May 2026 are left out.',
+      'The price changed by +12.5% from January 2027, so earlier bills are scaled to match.',
+      'A later price change is set for June 2027: 150.00.',
+    ]);
+  });
+
+  test('a range is rounded outward to whole units, and one with no width is left out', () => {
+    expect(rangeSentence({ lowMinor: 18_599, highMinor: 22_901 }, en)).toBe('Usually $185 to $230');
+    expect(rangeSentence({ lowMinor: 4999, highMinor: 4999 }, en)).toBeNull();
+  });
+
+  test.each([
+    [[1, 4, 7, 10], 'Every 3 months'],
+    [[8], 'Yearly, in August'],
+    [[1, 2, 12], 'Only in Jan, Feb and Dec'],
+    [[1, 4, 5, 6, 7, 8, 9, 10, 11, 12], 'Not in Feb and Mar'],
+  ])('the months %j are "%s"', (months, words) => expect(rhythmText(months, en)).toBe(words));
 });

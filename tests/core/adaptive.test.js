@@ -1,0 +1,148 @@
+import { forecastFor } from '@/core/forecast/forecast';
+import { toHistory } from '@/core/forecast/history';
+import { withPriceChange } from '@/core/forecast/knowledge';
+import { HEATING_SHARES, seasonsOf } from '@/core/forecast/seasons';
+import { judgeAmount, unusualMonth } from '@/core/forecast/unusual';
+import { categoryOf, categoryWith, entryFor, monthsFrom } from '../support/categories';
+
+const adaptive = (first, amounts, fields) =>
+  categoryWith(monthsFrom(first, amounts), { method: 'adaptive', ...fields });
+const amountIn = (category, period) => forecastFor(category, period).forecastMinor;
+const projected = (category, target) =>
+  entryFor(category, target).outlook.projection.map((month) => month.forecastMinor);
+const repeated = (count, amount) => Array(count).fill(amount);
+const heatingYear = HEATING_SHARES.map((share) => share * 100);
+
+describe('the adaptive method', () => {
+  test('a steady bill is its latest price, all year', () => {
+    const internet = adaptive('2026-01', [...repeated(11, 4999), 8999]);
+    expect(projected(internet, '2027-01')).toEqual(repeated(12, 8999));
+  });
+
+  test('steady is at least half of the last six moves within 1%', () => {
+    const kindOf = (amounts) =>
+      forecastFor(adaptive('2026-01', amounts), '2026-09').working.adaptive.kind;
+    expect(kindOf([700, 800, 900, 1000, 1010, 1010, 1010])).toBe('steady');
+    expect(kindOf([700, 800, 900, 1000, 1011, 1011, 1011])).toBe('repeat');
+  });
+
+  test('a first year repeats the latest bill for two months, and then the average', () => {
+    expect(projected(adaptive('2026-01', [100, 200, 600]), '2026-04').slice(0, 4)).toEqual([
+      600, 600, 300, 300,
+    ]);
+  });
+
+  test('a first year of heating follows the typical one, even after a flat summer', () => {
+    const gas = adaptive('2026-06', [18_000, 18_000, 18_000], { heatsHome: true });
+    // 540.00 ÷ (45% + 45% + 40%) × 115%
+    expect(amountIn(gas, '2026-11')).toBe(47_769);
+  });
+
+  test('a flat summer does not make a known heating bill steady', () => {
+    const year = [30_000, 25_000, 15_000, 8000, ...repeated(6, 2000), 12_000, 25_000];
+    const gas = adaptive('2025-01', [...year, ...year.slice(0, 10)]);
+    expect(amountIn(gas, '2027-01')).toBeGreaterThan(20_000);
+  });
+
+  test('a share is the median of a month’s percents and its neighbours’ medians', () => {
+    const { shares } = seasonsOf(
+      toHistory(monthsFrom('2026-01', [400, 100, 200, 50, 50, 50, 50, 50, 50, 50, 50, 100])),
+    );
+    expect(shares).toEqual([100, 200, 100, 50, 50, 50, 50, 50, 50, 50, 50, 100]);
+  });
+
+  test('the latest bill counts as at most twice the median', () => {
+    const years = [1000, 1100, 900].flatMap((amount) => [amount, 1000, 2000 - amount, 1000]);
+    const { recent } = forecastFor(
+      adaptive('2024-01', [...years, ...years, ...years, 9000]),
+      '2027-02',
+    ).working.adaptive;
+    expect(recent.latestMinor).toBe(2 * recent.medianMinor);
+  });
+
+  test('a lasting rise is carried into the year ahead', () => {
+    const bill = (at) => Math.round(100_000 * 1.04 ** at);
+    const months = (from, count) => Array.from({ length: count }, (_, at) => bill(from + at));
+    const total = (amounts) => amounts.reduce((a, b) => a + b);
+    const year = total(projected(adaptive('2024-01', months(0, 36)), '2027-01'));
+    expect(year / total(months(36, 12))).toBeCloseTo(1, 1);
+  });
+
+  test('a month with one of its two bills is left out until the other is in', () => {
+    const bills = ['2026-01', '2026-02', '2026-03'].flatMap((period) =>
+      [1599, 999].map((amountMinor) => ({ period, amountMinor })),
+    );
+    const partly = categoryOf(bills.slice(0, -1), { method: 'adaptive' });
+    expect(amountIn(partly, '2026-04')).toBe(2598);
+    expect(unusualMonth(partly, '2026-03')).toBeNull();
+  });
+});
+
+describe.each(['standard', 'adaptive'])('what the user knows, under the %s method', (method) => {
+  const year = toHistory(monthsFrom('2026-01', repeated(12, 10_000)));
+  const projectedWith = (bills, fields) =>
+    projected(categoryOf(bills, { method, ...fields }), '2027-01');
+
+  test('a one-off is left out, and a month of nothing else is missing', () => {
+    const leak = { period: '2026-07', amountMinor: 90_000, isOneOff: true };
+    expect(projectedWith([...year, leak])).toEqual(repeated(12, 10_000));
+    expect(projectedWith(year.with(6, leak))).toEqual(repeated(12, 10_000));
+    expect(entryFor(categoryOf([leak], { method }), '2027-01').outlook).toMatchObject({
+      forecast: null,
+      isDue: false,
+    });
+  });
+
+  test('changes by a percent apply from their months, one on top of the other', () => {
+    const priceChanges = [
+      { period: '2027-03', basisPoints: 1000 },
+      { period: '2027-09', basisPoints: -5000 },
+    ];
+    expect(projectedWith(year, { priceChanges })).toEqual([
+      ...repeated(2, 10_000),
+      ...repeated(6, 11_000),
+      ...repeated(4, 5500),
+    ]);
+  });
+
+  test('a change to an amount holds until a bill from its month on exists', () => {
+    const before = categoryOf(year, { method });
+    const settings = withPriceChange(before, { period: '2027-02', amountMinor: 13_000 });
+    expect(projectedWith(year, settings)).toEqual([10_000, ...repeated(11, 13_000)]);
+    const billed = categoryOf([...year, { period: '2027-02', amountMinor: 12_950 }], settings);
+    expect(amountIn(billed, '2027-03')).toBe(12_950);
+  });
+
+  test('a fresh start leaves earlier months out once it has a bill', () => {
+    expect(projectedWith(year, { freshStart: '2027-01' })).toEqual(repeated(12, 10_000));
+    const moved = year.with(11, { period: '2026-12', amountMinor: 4000 });
+    expect(projectedWith(moved, { freshStart: '2026-12' })).toEqual(repeated(12, 4000));
+  });
+});
+
+describe('an unusual month', () => {
+  const directionOf = (category, period) => (amount) =>
+    judgeAmount(category, period, amount)?.direction ?? null;
+
+  test('is past 1.5 times a forecast that has a narrow range, either way', () => {
+    const judge = directionOf(adaptive('2026-01', repeated(6, 3000)), '2026-07');
+    expect([1999, 2000, 4500, 4501].map(judge)).toEqual(['low', null, null, 'high']);
+  });
+
+  test('must also pass 1.2 times a wide range', () => {
+    const judge = directionOf(adaptive('2026-01', [1000, 2000, 1000, 2000, 1000, 2000]), '2026-07');
+    expect([833, 834, 4800, 4801].map(judge)).toEqual(['low', null, null, 'high']);
+  });
+
+  test('takes five times with no range yet', () => {
+    const judge = directionOf(adaptive('2026-01', [1000, 1000]), '2026-03');
+    expect([199, 200, 5000, 5001].map(judge)).toEqual(['low', null, null, 'high']);
+  });
+
+  test('is never an ordinary winter of gas, the first or a later one', () => {
+    const sharp = heatingYear.map((amount) => Math.round(amount ** 1.5 / 100));
+    const gas = categoryWith(monthsFrom('2025-05', [...sharp.slice(4), ...sharp]), { name: 'Gas' });
+    expect(Object.keys(gas.actuals).filter((period) => unusualMonth(gas, period))).toEqual([]);
+    expect(judgeAmount(gas, '2027-01', sharp[0] * 3).direction).toBe('high');
+  });
+});
