@@ -17,10 +17,10 @@ function usualParts(category, period) {
   return latest.length > 1 && earlier.length === latest.length ? latest : [];
 }
 
-/** Whether a month has some of its usual bills, but neither all of them nor their sum. */
+/** Whether a month has some of its usual bills, but neither all of them nor their sum, so far. */
 export function isPartlyBilled(category, period) {
   const parts = partsIn(category, period);
-  if (parts.length === 0) return false;
+  if (parts.length === 0 || category.noBillMonths.includes(period)) return false;
   const usual = usualParts(category, period);
   return parts.length < usual.length && sum(parts) < sum(usual);
 }

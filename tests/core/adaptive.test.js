@@ -75,6 +75,7 @@ describe('the adaptive method', () => {
     const partly = categoryOf(bills.slice(0, -1), { method: 'adaptive' });
     expect(amountIn(partly, '2026-04')).toBe(2598);
     expect(unusualMonth(partly, '2026-03')).toBeNull();
+    expect(amountIn({ ...partly, noBillMonths: ['2026-03'] }, '2026-04')).toBe(1599);
   });
 });
 
