@@ -13,31 +13,41 @@ import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Toast({ id, message, isError, action }) {
+function Toast({ id, message, isError, action, answers }) {
   const styles = useStyles();
   const { hide } = useToasts();
   // A second tap can land before the toast has gone.
   const used = useRef(false);
 
-  function act() {
+  function act(onPress) {
     if (used.current) return;
     used.current = true;
     hide(id);
-    action.onPress();
+    onPress();
   }
 
+  const button = ({ label, onPress }) => (
+    <Touchable key={label} onPress={() => act(onPress)} style={styles.button}>
+      <Text variant="strong" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  // Beside Undo, a near miss must not open the row underneath. Other toasts let taps through.
   return (
-    <View testID="toast" style={[styles.toast, isError && styles.error, !action && styles.inert]}>
-      <Announced tone="onFill" urgent={isError} style={[layout.fill, styles.message]}>
-        {message}
-      </Announced>
-      {action && (
-        <Touchable onPress={act}>
-          <Text variant="strong" tone="accent">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+    <View testID="toast" style={[styles.toast, isError && styles.error, !action && styles.passing]}>
+      <View style={[layout.row, !action && styles.inert]}>
+        <Announced
+          tone="onFill"
+          urgent={isError}
+          style={[layout.fill, styles.message, answers && styles.question]}
+        >
+          {message}
+        </Announced>
+        {action && button(action)}
+      </View>
+      {answers && <View style={[styles.answers, styles.passing]}>{answers.map(button)}</View>}
     </View>
   );
 }
@@ -77,14 +87,20 @@ const useStyles = themedStyles((colors) => ({
   },
   toast: {
     ...shadow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.row,
     backgroundColor: colors.toast,
   },
   error: { backgroundColor: colors.alarm },
+  passing: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   message: { paddingVertical: space.md },
+  question: { paddingBottom: 0 },
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.xl,
+  },
+  button: { maxWidth: '100%' },
 }));

@@ -1,5 +1,5 @@
 // The light or dark theme, following the phone.
-import { createContext, use, useEffect } from 'react';
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { THEMES } from '@/constants/palettes';
 
@@ -10,11 +10,6 @@ export const useTheme = () => use(ThemeContext);
 
 export function ThemeProvider({ children }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  // In a browser, scroll bars and a picker's list follow this.
-  useEffect(
-    () => globalThis.document?.documentElement.style.setProperty('color-scheme', scheme),
-    [scheme],
-  );
   return <ThemeContext value={THEMES[scheme]}>{children}</ThemeContext>;
 }
 

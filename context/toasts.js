@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useHousehold } from './household';
 
 const MESSAGE_MS = 5000;
+const QUESTION_MS = 12_000;
 const UNDO_MS = 4000;
 
 export const ToastActionsContext = createContext(null);
@@ -34,6 +35,8 @@ function createActions(setToasts, setSheetCount) {
     warn: (message) => show({ message, isError: true }, MESSAGE_MS),
     /** `action` is `{ label, onPress }`. */
     offerUndo: (message, action) => show({ message, action }, UNDO_MS),
+    /** A question that can be ignored. Each of `answers` is like an `action`. */
+    ask: (message, answers) => show({ message, answers }, QUESTION_MS),
     leaveHome: () => keep((toast) => toast.isForAllHomes),
     /** Moves toasts off the form until the returned function is called. */
     makeRoomForSheet() {

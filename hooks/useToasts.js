@@ -1,4 +1,4 @@
-// Showing toasts: `tell`, `warn`, `offerUndo` and `clearMessage`, from context/toasts.js.
+// Showing toasts: `tell`, `warn`, `ask`, `offerUndo` and `clearMessage`, from context/toasts.js.
 import { use } from 'react';
 import { ToastActionsContext } from '@/context/toasts';
 

@@ -12,7 +12,7 @@ import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { changeSinceLastTime } from '@/core/lastTime';
-import { monthOf, monthsBetween } from '@/core/periods';
+import { monthsBetween } from '@/core/periods';
 
 function changeOf(bill, category, text) {
   const change = changeSinceLastTime(category, bill);
@@ -20,9 +20,7 @@ function changeOf(bill, category, text) {
   const { period, percent } = change;
   const size = Math.abs(percent);
   const month =
-    monthsBetween(period, bill.period) < 12
-      ? text.shortMonthName(monthOf(period))
-      : text.shortPeriod(period);
+    monthsBetween(period, bill.period) < 12 ? text.periodMonth(period) : text.shortPeriod(period);
   const kind = size < 0.05 ? 'same' : percent > 0 ? 'up' : 'down';
   return {
     label: text.t(`recordList.${kind}`, { percent: text.percent(size, size < 10 ? 1 : 0), month }),

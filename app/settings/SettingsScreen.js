@@ -20,6 +20,7 @@ import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
 import { LANGUAGE, LANGUAGES } from '@/core/languages';
 import { useAttempt } from '@/hooks/useAction';
+import { useLastBackup } from '@/hooks/useLastBackup';
 import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
 import { ProBadge } from '../pro/proOnly';
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }) {
   const { t } = useText();
   const attempt = useAttempt();
   const purchases = usePurchases();
+  const lastBackup = useLastBackup();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
@@ -75,7 +77,10 @@ export function SettingsScreen({ navigation }) {
           <Section title={t('settings.yourData')}>
             <Hint>{t('settings.privacy')}</Hint>
             {link('Export', 'share-outline', 'exportScreen.title', pro)}
-            {link('Backup', 'archive-outline', 'backupScreen.title', pro)}
+            {link('Backup', 'archive-outline', 'backupScreen.title', {
+              ...pro,
+              detail: lastBackup,
+            })}
           </Section>
           <Section title={t('pro.badge')}>
             {link('Pro', 'star-outline', 'pro.status', {

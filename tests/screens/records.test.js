@@ -20,7 +20,7 @@ test('rows say what changed, what is a one-off and what is unusual', async () =>
   });
   expect(rows()[0]).toHaveTextContent(/↑ 200% on Jan.*Unusual month: 3× what was expected/);
   expect(rows()[1]).toHaveTextContent(/One-offNew screen/);
-  expect(rows()[2]).toHaveTextContent(/Same as Dec$/);
+  expect(rows()[2]).toHaveTextContent(/Same as December$/);
 });
 
 test('a write redraws only the rows that it changes', async () => {
