@@ -8,6 +8,9 @@ import { useMonthTurnover } from '@/hooks/useMonthTurnover';
 import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
 import { CheckScreen } from './forecast/check/CheckScreen';
+import { CategoryFreshStartSheet } from './forecast/settings/FreshStartForm';
+import { PriceSheet } from './forecast/settings/PriceSheet';
+import { RhythmSheet } from './forecast/settings/RhythmSheet';
 import { ImportScreen } from './importer/ImportScreen';
 import { ownHomeOnly } from './ownHomeOnly';
 import { proOnly } from './pro/proOnly';
@@ -46,6 +49,9 @@ const RootStack = stackOf(
     BillSheet: ownHomeOnly(BillSheet, { isSheet: true }),
     FreshStartSheet,
     MethodSheet,
+    CategoryFreshStartSheet,
+    PriceSheet,
+    RhythmSheet,
     CategorySheet,
     HomeSheet: proOnly(HomeSheet),
     ProfileSheet,

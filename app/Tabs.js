@@ -8,7 +8,8 @@ import { useTheme } from '@/context/theme';
 import { AnalyticsScreen } from './analytics/AnalyticsScreen';
 import { CategoryScreen } from './forecast/detail/CategoryScreen';
 import { ForecastScreen } from './forecast/ForecastScreen';
-import { YearAheadScreen } from './forecast/YearAheadScreen';
+import { CategorySettingsScreen } from './forecast/settings/CategorySettingsScreen';
+import { YearAheadScreen } from './forecast/year/YearAheadScreen';
 import { MonthScreen } from './month/MonthScreen';
 import { proOnly } from './pro/proOnly';
 import { RecordsScreen } from './records/RecordsScreen';
@@ -26,6 +27,7 @@ const TABS = {
       Forecast: ForecastScreen,
       Month: MonthScreen,
       Category: CategoryScreen,
+      CategorySettings: CategorySettingsScreen,
       YearAhead: proOnly(YearAheadScreen),
     }),
   },

@@ -1,23 +1,32 @@
-// Changing how a category is forecast, by hand.
+// The settings of a category that take effect at a tap.
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
-import { choosingMonths, resuming } from '@/core/forecast/schedule';
-import { choosingMethod } from '@/core/forecast/suggest/method';
+import { useText } from '@/context/text';
+import { withoutPriceChange, withPriceChange } from '@/core/forecast/knowledge';
+import { resuming } from '@/core/forecast/schedule';
+import { choosingHeating, choosingMethod } from '@/core/forecast/suggest/method';
 import { changeCategorySettings } from '@/storage/settings';
 import { useAttempt } from './useAction';
+import { useOfferUndo } from './useOfferUndo';
 
 export function useCategorySettings() {
   const { write } = useDatabase();
   const { currentPeriod } = useHousehold();
+  const { t } = useText();
   const attempt = useAttempt();
+  const offerUndo = useOfferUndo();
   const change = ({ id }, settingsOf) =>
     attempt(() => write(changeCategorySettings, id, settingsOf));
 
   return {
     setMethod: (category, method) => change(category, (stored) => choosingMethod(stored, method)),
-    setMonths: (category, months) =>
-      change(category, (stored) => choosingMonths(stored, months, currentPeriod)),
-    stop: (category) => change(category, () => ({ isStopped: true })),
+    setHeating: (category, heats) => change(category, (stored) => choosingHeating(stored, heats)),
     resume: (category) => change(category, (stored) => resuming(stored, currentPeriod)),
+    async removePriceChange(category, removed) {
+      if (!(await change(category, (stored) => withoutPriceChange(stored, removed.period)))) return;
+      offerUndo(t('billSettings.priceRemoved'), changeCategorySettings, category.id, (stored) => ({
+        priceChanges: withPriceChange(stored, removed).priceChanges,
+      }));
+    },
   };
 }

@@ -1,63 +1,123 @@
 // One category on the Forecast tab.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
-import { Hint, Text } from '@/components/Text';
+import { CategoryIcon } from '@/components/CategoryIcon';
+import { Sparkline } from '@/components/Sparkline';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
-import { useTheme } from '@/context/theme';
+import { themedStyles, useTheme } from '@/context/theme';
+import { recentAmounts } from '@/core/forecast/cards';
+import { caveatTexts } from '@/text/explanation';
+import { changeFigures } from '@/text/outlook';
+import { confidenceText } from '@/text/trust';
 import { OverrunBadges } from '../budgets/Overruns';
-import { ChangePill, ConfidencePill, LikelyRange } from './ForecastFacts';
+import { Change } from './Change';
+import { RhythmLine } from './RhythmLine';
 
-export function ForecastCard({ category, outlook, budget }) {
+const Fact = (props) => <Text variant="caption" tone="muted" style={layout.shrink} {...props} />;
+
+/** The change of a bill that is due, and otherwise why it is not in the total. */
+function Standing({ outlook: { forecast, isDue, schedule, history } }) {
+  const text = useText();
+  if (isDue) {
+    return (
+      <Change direction={forecast.direction}>
+        {text.t(`forecast.${forecast.direction}`, changeFigures(forecast, text))}
+      </Change>
+    );
+  }
+  if (forecast) {
+    return <Fact>{text.t('forecast.nextDue', { period: text.period(forecast.period) })}</Fact>;
+  }
+  const key = schedule.isStopped ? 'forecast.lastBill' : 'forecast.onlyOneOffs';
+  return <Fact>{text.t(key, { period: text.period(history.at(-1).period) })}</Fact>;
+}
+
+function CategoryCard({ category, outlook, budget }) {
+  const styles = useStyles();
   const { tintOf } = useTheme();
   const { navigate } = useNavigation();
   const text = useText();
-  const { forecast, isDue, range, accuracy } = outlook;
-  const status = text.t(forecast ? 'forecast.notDue' : 'forecast.stopped');
+  const { forecast, isDue, accuracy, schedule } = outlook;
+  const caveats = caveatTexts(outlook, text, 'short');
 
   return (
     <Card ground={tintOf(category.color)} style={styles.card} testID="forecast-card">
       <Touchable
-        style={styles.figures}
+        style={styles.body}
         onPress={() => navigate('Category', { categoryId: category.id })}
       >
+        <View style={styles.top}>
+          <CategoryIcon category={category} />
+          <View style={layout.fill}>
+            <View style={layout.ends}>
+              <Text variant="strong" style={layout.shrink}>
+                {text.name(category)}
+              </Text>
+              {forecast && (
+                <Text variant="strong" tone={isDue ? 'text' : 'muted'} style={styles.amount}>
+                  {text.money(forecast.forecastMinor)}
+                </Text>
+              )}
+            </View>
+            <View style={styles.middle}>
+              <Standing outlook={outlook} />
+              <Sparkline
+                amounts={recentAmounts(category)}
+                next={forecast?.forecastMinor}
+                color={category.color}
+                height={20}
+              />
+            </View>
+          </View>
+        </View>
         <View style={layout.ends}>
-          <Text variant="strong" style={layout.shrink}>
-            {text.name(category)}
-          </Text>
-          <Text variant="strong" style={[styles.end, isDue && styles.amount]}>
-            {isDue ? text.money(forecast.forecastMinor) : status}
-          </Text>
+          {forecast && (
+            <Fact>
+              {text.t('forecast.confidence', { value: confidenceText(forecast.confidence, text) })}
+            </Fact>
+          )}
+          <Fact testID="card-accuracy">
+            {text.t(accuracy ? 'forecast.accuracy' : 'forecast.noAccuracy', { ...accuracy })}
+          </Fact>
         </View>
-        {isDue && <LikelyRange range={range} />}
-        {forecast && !isDue && (
-          <Hint>
-            {text.t('forecast.nextDue', {
-              period: text.period(forecast.period),
-              amount: text.money(forecast.forecastMinor),
-            })}
-          </Hint>
+        {(caveats.length > 0 || budget?.overruns.length > 0) && (
+          <View style={layout.wrap}>
+            {caveats.map((caveat) => (
+              <Pill key={caveat} icon="alert-circle" tone="caution" label={caveat} />
+            ))}
+            <OverrunBadges budget={budget} />
+          </View>
         )}
-        <View style={layout.wrap}>
-          {isDue && <ChangePill forecast={forecast} />}
-          {isDue && <ConfidencePill forecast={forecast} />}
-          <Pill
-            label={text.t(accuracy ? 'forecast.accuracy' : 'forecast.noAccuracy', { ...accuracy })}
-            testID="card-accuracy"
-          />
-          <OverrunBadges budget={budget} />
-        </View>
       </Touchable>
+      <RhythmLine category={category} schedule={schedule} style={styles.rhythm} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+// Every write makes each budget's standing anew, so those are compared by what they show.
+const overrunsOf = ({ budget }) => JSON.stringify(budget?.overruns);
+
+export const ForecastCard = memo(
+  CategoryCard,
+  (a, b) => a.outlook === b.outlook && overrunsOf(a) === overrunsOf(b),
+);
+
+const useStyles = themedStyles((colors) => ({
   card: { padding: 0, gap: 0 },
-  figures: { gap: space.sm, padding: space.lg },
-  end: { marginLeft: 'auto' },
-  amount: { fontSize: 20, lineHeight: 26 },
-});
+  body: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  middle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  amount: { marginLeft: 'auto', fontSize: 18 },
+  rhythm: { marginHorizontal: space.md, borderTopWidth: 1, borderColor: colors.track },
+}));

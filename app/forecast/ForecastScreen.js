@@ -1,84 +1,98 @@
-// The Forecast tab: next month's total, what is still to enter, and a card per category.
+// The Forecast tab: next month's total, a card for each bill that is due, and the rest in a fold.
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/Button';
-import { Pill, SummaryCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { cardOrder } from '@/core/forecast/cards';
 import { useBudgets } from '@/hooks/useBudgets';
-import { OverrunBanner } from '../budgets/Overruns';
 import { NoBillsYet } from '../NoBillsYet';
 import { ProBadge } from '../pro/proOnly';
 import { ForecastCard } from './ForecastCard';
-import { ConfidencePill } from './ForecastFacts';
+import { Overview } from './Overview';
 
-// Most homes have fewer categories than this; the rest are drawn as they scroll near.
-const CARDS_DRAWN_AT_ONCE = 16;
+// A tall phone shows about this many; the rest are drawn as they scroll near.
+const CARDS_DRAWN_AT_ONCE = 9;
+const NAMES_ON_FOLD = 3;
+const FOLD = 'fold';
 
-const Gap = () => <View style={styles.gapAbove} />;
+function RestingFold({ resting, period, isOpen, onToggle }) {
+  const text = useText();
+  const names = resting.slice(0, NAMES_ON_FOLD).map(({ category }) => text.name(category));
+  const count = resting.length - names.length;
+  return (
+    <ListRow
+      repeats
+      icon="moon-outline"
+      iconColor="muted"
+      label={text.t('forecast.notDue', { month: text.periodMonth(period) })}
+      detail={text.list(count > 0 ? [...names, text.t('forecast.more', { count })] : names)}
+      end={isOpen ? 'chevron-up' : 'chevron-down'}
+      aria-expanded={isOpen}
+      onPress={onToggle}
+      testID="not-due"
+    />
+  );
+}
 
 export function ForecastScreen({ navigation }) {
-  const { forecast } = useHousehold();
-  const text = useText();
+  const { entries, total } = useHousehold().forecast;
+  const { t } = useText();
   const budgets = useBudgets();
-  const { entries, total } = forecast;
+  const { due, resting } = useMemo(() => cardOrder(entries), [entries]);
+  const [unfolded, setUnfolded] = useState(null);
+  const isOpen = unfolded ?? due.length === 0;
 
   if (entries.length === 0) {
     return (
       <Screen tab>
-        <NoBillsYet
-          icon="trending-up"
-          title={text.t('forecast.empty')}
-          hint={text.t('forecast.emptyHint')}
-        />
+        <NoBillsYet icon="trending-up" title={t('forecast.empty')} hint={t('forecast.emptyHint')} />
       </Screen>
     );
   }
+
+  const renderItem = ({ item }) => (
+    <View style={styles.gap}>
+      {item === FOLD ? (
+        <RestingFold
+          {...{ resting, isOpen }}
+          period={total.period}
+          onToggle={() => setUnfolded(!isOpen)}
+        />
+      ) : (
+        <ForecastCard {...item} budget={budgets.get(item.category.id)} />
+      )}
+    </View>
+  );
 
   return (
     <Screen
       tab
       scrolls={false}
       floating={
-        <AddButton label={text.t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />
+        <AddButton label={t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />
       }
     >
       <FlatList
-        data={entries}
-        keyExtractor={(entry) => entry.category.id}
-        renderItem={({ item }) => <ForecastCard {...item} budget={budgets.get(item.category.id)} />}
-        windowSize={5}
+        data={resting.length === 0 ? due : [...due, FOLD, ...(isOpen ? resting : [])]}
+        keyExtractor={(item) => (item === FOLD ? FOLD : item.category.id)}
+        renderItem={renderItem}
+        windowSize={3}
         initialNumToRender={CARDS_DRAWN_AT_ONCE}
-        ItemSeparatorComponent={Gap}
         contentContainerStyle={styles.list}
-        ListHeaderComponentStyle={[layout.stack, styles.gapBelow]}
-        ListFooterComponentStyle={styles.gapAbove}
-        ListHeaderComponent={
-          <>
-            <SummaryCard
-              caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
-              figure={text.money(total.forecastMinor)}
-              testID="forecast-total"
-            >
-              {total.confidence === null ? (
-                <Pill label={text.t('forecast.nothingDue')} />
-              ) : (
-                <ConfidencePill forecast={total} />
-              )}
-            </SummaryCard>
-            <OverrunBanner budgets={budgets} />
-          </>
-        }
+        ListHeaderComponent={<Overview due={due} budgets={budgets} />}
+        ListFooterComponentStyle={styles.gap}
         ListFooterComponent={
           <ListRow
             icon="calendar-outline"
-            label={text.t('projection.title')}
-            detail={text.t('projection.household')}
+            label={t('projection.title')}
+            detail={t('projection.pitch')}
             badge={<ProBadge />}
             onPress={() => navigation.navigate('YearAhead')}
+            testID="year-ahead"
           />
         }
       />
@@ -87,7 +101,6 @@ export function ForecastScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  gapAbove: { paddingTop: space.md },
-  gapBelow: { paddingBottom: space.md },
+  gap: { paddingTop: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -1,95 +1,70 @@
-// Monthly amounts as bars, with a tapped bar's amount and the same figures as a table.
-// A month is `{ period, amountMinor, kind }`; a null amount is a gap, and `kind` styles the bar.
+// A category's months as bars, then its forecast with its range. Months come from
+// core/forecast/chart.js, and `describe(month)` words a tapped one.
 import { useState } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
-import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { layout } from '@/constants/layout';
-import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
-import { useTheme } from '@/context/theme';
 import { monthOf } from '@/core/periods';
+import { rangeEnds } from '@/text/trust';
 import { Announced } from '../Announced';
-import { Disclosure } from '../Disclosure';
-import { Table } from '../Table';
-import { Text } from '../Text';
-import { ChartFrame } from './ChartFrame';
+import { Legend, LEGEND_SIZE } from './Legend';
+import { Bar, FreshStartMark, MonthBar, PriceMark, Whisker } from './MonthBar';
+import { MonthColumns } from './MonthColumns';
 
-// A bill of zero keeps a sliver, so that it differs from a month with no bill.
-const LEAST_HEIGHT = 2;
+// A very wide range is cut off at this many times the tallest bar, or it would flatten them all.
+const RANGE_DRAWN_TIMES = 2;
 
-function Bar({ kind, color, selected, x, bottom, width, height }) {
-  const { colors, tintOf, inkOf } = useTheme();
-  const drawn = Math.max(LEAST_HEIGHT, height);
-  const top = bottom - drawn;
-  const paint = {
-    billed: { fill: inkOf(color) },
-    baseline: { fill: colors.text },
-    projected: {
-      fill: tintOf(color),
-      stroke: inkOf(color),
-      strokeWidth: 1.5,
-      strokeDasharray: '3 2',
-    },
-  }[kind];
-  return (
-    <G>
-      {selected && (
-        <Rect
-          x={x - 2}
-          y={top - 2}
-          width={width + 4}
-          height={drawn + 4}
-          rx={3}
-          fill={colors.accent}
-        />
-      )}
-      <Rect x={x} y={top} width={width} height={drawn} rx={2} {...paint} />
-      {kind === 'baseline' && <Circle cx={x + width / 2} cy={top - 5} r={2.5} fill={colors.text} />}
-    </G>
-  );
+function legendSamples(months, color, hasRange) {
+  const [middle, span] = [LEGEND_SIZE / 2, { top: 1, bottom: LEGEND_SIZE - 1 }];
+  const has = (isShown) => months.some(isShown);
+  const bar = (kind) => <Bar kind={kind} color={color} x={2} width={8} {...span} />;
+  return {
+    baseline: has(({ kind }) => kind === 'baseline') && bar('baseline'),
+    projected: has(({ kind }) => kind === 'projected') && bar('projected'),
+    range: hasRange && <Whisker x={middle} {...span} />,
+    leftOut: has((month) => month.oneOffMinor > 0 || month.isBeforeFreshStart) && bar('leftOut'),
+    priceChange: has((month) => month.priceChange) && <PriceMark x={middle} y={middle} />,
+    freshStart: has((month) => month.isFreshStart) && (
+      <FreshStartMark x={middle} top={3} bottom={LEGEND_SIZE} />
+    ),
+  };
 }
 
-function Legend({ kinds, color }) {
-  const { t } = useText();
-  return (
-    <View style={[layout.wrap, { columnGap: space.lg }]}>
-      {kinds.map((kind) => (
-        <View key={kind} style={layout.row}>
-          <Svg width={10} height={22} aria-hidden>
-            <Bar kind={kind} color={color} x={1} bottom={20} width={8} height={12} />
-          </Svg>
-          <Text variant="caption" tone="muted">
-            {t(`detail.${kind}`)}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function MonthlyBars({ months, color, isOneYear }) {
+export function MonthlyBars({ months, color, range, describe }) {
   const text = useText();
   const [tappedPeriod, setTappedPeriod] = useState(null);
   const tapped = months.find(({ period }) => period === tappedPeriod);
-  const kinds = ['billed', 'baseline', 'projected'].filter((kind) =>
-    months.some((month) => month.kind === kind),
-  );
   const [first, last] = [months[0], months.at(-1)].map(({ period }) => text.period(period));
-
-  function describe({ amountMinor, kind }) {
-    if (amountMinor === null) return text.t('detail.noBill');
-    const amount = text.money(amountMinor);
-    return kind === 'billed' ? amount : `${amount} (${text.t(`detail.${kind}`)})`;
-  }
-
-  function axisLabel(period) {
-    const month = text.shortMonthName(monthOf(period));
-    return isOneYear ? month : `${month} ’${period.slice(2, 4)}`;
-  }
+  const tallest = Math.max(...months.map(({ amountMinor }) => amountMinor));
+  const ends = rangeEnds(range, text);
+  const caption =
+    text.money(months.at(-1).amountMinor) + (ends ? ` (${ends.low}–${ends.high})` : '');
 
   return (
     <View style={layout.tight}>
+      <MonthColumns
+        months={months}
+        highestMinor={Math.max(
+          tallest,
+          Math.min(range?.highMinor ?? 0, RANGE_DRAWN_TIMES * tallest),
+        )}
+        draw={(month, column) => (
+          <MonthBar
+            {...{ month, column, color, caption }}
+            range={ends && range}
+            isTapped={month === tapped}
+          />
+        )}
+        formatXLabel={(period) => `${text.shortMonthName(monthOf(period))} ’${period.slice(2, 4)}`}
+        onTap={setTappedPeriod}
+        label={text.t('detail.chart', { first, last })}
+        testID="monthly-bars"
+      />
+      <Legend
+        items={Object.entries(legendSamples(months, color, ends !== null))
+          .filter(([, sample]) => sample)
+          .map(([key, sample]) => ({ key, sample, label: text.t(`detail.legend.${key}`) }))}
+      />
       <Announced
         onlyChanges
         variant={tapped ? 'label' : 'small'}
@@ -98,42 +73,6 @@ export function MonthlyBars({ months, color, isOneYear }) {
       >
         {tapped ? `${text.period(tapped.period)}: ${describe(tapped)}` : text.t('detail.tapHint')}
       </Announced>
-      <ChartFrame>
-        {(shared) => (
-          <BarChart
-            {...shared}
-            data={months}
-            yKey="amountMinor"
-            yTickCount={4}
-            barWidthRatio={0.85}
-            formatXLabel={axisLabel}
-            formatYLabel={(minor) => text.number(minor / 100, 2)}
-            tooltip={false}
-            selectionAnimation={false}
-            interaction={{ onSelect: ({ raw }) => setTappedPeriod(raw.period) }}
-            renderBar={({ bar }) => (
-              <Bar
-                kind={bar.raw.kind}
-                color={color}
-                selected={bar.raw === tapped}
-                x={bar.x}
-                bottom={bar.baselineY}
-                width={bar.width}
-                height={bar.height}
-              />
-            )}
-            accessibilityLabel={text.t('detail.chart', { first, last })}
-            testID="monthly-bars"
-          />
-        )}
-      </ChartFrame>
-      {kinds.length > 1 && <Legend kinds={kinds} color={color} />}
-      <Disclosure label={text.t('detail.chartTable')}>
-        <Table
-          header={[text.t('common.month'), text.t('common.amount')]}
-          rows={months.map((month) => [text.shortPeriod(month.period), describe(month)])}
-        />
-      </Disclosure>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 // The months that a category's chart shows.
 import { addMonths, monthsBetween, periodsFrom } from '../periods';
-import { actualIn } from './history';
+import { actualIn, regularHistory } from './history';
 
 const PAST_MONTHS = 24;
 const GAP_MONTHS = 3;
@@ -34,4 +34,20 @@ export function chartMonths({ history, forecast }) {
     });
   }
   return { months, olderBaseline, skipsMonths };
+}
+
+/** Adds to each month what the user has said of it: its one-offs, a price change, a fresh start. */
+export function withMarks(months, category) {
+  const { actuals, withoutOneOffs, priceChanges, freshStart } = category;
+  const hasStarted = freshStart !== null && regularHistory(category).at(-1)?.period >= freshStart;
+  return months.map((month) => {
+    const { period } = month;
+    return {
+      ...month,
+      oneOffMinor: period in withoutOneOffs ? actuals[period] - (withoutOneOffs[period] ?? 0) : 0,
+      priceChange: priceChanges.find((change) => change.period === period),
+      isFreshStart: period === freshStart,
+      isBeforeFreshStart: hasStarted && period < freshStart,
+    };
+  });
 }

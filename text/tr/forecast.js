@@ -1,55 +1,163 @@
 export const forecast = {
   totalFor: '{{period}} tahmini',
-  nothingDue: 'Bu ayda beklenen fatura yok',
+  nothingDue: 'Beklenen fatura yok',
   confidence: 'Güven {{value}}',
   accuracy: 'İsabet {{score}}',
   noAccuracy: 'İsabet: yeterli veri yok',
-  likely: 'Olası aralık: {{range}}',
   up: '{{month}} ayına göre {{percent}} artış',
   down: '{{month}} ayına göre {{percent}} düşüş',
   flat: '{{month}} ayına göre sabit, {{percent}}',
-  notDue: 'Beklenmiyor',
-  nextDue: 'Sıradaki fatura {{period}}: {{amount}}',
+  notDue: '{{month}} ayında beklenmeyenler',
+  more: '{{count}} kalem daha',
+  nextDue: 'Sıradaki fatura: {{period}}',
+  lastBill: 'Son fatura: {{period}}',
+  onlyOneOffs: 'Yalnızca tek seferlik faturalar var',
   stopped: 'Sona erdi',
+  applied: '{{rhythm}} (faturalarınıza göre)',
+  change: 'Değiştir',
+  futureBill:
+    'Bir {{name}} faturası {{period}} tarihli olduğu için bütün tahmin ileri kaydı. Cihazın tarihi yanlış idiyse faturanın ayını düzeltin.',
   empty: 'Tahmin görmek için fatura ekleyin veya içe aktarın',
   emptyHint: 'Başlamak için tek fatura yeter. Bir yıllık faturayla tahmin mevsimleri de izler.',
-  stillToEnter: '{{month}} için girilecekler',
-  enterBill: '{{name}} faturasını gir',
-  showAll: 'Tümünü göster ({{count}})',
+};
+
+export const check = {
+  title: 'Fatura kontrolü',
+  line_one: 'Faturalarınızı kontrol edin: 1 soru',
+  line_other: 'Faturalarınızı kontrol edin: {{count}} soru',
+  intro: 'En olası yanıtlar işaretli. Yanlış olanı değiştirip uygulayın.',
+  noEffect: 'Tahmin değişmiyor',
+  totalMoves: '{{month}} toplamı: {{from}} → {{to}}',
+  totalStays: '{{month}} toplamı değişmiyor: {{to}}',
+  apply_one: 'Uygula',
+  apply_other: '{{count}} yanıtı uygula',
+  applied_one: 'Yanıtınız uygulandı.',
+  applied_other: '{{count}} yanıt uygulandı.',
+  empty: 'Kontrol edilecek bir şey yok',
+  emptyHint: 'Faturalarınızda yeni bir fiyat ya da olağan dışı bir tutar görülürse burada sorulur.',
+  seeForecast: 'Tahmini gör',
 };
 
 export const detail = {
-  history: 'Geçmiş',
   chart:
     '{{first}} ile {{last}} arasındaki aylık faturaların çubuk grafiği. Aynı tutarlar aşağıda tablo olarak da var.',
   chartTable: 'Grafiğin tablosu',
-  tapHint: 'Tutarı görmek için bir çubuğa dokunun.',
-  billed: 'Fatura',
-  baseline: 'Baz alınan ay',
-  projected: 'Tahmin',
+  tapHint: 'Tutar için bir çubuğa dokunun.',
   noBill: 'Fatura yok',
+  legend: {
+    baseline: 'Baz alınan',
+    projected: 'Tahmin',
+    range: 'Olağan aralık',
+    leftOut: 'Hesap dışı',
+    priceChange: 'Fiyat değişikliği',
+    freshStart: 'Yeni başlangıç',
+  },
+  marks: {
+    baseline: 'baz alınan ay',
+    projected: 'tahmin',
+    oneOff: 'tek seferlik: {{amount}}',
+    priceChange: 'fiyat değişikliği: {{change}}',
+    freshStart: 'yeni başlangıç',
+    beforeFreshStart: 'yeni başlangıçtan önce',
+  },
   olderBaseline: 'Baz tutarda, bu grafikten önceki şu aylar kullanılıyor: {{months}}.',
-  skipsMonths:
-    'Son fatura {{latest}} tarihli. Grafik, o ayla {{period}} tahmini arasındaki boş ayları atlar.',
-  how: 'Nasıl hesaplandı',
-  stoppedBody: 'Sona erdi olarak işaretlendiği için tahmine katılmıyor.',
+  skipsMonths: 'Grafik, {{latest}} sonrasındaki boş ayları atlıyor.',
+  confidence: 'Güven: {{level}}',
+  change: {
+    up: '{{month}} ayına göre artış',
+    down: '{{month}} ayına göre düşüş',
+    flat: '{{month}} ayına göre sabit',
+  },
+  trend: { none: 'Henüz yok', applied: '{{trend}}, sınır içinde', capped: '{{trend}}, sınırlandı' },
+  latestBaseline: 'Baz: son fatura (uyarlanan)',
+  levelBaseline: 'Baz: ortalama ay (uyarlanan)',
+  seasonShare: 'Mevsim payı',
+  confidenceInputs_one: 'Güven: 1 ay',
+  confidenceInputs_other: 'Güven: {{count}} ay',
+  how: 'Nasıl hesaplandı?',
+  trust: 'Ne kadar güvenilir?',
+  locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',
+  bills_one: 'Faturasını gör',
+  bills_other: '{{count, number}} faturayı gör',
+  priceChanging: 'Fiyat değişiyor',
+  earlier: 'Daha eskileri göster',
   settings: 'Tahmin ayarları',
-  billingMonths: 'Fatura ayları',
-  billingMonthsHint: 'Bu ayların dışında fatura beklenmez ve toplama katılmaz.',
-  everyMonth: 'Her ay',
-  followRecent: 'Son faturaları esas al',
-  followRecentHint:
-    'Birden değişen fiyatlar için: standart tahmin, son fatura ve mevsime göre düzeltilmiş son fatura arasından ortadakini alır.',
-  budget: 'Bütçe',
-  noBudget: 'Belirlenmedi',
 };
 
 export const projection = {
   title: 'Önümüzdeki 12 ay',
-  locked: 'Gelecek her ayı ve yılın toplamını görün.',
-  hint: 'Her ay, önceki aylar faturalanmış gibi tahmin edilir. Güven her ay 5 puan düşer.',
-  yearTotal: '12 aylık toplam',
-  household: 'Tüm kategoriler birlikte',
+  pitch: 'Her ay ne kadar ayırmalı?',
+  setAside: 'Her ay ayrılacak tutar',
+  inAll: 'Toplam {{total}}',
+  whole: {
+    more: 'Son 12 aydan ({{billed}}) {{percent}} fazla',
+    less: 'Son 12 aydan ({{billed}}) {{percent}} az',
+    same: 'Son 12 ayla ({{billed}}) hemen hemen aynı',
+  },
+  partial: {
+    more: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 aydan {{percent}} fazla',
+    less: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 aydan {{percent}} az',
+    same: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 ayla hemen hemen aynı',
+  },
+  noComparison: 'Son 12 ayda karşılaştırılacak fatura yok',
+  chart:
+    'Önümüzdeki 12 ayın kategorilere göre çubuk grafiği. Aynı tutarlar aşağıda da listeleniyor.',
+  rest: 'Kalanlar',
+  tapHint: 'Faturalar için aşağıdan bir ay seçin.',
+  scope: 'Hesaba katılan evler',
+  allHomes: 'Tüm evler',
+  allHomesIn: '{{currency}} kullanan tüm evler',
+  hint: 'Ayrılacak tutar, toplamın on ikide birinin yukarı yuvarlanmış hâlidir. Güven, ilerleyen her ay için 5 puan düşer.',
+  method: {
+    standard: 'Her ay, önceki aylar faturalanmış gibi tahmin edilir. Güven her ay 5 puan düşer.',
+    adaptive: 'Her ay yalnızca gerçek faturalarınızdan tahmin edilir. Güven her ay 5 puan düşer.',
+  },
+  priceChange: '{{period}} fiyat değişikliği hesaba katıldı: {{change}}.',
+  oneOffs: 'Tek seferlik faturalar tekrarlanmaz.',
+  empty: 'Beklenen fatura yok',
+  emptyHint:
+    'Bütün faturalar sona ermiş ya da tek seferlik. Tahmin sekmesindeki kartından birini yeniden başlatın veya yeni bir fatura ekleyin.',
+};
+
+export const billSettings = {
+  rhythmHint: 'Diğer aylarda fatura beklenmez ve toplama katılmaz.',
+  automatic: 'Faturalarıma göre belirlensin',
+  stop: 'Bu fatura sona erdi',
+  stoppedByBills: '13 aydır fatura gelmediği için sona ermiş sayılıyor ve tahmine katılmıyor.',
+  resumesAs: 'Yeniden başlatırsanız eski düzeniyle sürer: {{rhythm}}.',
+  resume: 'Yeniden başlat',
+  budget: 'Bütçe',
+  notSet: 'Belirlenmedi',
+  looks: 'Ad, simge ve renk',
+  freshStartHint:
+    'Seçtiğiniz aydan itibaren bir {{name}} faturası girildiğinde, daha eskileri tahmine katılmaz ama Kayıtlar’da kalır. Bütün ev için Ayarlar’ı kullanın.',
+  heats: 'Evi bununla ısıtıyorum',
+  heatsHint: 'Bir yıllık faturanız birikene kadar uyarlanan yöntem, kışın artış bekler.',
+  priceChanges: 'Fiyat değişiklikleri',
+  addPrice: 'Fiyat değişikliği ekle',
+  removePrice: '{{period}} fiyat değişikliğini kaldır',
+  priceRemoved: 'Fiyat değişikliği kaldırıldı.',
+  oneOffs: 'Tek seferlik faturalar',
+  oneOffsHint: 'Düzenlerken tek seferlik olarak işaretlediğiniz fatura tahmine katılmaz.',
+  removeOneOff: '{{period}} faturasını yeniden tahmine kat',
+  oneOffRemoved: 'Fatura yeniden tahmine katıldı.',
+};
+
+export const priceSheet = {
+  title: 'Fiyat değişikliği',
+  kinds: { amount: 'Yeni fiyat', rise: '% zam', fall: '% indirim' },
+  amount: '{{period}} itibarıyla fiyat',
+  percent: '{{period}} itibarıyla değişim yüzdesi',
+  replaces: 'O ay için daha önce girdiğiniz değişikliğin ({{change}}) yerini alır.',
+  goesAdaptive: 'Yeni fiyatın korunması için bu fatura uyarlanan yönteme geçer.',
+};
+
+export const percent = {
+  empty: 'Yüzdeyi girin.',
+  invalid: 'Bu bir yüzde değil. 12,5 gibi, en çok iki ondalıkla yazın.',
+  negative: 'Fiyat düşüyorsa “% indirim” seçeneğini kullanın.',
+  zero: 'Yüzde sıfırdan büyük olmalı.',
+  outOfRange: 'Zam en çok %1.000, indirim en çok %99 olabilir.',
 };
 
 export const howOften = {
@@ -62,10 +170,4 @@ export const howOften = {
   chosen: 'Belirli aylar',
   pickMonth: 'Faturanın geldiği aylardan birine dokunun.',
   tickMonths: 'Faturanın geldiği ayları işaretleyin.',
-};
-
-export const check = {
-  title: 'Fatura kontrolü',
-  empty: 'Kontrol edilecek bir şey yok',
-  emptyHint: 'Yeni bir fiyat ya da tek seferlik bir tutar gibi bir durum çıkarsa burada sorulur.',
 };

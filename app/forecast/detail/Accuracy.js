@@ -1,57 +1,60 @@
-// The accuracy score with what it rests on, and for Pro its course over time.
+// The accuracy score with what it rests on, and its course over time.
 import { ScoreLine } from '@/components/charts/ScoreLine';
-import { Section } from '@/components/Screen';
 import { Hint } from '@/components/Text';
 import { Figure } from '@/components/Working';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { accuracyOverTime, firstScoredPeriod, missPct } from '@/core/accuracy';
+import { accuracyOverTime, firstScoredPeriod } from '@/core/accuracy';
 import { useSnapshots } from '@/hooks/useSnapshots';
-import { ProPart } from '../../pro/proOnly';
+import { noForecastKey } from '@/text/outlook';
 import { ResultsTable } from './ResultsTable';
 
-export function Accuracy({ category, outlook: { accuracy, forecast } }) {
+const MONTHS_ON_LINE = 24;
+
+function FirstScore({ category, outlook }) {
   const { currentPeriod } = useHousehold();
   const text = useText();
-  const firstPeriod = firstScoredPeriod(useSnapshots(category), currentPeriod) ?? forecast?.period;
-  const waiting = firstPeriod
-    ? text.t('accuracy.firstScore', { period: text.period(firstPeriod) })
-    : text.t('accuracy.noneWhileStopped');
+  const snapshots = useSnapshots(category);
+  if (!snapshots) return null;
+  // A frozen forecast with no score yet is this month's, waiting for the rest of its bills.
+  const period =
+    category.scored.length > 0 ? currentPeriod : firstScoredPeriod(snapshots, currentPeriod);
+  const reason = outlook.schedule.isStopped ? 'accuracy.noneWhileStopped' : noForecastKey(outlook);
   return (
-    <Section title={text.t('accuracy.title')} testID="accuracy">
-      <Figure
-        label={text.t(accuracy ? 'accuracy.score' : 'accuracy.noScore')}
-        value={accuracy?.score ?? text.t('accuracy.notEnough')}
-        isSum
-      />
-      <Hint>{accuracy ? text.t('accuracy.restsOn', { ...accuracy }) : waiting}</Hint>
-      {accuracy && <Hint>{text.t('accuracy.formula')}</Hint>}
-    </Section>
+    <Hint>
+      {period ? text.t('accuracy.firstScore', { period: text.period(period) }) : text.t(reason)}
+    </Hint>
+  );
+}
+
+export function Accuracy({ category, outlook }) {
+  const { t } = useText();
+  const { accuracy } = outlook;
+  return accuracy ? (
+    <>
+      <Figure label={t('accuracy.score')} value={accuracy.score} isSum />
+      <Hint>{`${t('accuracy.restsOn', { ...accuracy })} ${t('accuracy.formula')}`}</Hint>
+    </>
+  ) : (
+    <>
+      <Figure label={t('accuracy.noScore')} value={t('accuracy.notEnough')} isSum />
+      <FirstScore category={category} outlook={outlook} />
+    </>
   );
 }
 
 export function AccuracyOverTime({ category }) {
   const { currentPeriod } = useHousehold();
-  const text = useText();
-  const months = accuracyOverTime(useSnapshots(category), category, currentPeriod);
-  const scored = months.filter((month) => !month.leftOut);
-  const missOf = (month) =>
-    month.leftOut ? text.t(`accuracy.${month.leftOut}`) : text.percent(missPct(month));
+  const { t } = useText();
+  const snapshots = useSnapshots(category);
+  if (!snapshots) return null;
+  const months = accuracyOverTime(snapshots, category, currentPeriod);
+  if (months.length === 0) return <Hint>{t('accuracy.overTimeEmpty')}</Hint>;
+  const scored = months.filter((month) => !month.leftOut).slice(-MONTHS_ON_LINE);
   return (
-    <Section title={text.t('accuracy.overTime')}>
-      <ProPart pitch={text.t('accuracy.overTimeLocked')}>
-        {scored.length > 0 && <ScoreLine months={scored} />}
-        {months.length > 0 ? (
-          <ResultsTable
-            months={months}
-            missTitle="accuracy.miss"
-            missOf={missOf}
-            testID="accuracy-table"
-          />
-        ) : (
-          <Hint>{text.t('accuracy.overTimeEmpty')}</Hint>
-        )}
-      </ProPart>
-    </Section>
+    <>
+      {scored.length > 0 && <ScoreLine months={scored} />}
+      <ResultsTable months={months} testID="accuracy-table" />
+    </>
   );
 }

@@ -1,121 +1,122 @@
-// Category detail: the forecast, why, how far to trust it, and its settings.
-import { useEffect } from 'react';
+// A category's page: the figure, the chart and the explanation, with the arithmetic a tap away.
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SummaryCard } from '@/components/Card';
-import { MonthlyBars } from '@/components/charts/MonthlyBars';
-import { Screen, Section } from '@/components/Screen';
+import { IconButton } from '@/components/Button';
+import { Disclosure } from '@/components/Disclosure';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
-import { Working } from '@/components/Working';
 import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { chartMonths } from '@/core/forecast/chart';
+import { chartMonths, withMarks } from '@/core/forecast/chart';
+import { suggestionsFor } from '@/core/forecast/suggestions';
 import { explainForecast } from '@/text/explanation';
-import { explainConfidence, explainRange } from '@/text/trust';
+import { noForecastKey } from '@/text/outlook';
 import { ProPart } from '../../pro/proOnly';
-import { ChangePill, ConfidencePill, LikelyRange } from '../ForecastFacts';
-import { ProjectionTable } from '../ProjectionTable';
-import { Accuracy, AccuracyOverTime } from './Accuracy';
-import { Backtest } from './Backtest';
-import { ForecastSettings } from './ForecastSettings';
+import { CheckLine } from '../LeadLine';
+import { ofCategory } from '../ofCategory';
+import { RhythmLine } from '../RhythmLine';
+import { AccuracyOverTime } from './Accuracy';
+import { Headline } from './Headline';
+import { InBrief } from './InBrief';
+import { Projection } from './Projection';
+import { ChartTable, Steps, Trust } from './Reasons';
 
-function Headline({ outlook: { forecast, range }, summary }) {
-  const text = useText();
+function Explanation({ summary, notes = [], caveats = [] }) {
   return (
     <>
-      <SummaryCard
-        caption={text.t('forecast.totalFor', { period: text.period(forecast.period) })}
-        figure={text.money(forecast.forecastMinor)}
-        testID="detail-forecast"
-      >
-        <LikelyRange range={range} style={layout.centered} />
-        <View style={[layout.wrap, styles.facts]}>
-          <ChangePill forecast={forecast} />
-          <ConfidencePill forecast={forecast} />
-        </View>
-      </SummaryCard>
-      <Text testID="explanation">{summary}</Text>
-    </>
-  );
-}
-
-function History({ category, outlook }) {
-  const text = useText();
-  const { months, olderBaseline, skipsMonths } = chartMonths(outlook);
-  const older = text.list(olderBaseline.map(text.period));
-  return (
-    <Section title={text.t('detail.history')}>
-      <MonthlyBars months={months} color={category.color} />
-      {skipsMonths && (
-        <Hint>
-          {text.t('detail.skipsMonths', {
-            latest: text.period(outlook.history.at(-1).period),
-            period: text.period(outlook.forecast.period),
-          })}
-        </Hint>
-      )}
-      {older !== '' && <Hint>{text.t('detail.olderBaseline', { months: older })}</Hint>}
-    </Section>
-  );
-}
-
-function Reasons({ outlook: { forecast, range }, steps }) {
-  const text = useText();
-  return (
-    <>
-      <Section title={text.t('detail.how')} testID="working">
-        {steps.map(({ key, title, lines }, index) => (
-          <View key={key} style={layout.tight}>
-            <Text role="heading" aria-level={3} variant="strong">{`${index + 1}. ${title}`}</Text>
-            <Working lines={lines} />
-          </View>
+      {caveats.map((caveat) => (
+        <Notice key={caveat} kind="caution" message={caveat} />
+      ))}
+      <View style={styles.words}>
+        <Text testID="explanation">{summary}</Text>
+        {notes.map((note) => (
+          <Hint key={note} testID="explanation-note">
+            {note}
+          </Hint>
         ))}
-      </Section>
-      <Section title={text.t('confidence.title')}>
-        <Working lines={explainConfidence(forecast.working.confidence, text)} />
-      </Section>
-      <Section title={text.t('range.title')}>
-        <Working lines={explainRange({ range, forecast }, text)} />
-      </Section>
+      </View>
     </>
   );
 }
 
-export function CategoryScreen({ route, navigation }) {
-  const { forecast, currentPeriod } = useHousehold();
+function CategoryPage({ category, outlook, navigation }) {
+  const { forecast: household, currentPeriod } = useHousehold();
   const text = useText();
-  const entry = forecast.entries.find(({ category }) => category.id === route.params.categoryId);
+  const { t } = text;
+  const entry = { category, outlook };
+  const own = { categoryId: category.id };
+  const { chart, explanation } = useMemo(() => {
+    const { months, ...gaps } = chartMonths(outlook);
+    return {
+      chart: { months: withMarks(months, category), ...gaps },
+      explanation: outlook.forecast && explainForecast({ category, outlook }, text, currentPeriod),
+    };
+  }, [category, outlook, text, currentPeriod]);
 
-  // Another tab can delete the category or its bills, or switch the profile.
-  useEffect(() => {
-    if (!entry) navigation.popToTop();
-  }, [entry, navigation]);
-  if (!entry) return null;
-
-  const { category, outlook } = entry;
-  const explanation = outlook.forecast && explainForecast(entry, text, currentPeriod);
   return (
-    <Screen title={text.name(category)} back>
-      {explanation ? (
-        <Headline outlook={outlook} summary={explanation.summary} />
-      ) : (
-        <Text>{text.t('detail.stoppedBody')}</Text>
-      )}
-      <History {...entry} />
-      {explanation && <Reasons outlook={outlook} steps={explanation.steps} />}
-      <Backtest {...entry} />
-      <Accuracy {...entry} />
-      <AccuracyOverTime {...entry} />
-      {explanation && (
-        <Section title={text.t('projection.title')}>
-          <ProPart pitch={text.t('projection.locked')}>
-            <ProjectionTable months={outlook.projection} />
-          </ProPart>
-        </Section>
-      )}
-      <ForecastSettings {...entry} />
+    <Screen
+      title={text.name(category)}
+      back
+      action={
+        <IconButton
+          icon="options-outline"
+          label={t('detail.settings')}
+          onPress={() => navigation.navigate('CategorySettings', own)}
+          testID="category-settings"
+        />
+      }
+    >
+      <Headline {...entry} {...chart} />
+      <Explanation {...(explanation ?? { summary: t(noForecastKey(outlook)) })} />
+      <CheckLine count={suggestionsFor(category, household.calendar).length} />
+      <RhythmLine category={category} schedule={outlook.schedule} style={styles.rhythm} />
+      {explanation && <InBrief outlook={outlook} />}
+      <View style={layout.close}>
+        {explanation && (
+          <Disclosure icon="calculator-outline" label={t('detail.how')}>
+            <Steps steps={explanation.steps} />
+          </Disclosure>
+        )}
+        <Disclosure icon="ribbon-outline" label={t('detail.trust')}>
+          <Trust {...entry} />
+        </Disclosure>
+        <ProPart pitch={t('detail.locked')}>
+          {explanation && (
+            <Disclosure icon="calendar-outline" label={t('projection.title')}>
+              <Projection {...entry} />
+            </Disclosure>
+          )}
+          <Disclosure icon="analytics-outline" label={t('accuracy.overTime')}>
+            <AccuracyOverTime category={category} />
+          </Disclosure>
+        </ProPart>
+        <ListRow
+          icon="receipt-outline"
+          label={t('detail.bills', { count: category.billCount })}
+          onPress={() => navigation.navigate('records', { screen: 'Records', params: own })}
+        />
+        {explanation && (
+          <ListRow
+            icon="pricetag-outline"
+            label={t('detail.priceChanging')}
+            onPress={() => navigation.navigate('PriceSheet', own)}
+          />
+        )}
+        <Disclosure label={t('detail.chartTable')}>
+          <ChartTable months={chart.months} />
+        </Disclosure>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ facts: { justifyContent: 'center' } });
+export const CategoryScreen = ofCategory(CategoryPage, { needsBills: true });
+
+const styles = StyleSheet.create({
+  words: { gap: space.xs, paddingHorizontal: space.xs },
+  rhythm: { paddingHorizontal: space.xs },
+});

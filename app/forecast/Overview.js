@@ -1,0 +1,78 @@
+// The top of the Forecast tab: the total, and whatever about it needs the user's eye.
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { Pill, SummaryCard } from '@/components/Card';
+import { ShareBar } from '@/components/ShareBar';
+import { layout } from '@/constants/layout';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { useWhileInView } from '@/hooks/useWhileInView';
+import { confidenceText } from '@/text/trust';
+import { OverrunBanner } from '../budgets/Overruns';
+import { ThisMonthStrip } from '../month/ThisMonthStrip';
+import { CheckLine, LeadLine } from './LeadLine';
+
+const SHARES_READ_OUT = 5;
+
+function Total({ total, due }) {
+  const text = useText();
+  const shares = due.map(({ category, outlook }) => ({
+    key: category.id,
+    color: category.color,
+    name: text.name(category),
+    amountMinor: outlook.forecast.forecastMinor,
+  }));
+  const shareText = ({ name, amountMinor }) =>
+    `${name} ${text.percent((100 * amountMinor) / (total.forecastMinor || 1), 0)}`;
+  const standing =
+    total.confidence === null
+      ? text.t('forecast.nothingDue')
+      : text.t('forecast.confidence', { value: confidenceText(total.confidence, text) });
+  return (
+    <SummaryCard
+      caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
+      figure={text.money(total.forecastMinor)}
+      badge={<Pill label={standing} />}
+      testID="forecast-total"
+    >
+      <ShareBar
+        shares={shares}
+        label={shares.slice(0, SHARES_READ_OUT).map(shareText).join(', ')}
+      />
+    </SummaryCard>
+  );
+}
+
+/** A bill dated after this month moves the whole forecast, so it is named. */
+function FutureBill({ bill }) {
+  const { navigate } = useNavigation();
+  const { categoriesById } = useHousehold();
+  const text = useText();
+  const name = text.name(categoriesById.get(bill.categoryId));
+  return (
+    <LeadLine
+      icon="time"
+      tone="caution"
+      ground="cautionTint"
+      label={text.t('forecast.futureBill', { name, period: text.period(bill.period) })}
+      onPress={() => navigate('BillSheet', { bill })}
+      testID="future-bill"
+    />
+  );
+}
+
+export function Overview({ due, budgets }) {
+  const { forecast, futureBill } = useHousehold();
+  // Finding the questions replays every category, which the figures should not wait for.
+  const checked = useDeferredValue(useWhileInView(forecast), null);
+  return (
+    <View style={layout.close}>
+      <Total total={forecast.total} due={due} />
+      {futureBill && <FutureBill bill={futureBill} />}
+      <CheckLine count={checked?.questions.length ?? 0} />
+      <ThisMonthStrip />
+      <OverrunBanner budgets={budgets} />
+    </View>
+  );
+}

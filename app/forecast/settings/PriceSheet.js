@@ -1,0 +1,60 @@
+// Adds a price change, and shows what it would do before it is saved.
+import { View } from 'react-native';
+import { AmountField } from '@/components/fields/AmountField';
+import { choiceChips } from '@/components/fields/ChoiceField';
+import { PeriodField } from '@/components/fields/PeriodField';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Hint, Text } from '@/components/Text';
+import { layout } from '@/constants/layout';
+import { useText } from '@/context/text';
+import { LAST_PERIOD } from '@/core/periods';
+import { PRICE_KINDS, usePriceForm } from '@/hooks/usePriceForm';
+import { effectsText } from '@/text/outlook';
+import { priceChangeFigure } from '@/text/working/knowledge';
+import { ofCategory } from '../ofCategory';
+
+function PriceForm({ category }) {
+  const text = useText();
+  const { t } = text;
+  const form = usePriceForm(category);
+  const { values, replaced, effects } = form;
+  const isAmount = values.kind === 'amount';
+  const field = isAmount ? 'amount' : 'percent';
+  const kinds = PRICE_KINDS.map((value) => ({ value, label: t(`priceSheet.kinds.${value}`) }));
+
+  return (
+    <Sheet title={t('priceSheet.title')} form={form} saveTestID="price-save">
+      <View role="radiogroup" aria-label={t('priceSheet.title')} style={layout.wrap}>
+        {choiceChips(kinds, values.kind, form.set('kind'))}
+      </View>
+      <AmountField
+        label={t(`priceSheet.${field}`, { period: text.period(values.period) })}
+        placeholder={isAmount ? text.symbol : '%'}
+        value={values[field]}
+        minor={form.change?.amountMinor}
+        error={form.error}
+        onChange={form.set(field)}
+        onSubmitEditing={form.save}
+        testID="price-figure"
+      />
+      <PeriodField value={values.period} latest={LAST_PERIOD} onChange={form.set('period')} />
+      {replaced && (
+        <Notice
+          kind="caution"
+          message={t('priceSheet.replaces', {
+            change: priceChangeFigure(replaced, text, text.money),
+          })}
+        />
+      )}
+      {effects && (
+        <Text variant="label" testID="price-effect">
+          {effectsText(effects, text)}
+        </Text>
+      )}
+      {isAmount && category.method === 'standard' && <Hint>{t('priceSheet.goesAdaptive')}</Hint>}
+    </Sheet>
+  );
+}
+
+export const PriceSheet = ofCategory(PriceForm);

@@ -1,0 +1,112 @@
+// Next 12 months: what to put aside each month, the year by category, and each month's bills.
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Announced } from '@/components/Announced';
+import { SummaryCard } from '@/components/Card';
+import { StackedMonths } from '@/components/charts/StackedMonths';
+import { EmptyState } from '@/components/EmptyState';
+import { choiceChips } from '@/components/fields/ChoiceField';
+import { Screen } from '@/components/Screen';
+import { Hint, Text } from '@/components/Text';
+import { layout } from '@/constants/layout';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { useYearAhead } from '@/hooks/useYearAhead';
+import { MonthRow } from './MonthRow';
+
+function comparisonText(comparison, text) {
+  if (!comparison) return text.t('projection.noComparison');
+  const { changePct, billedMinor, isWhole } = comparison;
+  const direction = Math.abs(changePct) < 0.5 ? 'same' : changePct > 0 ? 'more' : 'less';
+  return text.t(`projection.${isWhole ? 'whole' : 'partial'}.${direction}`, {
+    percent: text.percent(changePct, 0),
+    billed: text.money(billedMinor),
+  });
+}
+
+function Year({ year, nameOf }) {
+  const text = useText();
+  const [tappedPeriod, setTappedPeriod] = useState(null);
+  const [opened, setOpened] = useState({});
+  const tapped = year.months.find(({ period }) => period === tappedPeriod);
+  return (
+    <>
+      <SummaryCard
+        caption={text.t('projection.setAside')}
+        figure={text.symbol + text.number(year.setAsideMinor / 100)}
+        testID="set-aside"
+      >
+        <View testID="year-total">
+          <Text variant="label">
+            {text.t('projection.inAll', { total: text.money(year.totalMinor) })}
+          </Text>
+          <Text variant="small">{comparisonText(year.comparison, text)}</Text>
+        </View>
+      </SummaryCard>
+      <StackedMonths
+        {...{ year, nameOf, tappedPeriod }}
+        onTap={(period) => setTappedPeriod(period === tappedPeriod ? null : period)}
+      />
+      <Announced onlyChanges variant={tapped ? 'label' : 'small'} tone={tapped ? 'text' : 'muted'}>
+        {tapped
+          ? `${text.period(tapped.period)}: ${text.money(tapped.forecastMinor)}`
+          : text.t('projection.tapHint')}
+      </Announced>
+      <View style={layout.close}>
+        {year.months.map((month) => (
+          <MonthRow
+            key={month.period}
+            {...{ month, nameOf }}
+            isOpen={opened[month.period] === true}
+            onToggle={() => setOpened({ ...opened, [month.period]: !opened[month.period] })}
+          />
+        ))}
+      </View>
+      <Hint>{text.t('projection.hint')}</Hint>
+    </>
+  );
+}
+
+export function YearAheadScreen() {
+  const text = useText();
+  const { profile, profiles, forecast } = useHousehold();
+  const { year, homes, isAll, setWantsAll } = useYearAhead();
+  const leavesSomeOut = profiles.some((each) => !each.isSample && !homes.includes(each));
+  const scopes = [
+    { value: false, label: text.name(profile) },
+    {
+      value: true,
+      label: text.t(leavesSomeOut ? 'projection.allHomesIn' : 'projection.allHomes', {
+        currency: profile.currency,
+      }),
+    },
+  ];
+
+  function nameOf(category) {
+    const home = isAll && homes.find(({ id }) => id === category.profileId);
+    return home ? `${text.name(category)} · ${text.name(home)}` : text.name(category);
+  }
+
+  return (
+    <Screen
+      title={text.t('projection.title')}
+      subtitle={homes.length === 1 && profiles.length > 1 ? text.name(profile) : undefined}
+      back
+    >
+      {homes.length > 1 && (
+        <View role="radiogroup" aria-label={text.t('projection.scope')} style={layout.wrap}>
+          {choiceChips(scopes, isAll, setWantsAll)}
+        </View>
+      )}
+      {year.shares.length > 0 ? (
+        <Year year={year} nameOf={nameOf} />
+      ) : (
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={text.t('projection.empty')}
+          hint={text.t(forecast.entries.length > 0 ? 'projection.emptyHint' : 'forecast.emptyHint')}
+        />
+      )}
+    </Screen>
+  );
+}

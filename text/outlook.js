@@ -1,0 +1,85 @@
+// The short facts that go with a forecast: its change, its rhythm, its marks, a setting's effect.
+import { monthsBetween } from '@/core/periods';
+import { rhythmText } from './suggestions';
+import { priceChangeFigure } from './working/knowledge';
+
+/** `{ percent, month }` of the change. The year is named once the month alone could mislead. */
+export function changeFigures({ period, direction, changePct, working: { latest } }, text) {
+  const isRecent = monthsBetween(latest.period, period) < 12;
+  return {
+    percent: (direction === 'flat' ? text.signedPercent : text.percent)(changePct),
+    month: (isRecent ? text.periodMonth : text.shortPeriod)(latest.period),
+  };
+}
+
+/** "Every 3 months" or "Stopped", and whether the app went by the bills. */
+export function scheduleText({ months, isStopped, isApplied }, text) {
+  const rhythm = isStopped ? text.t('forecast.stopped') : rhythmText(months, text);
+  return isApplied ? text.t('forecast.applied', { rhythm }) : rhythm;
+}
+
+/** Why a category that has bills has no forecast. */
+export const noForecastKey = ({ schedule }) =>
+  schedule.isStopped ? 'summary.stopped' : 'summary.onlyOneOffs';
+
+/** What the user has said of a month that `withMarks` gave. */
+export const markTexts = ({ oneOffMinor, priceChange, isFreshStart, isBeforeFreshStart }, text) =>
+  [
+    oneOffMinor > 0 && text.t('detail.marks.oneOff', { amount: text.money(oneOffMinor) }),
+    priceChange &&
+      text.t('detail.marks.priceChange', {
+        change: priceChangeFigure(priceChange, text, text.money),
+      }),
+    isFreshStart && text.t('detail.marks.freshStart'),
+    isBeforeFreshStart && text.t('detail.marks.beforeFreshStart'),
+  ].filter(Boolean);
+
+/** A month of a category's chart in words. */
+export function chartMonthText(month, text) {
+  const { amountMinor, kind } = month;
+  const remarks = [
+    ...(kind === 'billed' ? [] : [text.t(`detail.marks.${kind}`)]),
+    ...markTexts(month, text),
+  ];
+  const amount = amountMinor === null ? text.t('detail.noBill') : text.money(amountMinor);
+  return remarks.length > 0 ? `${amount} (${remarks.join('; ')})` : amount;
+}
+
+/** What `effectsBetween` found, a line for each month. */
+export function effectsText(effects, text) {
+  const amount = (minor) => (minor === null ? text.t('summary.notDue') : text.money(minor));
+  const lines = effects.map(
+    ({ period, fromMinor, toMinor }) =>
+      `${text.period(period)}: ${amount(fromMinor)} → ${amount(toMinor)}`,
+  );
+  return lines.join('\n') || text.t('check.noEffect');
+}
+
+function baselineLines({ method, baselineMinor, trendPct, working }, text) {
+  const { standard, adaptive } = working;
+  const line = (key, value) => ({ label: text.t(key), value });
+  const baseline = text.amount(baselineMinor);
+  if (standard) {
+    const status = ['applied', 'capped'].find((each) => each === standard.trend.status) ?? 'none';
+    const trend = text.t(`detail.trend.${status}`, { trend: text.signedPercent(trendPct) });
+    return [line(`working.titles.${method}`, baseline), line('working.titles.trend', trend)];
+  }
+  if (!adaptive) return [line('working.titles.price', baseline)];
+  if (adaptive.kind !== 'level') return [line('detail.latestBaseline', baseline)];
+  return [
+    line('detail.levelBaseline', baseline),
+    line('detail.seasonShare', text.percent(adaptive.share, 0)),
+  ];
+}
+
+/** The baseline, the trend and the inputs of confidence, as lines of working. */
+export function briefLines(forecast, text) {
+  const { months, meanMinor, spreadMinor } = forecast.working.confidence;
+  return [
+    ...baselineLines(forecast, text),
+    {
+      label: text.t('detail.confidenceInputs', { count: months.length }),
+      value: `${text.amount(meanMinor)} ± ${text.amount(spreadMinor)}`,
+    },
+  ];
+}
