@@ -5,12 +5,26 @@ import { Refusal } from './refusal';
 
 export const DUPLICATE_POLICIES = ['skip', 'replace', 'add'];
 
+// Replacing a month with only some of its new bills would lose a good one for a typo.
+function doubtTest(errors, categoryOf) {
+  const namesByPeriod = new Map();
+  for (const { period, category } of errors) {
+    if (!namesByPeriod.has(period)) namesByPeriod.set(period, new Set());
+    namesByPeriod.get(period).add(category ? nameKey(category) : null);
+  }
+  return (row) => {
+    const names = namesByPeriod.get(row.period);
+    return Boolean(names && (names.has(null) || names.has(nameKey(categoryOf(row).name))));
+  };
+}
+
 /**
  * `rows` are `{ period, category, ... }` with the category's name as written. `billCounts` is
  * `{ categoryId: { period: count } }` from before the import, so rows never duplicate each other.
- * `categoryOf` gives a row's category: an existing one, or one of `newCategories`.
+ * `categoryOf` gives a row's category: an existing one, or one of `newCategories`. `errors` are the
+ * rows that could not be read, with their `period` and `category` where those are known.
  */
-export function planImport(rows, { categories, billCounts }, policy) {
+export function planImport(rows, { categories, billCounts }, policy, errors = []) {
   const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
   const bySpelling = new Map();
   const newCategories = [];
@@ -29,8 +43,14 @@ export function planImport(rows, { categories, billCounts }, policy) {
 
   const isDuplicate = (row) => billCounts[categoryOf(row).id]?.[row.period] > 0;
   const duplicates = rows.filter(isDuplicate);
+  const isInDoubt = doubtTest(errors, categoryOf);
+  const isSkipped = (row) =>
+    policy !== 'add' && isDuplicate(row) && (policy === 'skip' || isInDoubt(row));
+  const skipped = duplicates.filter(isSkipped);
+
   const replacedMonths = new Map();
   for (const row of policy === 'replace' ? duplicates : []) {
+    if (isSkipped(row)) continue;
     const categoryId = categoryOf(row).id;
     replacedMonths.set(`${categoryId} ${row.period}`, [categoryId, row.period]);
   }
@@ -38,11 +58,11 @@ export function planImport(rows, { categories, billCounts }, policy) {
 
   return {
     categoryOf,
-    isDuplicate,
+    isSkipped,
     newCategories,
     duplicateCount: duplicates.length,
-    skipped: policy === 'skip' ? duplicates : [],
-    written: policy === 'skip' ? rows.filter((row) => !isDuplicate(row)) : rows,
+    skipped,
+    written: skipped.length > 0 ? rows.filter((row) => !isSkipped(row)) : rows,
     replaced,
     removedCount: replaced.reduce((count, [id, period]) => count + billCounts[id][period], 0),
   };

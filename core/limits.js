@@ -10,6 +10,10 @@ export const PRICE_CHANGE_BASIS_POINTS = { least: -9900, most: 100_000 };
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
+export const MAX_IMPORT_BILLS = 100_000;
+export const MAX_IMPORT_COLUMNS = 256;
+export const MAX_IMPORT_CELLS = 2_000_000;
+export const MAX_CELL_LENGTH = 32_767;
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNZIPPED_BYTES = 32 * MEGABYTE;
 export const MAX_BACKUP_BYTES = 64 * MEGABYTE;

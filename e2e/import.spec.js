@@ -4,6 +4,9 @@ import { expect, inBothLanguages, test } from './support/test';
 
 const sample = (name) => `tests/cases/import/${name}`;
 
+const lines = (...rows) => asUpload('own.csv', Buffer.from(rows.join('\n')));
+const label = (app, name) => app.id('import-label').filter({ hasText: name });
+
 function workbookOf(rows, bookType = 'xlsx') {
   const book = utils.book_new(utils.aoa_to_sheet([['Nothing here']]), 'Cover');
   utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'Bills');
@@ -21,15 +24,16 @@ inBothLanguages(() => {
     rows.push(['soon', 'Gas', 1]);
     await app.open('2027-01-06');
     await app.previewImport(workbookOf([['Date', 'Category', 'Amount'], ...rows]));
-    await expect(app.id('preview-row')).toHaveCount(19);
-    await expect(app.words(app.t('importScreen.newCategories', { names: 'Garage' }))).toBeVisible();
+    await expect(app.id('preview-row')).toHaveCount(20);
+    await expect(label(app, 'Garage')).toContainText(app.t('importScreen.isNew'));
+    await expect(app.id('row-problem')).toHaveCount(2);
 
     await app.button('importScreen.confirm').click();
     await expect(app.id('import-summary')).toContainText(
       /30 imported, 0 skipped, 2 errors|30 aktarıldı, 0 atlandı, 2 hata/,
     );
     await expect(app.id('row-problem')).toHaveText([/\b7\b.*2026-02-31/, /\b33\b.*soon/]);
-    await app.button('common.done').click();
+    await app.finishImport();
     await app.tab('forecast');
     await expect(app.card('Garage')).toBeVisible();
   });
@@ -37,19 +41,20 @@ inBothLanguages(() => {
   test('one tap settles the encoding, the date order or the decimal mark', async ({ app }) => {
     await app.open('2027-01-06');
     await app.previewImport(sample('open-quote.csv'));
-    await expect(app.button('importScreen.confirm')).toBeDisabled();
+    await expect(app.id('import-confirm')).toBeHidden();
     for (const [file, answer, shown] of [
       ['windows-1254.csv', 'importScreen.encodings.windows-1254', 'Site Aidatı'],
-      ['day-or-month.csv', 'importScreen.monthFirst', app.text.shortPeriod('2026-04')],
+      ['day-or-month.csv', 'importScreen.orders.mdy', app.text.shortPeriod('2026-04')],
       ['thousands-or-decimals.csv', 'importScreen.comma', app.text.money(325_000)],
     ]) {
       await app.choose(app.button('importScreen.chooseAnother'), sample(file));
-      await app.button(answer).click();
+      await app.button(answer).dblclick();
       await expect(app.id('preview-row').filter({ hasText: shown })).toHaveCount(1);
     }
     await app.back();
     await app.answer('common.discard');
-    await expect(app.words(app.t('records.empty'))).toBeVisible();
+    await expect(app.id('import-open')).toBeVisible();
+    await expect(app.id('record-row')).toHaveCount(0);
   });
 });
 
@@ -69,40 +74,99 @@ test('an .xls keeps its Turkish letters', async ({ app }) => {
 
 test('a column per bill is mapped on the screen', async ({ app }) => {
   await app.open('2027-01-06');
-  await app.previewImport({
-    name: 'own.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from('mm,yy,kwh,a,b\n1,2026,400,81.10,NA\n2,2026,390,77.45,22'),
-  });
+  await app.previewImport(lines('a,b,kwh,c,d', '1,26,400,81.10,NA', '2,26,390,77.45,22'));
   await app.named('radio', 'Year and month columns').click();
-  await app.field('importScreen.yearColumn').selectOption('1');
-  await app.field('importScreen.monthColumn').selectOption('0');
-  await app.field('importScreen.amountColumn').selectOption('3');
-  await app.field('importScreen.amountCategory').selectOption({ label: 'Electricity' });
-  await app.button('importScreen.addAmountColumn').click();
-  await app.field('importScreen.amountColumn').last().selectOption('4');
+  await app.field('importScreen.roles.year').selectOption('1');
+  await app.field('importScreen.roles.month').selectOption('0');
   // Trying the other layouts and coming back loses nothing.
   for (const layout of ['One date column', 'Year and month columns'])
     await app.named('radio', layout).click();
   for (const column of ['2', 'none'])
-    await app.field('importScreen.categoryColumn').selectOption(column);
+    await app.field('importScreen.roles.category').selectOption(column);
+  await app.id('import-label').first().getByRole('button').click();
+  await app.field('importScreen.fileUnder').selectOption({ label: 'Electricity' });
   await expect(app.id('preview-row')).toContainText([
     'Electricity, Jan 2026$81.10',
     'Electricity, Feb 2026$77.45',
-    'b, Feb 2026$22.00',
+    'd, Feb 2026$22.00',
   ]);
-  await app.button('importScreen.confirm').click();
+  await app.id('import-confirm').click();
   await expect(app.id('import-summary')).toContainText('3 imported');
 });
 
-test('the preview says what skip and replace will do', async ({ app }) => {
+test('the preview opens on what will be stored, and an updated copy is read the same way', async ({
+  app,
+}) => {
+  const sheet = ['Month,Power,Netflix,kWh,Total', '2026-01,£80,£18,301,£98'];
+  await app.open('2027-01-06');
+  await app.previewImport(lines(...sheet));
+  await expect(app.id('import-total')).toBeInViewport();
+  await expect(app.words('The file is in GBP, and this home uses USD')).toBeVisible();
+  await expect(app.words('The chosen columns add up to')).toBeVisible();
+  await expect(app.id('left-out')).toContainText(['A quantity', 'The sum of other columns']);
+  await label(app, 'Netflix').getByRole('checkbox').click();
+  await label(app, 'Power').getByRole('button').click();
+  await app.field('importScreen.fileUnder').selectOption({ label: 'Electricity' });
+  await expect(app.id('import-total')).toHaveText('$80.00');
+  await app.id('import-confirm').click();
+  await app.finishImport();
+
+  await app.previewImport(lines(...sheet, '2026-02,£70,£18,288,£88'));
+  await expect(app.words(app.t('importScreen.recalled'))).toBeVisible();
+  await app.id('import-confirm').click();
+  await expect(app.id('import-summary')).toContainText('1 imported, 1 skipped');
+  await app.finishImport();
+  await expect(app.id('record-row')).toHaveText([/Electricity.*\$70/, /Electricity.*\$80/]);
+});
+
+test('one payee among hundreds is found, ticked and filed', async ({ app }) => {
+  const shops = Array.from({ length: 400 }, (_, at) => `2026-11-09,Shop ${at},-5.00`);
+  await app.open('2027-01-06');
+  await app.previewImport(
+    lines(
+      'Date,Payee,Amount',
+      ...shops,
+      '2026-11-20,VODAFONE 88213,-30.00',
+      '2026-11-25,ACME,2400.00',
+    ),
+  );
+  await expect(app.id('import-confirm')).toBeDisabled();
+  await expect(app.words(app.t('importing.negativePayments'))).toBeVisible();
+  await app.field('importScreen.search').fill('voda');
+  await app.id('import-label').getByRole('button').click();
+  await app.field('importScreen.fileUnder').selectOption({ label: 'Phone' });
+  await app.id('import-confirm').click();
+  await app.finishImport();
+  await expect(app.id('record-row')).toHaveText([/Phone.*\$30/]);
+});
+
+test('replace names what it removes, is not carried over, and can be undone', async ({ app }) => {
+  const newer = csvOf([['2026-05', 'Telefon', '30']]);
+  const phoneBills = app.id('record-row').filter({ hasText: 'Phone' });
   await app.open('2027-01-06');
   await app.importFile(sample('twins-and-case.csv'));
-  await app.previewImport(csvOf([['2026-05', 'Telefon', '30']]));
-  await expect(app.words('1 row will be skipped.')).toBeVisible();
+  await app.previewImport(newer);
   await app.named('radio', 'Replace').click();
-  await expect(app.words('2 earlier bills will be removed.')).toBeVisible();
-  await app.button('importScreen.confirm').click();
-  await app.button('common.done').click();
-  await expect(app.id('record-row').filter({ hasText: 'Phone' })).toHaveText([/\$30\.00/]);
+  await app.choose(app.id('import-choose'), newer);
+  await expect(app.named('radio', 'Skip')).toBeChecked();
+  await app.named('radio', 'Replace').click();
+  await expect(app.words('Removes 2 earlier bills: Phone, May 2026 ($50.00).')).toBeInViewport();
+  await app.id('import-confirm').click();
+  await app.finishImport();
+  await expect(phoneBills).toHaveText([/\$30\.00/]);
+
+  await app.id('import-open').click();
+  await app.id('import-undo').click();
+  await app.answer('importScreen.undo.accept');
+  await expect(app.id('import-undo')).toBeHidden();
+  await app.back();
+  await expect(phoneBills).toHaveText([/\$25\.00/, /\$25\.00/]);
+});
+
+test('Done leads on to the questions that the bills raise', async ({ app }) => {
+  await app.open('2027-01-06');
+  await app.previewImport(csvOf([['2026-12', 'Gas', '90']]));
+  await app.id('import-confirm').click();
+  await app.id('import-done').click();
+  await expect(app.id('check-apply')).toBeVisible();
 });

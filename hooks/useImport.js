@@ -1,103 +1,132 @@
-// The import's steps: pick a file, map it, see the plan, and write it only on Confirm.
-import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+// The import's steps. Nothing is written before Confirm.
+//
+//   choosing → reading → reviewing → saving → finished
+//                 ↓
+//             unreadable
+import { useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
-import { planImport } from '@/core/importPlan';
-import { Refusal } from '@/core/refusal';
 import { nextPaint } from '@/device/clock';
 import { pickFile } from '@/device/files';
-import { importBills, readImportTarget } from '@/storage/imports';
-import { checkImportSize, openTable, readBills, suggestMapping } from '@/transfer/import';
+import { logError } from '@/device/log';
+import { readCategories } from '@/storage/categories';
+import { readImportChoices, saveImportChoices } from '@/storage/importMappings';
+import { importBills } from '@/storage/imports';
+import {
+  checkImportSize,
+  choicesToKeep,
+  headersKey,
+  openBook,
+  recallChoices,
+  suggestMapping,
+  tableOf,
+} from '@/transfer/import';
 import { useAction } from './useAction';
+import { useImportPreview } from './useImportPreview';
 import { useLeaveGuard } from './useLeaveGuard';
 
-// Tells each opened table from the last, so that its controls start afresh.
-let openedCount = 0;
+const CHOOSING = { step: 'choosing' };
 
-function orProblem(work) {
-  try {
-    return work();
-  } catch (problem) {
-    if (problem instanceof Refusal) return { problem };
-    throw problem;
+/** A draft is a file with every choice made about it. Each file starts from Skip. */
+const draftOf = (source, table, recalled) => ({
+  ...source,
+  table,
+  mapping: { ...suggestMapping(table), ...recalled?.mapping },
+  lastAnswers: recalled?.lastAnswers ?? {},
+  filing: recalled?.filing ?? {},
+  policy: 'skip',
+  isRecalled: Boolean(recalled),
+  isChanged: false,
+});
+
+async function saveDraft(db, profileId, { draft, preview, onProgress }) {
+  const { file, table, policy, filing } = draft;
+  const { bills: rows, errors, mapping, groups } = preview;
+  const job = { rows, errors, policy, fileName: file.name, onProgress };
+  const plan = await importBills(db, profileId, job);
+  if (table.hasHeader) {
+    const choices = choicesToKeep({ mapping, filing, groups }, await readCategories(db, profileId));
+    await saveImportChoices(db, profileId, headersKey(table), choices);
   }
-}
-
-function usePreview(source, policy) {
-  const { read } = useDatabase();
-  const { profile, currentPeriod } = useHousehold();
-  const { data: target } = useQuery({
-    queryKey: ['importTarget', profile.id],
-    queryFn: () => read(readImportTarget, profile.id),
-  });
-  // A large file is read again after the changed control has been drawn.
-  const settled = useDeferredValue(source);
-  const rows = useMemo(
-    () =>
-      settled?.table && orProblem(() => readBills(settled.table, settled.mapping, currentPeriod)),
-    [settled, currentPeriod],
-  );
-  const planned = useMemo(
-    () =>
-      rows?.bills && target && orProblem(() => ({ plan: planImport(rows.bills, target, policy) })),
-    [rows, target, policy],
-  );
-  return { ...rows, ...planned, isStale: settled !== source };
+  return plan;
 }
 
 export function useImport() {
-  const { write } = useDatabase();
-  const { profile } = useHousehold();
-  const [reading, writing] = [useAction('importScreen.readFailed', { inPlace: true }), useAction()];
-  const [source, setSource] = useState(null);
-  const [policy, setPolicy] = useState('skip');
-  const [progress, setProgress] = useState(0);
-  const [outcome, setOutcome] = useState(null);
-  const preview = usePreview(source, policy);
-  useLeaveGuard({ hasChanges: Boolean(source?.isRemapped), isWriting: writing.busy });
+  const { read, write } = useDatabase();
+  const { profile, categories } = useHousehold();
+  const [opening, saving] = [useAction('importScreen.readFailed'), useAction()];
+  const [state, setState] = useState(CHOOSING);
+  const { step, draft } = state;
+  const preview = useImportPreview(draft);
+  useLeaveGuard({ hasChanges: Boolean(draft?.isChanged), isWriting: step === 'saving' });
 
-  async function open(file, options) {
-    await nextPaint();
+  const review = (next) => setState({ step: 'reviewing', draft: next });
+  const change = (changes) => review({ ...draft, ...changes, isChanged: true });
+
+  /** `source` has the `file`, its `encoding` and `layout`, and its `book` if that is already open. */
+  async function open(source) {
     try {
-      const table = await openTable(file, options);
-      setSource({ key: ++openedCount, file, options, table, mapping: suggestMapping(table) });
+      const book = source.book ?? openBook(source.file, source.encoding);
+      const table = tableOf(book, source.layout);
+      const kept = await read(readImportChoices, profile.id, headersKey(table));
+      review(draftOf({ ...source, book }, table, recallChoices(kept, table, categories)));
     } catch (problem) {
-      // The last table's sheets stay on offer, so that a bad sheet is not a dead end.
-      const sheetNames = file === source?.file ? (source.table ?? source).sheetNames : undefined;
-      setSource({ file, options, problem, sheetNames });
+      // A choice that fails leaves the draft as it was, and is told in a toast.
+      if (source.file === draft?.file) throw problem;
+      logError(problem);
+      setState({ step: 'unreadable', file: source.file, problem });
     }
   }
 
+  async function openAnew(file, encoding) {
+    setState({ step: 'reading', file });
+    await nextPaint();
+    await open({ file: { ...file }, encoding, layout: {} });
+  }
+
   async function pick() {
-    const file = await pickFile(checkImportSize);
-    if (file) await open(file, {});
+    const file = await pickFile(checkImportSize).catch((problem) => {
+      logError(problem);
+      setState({ step: 'unreadable', problem });
+    });
+    if (file) await openAnew(file);
+  }
+
+  async function layOutAgain(changes) {
+    await nextPaint();
+    const { file, encoding, book, layout } = draft;
+    await open({ file, encoding, book, layout: { ...layout, ...changes } });
   }
 
   async function confirm() {
-    setProgress(0);
-    const job = { rows: preview.bills, policy, onProgress: setProgress };
-    const plan = await write(importBills, profile.id, job);
-    setOutcome({ plan, errors: preview.errors });
-    setSource(null);
+    const onProgress = (progress) => setState({ step: 'saving', draft, progress });
+    onProgress(0);
+    await nextPaint();
+    try {
+      const plan = await write(saveDraft, profile.id, { draft, preview, onProgress });
+      setState({ step: 'finished', plan, errors: preview.errors });
+    } catch (error) {
+      review(draft);
+      throw error;
+    }
   }
 
+  const isBusy = opening.busy || Boolean(preview?.isStale);
   return {
-    source,
+    ...state,
+    // A draft is shown only once it has a preview.
+    step: step === 'reviewing' && !preview ? 'reading' : step,
     preview,
-    policy,
-    progress,
-    outcome,
-    isReading: reading.busy,
-    isWriting: writing.busy,
-    failure: reading.failure,
-    canConfirm:
-      !reading.busy && !preview.isStale && preview.plan !== undefined && preview.bills.length > 0,
-    setPolicy,
-    pick: () => reading.run(pick),
-    reopen: (options) => reading.run(() => open(source.file, { ...source.options, ...options })),
-    remap: (changes) =>
-      setSource({ ...source, isRemapped: true, mapping: { ...source.mapping, ...changes } }),
-    confirm: () => writing.run(confirm),
+    isBusy,
+    canConfirm: !isBusy && preview?.problem === undefined && preview?.bills.length > 0,
+    pick: () => opening.run(pick),
+    decodeAs: (encoding) => opening.run(() => openAnew(draft?.file ?? state.file, encoding)),
+    layOut: (changes) => opening.run(() => layOutAgain(changes)),
+    remap: (changes) => change({ mapping: { ...draft.mapping, ...changes } }),
+    refile: (changes) => change({ filing: { ...draft.filing, ...changes } }),
+    setPolicy: (policy) => review({ ...draft, policy }),
+    forgetChoices: () => review(draftOf(draft, draft.table)),
+    confirm: () => saving.run(confirm),
+    startOver: () => setState(CHOOSING),
   };
 }

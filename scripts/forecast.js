@@ -7,6 +7,7 @@ import { OPTIONS_HELP, READING_OPTIONS } from './lib/choices';
 import { alignColumns } from './lib/columns';
 import { runCommand, UsageError } from './lib/command';
 import { FORECAST_HELP, FORECAST_OPTIONS, forecastWith } from './lib/forecastOptions';
+import { importLines, importReport } from './lib/importReport';
 import { reportOf } from './lib/report';
 
 const usage = `Usage: npm run -s forecast -- FILE [options]\n\n${OPTIONS_HELP}\n${FORECAST_HELP}`;
@@ -24,7 +25,7 @@ function rowOf({ name, isDue, forecast, range }, text) {
   ];
 }
 
-function asTable({ import: { imported, errors }, total, categories }, questions, text) {
+function asTable({ import: report, total, categories }, questions, text) {
   const { t } = text;
   const table = alignColumns([
     [
@@ -42,11 +43,7 @@ function asTable({ import: { imported, errors }, total, categories }, questions,
     (each) =>
       `${text.name(each.category)}: ${suggestionSentence(each, plain)} [${answerLabel(each, each.answer, plain)}]`,
   );
-  const reading = [
-    t('importing.billsRead', { bills: imported, errors: errors.length }),
-    ...errors.map(({ row, message }) => `${t('importScreen.row', { row })}: ${message}`),
-  ];
-  return [[table], explanations, asked, reading]
+  return [[table], explanations, asked, importLines(report, text)]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))
     .join('\n\n');
@@ -61,13 +58,10 @@ function explanationOf(entry, text, currentPeriod) {
 
 runCommand({ usage, options }, async ({ files, values, text, currentPeriod }) => {
   if (files.length > 1) throw new UsageError('Name one bill file at a time.');
-  const { imported, errors, categories } = await readBillFile(files[0], values, currentPeriod);
+  const { categories, ...reading } = await readBillFile(files[0], values, currentPeriod);
   const { entries, total, questions } = forecastWith(values, categories, currentPeriod);
   const result = {
-    import: {
-      imported,
-      errors: errors.map(({ row, code, details }) => ({ row, message: text.t(code, details) })),
-    },
+    import: importReport(reading, text),
     total,
     categories: entries.map((entry) => ({
       name: text.name(entry.category),

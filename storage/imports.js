@@ -1,10 +1,12 @@
-// Writing a file's rows, all in the caller's one transaction.
+// Writing a file's rows, all in the caller's one transaction, and taking the last import back.
 import { planImport } from '@/core/importPlan';
+import { Refusal } from '@/core/refusal';
 import { newBill } from './bills';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { readBillCounts } from './histories';
-import { bills } from './tables';
+import { newId } from './ids';
+import { bills, lastImports } from './tables';
 
 /** What `planImport` needs to know of a profile. */
 export const readImportTarget = async (db, profileId) => ({
@@ -12,17 +14,38 @@ export const readImportTarget = async (db, profileId) => ({
   billCounts: await readBillCounts(db, profileId),
 });
 
-const removeMonths = (db, profileId, months) =>
-  db.run(
-    `DELETE FROM bills WHERE (category_id, profile_id, period) IN
-       (SELECT value ->> 0, ?, value ->> 1 FROM json_each(?))`,
-    profileId,
-    JSON.stringify(months),
-  );
+const IN_MONTHS = `WHERE (category_id, profile_id, period) IN
+  (SELECT value ->> 0, ?, value ->> 1 FROM json_each(?))`;
 
-/** `rows` are `{ period, category, amountMinor, note }`. Returns the plan that was carried out. */
-export async function importBills(db, profileId, { rows, policy, onProgress }) {
-  const plan = planImport(rows, await readImportTarget(db, profileId), policy);
+/** The bills of each `[categoryId, period]`. */
+export async function readBillsIn(db, profileId, months) {
+  if (months.length === 0) return [];
+  const query = `SELECT json_group_array(${bills.asJson}) AS packed FROM bills ${IN_MONTHS}`;
+  return bills.unpack((await db.first(query, profileId, JSON.stringify(months))).packed);
+}
+
+const forgetLastImport = (db, profileId) =>
+  db.run('DELETE FROM last_imports WHERE profile_id = ?', profileId);
+
+// An import's bills share one moment and a run of ids, so no list of them need be kept.
+async function recordImport(db, profileId, records, details) {
+  let [firstId, lastId] = [records[0].id, records[0].id];
+  for (const { id } of records) {
+    if (id < firstId) firstId = id;
+    if (id > lastId) lastId = id;
+  }
+  const written = { count: records.length, createdAt: db.timestamp, firstId, lastId };
+  await forgetLastImport(db, profileId);
+  await lastImports.insert(db, [{ id: newId(), profileId, details: { ...details, ...written } }]);
+}
+
+/**
+ * `rows` are `{ period, category, amountMinor, note, isOneOff }`, and `errors` the rows that could
+ * not be read. Returns the plan that was carried out.
+ */
+export async function importBills(db, profileId, { rows, errors, policy, fileName, onProgress }) {
+  const plan = planImport(rows, await readImportTarget(db, profileId), policy, errors);
+  if (plan.written.length === 0) return plan;
   const added = await addCategories(db, profileId, plan.newCategories);
   const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
 
@@ -30,9 +53,51 @@ export async function importBills(db, profileId, { rows, policy, onProgress }) {
     const category = plan.categoryOf(row);
     return newBill(db, stored.get(category) ?? category, row, 'import');
   });
+  const replaced = await readBillsIn(db, profileId, plan.replaced);
   await changeBills(db, profileId, null, async () => {
-    await removeMonths(db, profileId, plan.replaced);
+    await db.run(`DELETE FROM bills ${IN_MONTHS}`, profileId, JSON.stringify(plan.replaced));
     await bills.insert(db, records, onProgress);
   });
+  const categoryIds = added.map(({ id }) => id);
+  await recordImport(db, profileId, records, { fileName, replaced, categoryIds });
   return plan;
+}
+
+/** `{ fileName, count, replacedCount, createdAt }`, or null with nothing to undo. */
+export const readLastImport = (db, profileId) =>
+  db.first(
+    `SELECT details ->> 'fileName' AS fileName, details ->> 'count' AS count,
+       json_array_length(details, '$.replaced') AS replacedCount,
+       details ->> 'createdAt' AS createdAt
+     FROM last_imports WHERE profile_id = ?`,
+    profileId,
+  );
+
+// A frozen snapshot is for good, so a category that has one stays.
+const REMOVE_UNUSED_CATEGORIES = `
+  DELETE FROM categories WHERE id IN (SELECT value FROM json_each(?))
+    AND NOT EXISTS (SELECT 1 FROM monthly_totals WHERE category_id = categories.id)
+    AND NOT EXISTS (SELECT 1 FROM budgets WHERE category_id = categories.id)
+    AND NOT EXISTS (SELECT 1 FROM snapshots WHERE category_id = categories.id AND frozen)`;
+
+/** Removes the last import's bills and the categories made only for them, and restores the replaced. */
+export async function undoLastImport(db, profileId) {
+  const [last] = await lastImports.select(db, 'WHERE profile_id = ?', profileId);
+  if (!last) throw new Refusal('importScreen.undo.gone');
+  const { firstId, lastId, createdAt, replaced, categoryIds } = last.details;
+  const existing = new Set((await readCategories(db, profileId)).map(({ id }) => id));
+
+  await changeBills(db, profileId, null, async () => {
+    await db.run(
+      `DELETE FROM bills
+       WHERE id BETWEEN ? AND ? AND created_at = ? AND source = 'import' AND +profile_id = ?`,
+      ...[firstId, lastId, createdAt, profileId],
+    );
+    await bills.insert(
+      db,
+      replaced.filter(({ categoryId }) => existing.has(categoryId)),
+    );
+    await db.run(REMOVE_UNUSED_CATEGORIES, JSON.stringify(categoryIds));
+  });
+  await forgetLastImport(db, profileId);
 }

@@ -1,96 +1,48 @@
-// The amount column, or with no category column, each amount column and its category.
-import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { CategoryField } from '@/components/fields/CategoryField';
-import { TextField } from '@/components/fields/TextField';
-import { useHousehold } from '@/context/household';
+// The amount column, or with no category column, a tick for each column that holds a bill.
+import { CheckField } from '@/components/fields/CheckField';
+import { Field } from '@/components/fields/Field';
 import { useText } from '@/context/text';
-import { nameKey } from '@/core/names';
-import { NEW_CATEGORY } from '@/hooks/useBillForm';
-import { ColumnField } from './ColumnField';
+import { nameInHeader, usedColumns } from '@/transfer/import';
+import { ColumnField, columnLabel } from './ColumnField';
+import { MoreList } from './MoreList';
 
-const UNMAPPED = { column: null, category: '' };
-
-function CategoryOfColumn({ name, onChange }) {
-  const { categories, categoriesById } = useHousehold();
-  const text = useText();
-  // "Su" is on the way to "Sulama", so the field must not vanish when a name matches.
-  const [isTyping, setIsTyping] = useState(false);
-  const existing = !isTyping && categories.find((each) => nameKey(each.name) === nameKey(name));
-
-  function choose(id) {
-    setIsTyping(false);
-    onChange(id === NEW_CATEGORY ? '' : text.name(categoriesById.get(id)));
-  }
-  function type(typed) {
-    setIsTyping(true);
-    onChange(typed);
-  }
-
-  return (
-    <>
-      <CategoryField
-        label={text.t('importScreen.amountCategory')}
-        value={existing ? existing.id : NEW_CATEGORY}
-        onChange={choose}
-      />
-      {!existing && (
-        <TextField label={text.t('editor.newCategoryName')} value={name} onChange={type} />
-      )}
-    </>
-  );
-}
+const FIRST_SHOWN = 20;
 
 export function AmountColumns({ columns, mapping, onChange }) {
   const { t } = useText();
-  const amounts = mapping.amounts.length > 0 ? mapping.amounts : [UNMAPPED];
-  const headerOf = (column) => columns.find(({ index }) => index === column)?.header ?? '';
-  const replace = (at, ...entries) =>
-    onChange({ amounts: amounts.flatMap((entry, index) => (index === at ? entries : entry)) });
+  const { amounts } = mapping;
+  const amountIn = (column) => ({ column, category: nameInHeader(columns[column].header) });
 
-  // The category follows the header until the user has chosen one.
-  function moveTo(at, column) {
-    const { category, isChosen } = amounts[at];
-    replace(at, { column, isChosen, category: isChosen ? category : headerOf(column) });
+  if (mapping.category !== null) {
+    return (
+      <ColumnField
+        label="importScreen.amountColumn"
+        columns={columns}
+        value={amounts[0]?.column}
+        onChange={(column) => onChange({ amounts: column === null ? [] : [amountIn(column)] })}
+      />
+    );
   }
 
-  const columnField = (at) => (
-    <ColumnField
-      label="importScreen.amountColumn"
-      columns={columns}
-      value={amounts[at].column}
-      onChange={(column) => moveTo(at, column)}
-    />
-  );
-
-  if (mapping.category !== null) return columnField(0);
+  const isTicked = (index) => amounts.some(({ column }) => column === index);
+  function toggle(index, isOn) {
+    const others = amounts.filter(({ column }) => column !== index);
+    onChange({ amounts: isOn ? [...others, amountIn(index)] : others });
+  }
+  const used = usedColumns(mapping);
+  const free = columns.filter(({ index }) => isTicked(index) || !used.includes(index));
   return (
-    <>
-      {amounts.map((entry, at) => (
-        <Card key={at} ground="ground">
-          {columnField(at)}
-          <CategoryOfColumn
-            name={entry.category ?? ''}
-            onChange={(category) => replace(at, { ...entry, category, isChosen: true })}
+    <Field label={t('importScreen.amountColumns')}>
+      <MoreList items={free} first={FIRST_SHOWN}>
+        {(column) => (
+          <CheckField
+            key={column.index}
+            label={columnLabel(column, t)}
+            value={isTicked(column.index)}
+            onChange={(isOn) => toggle(column.index, isOn)}
           />
-          {amounts.length > 1 && (
-            <Button
-              kind="plain"
-              small
-              label={t('importScreen.removeAmountColumn')}
-              onPress={() => replace(at)}
-            />
-          )}
-        </Card>
-      ))}
-      <Button
-        kind="soft"
-        small
-        icon="add"
-        label={t('importScreen.addAmountColumn')}
-        onPress={() => onChange({ amounts: [...amounts, UNMAPPED] })}
-      />
-    </>
+        )}
+      </MoreList>
+    </Field>
   );
 }

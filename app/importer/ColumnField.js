@@ -3,10 +3,18 @@ import { SelectField } from '@/components/fields/SelectField';
 import { useText } from '@/context/text';
 
 const NONE = 'none';
+const HEADER_LENGTH = 40;
 const SAMPLE_LENGTH = 20;
 
-const shortened = (sample) =>
-  sample.length > SAMPLE_LENGTH ? `${sample.slice(0, SAMPLE_LENGTH)}…` : sample;
+const shortened = (text, length) => (text.length > length ? `${text.slice(0, length)}…` : text);
+
+export function columnLabel({ index, header, sample }, t) {
+  const number = index + 1;
+  const name = header
+    ? `${number}. ${shortened(header, HEADER_LENGTH)}`
+    : t('importScreen.columnNumber', { number });
+  return sample ? `${name} (${shortened(sample, SAMPLE_LENGTH)})` : name;
+}
 
 export function ColumnField({
   label,
@@ -16,11 +24,10 @@ export function ColumnField({
   onChange,
 }) {
   const { t } = useText();
-  const options = columns.map(({ index, header, sample }) => {
-    const number = index + 1;
-    const name = header ? `${number}. ${header}` : t('importScreen.columnNumber', { number });
-    return { value: String(index), label: sample ? `${name} (${shortened(sample)})` : name };
-  });
+  const options = columns.map((each) => ({
+    value: String(each.index),
+    label: columnLabel(each, t),
+  }));
   return (
     <SelectField
       label={t(label)}

@@ -1,54 +1,58 @@
 // Which column holds what.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { Disclosure } from '@/components/Disclosure';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { Section } from '@/components/Screen';
 import { useText } from '@/context/text';
-import { columnsOf } from '@/transfer/import';
 import { AmountColumns } from './AmountColumns';
 import { ColumnField } from './ColumnField';
 
-export function ColumnMapping({ table, mapping, onChange }) {
+const RARER_ROLES = ['direction', 'moneyIn', 'currencyColumn', 'oneOff'];
+
+export function ColumnMapping({ job }) {
   const { t } = useText();
-  // This scans every row, and only the header choice changes its answer.
-  const { hasHeader } = mapping;
-  const columns = useMemo(() => columnsOf(table, { hasHeader }), [table, hasHeader]);
-  const [inTwoColumns, setInTwoColumns] = useState(
-    mapping.date === null && (mapping.year ?? mapping.month) !== null,
-  );
+  const { table, mapping } = job.draft;
+  const { columns } = table;
+  const [chosenLayout, setChosenLayout] = useState(false);
+  const inTwoColumns =
+    mapping.date === null && (chosenLayout || (mapping.year ?? mapping.month) !== null);
   // What the other layout had, for when the user switches back.
-  const [otherMonth, setOtherMonth] = useState({ date: null, year: null, month: null });
+  const [otherMonth, setOtherMonth] = useState({ date: null, end: null, year: null, month: null });
   const [otherAmounts, setOtherAmounts] = useState([]);
 
   function setMonthLayout(twoColumns) {
     if (twoColumns === inTwoColumns) return;
-    setInTwoColumns(twoColumns);
-    setOtherMonth({ date: mapping.date, year: mapping.year, month: mapping.month });
-    onChange(otherMonth);
+    const { date, end, year, month } = mapping;
+    setChosenLayout(twoColumns);
+    setOtherMonth({ date, end, year, month });
+    job.remap(otherMonth);
   }
+
+  const amountsBut = (taken) => mapping.amounts.filter(({ column }) => column !== taken);
 
   function setCategoryColumn(category) {
-    const all = [...mapping.amounts, ...otherAmounts];
+    const all = [...amountsBut(category), ...otherAmounts];
     const kept = category === null ? all.length : 1;
     setOtherAmounts(all.slice(kept));
-    onChange({ category, amounts: all.slice(0, kept) });
+    job.remap({ category, amounts: all.slice(0, kept) });
   }
 
-  const field = (name) => (
+  const field = (role) => (
     <ColumnField
-      label={`importScreen.${name}Column`}
+      key={role}
+      label={`importScreen.roles.${role}`}
       columns={columns}
-      value={mapping[name]}
-      onChange={(column) => onChange({ [name]: column })}
+      value={mapping[role]}
+      onChange={(column) => job.remap({ [role]: column, amounts: amountsBut(column) })}
     />
   );
 
   return (
-    <Section title={t('importScreen.columns')}>
+    <>
       <CheckField
         label={t('importScreen.hasHeader')}
-        value={hasHeader}
-        onChange={(checked) => onChange({ hasHeader: checked })}
+        value={table.hasHeader}
+        onChange={(hasHeader) => job.layOut({ hasHeader })}
       />
       <ChoiceField
         label={t('importScreen.monthLayout')}
@@ -59,17 +63,17 @@ export function ColumnMapping({ table, mapping, onChange }) {
         value={inTwoColumns}
         onChange={setMonthLayout}
       />
-      {inTwoColumns && field('year')}
-      {field(inTwoColumns ? 'month' : 'date')}
+      {(inTwoColumns ? ['year', 'month'] : ['date', 'end']).map(field)}
       <ColumnField
-        label="importScreen.categoryColumn"
+        label="importScreen.roles.category"
         noneLabel="importScreen.noCategoryColumn"
         columns={columns}
         value={mapping.category}
         onChange={setCategoryColumn}
       />
-      <AmountColumns columns={columns} mapping={mapping} onChange={onChange} />
+      <AmountColumns columns={columns} mapping={mapping} onChange={job.remap} />
       {field('note')}
-    </Section>
+      <Disclosure label={t('importScreen.moreColumns')}>{RARER_ROLES.map(field)}</Disclosure>
+    </>
   );
 }

@@ -1,41 +1,29 @@
 // What an import did, with the number of each row that it left out and the reason.
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { RowProblem } from './LeftOut';
+import { MoreList } from './MoreList';
+import { UndoImport } from './UndoImport';
 
-const ROWS_AT_A_TIME = 50;
+const FIRST_SHOWN = 50;
 
-export function RowProblem({ row, code, details, tone = 'danger' }) {
-  const { t } = useText();
-  return (
-    <Text
-      variant="small"
-      tone={tone}
-      testID="row-problem"
-    >{`${t('importScreen.row', { row })}: ${t(code, details)}`}</Text>
-  );
-}
-
-export function NewCategories({ plan }) {
+export function ImportSummary({ job: { plan, errors, startOver } }) {
   const text = useText();
-  if (plan.newCategories.length === 0) return null;
-  const names = text.list(plan.newCategories.map(text.name));
-  return <Text variant="small">{text.t('importScreen.newCategories', { names })}</Text>;
-}
-
-export function ImportSummary({ plan, errors, onDone }) {
-  const { t } = useText();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  const skipped = plan.skipped
-    .slice(0, shown)
-    .map(({ row }) => ({ row, code: 'importScreen.skippedReason', tone: 'muted' }));
-  const unshown = errors.length + plan.skipped.length - shown;
+  const { t } = text;
+  const navigation = useNavigation();
+  const { forecast } = useHousehold();
   const counts = { imported: plan.written, skipped: plan.skipped, errors };
+  const hasWritten = plan.written.length > 0;
+  const goOn = () =>
+    forecast.questions.length > 0 ? navigation.replace('Check') : navigation.goBack();
 
   return (
-    <>
+    <Screen title={t('importScreen.title')} back>
       <Card ground="summary" testID="import-summary">
         <Text role="heading" aria-level={2} variant="heading">
           {t('importScreen.summary')}
@@ -45,23 +33,39 @@ export function ImportSummary({ plan, errors, onDone }) {
             .map(([key, rows]) => t(`importScreen.${key}`, { count: rows.length }))
             .join(', ')}
         </Text>
+        {plan.removedCount > 0 && (
+          <Text variant="small">{t('importScreen.removed', { count: plan.removedCount })}</Text>
+        )}
+        {plan.newCategories.length > 0 && (
+          <Text variant="small">
+            {t('importScreen.newCategories', {
+              names: text.list(plan.newCategories.map(text.name)),
+            })}
+          </Text>
+        )}
       </Card>
-      {/* Away from where Confirm was, so that a double tap cannot skip the summary. */}
-      <Button label={t('common.done')} onPress={onDone} />
-      {plan.removedCount > 0 && (
-        <Hint>{t('importScreen.removed', { count: plan.removedCount })}</Hint>
-      )}
-      <NewCategories plan={plan} />
-      {[...errors.slice(0, shown), ...skipped].slice(0, shown).map((problem, index) => (
-        <RowProblem key={index} {...problem} />
-      ))}
-      {unshown > 0 && (
-        <Button
-          kind="plain"
-          label={t('importScreen.showMore', { count: unshown })}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
-        />
-      )}
-    </>
+      <Button label={t('common.done')} testID="import-done" onPress={goOn} />
+      {hasWritten && <UndoImport onUndone={startOver} />}
+      <MoreList items={errors} first={FIRST_SHOWN}>
+        {(error, at) => <RowProblem key={at} error={error} />}
+      </MoreList>
+      {plan.skipped.length > 0 && <Hint>{t('importScreen.skippedRows')}</Hint>}
+      <MoreList items={plan.skipped} first={FIRST_SHOWN}>
+        {(bill, at) => (
+          <RowProblem
+            key={at}
+            tone="muted"
+            error={{
+              ...bill,
+              code: 'importScreen.skippedReason',
+              details: {
+                name: text.name(plan.categoryOf(bill)),
+                period: text.shortPeriod(bill.period),
+              },
+            }}
+          />
+        )}
+      </MoreList>
+    </Screen>
   );
 }

@@ -82,8 +82,17 @@ export function driveApp(page, language = 'en') {
     async importFile(file) {
       await app.previewImport(file);
       await app.button('importScreen.confirm').click();
-      await app.button('common.done').click();
+      await app.finishImport();
       await app.tab('forecast');
+    },
+
+    /** Leaves the summary, and then any questions about the new bills unanswered. */
+    async finishImport() {
+      await app.id('import-done').click();
+      await expect(app.id('import-summary')).toBeHidden();
+      // Records lies under the import, and has no Back button.
+      await expect(app.id('add-bill').or(app.button('common.back'))).toBeVisible();
+      if (await app.button('common.back').isVisible()) await app.back();
     },
 
     importRows: (rows) => app.importFile(csvOf(rows)),

@@ -5,8 +5,15 @@ import { sumsOfBills } from '@/core/forecast/history';
 import { planImport } from '@/core/importPlan';
 import { DEFAULT_CATEGORIES } from '@/core/names';
 import { DEFAULT_SETTINGS } from '@/core/records';
-import { checkImportSize, openTable, readBills } from '@/transfer/import';
-import { checkChoices, mappingFrom } from './choices';
+import {
+  checkFiling,
+  checkImportSize,
+  fileBills,
+  labelsOf,
+  openTable,
+  readBills,
+} from '@/transfer/import';
+import { checkChoices, filingFrom, layoutFrom, mappingFrom } from './choices';
 import { UsageError } from './command';
 
 function readBytes(file) {
@@ -33,12 +40,26 @@ function categoriesOf(bills) {
     }));
 }
 
+async function readFiled(file, values, currentPeriod) {
+  const table = await openTable({ name: file, bytes: readBytes(file) }, layoutFrom(values));
+  const mapping = mappingFrom(table, values);
+  const reading = readBills(table, mapping, currentPeriod);
+  const labels = labelsOf(reading, DEFAULT_CATEGORIES);
+  const { groups, bills, errors } = fileBills(reading, labels, filingFrom(labels, mapping, values));
+  checkFiling(groups);
+
+  const unticked = groups
+    .filter(({ name }) => name === null)
+    .map(({ label }) => ({ kind: 'label', name: label, reason: 'unticked' }));
+  return { ...reading, bills, errors, leftOut: [...reading.leftOut, ...unticked] };
+}
+
+/** Returns the `categories`, the count `imported`, the `errors`, and the rest of the reading. */
 export async function readBillFile(file, values, currentPeriod) {
   checkChoices(values);
   try {
-    const table = await openTable({ name: file, bytes: readBytes(file) }, values);
-    const { bills, errors } = readBills(table, mappingFrom(table, values), currentPeriod);
-    return { imported: bills.length, errors, categories: categoriesOf(bills) };
+    const { bills, ...reading } = await readFiled(file, values, currentPeriod);
+    return { ...reading, imported: bills.length, categories: categoriesOf(bills) };
   } catch (error) {
     throw Object.assign(error, { file: path.basename(file) });
   }

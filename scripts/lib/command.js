@@ -18,10 +18,13 @@ const COMMON_OPTIONS = {
 // The option that answers each of the reader's requests for a choice.
 const OPTION_FOR = {
   'importing.encoding': '--encoding',
-  'importing.askOrder': '--order dmy|mdy',
+  'importing.askOrder': '--order dmy|mdy|ymd',
   'importing.askDecimal': '--decimal .|,',
   'importing.needDate': '--date, --year, --month',
-  'importing.needYear': '--year',
+  'importing.askYear': '--first-year YYYY',
+  'importing.askCurrency': '--currency CODE',
+  'importing.needTicks': '--only LABEL[=CATEGORY]',
+  'refused.importedCategories': '--only LABEL[=CATEGORY]',
   'importing.needMonth': '--month',
   'importing.needAmount': '--amount',
   'importing.needCategory': '--amount COL=CATEGORY, --category',

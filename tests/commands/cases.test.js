@@ -2,6 +2,8 @@ import path from 'node:path';
 import { addMonths } from '@/core/periods';
 import forecastCases from '../cases/forecast.json';
 import importCases from '../cases/import.json';
+import layoutCases from '../cases/layouts.json';
+import { ANSWERS } from '../cases/layoutAnswers';
 import { csv } from '../transfer/import/files';
 import { actualsOf, jsonOf, REFUSED, run, runOn } from './run';
 
@@ -13,6 +15,17 @@ test.concurrent.each(importCases)('import: $file $args', async ({ file, args, ..
   const output = jsonOf(result);
   const errorRows = output.import.errors.map(({ row }) => row);
   expect({ actuals: actualsOf(output), errorRows }).toEqual(expected);
+});
+
+test.concurrent.each(layoutCases)('layout: $file', async ({ file, actuals, mayAsk }) => {
+  const args = [path.join(__dirname, '../cases/layouts', file), '--json', '--today', '2027-01-06'];
+  let result = await run('forecast', args);
+  if (mayAsk && file in ANSWERS) {
+    const [choice, answer] = ANSWERS[file];
+    expect(result).toEqual({ ...REFUSED, stderr: expect.stringContaining(`(--${choice}`) });
+    result = await run('forecast', [...args, `--${choice}`, answer]);
+  }
+  expect(actualsOf(jsonOf(result))).toEqual(actuals);
 });
 
 // The cases that share a month run as one file, each as a category of its own.

@@ -44,6 +44,35 @@ test.concurrent('columns are chosen by header or number, and the rest is prefill
   });
 });
 
+test.concurrent(
+  'labels are ticked, merged and left out, and the report lists the rest',
+  async () => {
+    const file = csv('Month,Power,Water,Netflix,kWh,Total', '2026-03,10,20,5,300,35');
+    const output = await json(file, ['--merge', 'power=Electricity', '--leave-out', 'Netflix']);
+    expect(actualsOf(output)).toEqual({
+      Electricity: { '2026-03': 1000 },
+      Water: { '2026-03': 2000 },
+    });
+    expect(output.import.leftOut).toEqual([
+      'Column “kWh”: A quantity, not money',
+      'Column “Total”: The sum of other columns',
+      '“Netflix”: Not ticked as a bill',
+    ]);
+    expect(actualsOf(await json(file, ['--only', 'Netflix=TV']))).toEqual({
+      TV: { '2026-03': 500 },
+    });
+  },
+);
+
+test.concurrent('the year, the sign and the header have options', async () => {
+  const file = csv('Month,Gas', 'Jan,-10', 'Feb,-20', 'Mar,5');
+  expect((await forecast(file)).stderr).toContain('--first-year');
+  const args = ['--first-year', '2025', '--header', 'yes'];
+  expect(actualsOf(await json(file, args))).toEqual({ Gas: { '2025-01': 1000, '2025-02': 2000 } });
+  const reversed = await json(file, [...args, '--payments', 'positive']);
+  expect(actualsOf(reversed)).toEqual({ Gas: { '2025-03': 500 } });
+});
+
 test.concurrent('a long report reaches a pipe whole', async () => {
   const output = await json(csv(HEADER.join(), 'never,Gas,1\n'.repeat(20_000)));
   expect(output.import.errors).toHaveLength(20_000);
@@ -58,7 +87,9 @@ test.concurrent('a file that passes the category limit is refused with a hint', 
 
 test.concurrent.each([
   [['--date', 'When'], 'When'],
-  [['--order', 'ymd'], 'ymd'],
+  [['--order', 'ydm'], 'ydm'],
+  [['--only', 'Rent'], 'Rent'],
+  [['--first-year', '26'], '26'],
   [['--today', '2026-02-30'], '2026-02-30'],
   [['--encoding', 'morse'], 'morse'],
   [['--colour'], '--colour'],

@@ -7,6 +7,14 @@ export const importing = {
     'This workbook is over the {{limit}} MB limit once unzipped. Copy the bills into a new workbook, or save them as CSV.',
   tooManyRows:
     'This file is over the limit of {{limit, number}} rows. Split it into smaller files.',
+  tooManyBills:
+    'This file holds over {{limit, number}} bills, the limit for one import. Split it into smaller files.',
+  tooManyColumns:
+    'This file is over the limit of {{limit, number}} columns. Copy the bills into a new file.',
+  tooManyCells:
+    'This file is over the limit of {{limit, number}} cells. Remove the columns that are not bills, or split it into smaller files.',
+  cellTooLong: 'Row {{row}} has a cell that is over the limit of {{limit, number}} characters.',
+  rowTooLong: 'Row {{row}} is far too long. It may have a quote (") that is never closed.',
   notSpreadsheet:
     'This is not a CSV or Excel file, whatever its name says. Save the bills as .csv or .xlsx from a spreadsheet app.',
   notWorkbook:
@@ -22,31 +30,30 @@ export const importing = {
   openQuote:
     'Row {{row}} has a quote (") that is not closed properly, so the file may be cut off. Correct it and try again.',
   oneColumn:
-    'This file has only one column. Its values must be separated by tabs, semicolons or commas.',
+    'This file has only one column. Its values must be separated by tabs, semicolons, commas or |.',
   noSheet: 'There is no sheet named “{{value}}”. The sheets are: {{sheets}}.',
 
-  needDate:
-    'Choose the date column, or a year and a month column. Months must run down the rows, not across the top.',
-  needYear: 'Choose the year column as well as the month column.',
+  needDate: 'Choose the date column, or a year and a month column.',
   needMonth: 'Choose the month column as well as the year column.',
   needAmount: 'Choose an amount column.',
   needOneAmount: 'With a category column, choose just one amount column.',
   needCategory: 'Give a category to the amounts in column {{column}}, or choose a category column.',
-  needShorterCategory:
-    'The category for column {{column}} needs a name of at most {{limit}} characters.',
   columnTwice: 'Column {{column}} is chosen twice. Give each column one job.',
   askOrder:
-    'The date “{{value}}” in row {{row}} could have the day or the month first. Choose the date order.',
+    'The date “{{value}}” in row {{row}} can be read in more than one order. Choose the date order.',
   askDecimal:
     'The amount “{{value}}” in row {{row}} could be in thousands or have decimals. Choose the decimal mark.',
+  askYear:
+    'The file does not say which year “{{value}}” in row {{row}} belongs to. Choose its year.',
+  askCurrency:
+    'The amounts are in more than one currency ({{value}}). Choose the one to import; the others are left out.',
+  needTicks: 'Nothing is ticked yet. Tick the ones that are bills.',
 
   row: {
-    total: '“{{value}}” is a summary row, not a bill.',
     extraCell:
       '“{{value}}” is one value too many for the columns. Put quotes around any value that contains the separator.',
     date: {
       empty: 'The date is missing.',
-      noYear: 'The month “{{value}}” has no year beside it.',
       invalid: '“{{value}}” is not a valid date.',
       tooEarly: 'The date “{{value}}” is before January 1970.',
       future: 'The date “{{value}}” is later than this month.',
@@ -63,6 +70,57 @@ export const importing = {
     },
     note: { tooLong: 'The note “{{value}}” is longer than 500 characters.' },
   },
+
+  place: {
+    row: 'Row {{row}}',
+    rowOnSheet: 'Sheet “{{sheet}}”, row {{row}}',
+    column: 'Column “{{name}}”',
+    unnamedColumn: 'Column {{number}}',
+    sheet: 'Sheet “{{name}}”',
+    label: '“{{name}}”',
+  },
+  leftOut: {
+    label: { unticked: 'Not ticked as a bill' },
+    sheet: {
+      hidden: 'Hidden in the workbook',
+      notChosen: 'May be a summary or another home’s bills',
+      noBills: 'No bills were found on it',
+    },
+    column: {
+      unit: 'A quantity, not money',
+      rate: 'A price per unit',
+      percent: 'A percentage',
+      running: 'A running total',
+      derived: 'An average, a plan or a comparison',
+      total: 'The sum of other columns',
+      part: 'A part of another amount',
+      income: 'Money coming in or put aside',
+      day: 'A day of the month',
+      date: 'A date',
+      id: 'A reference number',
+      words: 'Mostly words',
+      noHeader: 'Has no header',
+      noMonth: 'Not under a month',
+      noYear: 'Not under a year',
+      notChosen: 'Not chosen as an amount',
+    },
+    row: {
+      title: 'Above the table',
+      total: 'The sheet’s own total',
+      remark: 'A remark with no amount',
+      income: 'Money coming in',
+      transfer: 'A transfer',
+      currency: 'In another currency',
+      notBilled: 'A 0 in a month not yet billed',
+      noLabel: 'Figures with no name',
+      otherTable: 'In a table with no months',
+    },
+  },
+  negativePayments: 'Negative amounts are read as payments, and positive ones are left out.',
+  totalAgrees: 'The chosen columns add up to “{{name}}” in the file.',
+  totalDiffers_one: 'The chosen columns do not add up to “{{name}}” in row {{row}}.',
+  totalDiffers_other:
+    'The chosen columns do not add up to “{{name}}” in {{count, number}} rows, the first being row {{row}}.',
 
   billsRead: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
 };

@@ -5,6 +5,14 @@ export const importing = {
   tooLargeUnzipped:
     'Bu çalışma kitabı açıldığında {{limit}} MB sınırını aşıyor. Faturaları yeni bir kitaba kopyalayın ya da CSV olarak kaydedin.',
   tooManyRows: 'Bu dosya {{limit, number}} satır sınırını aşıyor. Daha küçük dosyalara bölün.',
+  tooManyBills:
+    'Bu dosya, tek aktarım için {{limit, number}} fatura sınırını aşıyor. Daha küçük dosyalara bölün.',
+  tooManyColumns:
+    'Bu dosya {{limit, number}} sütun sınırını aşıyor. Faturaları yeni bir dosyaya kopyalayın.',
+  tooManyCells:
+    'Bu dosya {{limit, number}} hücre sınırını aşıyor. Fatura olmayan sütunları silin ya da daha küçük dosyalara bölün.',
+  cellTooLong: '{{row}}. satırdaki bir hücre {{limit, number}} karakter sınırını aşıyor.',
+  rowTooLong: '{{row}}. satır çok uzun. Kapatılmamış bir tırnak (") içeriyor olabilir.',
   notSpreadsheet:
     'Adı ne olursa olsun, bu bir CSV ya da Excel dosyası değil. Faturaları bir tablo uygulamasından .csv ya da .xlsx olarak kaydedin.',
   notWorkbook:
@@ -20,30 +28,31 @@ export const importing = {
   damaged: 'Bu çalışma kitabı bozuk ya da yarım kalmış. Yeniden indirin ya da kaydedin.',
   openQuote:
     '{{row}}. satırda düzgün kapatılmamış bir tırnak (") var; dosya yarım kalmış olabilir. Düzeltip tekrar deneyin.',
-  oneColumn: 'Bu dosyada tek sütun var. Değerler sekme, noktalı virgül ya da virgülle ayrılmalı.',
+  oneColumn:
+    'Bu dosyada tek sütun var. Değerler sekme, noktalı virgül, virgül ya da | ile ayrılmalı.',
   noSheet: '“{{value}}” adında bir sayfa yok. Sayfalar: {{sheets}}.',
 
-  needDate:
-    'Tarih sütununu ya da yıl ve ay sütunlarını seçin. Aylar yan yana değil, alt alta yazılmış olmalı.',
-  needYear: 'Ay sütunuyla birlikte yıl sütununu da seçin.',
+  needDate: 'Tarih sütununu ya da yıl ve ay sütunlarını seçin.',
   needMonth: 'Yıl sütunuyla birlikte ay sütununu da seçin.',
   needAmount: 'Bir tutar sütunu seçin.',
   needOneAmount: 'Kategori sütunu varken yalnızca bir tutar sütunu seçin.',
   needCategory: '{{column}}. sütundaki tutarlara bir kategori verin ya da kategori sütununu seçin.',
-  needShorterCategory: '{{column}}. sütunun kategori adı en fazla {{limit}} karakter olabilir.',
   columnTwice: '{{column}}. sütun iki kez seçilmiş. Her sütunu tek bir alan için kullanın.',
   askOrder:
-    '{{row}}. satırdaki “{{value}}” tarihinde önce gün de gelmiş olabilir, ay da. Tarih sırasını seçin.',
+    '{{row}}. satırdaki “{{value}}” tarihi birden fazla şekilde okunabiliyor. Tarih sırasını seçin.',
   askDecimal:
     '{{row}}. satırdaki “{{value}}” tutarındaki işaret binlik de olabilir, ondalık da. Ondalık işaretini seçin.',
+  askYear:
+    '{{row}}. satırdaki “{{value}}” ayının hangi yıla ait olduğu dosyada yazmıyor. Yılını seçin.',
+  askCurrency:
+    'Tutarlar birden fazla para biriminde ({{value}}). Aktarılacak olanı seçin; diğerleri alınmaz.',
+  needTicks: 'Henüz hiçbiri işaretli değil. Fatura olanları işaretleyin.',
 
   row: {
-    total: '“{{value}}” bir fatura değil, özet satırı.',
     extraCell:
       '“{{value}}” değeri sütunlara fazla geliyor. İçinde ayırıcı geçen değerleri tırnak içine alın.',
     date: {
       empty: 'Tarih eksik.',
-      noYear: '“{{value}}” ayının yanında yıl yok.',
       invalid: '“{{value}}” geçerli bir tarih değil.',
       tooEarly: '“{{value}}” tarihi Ocak 1970’ten önce.',
       future: '“{{value}}” tarihi içinde bulunduğumuz aydan sonra.',
@@ -60,6 +69,57 @@ export const importing = {
     },
     note: { tooLong: '“{{value}}” notu 500 karakterden uzun.' },
   },
+
+  place: {
+    row: '{{row}}. satır',
+    rowOnSheet: '“{{sheet}}” sayfası, {{row}}. satır',
+    column: '“{{name}}” sütunu',
+    unnamedColumn: '{{number}}. sütun',
+    sheet: '“{{name}}” sayfası',
+    label: '“{{name}}”',
+  },
+  leftOut: {
+    label: { unticked: 'Fatura olarak işaretlenmedi' },
+    sheet: {
+      hidden: 'Çalışma kitabında gizli',
+      notChosen: 'Özet ya da başka bir evin faturaları olabilir',
+      noBills: 'İçinde fatura bulunamadı',
+    },
+    column: {
+      unit: 'Para değil, miktar',
+      rate: 'Birim fiyat',
+      percent: 'Yüzde',
+      running: 'Birikimli toplam',
+      derived: 'Ortalama, plan ya da karşılaştırma',
+      total: 'Diğer sütunların toplamı',
+      part: 'Başka bir tutarın parçası',
+      income: 'Gelen ya da biriktirilen para',
+      day: 'Ayın günü',
+      date: 'Tarih',
+      id: 'Kayıt numarası',
+      words: 'Çoğu yazı',
+      noHeader: 'Başlığı yok',
+      noMonth: 'Bir ayın altında değil',
+      noYear: 'Bir yılın altında değil',
+      notChosen: 'Tutar olarak seçilmedi',
+    },
+    row: {
+      title: 'Tablonun üstünde',
+      total: 'Tablonun kendi toplamı',
+      remark: 'Tutarı olmayan bir not',
+      income: 'Gelen para',
+      transfer: 'Para transferi',
+      currency: 'Başka bir para biriminde',
+      notBilled: 'Faturası henüz gelmemiş aydaki 0',
+      noLabel: 'Adı olmayan tutarlar',
+      otherTable: 'Ay bilgisi olmayan bir tabloda',
+    },
+  },
+  negativePayments: 'Eksi tutarlar ödeme sayılıyor; artı tutarlar alınmıyor.',
+  totalAgrees: 'Seçili sütunların toplamı, dosyadaki “{{name}}” ile aynı.',
+  totalDiffers_one: 'Seçili sütunların toplamı, {{row}}. satırda “{{name}}” ile uyuşmuyor.',
+  totalDiffers_other:
+    'Seçili sütunların toplamı, {{count, number}} satırda “{{name}}” ile uyuşmuyor. İlki {{row}}. satır.',
 
   billsRead: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
 };

@@ -34,3 +34,28 @@ export function usualWidth(rows) {
   }
   return usual;
 }
+
+/** Stands for a formula's result of 0, which a template shows in every month not yet billed. */
+export const FORMULA_ZERO = '=0';
+
+export const isChosen = (column) => Number.isInteger(column);
+
+/** True if there are values, and at least half of them pass. */
+export const mostly = (values, test) =>
+  values.length > 0 && 2 * values.filter(test).length >= values.length;
+
+const SAMPLED_VALUES = 60;
+
+/** A column can begin years into the file, so its values are counted and not the rows. */
+export function firstValues(rows, column) {
+  const values = [];
+  for (let at = 0; at < rows.length && values.length < SAMPLED_VALUES; at += 1) {
+    const cell = rows[at].cells[column];
+    if (cell !== undefined && cell !== '' && !isNoBill(cell)) values.push(cell);
+  }
+  return values;
+}
+
+/** True for the ways a column-per-bill sheet says that there was no bill. */
+export const isNoBill = (cell) =>
+  /^(?:|#?n\/?a|null|none|yok|[$€£₺]? *[-–—]+ *(?:[$€£₺]|tl)?)$/i.test(cellText(cell));

@@ -1,4 +1,5 @@
-// Reads the month that a date names, as it is written, whatever time or zone follows it.
+// Reads the day that a date names, as it is written, whatever time or zone follows it.
+// A day is a number such as 20260315, and 20260300 where only the month is written.
 import { LANGUAGES } from '@/core/languages';
 import { ALL_MONTHS, toPeriod } from '@/core/periods';
 import { monthFormats } from '@/text/months';
@@ -6,10 +7,11 @@ import { cellText } from './cells';
 import { dateOfSerial } from './serials';
 import { plainText } from './words';
 
-export const DATE_ORDERS = ['dmy', 'mdy'];
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
 const LONGEST_DATE = 64;
 const FIRST_SHORT_YEAR = 70;
+const NO_DATE = [null, null, null];
 
 const MONTHS_BY_NAME = new Map([
   ['sept', 9],
@@ -21,40 +23,60 @@ const MONTHS_BY_NAME = new Map([
 ]);
 
 const TIME =
-  /(?:t|,? )\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|gmt)?(?:[+-]\d\d(?::?\d\d)?)?$/;
+  /(?:t|,? |-)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|gmt)?(?:[+-]\d\d(?::?\d\d)?)?$/;
 const WEEKDAY =
   /\b(?:(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?|pazar(?:tesi)?|sali|carsamba|persembe|cuma(?:rtesi)?)\b,?/;
 
 const YEAR = '(\\d{4})';
-const ANY_YEAR = '(\\d{4}|\\d\\d)';
+const SHORT_YEAR = '(\\d\\d)';
 const NUMBER = '(\\d\\d?)';
 const DAY = `${NUMBER}(?:st|nd|rd|th)?`;
 const NAME = '([a-z]+)';
-const MARK = '[-/.]';
-const GAP = '[-/., ]*';
+const MARK = ' ?[-/.] ?';
+const GAP = "[-/., '’]*";
 
-// Each form names its groups in order: year, month, day, or x for "day or month".
-// A two-digit year is taken only where it cannot be a day: 26-03-01 and "Mar 26" are left unread.
+const whole = (pattern) => new RegExp(`^${pattern}$`);
+
+// Each form names its groups in order, once for each of DATE_ORDERS where the order matters.
 const FORMS = [
   [`${YEAR}${MARK}${NUMBER}(?:${MARK}${NUMBER})?`, 'ymd'],
-  [`${NUMBER}\\.${NUMBER}\\.${ANY_YEAR}`, 'dmy'],
-  [`${NUMBER}/${NUMBER}/${ANY_YEAR}`, 'xxy'],
-  [`${NUMBER}-${NUMBER}-${YEAR}`, 'xxy'],
+  [`${NUMBER}${MARK}${NUMBER}${MARK}${YEAR}`, ['dmy', 'mdy', null]],
+  [`${SHORT_YEAR}${MARK}${NUMBER}${MARK}${SHORT_YEAR}`, DATE_ORDERS],
+  [`${NUMBER}${MARK}${NUMBER}${MARK}${SHORT_YEAR}`, ['dmy', 'mdy', null]],
   [`${NUMBER}${MARK}${YEAR}`, 'my'],
   ['((?:19|20)\\d\\d)(\\d\\d)(\\d\\d)?', 'ymd'],
   [`${NAME}${GAP}${YEAR}`, 'my'],
-  [`${NAME}(?:[-.]| ?['’])(\\d\\d)`, 'my'],
-  [`${DAY}${GAP}${NAME}${GAP}${ANY_YEAR}`, 'dmy'],
-  [`${NAME}${GAP}${DAY}[-/., ]+${YEAR}`, 'mdy'],
+  [`${NAME}(?:[-./]| ?['’])${SHORT_YEAR}`, 'my'],
+  [`${DAY}${GAP}${NAME}${GAP}(\\d{4}|\\d\\d)`, 'dmy'],
+  [`${NAME}${GAP}${DAY}[-/., ]+(\\d{4}|\\d\\d)`, 'mdy'],
   [`${YEAR}${GAP}${NAME}(?:${GAP}${NUMBER})?`, 'ymd'],
-].map(([pattern, parts]) => ({ pattern: new RegExp(`^${pattern}$`), parts }));
+].map(([pattern, parts]) => ({ pattern: whole(pattern), parts }));
+
+const NAME_AND_NUMBER = whole(`${NAME}${GAP}(?:${DAY}|ayi)?`);
+const NUMBER_AND_NAME = whole(`${DAY}${GAP}${NAME}\\.?`);
+const TWO_NUMBERS = whole(`${NUMBER}[-/]${SHORT_YEAR}`);
+
+export const monthNamed = (word) => MONTHS_BY_NAME.get(word) ?? null;
+
+/**
+ * `{ month, shortYear }` for a month with no sure year: "Mart", "15 Mar", or "Mar 26", whose
+ * number may be a day or the `shortYear`. Null for anything else.
+ */
+export function looseMonth(cell) {
+  if (typeof cell !== 'string' || cell.length > LONGEST_DATE) return null;
+  const text = plainText(cell);
+  const [, first, number] = NAME_AND_NUMBER.exec(text) ?? TWO_NUMBERS.exec(text) ?? [];
+  const name = first ?? NUMBER_AND_NAME.exec(text)?.[2];
+  const month = ALL_MONTHS.includes(Number(name)) ? Number(name) : monthNamed(name);
+  const mayBeYear = number?.length === 2 && text.endsWith(number);
+  return month && { month, shortYear: mayBeYear ? fullYear(number) : null };
+}
 
 /** 1 to 12 for a month's number or its English or Turkish name, or else null. */
 export function monthNumber(cell) {
   const text = cellText(cell);
-  if (/^(?:0?[1-9]|1[0-2])(?:[.,]0+)?$/.test(text)) return parseInt(text, 10);
-  if (text.length > LONGEST_DATE) return null;
-  return MONTHS_BY_NAME.get(plainText(text).replace(/\.$/, '')) ?? null;
+  if (/^(?:0?[1-9]|1[0-2])(?:[.,]0*)?$/.test(text)) return parseInt(text, 10);
+  return looseMonth(text)?.month ?? null;
 }
 
 /** The year in a cell that holds nothing else, or null. */
@@ -63,7 +85,7 @@ export function yearNumber(cell) {
   return /^(?:19|20)\d\d(?:[.,]0+)?$/.test(text) ? parseInt(text, 10) : null;
 }
 
-function fullYear(digits) {
+export function fullYear(digits) {
   const year = Number(digits);
   if (digits.length > 2) return year;
   return year + (year < FIRST_SHORT_YEAR ? 2000 : 1900);
@@ -74,31 +96,55 @@ function daysIn(year, month) {
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
 }
 
-function periodOf(match, parts) {
-  const part = (letter) => (parts.includes(letter) ? match[parts.indexOf(letter) + 1] : undefined);
-  const [year, month, day] = [fullYear(part('y')), monthNumber(part('m')), Number(part('d') ?? 1)];
-  return month && day >= 1 && day <= daysIn(year, month) ? toPeriod(year, month) : null;
+function dayOf(match, parts) {
+  const year = fullYear(match[parts.indexOf('y') + 1]);
+  const writtenMonth = match[parts.indexOf('m') + 1];
+  const month = Number(writtenMonth) || monthNamed(writtenMonth);
+  const writtenDay = parts.length > 2 ? match[parts.indexOf('d') + 1] : undefined;
+  const day = Number(writtenDay ?? 0);
+  const isRealDay = writtenDay === undefined || (day >= 1 && day <= daysIn(year, month));
+  return month && month <= 12 && isRealDay ? year * 10_000 + month * 100 + day : null;
 }
 
 function readingsOfWritten(text) {
-  for (const { pattern, parts } of FORMS) {
+  for (let at = 0; at < FORMS.length; at += 1) {
+    const { pattern, parts } = FORMS[at];
     const match = pattern.exec(text);
-    if (match) return DATE_ORDERS.map((order) => periodOf(match, parts === 'xxy' ? order : parts));
+    if (!match) continue;
+    if (typeof parts !== 'string') return parts.map((order) => order && dayOf(match, order));
+    const day = dayOf(match, parts);
+    return [day, day, day];
   }
-  return [null, null];
+  return NO_DATE;
 }
 
-/** The cell's period if the day comes first, and if the month does. Null where it has none. */
+/** The cell's day in each of DATE_ORDERS. Null where it has none. */
 export function dateReadings(cell, date1904 = false) {
   const text = cellText(cell);
-  if (text.length > LONGEST_DATE) return [null, null];
+  if (text.length > LONGEST_DATE) return NO_DATE;
   if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
     return readingsOfWritten(dateOfSerial(Number(text.replace(',', '.')), date1904));
   }
-  const isBare = /^[\d./-]*$/.test(text);
-  return readingsOfWritten(
-    isBare ? text : plainText(text).replace(WEEKDAY, '').trim().replace(TIME, ''),
-  );
+  if (/^[\d./-]*$/.test(text)) return readingsOfWritten(text);
+  if (!/\d/.test(text)) return NO_DATE;
+  return readingsOfWritten(plainText(text).replace(WEEKDAY, '').trim().replace(TIME, ''));
 }
 
 export const isDate = (cell) => dateReadings(cell).some(Boolean);
+
+export const yearOfDay = (day) => Math.floor(day / 10_000);
+export const monthOfDay = (day) => Math.floor(day / 100) % 100;
+export const periodOfDay = (day) => day && toPeriod(yearOfDay(day), monthOfDay(day));
+
+const RANGE = /^(.+?)(?: (?:-|to|through|ile) | ?[–—~] ?|-(?=\d+[./]\d+[./]|[A-ZŞ]))(.+)$/;
+
+/** The start and the end of a billing period written in one cell, or null. */
+export function rangeIn(cell) {
+  const text = cellText(cell);
+  const [, start, end] = (text.length <= LONGEST_DATE && RANGE.exec(text)) || [];
+  if (!start || isDate(text) || !isDate(end)) return null;
+  if (isDate(start)) return [start, end];
+  // "Dec 15 - Jan 14, 2026" writes its year once.
+  const [month, last] = [looseMonth(start)?.month, dateReadings(end).find(Boolean)];
+  return month ? [`${start} ${yearOfDay(last) - (month > monthOfDay(last) ? 1 : 0)}`, end] : null;
+}

@@ -1,8 +1,8 @@
 // The English and Turkish words that say what a column or a row holds.
-import { DEFAULT_CATEGORY_NAMES, unaccented } from '@/core/names';
+import { unaccented } from '@/core/names';
 import { cellText } from './cells';
 
-const LONGEST_LABEL = 80;
+const LONGEST_LABEL = 120;
 
 /** Without case, accents or invisible marks. Turkish is often typed without its own letters. */
 export const plainText = (text) => unaccented(text).replace(/[\u200b-\u200f\u202a-\u202e]/g, '');
@@ -11,55 +11,100 @@ export const plainText = (text) => unaccented(text).replace(/[\u200b-\u200f\u202
 export function wordsOf(cell) {
   const spaced = cellText(cell)
     .slice(0, LONGEST_LABEL)
+    .normalize('NFKC')
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2');
-  return plainText(spaced.replace('³', '3')).match(/[a-z][a-z0-9]*/g) ?? [];
+  return plainText(spaced).match(/[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+|[%#]/g) ?? [];
 }
 
-const anyOf = (words, ending = '') => new RegExp(`^(?:${words.replace(/\s+/g, '|')})${ending}$`);
+/** Matches text that holds one of the words. An underscore stands for the space in a phrase. */
+export const anyOf = (words) =>
+  new RegExp(`(?:^| )(?:${words.trim().replace(/\s+/g, '|').replaceAll('_', ' ')})(?= |$)`);
 
-const BUILT_IN = Object.values(DEFAULT_CATEGORY_NAMES).flatMap(Object.values).map(plainText);
-
-const TOTAL = 'totals? subtotal sum toplam toplami average avg ortalama';
+const TOTAL = '(?:sub)?totals?(?:bill|cost)? sum toplam(?:i|lar)? yekun';
+const STATISTIC = 'average avg mean median min max minimum maximum ortalama(?:si)?';
 
 const MEANINGS = {
-  date: anyOf('date dated tarih tarihi'),
-  month: anyOf('month period ay ayi donem donemi'),
+  date: anyOf('date dated datetime timestamp tarih tarihi'),
+  month: anyOf('months? mo period ay ayi aylar donem donemi'),
   year: anyOf('year yr yil yili sene'),
-  deadline: anyOf('due paid payment son odeme vade'),
-  category: anyOf('category kategori kategorisi'),
-  kind: anyOf(`type bill utility service item expense name provider supplier payee tur turu tip tipi
-    fatura hizmet kalem gider kurum firma`),
+  day: anyOf('day gun gunu'),
+  start: anyOf('start(?:date)? started from begin beginning baslangic(?:i)? baslama basi ilk'),
+  end: anyOf('end(?:date)? ended to until through thru bitis(?:i)? sonu son_okuma'),
+  deadline: anyOf('due paid payment odeme vade'),
+  category: anyOf('category categories kategori kategorisi'),
+  kind: anyOf(`type bills? utility service item expenses? tur turu tip tipi cinsi fatura hizmet
+    kalem gider`),
+  payee: anyOf(`payee merchant vendor counterparty recipient name provider supplier company kurum
+    firma alici isyeri`),
+  description: anyOf('description details narrative aciklama(?:si)?'),
+  note: anyOf('notes? memo comments? remarks? not notlar'),
+  oneOff: anyOf('one_off tek_seferlik'),
+  direction: anyOf('type direction dr_cr cr_dr b_a tur turu tip tipi yon yonu'),
+  currency: anyOf('currency ccy para_birimi doviz'),
   amount: anyOf('amount amt tutar tutari'),
-  price: anyOf(
-    'cost price charges? paid payment value bill fatura ucret bedel fiyat miktar odenen',
-  ),
-  tariff: anyOf('price tariff fiyat fiyati tarife tarifesi'),
-  note: anyOf('notes? memo comments? remarks? description not notlar aciklama'),
-  total: anyOf(TOTAL, '(?:bill|cost)?'),
-  measure: anyOf(`[a-z]*kwh kw m3 ccf therms? gallons? litres? liters? usage used use consumption
-    reading meter rate units? per days? temp balance tax vat id no number tuketim tuketimi endeks
-    sayac birim gun bakiye kdv vergi numara numarasi`),
-  bill: anyOf(
-    `${BUILT_IN.join(' ')} elec electric power energy heating sewer sewage trash garbage broadband
-    wifi mobile tv cable rent mortgage insurance subscription gaz isinma yakit kira sigorta abonelik
-    aidati faturasi`,
-    '(?:bill|cost)?',
-  ),
+  cost: anyOf(`[a-z]*costs? charges? paid payment value [a-z]*bill billed spent actual price fatura
+    faturasi ucret(?:i)? bedel(?:i)? fiyat(?:i)? miktar odenen`),
+  price: anyOf('price fiyat fiyati'),
+  spent: anyOf('debits? out outflow withdrawals? expenses? borc gider cikan cikis harcama'),
+  received: anyOf(`credits?(?!_card) (?:money|paid)_in inflow deposits? income salary wages?
+    paycheck payroll refunds? alacak gelir(?:ler)? giren giris maas iade`),
+  transfer: anyOf('transfers? xfer savings? virman birikim'),
+  total: anyOf(TOTAL),
+  unit: anyOf(`[a-z]*kwh kw mwh wh [sn]?m3 m2 [chm]cf cf cu cubic therms? thm btu mmbtu k?gal
+    gallons? l lt ltr litres? liters? tons? tonnes? kg gb mb minutes dk hours? hrs saat days dur
+    duration units? adet metrekup kup gun_sayisi temp temperature degrees? hdd cdd derece sicaklik
+    readings? meter(?!_(?:rent|fee|charge)) endeks(?:i)? sayac okuma qty quantity count sayisi people
+    kisi`),
+  usage: anyOf('usage used use consumption tuketim(?:i)? kullanim(?:i)? sarfiyat'),
+  rate: anyOf(`rate tariff per(?!_month) daily birim tarife(?:si)? gunluk basina basi kur kuru`),
+  percent: anyOf('% pct percent percentage ratio share yuzde(?:si)? oran(?:i)?'),
+  running: anyOf(`ytd cumulative cum running to_date so_far balance kumulatif birikimli birikmis
+    bakiye(?:si)? devreden kalan yilbasindan`),
+  derived:
+    anyOf(`${STATISTIC} change diff difference delta variance vs yoy previous last_year budget
+    budgeted planned expected forecast estimate fark(?:i)? degisim(?:i)? artis(?:i)? onceki gecen_yil
+    butce(?:si)? planlanan tahmin(?:i)?`),
+  tax: /^(?:tax|taxes|vat|kdv|vergi|vergiler)(?: amount| tutari| tl)?$|(?:^| )(?:vat|kdv)$/,
+  id: anyOf('# id no nr num number ref reference account code zip numara(?:si)? sira kod(?:u)?'),
+  bill: anyOf(`(?:electric(?:ity)?|elec|gas|water|internet|phone)(?:bill|cost)? dues subscriptions?
+    power energy heating sewer sewage trash garbage broadband wifi mobile telephone tv cable rent
+    mortgage insurance utilities elektrik su dogalgaz gaz aidat(?:i)? telefon(?:u)? abonelik(?:ler)?
+    isinma yakit kira(?:si)? sigorta(?:si)?`),
 };
+const MEANING_NAMES = Object.keys(MEANINGS);
 
 /** Which of the meanings above a header or a cell has, such as `{ date: true, deadline: true }`. */
 export function meaningsOf(cell) {
+  const words = wordsOf(cell).join(' ');
+  const meanings = {};
+  for (const name of MEANING_NAMES) if (MEANINGS[name].test(words)) meanings[name] = true;
+  return meanings;
+}
+
+const SUMMARY = anyOf(`${TOTAL} ${STATISTIC} ytd`);
+const BESIDE_SUMMARY = anyOf(`${TOTAL} ${STATISTIC} ytd grand sub monthly yearly annual overall year
+  month for of per all bills? costs? expenses? spent paid amount genel ara aylik yillik yil yili ay
+  gider(?:ler)? fatura(?:lar)? tutar tl try usd eur gbp q?\\d+`);
+
+/** True for "Total 2026" and "Genel toplam:", but not for a supplier such as "Total Energies". */
+export function isTotalLabel(cell, isOwnWord = () => false) {
+  if (typeof cell !== 'string' || !/tot|sum|top|yek|av|ort|m[eia][adnx]|ytd/i.test(cell)) {
+    return false;
+  }
   const words = wordsOf(cell);
-  return Object.fromEntries(
-    Object.entries(MEANINGS)
-      .filter(([, pattern]) => words.some((word) => pattern.test(word)))
-      .map(([meaning]) => [meaning, true]),
+  return (
+    words.some((word) => SUMMARY.test(word)) &&
+    words.every((word) => BESIDE_SUMMARY.test(word) || isOwnWord(word))
   );
 }
 
-const TOTAL_LABEL = new RegExp(
-  `^(?:(?:grand|sub|monthly|yearly|annual|genel|ara|aylik|yillik) )?(?:${TOTAL.replaceAll(' ', '|')})$`,
-);
+const INCOMING = /^(?:cr?|a|in|gelen(?: .*)?)$/;
+const OUTGOING = /^(?:dr?|db|b|exp|sale|purchase|payment|odeme|giden(?: .*)?)$/;
 
-/** True for "Total" and "Genel toplam:", but not for a supplier such as "Total Energies". */
-export const isTotalLabel = (cell) => TOTAL_LABEL.test(wordsOf(cell).join(' '));
+/** What a type or direction cell says of its row: 'income', 'transfer', 'payment' or null. */
+export function directionOf(cell) {
+  const [words, says] = [wordsOf(cell).join(' '), meaningsOf(cell)];
+  if (says.transfer) return 'transfer';
+  if (INCOMING.test(words) || (says.received && !/tax|vergi/.test(words))) return 'income';
+  return OUTGOING.test(words) || says.spent ? 'payment' : null;
+}

@@ -37,7 +37,8 @@ test.each([
   ['9999999.995', 'tooLarge'],
   ['', 'empty'],
 ])('"%s" is an error row: %s', async (amount, fault) => {
-  expect(await outcome(withAmounts(amount))).toEqual([`row 2 amount.${fault}`]);
+  const file = withAmounts(amount, '12.50');
+  expect(await outcome(file)).toEqual(['2026-03 Gas 1250', `row 2 amount.${fault}`]);
 });
 
 test('the rest of the column decides what 3.250 means', async () => {
@@ -53,6 +54,14 @@ test.each([[['40', '3.250', '4.500']], [['12,50', '3.250', '12.50']]])(
     );
   },
 );
+
+test('one odd amount neither decides against like amounts, nor spoils a clear column', async () => {
+  const odd = withAmounts('1.250', '1.310', '980.5');
+  await expect(read(odd)).rejects.toMatchObject(refusal('askDecimal', { row: 2 }));
+  expect(await minors(withAmounts('1.250', '1.310', '980,5'))).toEqual([125000, 131000, 98050]);
+  const clear = withAmounts(...Array(5).fill('980,50'), '1.250', '9.5');
+  expect((await outcome(clear)).slice(-2)).toEqual(['2026-03 Gas 125000', 'row 8 amount.invalid']);
+});
 
 test('an amount that contradicts the chosen mark is an error row', async () => {
   expect(await outcome(withAmounts('3.250', '12.50'), { decimal: ',' })).toEqual([

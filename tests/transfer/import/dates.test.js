@@ -22,22 +22,16 @@ test('Turkish month names are read in any case, with or without their accents', 
 });
 
 test.each([
-  ...[
-    '2026-02-29',
-    '2026-13',
-    '31.04.2026',
-    '03.15.2026',
-    '2026',
-    'Mar 26',
-    '26-03-01',
-    'soon',
-  ].map((date) => [date, 'invalid']),
+  ...['2026-02-29', '2026-13', '31.04.2026', '2026', 'Mar 26', 'soon'].map((date) => [
+    date,
+    'invalid',
+  ]),
   ['1969-12', 'tooEarly'],
   ['2027-02', 'future'],
   ['', 'empty'],
 ])('"%s" is an error row: %s', async (date, fault) => {
-  expect(await outcome(withDates('2024-02-29', date))).toEqual([
-    '2024-02 Gas 100',
+  expect(await outcome(withDates('2024-02-29', date, '2024-03', '2024-04'))).toEqual([
+    ...['2024-02 Gas 100', '2024-03 Gas 100', '2024-04 Gas 100'],
     `row 3 date.${fault}`,
   ]);
 });
@@ -58,7 +52,34 @@ describe('day or month first', () => {
     );
   });
 
-  test('a chosen order holds for every slashed date, and never for a dotted one', async () => {
+  test('one odd date is an error row where the others are clear', async () => {
+    const dates = [1, 2, 3, 4, 5].map((month) => `2${month}/0${month}/2026`);
+    const result = await outcome(withDates(...dates, '04/06/2026', '07/23/2026'));
+    expect(result.slice(-2)).toEqual(['2026-06 Gas 100', 'row 8 date.invalid']);
+  });
+
+  test.each([
+    [
+      ['05.08.2026', '05.09.2026', '05.13.2026'],
+      ['dmy', 'mdy'],
+    ],
+    [
+      ['26/08/14', '26/09/15'],
+      ['dmy', 'ymd'],
+    ],
+    [
+      ['26/08/15', '26/09/15'],
+      ['dmy', 'ymd'],
+    ],
+    [
+      ['01/08/26', '01/09/26'],
+      ['dmy', 'mdy'],
+    ],
+  ])('%j raises a question with the answers %j', async (dates, answers) => {
+    await expect(read(withDates(...dates))).rejects.toMatchObject(refusal('askOrder', { answers }));
+  });
+
+  test('a chosen order leaves dotted dates among slashed ones day first', async () => {
     const file = withDates('04/09/2026', '04.09.2026', '23/10/2026');
     expect(await outcome(file, { order: 'mdy' })).toEqual([
       '2026-04 Gas 100',

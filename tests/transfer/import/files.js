@@ -1,7 +1,8 @@
 // Bill files made in memory, and the reader's whole path over one.
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
-import { openTable, readBills, suggestMapping } from '@/transfer/import';
+import { DEFAULT_CATEGORIES, displayName, nameKey } from '@/core/names';
+import { fileBills, labelsOf, openTable, readBills, suggestMapping } from '@/transfer/import';
 
 const CURRENT_PERIOD = '2027-01';
 export const HEADER = ['Date', 'Category', 'Amount'];
@@ -10,11 +11,15 @@ export const csv = (...lines) => ({ name: 'bills.csv', bytes: strToU8(lines.join
 
 export const dateCell = (serial) => ({ t: 'n', v: serial, z: 'm/d/yy' });
 
-/** `sheets` is `{ name: rows }`. */
-export function workbook(sheets, { bookType = 'xlsx', date1904 = false, hidden = [] } = {}) {
+/** `sheets` is `{ name: rows }`, and `merges` are ranges such as 'B1:C1' on every sheet. */
+export function workbook(
+  sheets,
+  { bookType = 'xlsx', date1904 = false, hidden = [], merges = [] } = {},
+) {
   const book = utils.book_new();
   for (const [name, rows] of Object.entries(sheets)) {
-    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+    const sheet = { ...utils.aoa_to_sheet(rows), '!merges': merges.map(utils.decode_range) };
+    utils.book_append_sheet(book, sheet, name);
   }
   const Sheets = book.SheetNames.map((name) => ({ name, Hidden: hidden.includes(name) ? 1 : 0 }));
   book.Workbook = { WBProps: { date1904 }, Sheets };
@@ -31,8 +36,8 @@ export function withSheetXml({ name, bytes }, rewrite) {
 }
 
 /** Reads a file with the prefilled mapping, changed by `choices`. */
-export async function read(file, { encoding, sheet, ...choices } = {}) {
-  const table = await openTable(file, { encoding, sheet });
+export async function read(file, { encoding, sheets, hasHeader, ...choices } = {}) {
+  const table = await openTable(file, { encoding, sheets, hasHeader });
   return readBills(table, { ...suggestMapping(table), ...choices }, CURRENT_PERIOD);
 }
 
@@ -44,6 +49,27 @@ export async function outcome(file, choices) {
     ...errors.map(({ row, code }) => `row ${row} ${code.replace('importing.row.', '')}`),
   ];
 }
+
+function englishName(name) {
+  const known = DEFAULT_CATEGORIES.find((each) => nameKey(each.name) === nameKey(name));
+  return known ? displayName(known, 'en') : name;
+}
+
+/** The reading, with its bills filed as in a new home and summed as `{ name: { period: minor } }`. */
+export async function filed(file, { filing = {}, ...choices } = {}) {
+  const reading = await read(file, choices);
+  const result = fileBills(reading, labelsOf(reading, DEFAULT_CATEGORIES), filing);
+  const actuals = {};
+  for (const { category, period, amountMinor } of result.bills) {
+    const months = (actuals[englishName(category)] ??= {});
+    months[period] = (months[period] ?? 0) + amountMinor;
+  }
+  return { ...reading, ...result, actuals };
+}
+
+/** One short line for each sheet, column and row that is left out. */
+export const leftOutOf = ({ leftOut }) =>
+  leftOut.map(({ kind, name, row, reason }) => `${kind} ${row ?? name}: ${reason}`);
 
 export const refusal = (key, details = {}) => ({
   name: 'Refusal',

@@ -1,139 +1,199 @@
-import { columnsOf, openTable, suggestMapping } from '@/transfer/import';
-import { csv, outcome, read, refusal } from './files';
+// The same few bills, as people lay them out. Rows are parted by " / " to keep each file on a line.
+import { csv, dateCell, filed, leftOutOf, read, refusal, workbook } from './files';
 
+const text = (rows) => csv(...rows.split(' / '));
+const TWO_BILLS = {
+  Electricity: { '2026-01': 8150, '2026-02': 7725 },
+  Gas: { '2026-01': 6125, '2026-02': 5890 },
+};
+const NEW_YEAR = { Water: { '2025-11': 2000, '2025-12': 2100, '2026-01': 2200, '2026-02': 2300 } };
+
+async function expectBills(file, actuals, choices) {
+  const result = await filed(file, choices);
+  expect({ actuals: result.actuals, errors: result.errors }).toEqual({ actuals, errors: [] });
+  return result;
+}
+
+// prettier-ignore
 test.each([
-  ['no header', ['2026-03;Su;212,40']],
-  ['no header, in another order', ['Su\t212,40\t31.03.2026']],
-  ['no header, with a year and a month', ['2026;3;Su;212,40']],
-  ['Turkish headers', ['Dönem;Fatura Türü;Fatura Tutarı (TL)', 'Mart 2026;Su;212,40']],
-  ['unknown headers', ['Wann,Was,Wieviel', '2026-03,Su,212.40']],
-  ['a description for a category', ['Date,Description,Cost', '2026-03,Su,212.40']],
-  ['a title with commas', ['Bills, flat 2, 2026', '', 'Ay;Su', '2026-03;212,40']],
-  ['a title with a date', ['Printed,2026-04-01,page,1', 'Month,Su', '2026-03,212.40']],
-  ['a title that names a period', ['Period,spring', 'Month,Su', '2026-03,212.40']],
-  ['a title and no header', ['Our bills', '2026-03,Su,212.40']],
-  ['an empty first column', [',Date,Category,Amount', ',2026-03,Su,212.40']],
-  ['a declared separator', ['sep=|', 'Date|Category|Amount', '2026-03|Su|212,40']],
-  ['semicolons in a note', ['Date,Category,Amount,Note', '2026-03,Su,212.40,a;b;c;d;e']],
-  ['a year and a month name', ['Yıl;Ay;Su;Su (m³)', '2026;Mart;212,40;14']],
-  ['a due date first', ['Due date,Bill date,Su', '2026-04-10,2026-03-20,212.40']],
-  ['a total for the amount', ['Date,Category,kWh,Total', '2026-03,Su,9,212.40']],
-  ['spaces before quotes', ['"Date", "Category", "Amount"', '2026-03, "Su", "212,40"']],
-  ['a unit price', ['Date,Water price,Su', '2026-03,0.12,212.40']],
-  ['spare separators', ['Date,Category,Amount', '2026-03,Su,212.40,,']],
-  ['mixed line ends', ['Date,Category,Amount\r', '\r2026-03,Su,212.40\r', '']],
-])('%s needs no choices', async (_, lines) => {
-  expect(await outcome(csv(...lines))).toEqual(['2026-03 Su 21240']);
+  ['Turkish months across', '2026 Faturaları / Gider;Ocak;Şubat;Mart;Toplam;Ortalama / Elektrik Faturası;81,50;77,25;;158,75;79,38 / Doğal Gaz;61,25;58,90;-;120,15;60,08 / GENEL TOPLAM;142,75;136,15;0;278,90;'],
+  ['the year in the corner', '2026,Jan,Feb / Electric,81.50,77.25 / Gas,61.25,58.90'],
+  ['the year over the months', ',2026, / Bill,Jan,Feb / Electric,81.50,77.25 / Gas,61.25,58.90'],
+  ['a year beside each label', 'Year,Bill,Jan,Feb / 2026,Electric,81.50,77.25 / ,Gas,61.25,58.90'],
+  ['numbered months across', 'Bills 2026 / Bill,1,2,3 / Electric,81.50,77.25, / Gas,61.25,58.90,'],
+  ['short months across', ',Jan-26,Feb-26 / Electricity,81.50,77.25 / Electricity kWh,301,288 / Gas,61.25,58.90 / ,142.75,136.15'],
+  ['groups of rows across', 'Bill,2026-01,2026-02 / Electricity,, / kWh,301,288 / Cost,81.50,77.25 / Gas,, / m3,90,87 / Cost,61.25,58.90'],
+  ['two labels across', ',,Jan 2026,Feb 2026 / Electricity,kWh,301,288 / ,£,81.50,77.25 / Gas,kWh,901,870 / ,£,61.25,58.90'],
+  ['a group and a provider across', 'Group,Bill,Provider,Due day,01/2026,02/2026 / Utilities,Electricity,Octopus,5,81.50,77.25 / ,Gas,British Gas,15,61.25,58.90'],
+  ['a budget beside each month', 'Bills 2026 / ,Jan,,Feb, / ,Budget,Actual,Budget,Actual / Electricity,80,81.50,80,77.25 / Gas,60,61.25,60,58.90'],
+  ['a salary across', 'Item,Jan 26,Feb 26 / Salary,2400,2400 / Electricity,81.50,77.25 / Gas,61.25,58.90 / Total expenses,142.75,136.15'],
+  ['a Turkish two-row header', 'Dönem;Elektrik;;Doğalgaz; / ;Tüketim;Tutar;m³;TL / Ocak 2026;301;81,50;90;61,25 / Şubat 2026;288;77,25;87;58,90'],
+  ['the bills under what is measured', ',Usage,,Cost, / Month,Electricity,Gas,Electricity,Gas / 2026-01,301,90,81.50,61.25 / 2026-02,288,87,77.25,58.90'],
+  ['a row of units', 'Month,Electricity,Electricity,Gas,Gas / ,kWh,$,therms,$ / 2026-01,301,81.50,90,61.25 / 2026-02,288,77.25,87,58.90'],
+  ['a group name', ',Utilities,, / Month,Electricity,Gas,Total / 2026-01,81.50,61.25,142.75 / 2026-02,77.25,58.90,136.15'],
+  ['three header rows', ',2026,,, / ,Electricity,,Gas, / Month,kWh,Cost,kWh,Cost / Jan,301,81.50,901,61.25 / Feb,288,77.25,870,58.90'],
+  ['a cost after each usage', 'Month,Electricity kWh,Cost,Gas (ccf),Cost / 2026-01,301,81.50,90,61.25 / 2026-02,288,77.25,87,58.90'],
+  ['an unknown unit', 'Month,Electricity (x),Electricity (£),Gas,Gas cost / 2026-01,301,81.50,90,61.25 / 2026-02,288,77.25,87,58.90'],
+  ['Turkish helpers', 'Sıra;Ay;Elektrik;Birim Fiyat;Elektrik Kümülatif;Artış Oranı;Gaz;Son Ödeme Günü;Aylık Toplam / 1;01.2026;81,50;2,59;81,50;;61,25;15;142,75 / 2;02.2026;77,25;2,59;158,75;%5;58,90;16;136,15'],
+  ['unnamed sums', 'Month,Electricity,Gas,Both,So long / 2026-01,81.50,61.25,142.75,142.75 / 2026-02,77.25,58.90,136.15,278.90'],
+  ['the parts of a bill', 'Month,Standing,Supply,Electricity,Gas / 2026-01,10,71.50,81.50,61.25 / 2026-02,10,67.25,77.25,58.90'],
+  ['a template', 'Ev giderleri (2026) / Ay;Elektrik;Gaz;Toplam / Ocak;81,50;61,25;142,75 / Şubat;77,25;58,90;136,15 / Mart;0;0;0 / Nisan;;;0 / 2026 Toplamı;158,75;120,15;278,90'],
+  ['numbered months under a title', 'Year:,2026 / Month,Electricity,Gas / 1,81.50,61.25 / 2,77.25,58.90'],
+  ['a printing date in the title', 'Bills 2026 / Printed 6 Jan 2027 / Month,Electricity,Gas / Jan,81.50,61.25 / Feb,77.25,58.90'],
+  ['days with the year in the title', 'Bills for 2026 / Date,Category,Amount / Jan 15,Electricity,81.50 / Feb 15,Electricity,77.25 / Jan 20,Gas,61.25 / Feb 21,Gas,58.90'],
+  ['a date written once', 'Month,Bill,Amount / 2026-01,Electricity,81.50 / ,Gas,61.25 / ,Total,142.75 / 2026-02,Electricity,77.25 / ,Gas,58.90'],
+  ['a category written once', 'Category,Month,Amount / Electricity,2026-01,81.50 / ,2026-02,77.25 / Gas,2026-01,61.25 / ,2026-02,58.90'],
+  ['a heading for each month', 'Bill,Amount / January 2026, / Electricity,81.50 / Gas,61.25 / February 2026, / Electricity,77.25 / Gas,58.90'],
+  ['a table for each month', 'Ocak 2026 / Fatura;Tutar / Elektrik;81,50 / Gaz;61,25 / Şubat 2026 / Fatura;Tutar / Elektrik;77,25 / Gaz;58,90'],
+  ['a table for each bill', 'Electricity / Date,Amount / 2026-01,81.50 / 2026-02,77.25 /  / Gas / Date,Amount / 2026-01,61.25 / 2026-02,58.90'],
+  ['tables side by side', 'Electricity,,,Gas, / Date,Amount,,Date,Amount / 2026-01-05,81.50,,2026-02-20,58.90 / 2026-02-05,77.25,,2026-01-20,61.25'],
+  ['a summary underneath', 'Month,Electricity,Gas / 2026-01,81.50,61.25 / 2026-02,77.25,58.90 /  / Summary,Electricity,Gas / Highest,81.50,61.25'],
+  ['Turkish billing periods', 'İlk Okuma Tarihi;Son Okuma Tarihi;Son Ödeme Tarihi;Elektrik (TL);Gaz (TL) / 28.12.2025;27.01.2026;10.02.2026;81,50;61,25 / 27.01.2026;26.02.2026;10.03.2026;77,25;58,90'],
+  ['a period in one cell', 'Billing period;Electric;Gas / Dec 28 - Jan 27, 2026;81.50;61.25 / 01/28/2026 - 02/26/2026;77.25;58.90'],
+  ["a utility's download", 'Name,A Person / Account Number,1234567 /  / TYPE,START DATE,END DATE,USAGE,UNITS,COST,NOTES / Electric billing,2026-01-02,2026-01-31,301,kWh,$81.50, / Electric billing,2026-02-01,2026-03-02,288,kWh,$77.25, / Natural gas billing,2026-01-02,2026-01-31,90,therms,$61.25, / Natural gas billing,2026-02-01,2026-03-02,87,therms,$58.90,'],
+  ['Turkish income rows', 'Tarih;İşlem Türü;Kategori;Tutar / 05.01.2026;Gider;Elektrik;81,50 / 06.01.2026;Gelir;Maaş;24.000,00 / 07.01.2026;Gider;Doğalgaz;61,25 / 05.02.2026;Gider;Elektrik;77,25 / 06.02.2026;Virman;Birikim;500,00 / 07.02.2026;Gider;Doğalgaz;58,90'],
+  ['money out and money in', 'Date,Description,Paid out,Paid in,Balance / 2026-01-05,ELECTRICITY 88213,81.50,,918.50 / 2026-01-06,ACME,,2400.00,3318.50 / 2026-01-07,GAS,61.25,,3257.25 / 2026-02-05,ELECTRICITY 90417,77.25,,3180.00 / 2026-02-07,GAS,58.90,,3121.10'],
+  ['a Turkish statement', 'Hesap No;1234567 / Başlangıç;01.01.2026 / Bakiye;06.01.2027;3.121,10 /  / Tarih;Açıklama;Dekont No;Tutar;Bakiye / 05.01.2026;Elektrik faturası;11;-81,50;918,50 / 06.01.2026;Maaş;12;+2.400,00;3.318,50 / 07.01.2026;Doğalgaz;15;-61,25;3.257,25 / 05.02.2026;Elektrik faturası;19;-77,25;3.180,00 / 07.02.2026;Doğalgaz;21;-58,90;3.121,10'],
+  ['debits marked with letters', 'Tarih;Kategori;B/A;Tutar / 2026-01;Elektrik;B;81,50 / 2026-01;Elektrik;A;5,00 / 2026-01;Gaz;B;61,25 / 2026-02;Elektrik;B;77,25 / 2026-02;Gaz;B;58,90'],
+  ['a salary with no type', 'Date,Category,Amount / 2026-01,Electric,81.50 / 2026-01,Salary,2400 / 2026-01,Gas,61.25 / 2026-02,Electric,77.25 / 2026-02,Gas,58.90'],
+])('%s', (_, rows) => expectBills(text(rows), TWO_BILLS));
+
+// prettier-ignore
+test.each([
+  ['a column per year', 'Su faturaları / Ay;2025;2026;Fark / Ocak;;22,00; / Şubat;;23,00; / Kasım;20,00;;1,00 / Aralık;21,00;;1,00'],
+  ['years under a bill', ',Water, / Month,2025,2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
+  ['a year in each header', 'Month,Water 2025,Water 2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
+  ['years beside a category', 'Month,Category,2025,2026 / Jan,Water,,22 / Feb,Water,,23 / Nov,Water,20, / Dec,Water,21,'],
+  ['a row per year', 'Water / Year,Jan,Feb,Nov,Dec,Total / 2025,,,20,21,41 / 2026,22,23,,,45'],
+  ['a heading for each year', 'Month,Water / 2025, / Nov,20 / Dec,21 / Total,41 / 2026, / Jan,22 / Feb,23'],
+  ['a table for each year', '2025 / Month,Water / Nov,20 / Dec,21 /  / 2026 / Month,Water,Notes / Jan,22, / Feb,23,late'],
+  ['a year in each corner', '2025,Water / Nov,20 / Dec,21 / 2026,Water / Jan,22 / Feb,23'],
+  ['years side by side', '2025,,,2026, / Month,Water,,Month,Water / Nov,20,,Jan,22 / Dec,21,,Feb,23'],
+  ['a table across for each year', '2025,Nov,Dec / Water,20,21 /  / 2026,Jan,Feb / Water,22,23'],
+  ['two years over the months', ',2025,,2026, / ,Nov,Dec,Jan,Feb / Water,20,21,22,23'],
+  ['a title with two years', 'Winter 2025/26 / Month,Water / Nov,20 / Dec,21 / Jan,22 / Feb,23'],
+  ['the year only at the top', 'Yıl;Ay;Su / 2025;Kasım;20 / ;Aralık;21 / ;Ocak;22 / ;Şubat;23'],
+  ['the newest first', 'Year,Month,Water / 2026,2,23 / ,1,22 / 2025,12,21 / ,11,20'],
+  ['the year in the first date', 'Month,Water / Nov 2025,20 / Dec,21 / Jan 2026,22 / Feb,23'],
+  ['short years', 'Ay;Su / Kas 25;20 / Ara 25;21 / Oca 26;22 / Şub 26;23'],
+  ['short years in figures', 'Month,Water / 11/25,20 / 12/25,21 / 01/26,22 / 02/26,23'],
+  ['midpoints at the turn of a month', 'From,To,Water / 2025-10-18,2025-11-17,20 / 2025-11-17,2025-12-16,21 / 2025-12-16,2026-01-15,22 / 2026-01-15,2026-02-18,23'],
+])('%s', (_, rows) => expectBills(text(rows), NEW_YEAR));
+
+test('an unfamiliar name is a bill, even with a word that can mean a quantity', async () => {
+  const names = [
+    'Council Tax',
+    'Water rates',
+    'Day care',
+    'Credit card',
+    'Emlak Vergisi',
+    'Turkcell',
+  ];
+  const headers = [...names, 'Service charge', 'Rent per month', 'TV licence', 'Spotify'];
+  const row = (month) => `2026-0${month},${headers.map((_, at) => 40.5 + at * at * month)}`;
+  const { groups } = await filed(csv(`Month,${headers}`, row(1), row(2), row(3)));
+  expect(groups.map(({ name }) => name)).toEqual(headers);
 });
 
-describe('a column per bill', () => {
-  const file = csv(
-    'Year,Month,Power,Power kWh,Water,Cleaner,Total bill,Notes',
-    '2026,Jan,81.10,402,22.00,$30,133.10,cold',
-    '2026,2,NA,388,oops,$30,30,',
-    '2027,6,,,,,0,',
-    'Total,,81.10,790,22.00,$60,163.10,',
-    'Kept by Ayşe',
-  );
+test.each([
+  ['no year', 'Month,Water / Nov,20 / Dec,21 / Jan,22 / Feb,23'],
+  ['one year over two', 'Bills 2026 / Month,Water / Nov,20 / Dec,21 / Jan,22 / Feb,23'],
+  ['days that look like years', 'Date,Water / Nov 15,20 / Dec 15,21 / Jan 15,22 / Feb 15,23'],
+])('the year is asked for with %s', async (_, rows) => {
+  await expect(read(text(rows))).rejects.toMatchObject(refusal('askYear'));
+  await expectBills(text(rows), NEW_YEAR, { firstYear: 2025 });
+});
 
-  test('bills are prefilled, and usage and totals are not', async () => {
-    expect(suggestMapping(await openTable(file))).toEqual({
-      ...{ hasHeader: true, date: null, year: 0, month: 1, category: null, note: 7 },
-      amounts: [
-        { column: 2, category: 'Power' },
-        { column: 4, category: 'Water' },
-        { column: 5, category: 'Cleaner' },
-      ],
-      order: null,
-      decimal: null,
-    });
+test('the report says whether the chosen columns make the total', async () => {
+  const file = text('Month,Gas,Water,Total / 2026-01,10,5,15 / 2026-02,11,5,20');
+  expect((await read(file)).total).toEqual({ name: 'Total', differing: 1, row: 3 });
+  const withRow = text('Month,Gas / 2026-01,10 / 2026-02,11 / Sum,21');
+  expect((await read(withRow)).total).toMatchObject({ name: 'Sum', differing: 0 });
+});
+
+describe('statements', () => {
+  test('the sign of a payment can be reversed', async () => {
+    const file = text('Date,Payee,Amount / 2026-01,Gas,-10 / 2026-02,Gas,-11 / 2026-02,Acme,900');
+    expect(leftOutOf(await read(file))).toEqual(['row 4: income']);
+    const reversed = await filed(file, { payments: 'positive' });
+    expect(reversed.actuals).toEqual({ Acme: { '2026-02': 90000 } });
+    expect(reversed.errors).toHaveLength(2);
   });
 
-  test('empty cells are no bills, and a bad cell spoils only itself', async () => {
-    expect(await outcome(file)).toEqual([
-      ...['2026-01 Power 8110', '2026-01 Water 2200', '2026-01 Cleaner 3000'],
-      '2026-02 Cleaner 3000',
-      ...['row 3 amount.invalid', 'row 5 total', 'row 6 date.invalid'],
+  test('of many payees only the ticked ones are bills, and the likely ones come first', async () => {
+    const shops = Array.from({ length: 300 }, (_, at) => `2026-01-09,Shop ${at},-5`);
+    const bills = [1, 2].flatMap((month) => [
+      `2026-0${month}-03,THAMES WATER DD 00${month}4471,-30`,
     ]);
-  });
-
-  test('a bill whose figures cannot be read is reported, not left out', async () => {
-    expect(await outcome(csv('Date,Gas,Water', '2026-03,about 40,9'))).toEqual([
-      '2026-03 Water 900',
-      'row 2 amount.invalid',
-    ]);
-  });
-
-  test('a lone total is never prefilled', async () => {
-    await expect(read(csv('Date,kWh,Total', '2026-03,402,81.10'))).rejects.toMatchObject(
-      refusal('needAmount'),
+    const file = csv('Date,Payee,Amount', ...shops, ...bills);
+    const { groups, actuals } = await filed(file);
+    expect([actuals, groups[0].label]).toEqual([{}, 'THAMES WATER DD']);
+    await expectBills(
+      file,
+      { Water: { '2026-01': 3000, '2026-02': 3000 } },
+      { filing: { [groups[0].key]: 'Water' } },
     );
   });
-});
 
-test('summary rows are never bills, even with a date', async () => {
-  const rows = ['2026-03,Total Energies,5', '2026-03,TOTAL,5', 'Genel toplam:,,5', ',Total,5'];
-  expect(await outcome(csv('Date,Category,Amount', ...rows))).toEqual([
-    '2026-03 Total Energies 500',
-    ...['row 3 total', 'row 4 total', 'row 5 total'],
-  ]);
-});
-
-test('an amount split by an unquoted comma is an error row, never its first half', async () => {
-  const rows = ['2026-01,Gas,12,50,', '2026-02,Gas,1,212.40,late', '2026-03,Gas,9,'];
-  expect(await outcome(csv('Date,Category,Amount,Note', ...rows))).toEqual([
-    '2026-03 Gas 900',
-    ...['row 2 extraCell', 'row 3 extraCell'],
-  ]);
-});
-
-test('row numbers count blank rows, but not a sep= line or the lines of a note', async () => {
-  const file = csv('sep=,', 'Date,Gas,Note', '2026-03,1,"two\nlines"', '', ',,', 'never,2,');
-  expect(await outcome(file)).toEqual(['2026-03 Gas 100', 'row 5 date.invalid']);
-});
-
-test('a bad first row of a file with no header is reported, not taken for a header', async () => {
-  expect(await outcome(csv('2026-13,Gas,5', '2026-03,Gas,6'))).toEqual([
-    '2026-03 Gas 600',
-    'row 1 date.invalid',
-  ]);
-});
-
-test('columns show their header and first value, with the header on or off', async () => {
-  const table = await openTable(csv('Title', ' Date ,Gas,', '2026-01,,', '2026-02,12.50,'));
-  expect(columnsOf(table, { hasHeader: true })).toEqual([
-    { index: 0, header: 'Date', sample: '2026-01' },
-    { index: 1, header: 'Gas', sample: '12.50' },
-  ]);
-  expect(columnsOf(table, { hasHeader: false })[1]).toEqual({
-    index: 1,
-    header: '',
-    sample: 'Gas',
+  test('a currency column raises the question, and the other rows are listed', async () => {
+    const file = text('Date,Category,Amount,Currency / 2026-01,Gas,10,EUR / 2026-02,Gas,9,CHF');
+    await expect(read(file)).rejects.toMatchObject(
+      refusal('askCurrency', { answers: ['EUR', 'CHF'] }),
+    );
+    const result = await expectBills(file, { Gas: { '2026-01': 1000 } }, { currency: 'EUR' });
+    expect(leftOutOf(result)).toEqual(['row 3: currency']);
   });
 });
 
-test('a year is never guessed from the row above, or from amounts that look like one', async () => {
-  expect(await outcome(csv('Year,Month,Gas', '2026,Jan,1', ',Feb,2'))).toEqual([
-    '2026-01 Gas 100',
-    'row 3 date.noYear',
-  ]);
-  await expect(read(csv('Month,2024,2025', 'Jan,2000,2010'))).rejects.toMatchObject(
-    refusal('needYear'),
-  );
+describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
+  const book = (sheets, merges) => workbook(sheets, { bookType, merges });
+
+  // prettier-ignore
+  test.each([
+    ['merged headers', TWO_BILLS, { Sayfa1: [['2026 Yılı Faturaları'], ['Ay', 'Elektrik', null, 'Doğalgaz'], [null, 'kWh', 'Tutar', 'Sm³', 'Tutar'], ['Ocak', 301, 81.5, 90, 61.25], ['Şubat', 288, 77.25, 87, 58.9]] }, ['A1:E1', 'A2:A3', 'B2:C2', 'D2:E2']],
+    ['merged dates', TWO_BILLS, { Bills: [['Month', 'Bill', 'Cost'], [dateCell(46023), 'Electricity', 81.5], [null, 'Gas', 61.25], [dateCell(46054), 'Electricity', 77.25], [dateCell(46054), 'Gas', 58.9]] }, ['A2:A3']],
+    ['dates across', TWO_BILLS, { Bills: [[null, dateCell(46023), dateCell(46054)], ['Electricity', 81.5, 77.25], ['Gas', 61.25, 58.9]] }],
+    ['a sheet per bill', TWO_BILLS, { Elektrik: [['Tarih', 'Tutar'], ['2026-01', 81.5], ['2026-02', 77.25]], Gaz: [['Dönem', 'm3', 'Tutar'], ['2026-01', 9, 61.25], ['2026-02', 8, 58.9]] }],
+    ['a sheet per month', TWO_BILLS, { 'Jan 2026': [['Bill', 'Amount'], ['Electricity', 81.5], ['Gas', 61.25]], 'Feb 2026': [['Bill', 'Amount'], ['Electricity', 77.25], ['Gas', 58.9]] }],
+    ['merged years', NEW_YEAR, { Bills: [['Year', 'Month', 'Water'], [2025, 'Nov', 20], [null, 'Dec', 21], [2026, 'Jan', 22], [null, 'Feb', 23]] }, ['A2:A3', 'A4:A5']],
+    ['merged years across', NEW_YEAR, { Su: [['Fatura', 2025, null, 2026], [null, 'Kasım', 'Aralık', 'Ocak', 'Şubat'], ['Su', 20, 21, 22, 23]] }, ['A1:A2', 'B1:C1', 'D1:E1']],
+    ['a summary and a sheet per year', NEW_YEAR, { Summary: [['Month', 2025, 2026], ['Jan', 0, 22]], 'Bills 2026': [['Bills 2025'], ['Month', 'kWh', 'Water'], ['Jan', 1, 22], ['Feb', 2, 23]], 'Bills 2025': [['Month', 'Water'], ['Nov', 20], ['Dec', 21]] }],
+    ['unnamed sheets of different years', NEW_YEAR, { Sheet1: [['Date', 'Water'], ['2025-11', 20], ['2025-12', 21]], Sheet2: [['Date', 'Water'], ['2026-01', 22], ['2026-02', 23]] }],
+  ])('%s', (_, actuals, sheets, merges = []) => expectBills(book(sheets, merges), actuals));
+
+  test("a number's format tells a percent or a quantity from money, and gives the currency", async () => {
+    const formatted = (v, z) => ({ t: 'n', v, z });
+    const row = [
+      '2026-01',
+      formatted(81.5, '#,##0.00\\ "₺"'),
+      formatted(0.05, '0%'),
+      formatted(9, '0 "m3"'),
+    ];
+    const file = book({ Bills: [['Ay', 'Elektrik', 'Zam', 'Su'], row] });
+    const result = await expectBills(file, { Electricity: { '2026-01': 8150 } });
+    expect(result.currency).toBe('TRY');
+    expect(leftOutOf(result)).toEqual(['column Zam: percent', 'column Su: unit']);
+  });
 });
 
-const amountIn = (column, category = 'Gas') => ({ column, category });
+test("a formula's 0 is no bill, and a typed one is", async () => {
+  const rows = [
+    ['Month', 'Gas', 'Water'],
+    ['2026-01', 0, 5],
+    ['2026-02', { t: 'n', v: 0, f: 'D3*2' }, 6],
+  ];
+  const actuals = { Gas: { '2026-01': 0 }, Water: { '2026-01': 500, '2026-02': 600 } };
+  expect(leftOutOf(await expectBills(workbook({ Bills: rows }), actuals))).toEqual([
+    'row 3: notBilled',
+  ]);
+});
 
-test.each([
-  ['needDate', { date: null }],
-  ['needYear', { date: null, month: 0 }],
-  ['needMonth', { date: null, year: 0 }],
-  ['needAmount', { amounts: [amountIn(null)] }],
-  ['needOneAmount', { amounts: [amountIn(2), amountIn(3)] }],
-  ['needCategory', { category: null, amounts: [amountIn(2, ' ')] }],
-  ['needShorterCategory', { category: null, amounts: [amountIn(2, 'x'.repeat(31))] }],
-  ['columnTwice', { amounts: [amountIn(0)] }],
-])('an unusable mapping is refused: %s', async (key, choices) => {
-  const file = csv('Date,Category,Amount,Tax', '2026-03,Gas,5,1');
-  await expect(read(file, choices)).rejects.toMatchObject(refusal(key));
+test('an error across the sheet has the row and the sheet that a spreadsheet shows', async () => {
+  const sheet = (amount) => [
+    ['Bill', 'Jan', 'Feb'],
+    ['Gas', 1, 2],
+    ['Water', 3, amount],
+  ];
+  const { errors } = await read(workbook({ 2025: sheet(4), 2026: sheet('4o') }));
+  expect(errors).toMatchObject([{ sheet: '2026', row: 3, period: '2026-02', category: 'Water' }]);
 });

@@ -32,12 +32,16 @@ describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
     });
     expect(await openTable(file)).toMatchObject({
       kind: 'workbook',
-      sheet: 'Bills',
-      sheetNames: ['About', 'Bills', 'Cottage', 'Blank'],
+      sheets: ['Bills'],
+      sheetNames: ['About', 'Bills', 'Cottage'],
+      leftOut: [
+        { kind: 'sheet', name: 'About', reason: 'noBills' },
+        { kind: 'sheet', name: 'Cottage', reason: 'notChosen' },
+      ],
     });
-    expect(await outcome(file, { sheet: 'Cottage' })).toEqual(['2026-04 Su 500']);
-    await expect(read(file, { sheet: 'Blank' })).rejects.toMatchObject(refusal('noRows'));
-    await expect(read(file, { sheet: 'Shed' })).rejects.toMatchObject(refusal('noSheet'));
+    expect(await outcome(file, { sheets: ['Cottage'] })).toEqual(['2026-04 Su 500']);
+    await expect(read(file, { sheets: ['Blank'] })).rejects.toMatchObject(refusal('noRows'));
+    await expect(read(file, { sheets: ['Shed'] })).rejects.toMatchObject(refusal('noSheet'));
   });
 
   test('numbers are rounded as written, and other kinds of cell are no amounts', async () => {
@@ -71,7 +75,7 @@ test('an .xlsx with a changed digit fails its checksum', async () => {
 
 test('a visible sheet is preferred to a hidden one', async () => {
   const file = workbook({ Old: [HEADER, MARCH], New: [HEADER, MARCH] }, { hidden: ['Old'] });
-  expect((await openTable(file)).sheet).toBe('New');
+  expect((await openTable(file)).sheets).toEqual(['New']);
 });
 
 test("a workbook's text keeps its apostrophe", async () => {
@@ -81,7 +85,7 @@ test("a workbook's text keeps its apostrophe", async () => {
 
 test('a sheet that claims every cell, and links them all, is read at once', async () => {
   const everything = 'A1:XFD1048576';
-  const lastRow = '<row r="1048576"><c r="A1048576" t="str"><v>end</v></c></row>';
+  const lastRow = '<row r="1048576"><c r="A1048576" t="str"><v>31.02.26</v></c></row>';
   const link = `<hyperlinks><hyperlink ref="${everything}" location="A1"/></hyperlinks>`;
   const file = withSheetXml(workbook({ Bills: [HEADER, MARCH] }), (xml) =>
     xml.replace('A1:C2', everything).replace('</sheetData>', `${lastRow}</sheetData>${link}`),

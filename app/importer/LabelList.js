@@ -1,0 +1,153 @@
+// Each category or payee of the file: a tick to import it, and the category that it goes under.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Card, Pill } from '@/components/Card';
+import { TextField } from '@/components/fields/TextField';
+import { Icon } from '@/components/Icon';
+import { Section } from '@/components/Screen';
+import { Hint, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { holderOfName, nameKey, unaccented } from '@/core/names';
+import { FileUnder } from './FileUnder';
+import { MoreList } from './MoreList';
+
+const FIRST_SHOWN = 12;
+
+/** Such as "12 bills · Jan 2026 – Dec 2026". */
+export function storedText({ count, first, last }, { t, shortPeriod }) {
+  const months = [...new Set([first, last])].filter(Boolean).map(shortPeriod).join(' – ');
+  return [t('common.bills', { count }), months].filter(Boolean).join(' · ');
+}
+
+function LabelRow({ group, groups, onFile }) {
+  const text = useText();
+  const { t } = text;
+  const { categories } = useHousehold();
+  const [isOpen, setIsOpen] = useState(group.needsName);
+  // Ticking again brings back the category that was chosen before the tick was removed.
+  const [lastName, setLastName] = useState(group.suggestedName);
+  const { label, name, stored, count } = group;
+  const isTicked = name !== null;
+  const existing = isTicked && holderOfName(name, categories);
+  const shownName = existing ? text.name(existing) : (name ?? label);
+
+  function toggle() {
+    if (isTicked) setLastName(name);
+    onFile(isTicked ? null : lastName);
+  }
+
+  return (
+    <Card style={styles.row} testID="import-label">
+      <View style={layout.row}>
+        <Touchable role="checkbox" aria-checked={isTicked} onPress={toggle} style={styles.tick}>
+          <Icon
+            name={isTicked ? 'checkbox' : 'square-outline'}
+            size={26}
+            tone={isTicked ? 'progress' : 'muted'}
+          />
+          <View style={layout.fill}>
+            <View style={layout.ends}>
+              <View style={[layout.wrap, layout.shrink]}>
+                <Text
+                  variant="strong"
+                  tone={isTicked ? 'text' : 'muted'}
+                  numberOfLines={2}
+                  style={layout.shrink}
+                >
+                  {shownName}
+                </Text>
+                {isTicked && !existing && (
+                  <Pill label={t('importScreen.isNew')} tone="link" ground="linkTint" />
+                )}
+              </View>
+              <Text variant="label" tone={isTicked ? 'text' : 'muted'}>
+                {text.money(stored.sumMinor)}
+              </Text>
+            </View>
+            <Hint>{storedText(stored, text)}</Hint>
+            {stored.count < count && (
+              <Hint>{t('importScreen.effect.skip', { count: count - stored.count })}</Hint>
+            )}
+            {nameKey(label) !== nameKey(shownName) && (
+              <Hint numberOfLines={2}>{t('importScreen.writtenAs', { name: label })}</Hint>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon={isOpen ? 'chevron-up' : 'create-outline'}
+          tone="link"
+          label={t('importScreen.changeCategory', { name: label })}
+          aria-expanded={isOpen}
+          repeats
+          onPress={() => setIsOpen(!isOpen)}
+        />
+      </View>
+      {isOpen && <FileUnder group={group} groups={groups} onFile={onFile} />}
+    </Card>
+  );
+}
+
+export function LabelList({ job }) {
+  const { t } = useText();
+  const [search, setSearch] = useState('');
+  const { groups, reading } = job.preview;
+  if (groups.length === 0) return null;
+
+  const isLong = groups.length > FIRST_SHOWN;
+  const wanted = isLong ? unaccented(search) : '';
+  const found = wanted ? groups.filter(({ label }) => unaccented(label).includes(wanted)) : groups;
+  const tickButton = (key, nameOf) => (
+    <Button
+      kind="plain"
+      small
+      label={t(key)}
+      onPress={() => job.refile(Object.fromEntries(found.map((each) => [each.key, nameOf(each)])))}
+    />
+  );
+
+  return (
+    <Section title={t(reading.isStatement ? 'importScreen.tickBills' : 'importScreen.categories')}>
+      {isLong && (
+        <>
+          <TextField
+            label={t('importScreen.search')}
+            value={search}
+            onChange={setSearch}
+            autoCorrect={false}
+          />
+          <View style={layout.wrap}>
+            <Hint style={layout.grow}>
+              {t('importScreen.tickedCount', {
+                ticked: groups.filter(({ name }) => name !== null).length,
+                all: groups.length,
+              })}
+            </Hint>
+            {tickButton('importScreen.tickAll', (each) => each.name ?? each.suggestedName)}
+            {tickButton('importScreen.tickNone', () => null)}
+          </View>
+        </>
+      )}
+      {found.length === 0 && <Hint>{t('importScreen.noMatch')}</Hint>}
+      <MoreList items={found} first={FIRST_SHOWN}>
+        {(group) => (
+          <LabelRow
+            key={group.key}
+            group={group}
+            groups={groups}
+            onFile={(name) => job.refile({ [group.key]: name })}
+          />
+        )}
+      </MoreList>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.md, paddingVertical: space.sm, paddingRight: space.xs },
+  tick: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

@@ -1,0 +1,72 @@
+// An .xlsx file is a zip. It is unpacked here, because xlsx's own inflater has no size limit and
+// can run for ever on damaged data.
+import { strFromU8, strToU8, unzipSync } from 'fflate';
+import { sum } from '@/core/exact';
+import { MAX_UNZIPPED_BYTES, MEGABYTE } from '@/core/limits';
+import { Refusal } from '@/core/refusal';
+import { checkCellCount, checkColumnCount } from './grid';
+
+const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$/i;
+const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+const DIRECTORY_ENTRY = { signature: 0x504b0102, checksumAt: 16, length: 46 };
+
+function checkContents(bytes) {
+  let [size, isWorkbook] = [0, false];
+  unzipSync(bytes, {
+    filter(part) {
+      size += Math.max(part.originalSize, part.size);
+      isWorkbook ||= WORKBOOK_PART.test(part.name);
+      return false;
+    },
+  });
+  if (!isWorkbook) throw new Refusal('importing.notSpreadsheet');
+  if (size > MAX_UNZIPPED_BYTES) {
+    throw new Refusal('importing.tooLargeUnzipped', { limit: MAX_UNZIPPED_BYTES / MEGABYTE });
+  }
+}
+
+// Neither fflate nor xlsx checks a zip's checksums, and damaged data can inflate to other figures.
+function checksumTest(bytes) {
+  const { crc32 } = require('@exodus/bytes/crc.js');
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { signature, checksumAt, length } = DIRECTORY_ENTRY;
+  const first = signature >>> 24;
+  const listed = new Set();
+  for (let at = 0; at >= 0 && at + length <= bytes.length; at = bytes.indexOf(first, at + 1)) {
+    if (view.getUint32(at) === signature) listed.add(view.getUint32(at + checksumAt, true));
+  }
+  return (content) => listed.has(crc32(content) >>> 0);
+}
+
+const CELL_WITH_VALUE = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
+const columnNumber = (letters) =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+// xlsx gives a row room for every column up to its last, so that room is counted beforehand.
+function roomNeeded(xml) {
+  if (!/r=["'][A-Z]{2}/.test(xml)) return 0;
+  const widths = new Map();
+  for (const [, letters, row] of xml.matchAll(CELL_WITH_VALUE)) {
+    widths.set(row, Math.max(widths.get(row) ?? 0, columnNumber(letters)));
+    checkColumnCount(widths.get(row));
+  }
+  return sum([...widths.values()]);
+}
+
+/** The workbook's `parts` as `[name, bytes]`, once their size is known to be allowed. */
+export function unpackWorkbook(bytes) {
+  checkContents(bytes);
+  const isIntact = checksumTest(bytes);
+  let [room, hasFormulas] = [0, false];
+  const parts = Object.entries(unzipSync(bytes)).map(([name, content]) => {
+    if (!isIntact(content)) throw new Refusal('importing.damaged');
+    if (!SHEET_PART.test(name)) return [name, content];
+    const xml = strFromU8(content);
+    checkCellCount((room += roomNeeded(xml)));
+    hasFormulas ||= xml.includes('f>');
+    // xlsx makes a cell for each one in a hyperlink's whole range. Links come after all the cells.
+    const links = xml.includes('hyperlink') ? xml.search(/<(?:\w+:)?hyperlink/) : -1;
+    return [name, links < 0 ? content : strToU8(xml.slice(0, links))];
+  });
+  return { parts, hasFormulas };
+}

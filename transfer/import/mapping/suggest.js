@@ -1,0 +1,90 @@
+// Prefills the mapping from the headers and from what the columns hold.
+import { isChosen } from '../cells';
+import { isGeneric, nameInHeader } from '../names';
+import { ROLES, usedColumns } from './check';
+import { pick } from './columns';
+import { judgeFigures } from './figures';
+import {
+  suggestCategory,
+  suggestCurrency,
+  suggestDirection,
+  suggestPayee,
+  suggestPeriod,
+} from './roles';
+
+const BLANK = {
+  ...Object.fromEntries(ROLES.map((role) => [role, null])),
+  amounts: [],
+  // The answers to the reader's questions.
+  order: null,
+  decimal: null,
+  firstYear: null,
+  currency: null,
+  payments: null,
+};
+
+/** The one column that has each row's amount. */
+function suggestAmount({ money, reasons }, columns) {
+  const totals = [...reasons.keys()].filter((column) => reasons.get(column) === 'total');
+  const named = pick(
+    money,
+    ({ says }) => says.amount && Object.keys(says).length === 1,
+    ({ says }) => says.amount || says.spent,
+  );
+  return (
+    named ??
+    totals[0] ??
+    pick(
+      money,
+      ({ says }) => says.cost || says.total,
+      () => money.length === 1,
+    ) ??
+    columns.find((column) => column.says.amount && !reasons.has(column))
+  );
+}
+
+function suggestSources({ money, reasons }, columns, hasCategory) {
+  const named = money.filter(({ header }) => !isGeneric(header));
+  if (!hasCategory && named.length > 0) return named;
+  if (!hasCategory && money.every(({ header }) => header === '')) return money;
+  return [suggestAmount({ money, reasons }, columns)].filter(Boolean);
+}
+
+/** `given` holds choices that are already made. Their columns are not suggested for anything else. */
+export function suggestMapping({ columns, rows }, given = {}) {
+  const mapping = { ...BLANK, ...given };
+  const unused = () => columns.filter(({ index }) => !usedColumns(mapping).includes(index));
+  const headedAs = (meaning) => unused().find(({ says }) => says[meaning]);
+  function fill(suggested) {
+    for (const [role, column] of Object.entries(suggested)) {
+      if (given[role] === undefined) mapping[role] ??= column?.index ?? null;
+    }
+  }
+
+  if (isChosen(mapping.year) || isChosen(mapping.month)) {
+    fill({ year: headedAs('year'), month: headedAs('month') });
+  } else if (!isChosen(mapping.date)) fill(suggestPeriod(unused()));
+  fill({ oneOff: headedAs('oneOff') });
+  fill({ direction: suggestDirection(unused()), currencyColumn: suggestCurrency(unused()) });
+
+  const isLabel = ({ says }) => says.category || (says.note && !says.bill);
+  const figures = judgeFigures(
+    unused().filter((column) => !isLabel(column)),
+    rows,
+  );
+  const named = figures.money.filter(({ header }) => !isGeneric(header));
+  const hasAmount = named.length < figures.money.length || named.some(({ says }) => says.spent);
+  const isColumnPerBill = named.some(({ says }) => says.bill) || (named.length > 1 && !hasAmount);
+  const category = suggestCategory(unused()) ?? suggestPayee(unused());
+  if (category?.says.category || !isColumnPerBill) fill({ category });
+
+  if (!given.amounts) {
+    mapping.amounts = suggestSources(figures, unused(), isChosen(mapping.category)).map(
+      ({ index, header }) => ({ column: index, category: nameInHeader(header) }),
+    );
+  }
+  const incoming = [...figures.reasons].find(([, reason]) => reason === 'income')?.[0];
+  if (isChosen(mapping.category) && unused().includes(incoming)) fill({ moneyIn: incoming });
+  fill({ note: headedAs('note') ?? headedAs('description') });
+  return mapping;
+}

@@ -1,0 +1,65 @@
+// Amounts such as 3.250 read two ways. The rest of their column decides, or the user does.
+import { lowerMedian } from '@/core/exact';
+import { DECIMAL_MARKS } from '../amounts';
+import { question } from '../questions';
+
+const SIDES = ['dot', 'comma'];
+const CLEAR_MAJORITY = 5;
+
+const otherThan = (side) => (side === 'dot' ? 'comma' : 'dot');
+
+function evidenceIn(readings) {
+  const evidence = { dot: 0, comma: 0, doubtful: [], readings };
+  for (let at = 0; at < readings.length; at += 1) {
+    const reading = readings[at];
+    if (reading === null || reading.dot === reading.comma) continue;
+    if (reading.comma === null) evidence.dot += 1;
+    else if (reading.dot === null) evidence.comma += 1;
+    else evidence.doubtful.push(at);
+  }
+  return evidence;
+}
+
+// The doubtful amounts are like the others when the ratio of their medians is nearer to 1.
+function fitsBetter({ readings, doubtful }, side) {
+  const isDoubtful = new Set(doubtful);
+  const sure = readings.filter((each, at) => each && !isDoubtful.has(at));
+  const usual = lowerMedian(sure.map(({ dot, comma }) => Math.abs(dot ?? comma)).filter(Boolean));
+  const distance = (each) =>
+    Math.abs(Math.log(lowerMedian(doubtful.map((at) => Math.abs(readings[at][each]))) / usual));
+  return distance(side) < distance(otherThan(side));
+}
+
+const groupsThousands = ({ readings, doubtful }, side) =>
+  doubtful.every((at) => Math.abs(readings[at][side]) > Math.abs(readings[at][otherThan(side)]));
+
+function provenSide(evidence, all) {
+  const side = evidence.comma > evidence.dot ? 'comma' : 'dot';
+  const [proofs, doubts] = [evidence[side], evidence.doubtful.length];
+  if (doubts === 0) return side;
+  if (proofs === 0) {
+    // A rent of 12.000 beside a water bill of 220,50 is in thousands.
+    const proven = SIDES.filter((each) => all.some((column) => column[each] > 0));
+    return proven.length === 1 && groupsThousands(evidence, proven[0]) ? proven[0] : null;
+  }
+  if (proofs < CLEAR_MAJORITY * evidence[otherThan(side)]) return null;
+  const isOutnumbered = doubts > 1 && (proofs === 1 || !groupsThousands(evidence, side));
+  return isOutnumbered && fitsBetter(evidence, otherThan(side)) ? null : side;
+}
+
+/**
+ * For each column's readings, the function that gives a reading's minor units, or null. `placeOf`
+ * gives the row and cell of a column's nth reading, for the question.
+ */
+export function decimalReaders(columns, chosen, placeOf) {
+  if (chosen) return columns.map(() => (reading) => reading[SIDES[DECIMAL_MARKS.indexOf(chosen)]]);
+  return columns.map(evidenceIn).map((evidence, column, all) => {
+    const side = provenSide(evidence, all);
+    if (!side) throw question('decimal', DECIMAL_MARKS, placeOf(column, evidence.doubtful[0]));
+    const other = otherThan(side);
+    // With no cell in doubt, each is read the one way that it can be.
+    return evidence.doubtful.length === 0
+      ? (reading) => reading[side] ?? reading[other]
+      : (reading) => reading[side];
+  });
+}

@@ -1,0 +1,87 @@
+// Dates such as 04/09/2026 read several ways. The rest of their column decides, or the user does.
+import { addMonths, monthsBetween } from '@/core/periods';
+import { cellText } from '../cells';
+import { DATE_ORDERS, dateReadings, periodOfDay } from '../dates';
+import { question } from '../questions';
+
+const [DMY, MDY, YMD] = [0, 1, 2];
+// An order stands against the cells that contradict it if this many times more need it.
+const CLEAR_MAJORITY = 5;
+
+const isDotted = ({ cell }) => /^\d\d?\.\d\d?\.\d/.test(cellText(cell));
+const periodsIn = (dates, order) =>
+  [...new Set(dates.map(({ days }) => periodOfDay(days[order])))].filter(Boolean).sort();
+
+function fitsBetter(dates, order, than) {
+  const [own, other] = [order, than].map((each) => periodsIn(dates, each));
+  const links = (periods) => periods.filter((each) => periods.includes(addMonths(each, 1))).length;
+  return links(own) > links(other) || (other.length === 1 && own.length > 2);
+}
+
+/** Day first or month first, or null if the column cannot say. */
+function dayOrMonthFirst(dates) {
+  const doubtful = dates.filter(({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY]);
+  const proofs = [DMY, MDY].map(
+    (order) => dates.filter(({ days }) => days[order] && !days[1 - order]).length,
+  );
+  const [order, other] = proofs[MDY] > proofs[DMY] ? [MDY, DMY] : [DMY, MDY];
+  if (doubtful.length === 0) return order;
+  if (proofs[order] === 0) return doubtful.every(isDotted) ? DMY : null;
+  if (proofs[order] < CLEAR_MAJORITY * proofs[other]) return null;
+  const isOddCell = proofs[order] === 1 && doubtful.length > 1;
+  return isOddCell && fitsBetter(doubtful, other, order) ? null : order;
+}
+
+// Few people write 26/08/14 for 2026, so that is suspected only where it fits better.
+function judgeYearFirst(dates, order, currentPeriod) {
+  const [last, first] = [order, YMD].map((each) => {
+    const periods = periodsIn(dates, each).filter((period) => period <= currentPeriod);
+    const count = dates.filter(({ days }) => periods.includes(periodOfDay(days[each]))).length;
+    return {
+      count,
+      latest: periods.at(-1),
+      span: count && monthsBetween(periods[0], periods.at(-1)),
+    };
+  });
+  if (first.count === 0 || first.count < last.count - 1) return 'no';
+  if (first.count > last.count + 1 || last.count === 0) return 'yes';
+  const isNearer = first.span === last.span ? first.latest > last.latest : first.span < last.span;
+  return isNearer && (first.count > 1 || first.span === last.span) ? 'maybe' : 'no';
+}
+
+function orderOf(dates, currentPeriod, ask) {
+  const slashed = dates.filter((date) => !isDotted(date));
+  const order = dayOrMonthFirst(slashed.length > 0 ? slashed : dates);
+  const isDoubtful = ({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY];
+  const hasShortYears = dates.some(({ days }) => days[YMD]);
+  const yearFirst = hasShortYears ? judgeYearFirst(dates, order ?? DMY, currentPeriod) : 'no';
+  if (yearFirst === 'yes') return YMD;
+  if (order !== null && yearFirst === 'no') return order;
+
+  const orders = order === null ? [DMY, MDY] : [order];
+  const answers = [...orders, ...(yearFirst === 'no' ? [] : [YMD])].map((at) => DATE_ORDERS[at]);
+  throw ask(answers, (slashed.find(isDoubtful) ?? dates.find(isDoubtful) ?? dates[0]).cell);
+}
+
+/** A map from each distinct one of `cells` to its day, or to null. `rowOf` finds a cell's row. */
+export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf }) {
+  const daysByCell = new Map();
+  const open = [];
+  for (const cell of new Set(cells)) {
+    const days = dateReadings(cell, date1904);
+    daysByCell.set(cell, days[DMY]);
+    if (days[DMY] !== days[MDY] || days[DMY] !== days[YMD]) open.push({ cell, days });
+  }
+  if (open.length === 0) return daysByCell;
+
+  const ask = (answers, cell) => question('order', answers, { row: rowOf(cell), cell });
+  const order = chosen ? DATE_ORDERS.indexOf(chosen) : orderOf(open, currentPeriod, ask);
+  const isAllDotted = open.every(isDotted);
+  // With no cell in doubt, each is read the one way that it can be.
+  const isEachClear = !chosen && order !== YMD && !open.some(({ days }) => days[DMY] && days[MDY]);
+  for (const date of open) {
+    const own = isDotted(date) && !isAllDotted ? DMY : order;
+    daysByCell.set(date.cell, date.days[own] ?? (isEachClear ? date.days[1 - own] : null));
+  }
+  return daysByCell;
+}
