@@ -62,6 +62,8 @@ export function Tabs() {
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.muted,
     tabBarStyle: { height: size.tabBar + bottom, paddingTop: space.sm },
+    // Four labels share a bar of fixed height, as in the phone's own apps.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 12 },
     tabBarIcon: ({ color, focused }) => (
       <Icon

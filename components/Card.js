@@ -1,7 +1,7 @@
 // Cards: a pastel one, the cyan summary, and a small pill for a figure on a card.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '@/constants/layout';
-import { radius, size, space, type } from '@/constants/theme';
+import { LARGEST_TEXT_SCALE, radius, size, space, type } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,9 +28,10 @@ export function SummaryCard({
   children,
 }) {
   const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, LARGEST_TEXT_SCALE);
   // A long amount shrinks, since it is never shortened or wrapped.
   const room = Math.min(width, size.widestContent) - 4 * space.lg - (aside ? ASIDE_WIDTH : 0);
-  const fontSize = Math.min(type.figure.fontSize, room / (figure.length * DIGIT_WIDTH * fontScale));
+  const fontSize = Math.min(type.figure.fontSize, room / (figure.length * DIGIT_WIDTH * scale));
   return (
     <Card ground={ground}>
       <View style={layout.row}>
@@ -58,6 +59,12 @@ export function SummaryCard({
   );
 }
 
+/** A small card for `layout.tiles`: two to a row, or one when the text is large. */
+export function Tile(props) {
+  const flexBasis = `${Math.min(100, 40 * useWindowDimensions().fontScale)}%`;
+  return <Card style={[styles.tile, { flexBasis }]} {...props} />;
+}
+
 export function Pill({ label, icon, tone = 'text', ground = 'veil', testID }) {
   const { paint } = useTheme();
   return (
@@ -72,6 +79,7 @@ export function Pill({ label, icon, tone = 'text', ground = 'veil', testID }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg, borderRadius: radius.card },
+  tile: { flexGrow: 1, gap: space.xs, padding: space.md },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

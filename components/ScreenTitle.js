@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // A title is large already, and has to share its line with the header's actions.
-const LARGEST_SCALE = 1.4;
+const LARGEST_SCALE = 1.2;
 
 export function ScreenTitle({ title, subtitle, variant = 'title', tone, switches }) {
   const chevron = (size) => <Icon name="chevron-down" size={size} tone={tone} />;

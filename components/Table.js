@@ -7,9 +7,12 @@ import { Text } from './Text';
 const LONGEST_LABEL = 13;
 const CHARACTER_WIDTH = 0.6 * type.caption.fontSize;
 
+// In letters: a digit is a little wider, and a decimal or group mark half as wide.
+const widthOf = (word) =>
+  word.length + 0.1 * word.replace(/\D/g, '').length - 0.5 * word.replace(/[^.,]/g, '').length;
+
 // Text may wrap between words, but an amount never breaks: past that the table scrolls sideways.
-const longestWord = (cells) =>
-  Math.max(...cells.flatMap((cell) => cell.split(' ').map((word) => word.length)));
+const longestWord = (cells) => Math.max(...cells.flatMap((cell) => cell.split(' ').map(widthOf)));
 
 /** With `namesAbove`, the first cell gets a line of its own and the figures the whole width. */
 export function Table({ header, rows, footer, namesAbove, testID }) {

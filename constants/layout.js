@@ -11,6 +11,7 @@ export const layout = StyleSheet.create({
   tight: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // The two ends share a line while they fit.
   ends: {
     flexDirection: 'row',

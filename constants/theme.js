@@ -11,6 +11,9 @@ export const fonts = {
   strong: 'Inter_600SemiBold',
 };
 
+/** Text follows the phone's setting up to twice its size, which every layout has room for. */
+export const LARGEST_TEXT_SCALE = 2;
+
 const typeStyle = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 export const type = {

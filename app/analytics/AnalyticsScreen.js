@@ -1,12 +1,12 @@
 // The Analytics tab: one year's totals against the year before, and each category's part in them.
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, SummaryCard } from '@/components/Card';
+import { View } from 'react-native';
+import { SummaryCard, Tile } from '@/components/Card';
 import { YearStepper } from '@/components/fields/YearStepper';
 import { Screen, Section } from '@/components/Screen';
 import { Table } from '@/components/Table';
 import { Text } from '@/components/Text';
-import { space } from '@/constants/theme';
+import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { analyseYear, billedYears, compareYears } from '@/core/analytics';
@@ -18,8 +18,8 @@ import { YearBars } from './YearBars';
 
 const COLUMNS = ['common.category', 'analytics.min', 'analytics.max', 'analytics.mean'];
 
-const Tile = ({ label, figure, remark, testID }) => (
-  <Card style={styles.tile} accessible testID={testID}>
+const Figure = ({ label, figure, remark, testID }) => (
+  <Tile accessible testID={testID}>
     <Text variant="caption" tone="muted">
       {label}
     </Text>
@@ -27,7 +27,7 @@ const Tile = ({ label, figure, remark, testID }) => (
     <Text variant="caption" tone="muted">
       {remark}
     </Text>
-  </Card>
+  </Tile>
 );
 
 function Year({ year, categories, currentPeriod }) {
@@ -44,14 +44,14 @@ function Year({ year, categories, currentPeriod }) {
       >
         {comparison && <TotalChange comparison={comparison} year={year} />}
       </SummaryCard>
-      <View style={styles.tiles}>
-        <Tile
+      <View style={layout.tiles}>
+        <Figure
           label={t('analytics.average')}
           figure={text.money(figures.averageMinor)}
           remark={t('analytics.averageOver', { count: figures.billedMonthCount })}
           testID="analytics-average"
         />
-        <Tile
+        <Figure
           label={t('analytics.costliest')}
           figure={text.money(figures.costliest.amountMinor)}
           remark={text.periodMonth(figures.costliest.period)}
@@ -124,8 +124,3 @@ export function AnalyticsScreen() {
     [profile.id, categories, currentPeriod],
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: 140, gap: 2, padding: space.md },
-});

@@ -59,7 +59,7 @@ export function Shares({ figures }) {
             <Text variant="label">{text.money(slice.amountMinor)}</Text>
           </View>
           <Text variant="small" tone="muted" style={styles.percent}>
-            {text.percent(slice.percent, slice.percent < 1 ? 1 : 0)}
+            {slice.percent < 1 ? `<${text.percent(1)}` : text.percent(slice.percent, 0)}
           </Text>
         </View>
       ))}

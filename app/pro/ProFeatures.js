@@ -1,7 +1,7 @@
 // What Pro unlocks. The features that are charts are shown as small ones, from made-up figures.
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
-import { Card } from '@/components/Card';
+import { Tile } from '@/components/Card';
 import { CategoryIcon } from '@/components/CategoryIcon';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -83,14 +83,14 @@ export function ProFeatures() {
   const { t } = useText();
   return (
     <>
-      <View style={styles.grid} testID="pro-preview">
+      <View style={layout.tiles} testID="pro-preview">
         {Object.entries(PICTURED).map(([feature, Picture]) => (
-          <Card key={feature} style={styles.tile}>
+          <Tile key={feature}>
             <View style={styles.picture} aria-hidden>
               <Picture />
             </View>
             <Text variant="label">{t(`pro.features.${feature}`)}</Text>
-          </Card>
+          </Tile>
         ))}
       </View>
       {Object.entries(LISTED).map(([feature, icon]) => (
@@ -106,9 +106,7 @@ export function ProFeatures() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: space.md },
-  picture: { height: HEIGHT, justifyContent: 'flex-end' },
+  picture: { height: HEIGHT, justifyContent: 'flex-end', marginBottom: space.xs },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   column: { flex: 1, borderRadius: 2, overflow: 'hidden' },
   icons: { flexDirection: 'row', gap: space.xs },

@@ -14,14 +14,19 @@ import { useTheme } from '@/context/theme';
 import { changeSinceLastTime } from '@/core/lastTime';
 import { monthsBetween } from '@/core/periods';
 
+const SMALLEST_SHOWN_PCT = 0.05;
+// Past this the largest amount would break in two.
+const AMOUNT_SCALE = 1.6;
+
 function changeOf(bill, category, text) {
   const change = changeSinceLastTime(category, bill);
   if (!change) return null;
   const { period, percent } = change;
   const size = Math.abs(percent);
+  if (size > 0 && size < SMALLEST_SHOWN_PCT) return null;
   const month =
     monthsBetween(period, bill.period) < 12 ? text.periodMonth(period) : text.shortPeriod(period);
-  const kind = size < 0.05 ? 'same' : percent > 0 ? 'up' : 'down';
+  const kind = size === 0 ? 'same' : percent > 0 ? 'up' : 'down';
   return {
     label: text.t(`recordList.${kind}`, { percent: text.percent(size, size < 10 ? 1 : 0), month }),
     tone: { same: 'muted', up: 'danger', down: 'good' }[kind],
@@ -45,7 +50,9 @@ function Row({ bill, look, change, mark, onEdit, onDelete }) {
           <Text variant="strong" numberOfLines={1} style={styles.name}>
             {look.name}
           </Text>
-          <Text variant="strong">{text.money(bill.amountMinor)}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={AMOUNT_SCALE}>
+            {text.money(bill.amountMinor)}
+          </Text>
         </View>
         <View style={layout.ends}>
           <Text variant="caption" tone="muted">

@@ -17,9 +17,9 @@ export function YearStepper({ year, previous, next, onChange }) {
     />
   );
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, { gap: 0 }]}>
       {arrow('chevron-back', 'common.previousYear', previous)}
-      <Announced onlyChanges variant="strong">
+      <Announced onlyChanges variant="strong" maxFontSizeMultiplier={1.3}>
         {year}
       </Announced>
       {arrow('chevron-forward', 'common.nextYear', next)}
