@@ -8,10 +8,17 @@ export const CURRENCIES = Object.keys(CURRENCY_SYMBOLS);
 const CURRENCY = `(?:[${Object.values(CURRENCY_SYMBOLS).join('')}]|${CURRENCIES.join('|')}|TL)`;
 const CURRENCY_AT_EDGE = new RegExp(`^(?:${CURRENCY} ?){1,2}|(?: ?${CURRENCY}){1,2}$`, 'gi');
 const SIGN_AT_EDGE = /^[-‐-―−(]|[-‐-―−)]$/g;
+// "100,-" is a round hundred in much of Europe.
+const DASH_FOR_CENTS = /(\d[.,])[-‐-―−]{1,2}$/;
+const ANY_CURRENCY = new RegExp(CURRENCY, 'gi');
 
 /** Separates the digits and marks of a written amount from its currency and any minus. */
 export function bareAmount(written) {
-  const signed = written.replace(/\s+/g, ' ').trim().replace(CURRENCY_AT_EDGE, '');
+  const signed = written
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(CURRENCY_AT_EDGE, '')
+    .replace(DASH_FOR_CENTS, (_, whole) => `${whole}00`);
   const unsigned = signed.replace(SIGN_AT_EDGE, '');
   if (unsigned === signed) return { figure: signed, negative: false };
   return { figure: unsigned.trim().replace(CURRENCY_AT_EDGE, ''), negative: true };
@@ -54,3 +61,14 @@ export function parseTypedAmount(typed, language) {
   const fault = amountFault(minor);
   return fault ? { fault } : { minor };
 }
+
+const currencyNamed = (sign) =>
+  sign === 'TL' ? 'TRY' : CURRENCIES.find((code) => [code, CURRENCY_SYMBOLS[code]].includes(sign));
+
+/** The currency that a typed amount names, if it is another than `currency`. */
+export const foreignCurrency = (typed, currency) =>
+  typed
+    .toUpperCase()
+    .match(ANY_CURRENCY)
+    ?.map(currencyNamed)
+    .find((named) => named !== currency);

@@ -1,115 +1,143 @@
 // The bill editor's form, for adding and for editing.
-import { useRef, useState } from 'react';
-import { useDatabase } from '@/context/database';
+import { useRef } from 'react';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { earlierEmptyPeriod, noteFault, tidyNote } from '@/core/bills';
+import { noteFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { parseTypedAmount } from '@/core/money';
-import { nameFault } from '@/core/names';
-import { confirm } from '@/device/confirm';
-import { saveBill } from '@/storage/bills';
-import { resultSentence } from '@/text/trust';
-import { useBillHints } from './useBillHints';
-import { useCategorySettings } from './useCategorySettings';
+import { nextPlace, placeAfter } from '@/core/month/nextBill';
+import { isToCome } from '@/core/month/overview';
+import { holderOfName, nameFault } from '@/core/names';
+import { ALL_MONTHS } from '@/core/periods';
+import { priceQuestionText } from '@/text/month';
+import { useBillSaving } from './useBillSaving';
 import { useDeleteBill } from './useDeleteBill';
+import { useMonthActions } from './useMonthActions';
 import { useSheetForm } from './useSheetForm';
 import { useToasts } from './useToasts';
 
 export const NEW_CATEGORY = 'new';
 
-const BLANK = { newCategoryName: '', amount: '', note: '' };
+const BLANK = { newCategoryName: '', billingMonths: null, amount: '', note: '', isOneOff: false };
 
-export function useBillForm({ bill, categoryId: chosenId }) {
-  const { profile, categories, categoriesById, currentPeriod, forecast } = useHousehold();
-  const { write } = useDatabase();
+function initialValues({ bill, categoryId, period }, household, text) {
+  if (bill)
+    return { ...BLANK, ...bill, amount: text.amount(bill.amountMinor), note: bill.note ?? '' };
+  const { categories, forecast, currentPeriod } = household;
+  const due = forecast.entries.find((entry) => isToCome(entry, currentPeriod));
+  return {
+    ...BLANK,
+    categoryId: categoryId ?? (due?.category ?? categories[0])?.id ?? NEW_CATEGORY,
+    period: period ?? currentPeriod,
+  };
+}
+
+function draftOf(values, amountMinor) {
+  const { id, categoryId, newCategoryName, billingMonths, period, note, isOneOff } = values;
+  const draft = { id, categoryId, period, amountMinor, note, isOneOff };
+  if (categoryId !== NEW_CATEGORY) return draft;
+  // "Monthly" is what was filled in, and the bills may yet show otherwise.
+  const isMonthly = billingMonths?.length === ALL_MONTHS.length;
+  return { ...draft, newCategoryName, billingMonths: isMonthly ? null : billingMonths };
+}
+
+/** `opening` is `{ bill }` to edit one, or else an optional `categoryId` and `period`. */
+export function useBillForm(opening) {
+  const household = useHousehold();
+  const { categories, categoriesById, currentPeriod, forecast } = household;
   const text = useText();
   const toasts = useToasts();
   const deleteBill = useDeleteBill();
-  const { resume } = useCategorySettings();
-  const offeredIds = useRef(new Set());
-  const [lastSaved, setLastSaved] = useState(null);
+  const { answersTo } = useMonthActions();
+  const saving = useBillSaving(opening.bill);
+  const { queued } = saving;
+  const isWriting = queued.some(({ state }) => state === 'saving');
+  const hasUnsaved = queued.some(({ state }) => state === 'failed');
+  const form = useSheetForm(initialValues(opening, household, text), { isWriting, hasUnsaved });
+  // Two taps can land before the next render, and would both see the same values.
+  const handedOver = useRef(null);
 
-  const form = useSheetForm({
-    ...BLANK,
-    categoryId: bill?.categoryId ?? chosenId ?? categories[0]?.id ?? NEW_CATEGORY,
-    period: bill?.period ?? currentPeriod,
-    ...(bill && { amount: text.amount(bill.amountMinor), note: bill.note ?? '' }),
-  });
-  const { categoryId, newCategoryName, period, amount, note } = form.values;
-  const category = categoriesById.get(categoryId);
-  const isNewCategory = categoryId === NEW_CATEGORY;
-  const { minor: amountMinor, fault: amountFault } = parseTypedAmount(amount, text.language);
-  const hints = useBillHints({ category, period, amountMinor, exceptId: bill?.id });
-
-  // Once written, the bill and a new category would each be taken for its own duplicate.
-  const checksName = isNewCategory && !form.busy;
+  const { values } = form;
+  const isNewCategory = values.categoryId === NEW_CATEGORY;
+  const { minor: amountMinor, fault: amountFault } = parseTypedAmount(values.amount, text.language);
+  // Once written, a new category would be taken for its own duplicate.
+  const checksName = isNewCategory && !form.busy && !isWriting;
   const faults = {
-    categoryName: checksName && nameFault(newCategoryName, MAX_CATEGORY_NAME_LENGTH, categories),
     amount: amountFault,
-    note: noteFault(tidyNote(note)),
+    categoryName:
+      checksName && nameFault(values.newCategoryName, MAX_CATEGORY_NAME_LENGTH, categories),
+    note: noteFault(tidyNote(values.note)),
   };
-
-  async function offerToResume() {
-    const entry = forecast.entries.find((each) => each.category === category);
-    if (!entry?.outlook.schedule.isStopped) return;
-    const accepted = await confirm({
-      title: text.t('editor.resumeTitle', { name: text.name(category) }),
-      body: text.t('editor.resumeBody'),
-      accept: text.t('editor.resume'),
-      decline: text.t('editor.keepStopped'),
-      destructive: false,
-    });
-    if (accepted) await resume(category);
+  const errors = Object.fromEntries(
+    Object.entries(faults).map(([field, fault]) => [field, form.messageFor(field, fault)]),
+  );
+  if (faults.categoryName === 'taken') {
+    const name = text.name(holderOfName(values.newCategoryName, categories));
+    errors.categoryName = text.t('categories.taken', { name });
   }
 
-  async function store() {
-    const owner = isNewCategory ? { newCategoryName } : { categoryId };
-    const draft = { id: bill?.id, ...owner, period, amountMinor, note };
-    const { bill: stored, result } = await write(saveBill, profile.id, draft);
-    if (category && category.id !== bill?.categoryId && !offeredIds.current.has(category.id)) {
-      offeredIds.current.add(category.id);
-      await offerToResume();
-    }
-    const receipt = text.t('editor.saved', {
-      amount: text.money(amountMinor),
-      name: category ? text.name(category) : newCategoryName.trim(),
-      period: text.period(period),
+  const savedBills = queued.map(({ draft, bill }) => ({ ...draft, ...bill }));
+
+  function choose(choice) {
+    const proposed = { categoryId: form.saved.categoryId, period: form.saved.period };
+    const isProposal =
+      queued.length > 0 && Object.keys(proposed).every((name) => values[name] === proposed[name]);
+    const isChange = Object.keys(choice).some((name) => choice[name] !== values[name]);
+    form.change(
+      isProposal && isChange ? placeAfter(choice, proposed, savedBills, forecast.entries) : choice,
+    );
+  }
+
+  /** Empties the form at once, so that nothing typed from here on can join the bill just saved. */
+  function saveAndAddAnother() {
+    if (handedOver.current === values || form.busy || !form.validate(Object.values(faults))) return;
+    handedOver.current = values;
+    const draft = draftOf(values, amountMinor);
+    const next = nextPlace([...savedBills, draft], forecast.entries, currentPeriod);
+    const { newCategoryName } = values;
+    form.restart({ ...BLANK, newCategoryName, ...next });
+    saving.queue(draft, ({ categoryId }) => {
+      if (!isNewCategory) return;
+      form.amend((now) => ({
+        newCategoryName: '',
+        categoryId: now.categoryId === NEW_CATEGORY ? categoryId : now.categoryId,
+      }));
     });
-    return { stored, message: result ? resultSentence(result, text) : receipt };
   }
 
   async function saveAndClose() {
-    const { message } = await store();
+    // Closing would lose an earlier bill that could not be stored.
+    if (!(await saving.settled())) return saveAndAddAnother();
+    const { receipt, question } = await saving.store(draftOf(values, amountMinor));
     form.finish();
-    toasts.tell(message);
+    if (question)
+      toasts.ask(`${receipt} ${priceQuestionText(question, text)}`, answersTo(question));
+    else toasts.tell(receipt);
   }
 
-  async function saveAndContinue() {
-    const { stored, message } = await store();
-    const next = earlierEmptyPeriod(period, Object.keys(category?.actuals ?? {}));
-    // Digits typed while this bill was being saved belong to the next one.
-    form.restart({ ...BLANK, categoryId: stored.categoryId, period: next ?? period }, (typed) => ({
-      amount: typed.amount.startsWith(amount) ? typed.amount.slice(amount.length) : typed.amount,
-    }));
-    setLastSaved(message);
+  const closeOnceStored = async () => (await saving.settled()) && form.finish();
+
+  function save() {
+    const isBlank = queued.length > 0 && values.amount === '' && values.note === '';
+    if (isBlank) form.run(closeOnceStored);
+    else if (handedOver.current !== values) form.submit(Object.values(faults), saveAndClose);
   }
 
   return {
     ...form,
+    saving,
+    category: categoriesById.get(values.categoryId),
     isNewCategory,
     amountMinor,
-    hints: { ...hints, sameMonth: !form.busy && hints.sameMonth },
-    lastSaved,
+    errors,
     faultyField: Object.keys(faults).find((field) => faults[field]),
-    errors: Object.fromEntries(
-      Object.entries(faults).map(([field, fault]) => [field, form.messageFor(field, fault)]),
-    ),
-    save: () => form.submit(Object.values(faults), saveAndClose),
-    saveAndAddAnother: () => form.submit(Object.values(faults), saveAndContinue),
+    setCategory: (categoryId) => choose({ categoryId }),
+    setPeriod: (period) => choose({ period }),
+    save,
+    saveAndAddAnother,
     remove: () =>
       form.run(async () => {
-        await deleteBill(bill.id);
+        await deleteBill(opening.bill.id);
         form.finish();
       }),
   };

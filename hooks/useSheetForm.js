@@ -6,7 +6,8 @@ import { useAction } from './useAction';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useToasts } from './useToasts';
 
-export function useSheetForm(initialValues) {
+/** A form that also saves in the background says so with `isWriting` and `hasUnsaved`. */
+export function useSheetForm(initialValues, { isWriting = false, hasUnsaved = false } = {}) {
   const navigation = useNavigation();
   const { t } = useText();
   const action = useAction();
@@ -22,9 +23,19 @@ export function useSheetForm(initialValues) {
   useEffect(clearMessage, [clearMessage]);
 
   const hasChanges = Object.keys(values).some((name) => values[name] !== saved[name]);
-  useLeaveGuard({ hasChanges, isWriting: action.busy, isFinished: () => finished.current });
+  useLeaveGuard({
+    hasChanges: hasChanges || hasUnsaved,
+    isWriting: action.busy || isWriting,
+    isFinished: () => finished.current,
+  });
 
   const run = (work) => finished.current || action.run(work);
+
+  /** Whether the form may be saved. From now on an empty field is a fault too. */
+  function validate(faults) {
+    setSubmitted(true);
+    return !faults.some(Boolean) && !finished.current;
+  }
 
   return {
     values,
@@ -32,15 +43,22 @@ export function useSheetForm(initialValues) {
     saved,
     busy: action.busy || closing,
     set: (name) => (value) => setValues((current) => ({ ...current, [name]: value })),
-    run,
-    submit(faults, work) {
-      setSubmitted(true);
-      if (!faults.some(Boolean)) run(work);
+    change: (changes) => setValues((current) => ({ ...current, ...changes })),
+    /** Applies `changesTo(values)` without counting it as a change by the user. */
+    amend(changesTo) {
+      const amended = (current) => ({ ...current, ...changesTo(current) });
+      setSaved(amended);
+      setValues(amended);
     },
-    /** Starts a new entry from `next`, plus what `carryOver` takes from the present values. */
-    restart(next, carryOver) {
+    run,
+    validate,
+    submit(faults, work) {
+      if (validate(faults)) run(work);
+    },
+    /** Starts a new entry from `next`. */
+    restart(next) {
       setSaved(next);
-      setValues((current) => ({ ...next, ...carryOver(current) }));
+      setValues(next);
       setSubmitted(false);
     },
     finish() {

@@ -1,12 +1,13 @@
 // Writing single bills.
 import { checkBill, tidyNote } from '@/core/bills';
 import { answering, answerKey } from '@/core/forecast/answers';
+import { isAwaited } from '@/core/month/usual';
 import { BILL_DETAILS, recordOf } from '@/core/records';
 import { Refusal } from '@/core/refusal';
 import { addCategories, readCategory } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
-import { readOpenForecast } from './snapshots';
+import { readWithHistory } from './settings';
 import { bills, categories } from './tables';
 
 function checkedDetails(draft, latestPeriod) {
@@ -83,15 +84,39 @@ export const updateBill = async (db, id, draft) =>
 export const setOneOff = async (db, id, isOneOff) =>
   updateBill(db, id, { ...(await readBill(db, id)), isOneOff });
 
-/** Adds or, given an `id`, edits. A month's first bill also has the `result` of its forecast. */
+/** A month's bills other than `exceptId`, and its forecast if that is frozen. */
+export const readMonthOfBill = (db, categoryId, period, exceptId = '') =>
+  db.first(
+    `SELECT coalesce(bill_count, 0) - (bills.id IS NOT NULL) AS billCount,
+       coalesce(total_minor, 0) - coalesce(amount_minor, 0) AS totalMinor,
+       forecast_minor AS frozenMinor
+     FROM (SELECT ?1 AS category_id, ?2 AS period) AS month
+     LEFT JOIN monthly_totals USING (category_id, period)
+     LEFT JOIN bills ON bills.id = ?3 AND bills.category_id = ?1 AND bills.period = ?2
+     LEFT JOIN snapshots ON snapshots.category_id = ?1 AND snapshots.period = ?2 AND frozen`,
+    categoryId,
+    period,
+    exceptId,
+  );
+
+/**
+ * Adds or, given an `id`, edits. Returns the `bill`, and its `category` as it now stands. The bill
+ * that makes its month whole also has the `result` of that month's forecast.
+ */
 export async function saveBill(db, profileId, draft) {
-  const bill = await (draft.id
-    ? takeOutEdited(db, draft.id, draft)
-    : newManualBill(db, profileId, draft));
-  const forecastMinor = await readOpenForecast(db, bill.categoryId, bill.period);
+  const old = draft.id && (await readBill(db, draft.id));
+  const bill = await (old ? takeOutEdited(db, old.id, draft) : newManualBill(db, profileId, draft));
+  const { categoryId, period } = bill;
+  const isCorrection = old?.categoryId === categoryId && old.period === period;
+  const isOpen = (each) => !(period in each.actuals) || isAwaited(each, period);
+  const wasOpen = !isCorrection && isOpen(await readWithHistory(db, categoryId));
   await insertBill(db, bill);
-  const result = forecastMinor === null ? null : { forecastMinor, actualMinor: bill.amountMinor };
-  return { bill, result };
+
+  const category = await readWithHistory(db, categoryId);
+  const { frozenMinor, totalMinor } = await readMonthOfBill(db, categoryId, period);
+  const isScored = wasOpen && !isOpen(category) && frozenMinor !== null;
+  const result = isScored ? { forecastMinor: frozenMinor, actualMinor: totalMinor } : null;
+  return { bill, category, result };
 }
 
 /** Returns the bill, which `restoreBill` puts back exactly as it was. */

@@ -47,24 +47,3 @@ export function readRecordsPage(db, { profileId, categoryId, terms = [], after }
   );
   return bills.select(db, `WHERE ${where} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`, ...values);
 }
-
-/** A category's months, oldest first, and its latest bill, as if `exceptId` did not exist. */
-export async function readOtherBills(db, { id: categoryId, profileId }, exceptId = '') {
-  const months = await db.all(
-    `SELECT total.period, total_minor - coalesce(bills.amount_minor, 0) AS totalMinor,
-       bill_count - (bills.id IS NOT NULL) AS billCount
-     FROM monthly_totals AS total LEFT JOIN bills ON bills.id = ?
-       AND bills.category_id = total.category_id AND bills.period = total.period
-     WHERE total.category_id = ? AND billCount > 0 ORDER BY total.period`,
-    exceptId,
-    categoryId,
-  );
-  const [latest = null] = await bills.select(
-    db,
-    `WHERE category_id = ? AND profile_id = ? AND id != ? ${NEWEST_FIRST} LIMIT 1`,
-    categoryId,
-    profileId,
-    exceptId,
-  );
-  return { months, latest };
-}

@@ -1,42 +1,82 @@
 // The bill editor, for a new bill or an existing one.
 import { useRef } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/fields/AmountField';
-import { PeriodField } from '@/components/fields/PeriodField';
 import { CategoryField } from '@/components/fields/CategoryField';
+import { CheckField } from '@/components/fields/CheckField';
+import { PeriodField } from '@/components/fields/PeriodField';
+import { RhythmField } from '@/components/fields/RhythmField';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useBillForm } from '@/hooks/useBillForm';
+import { useBillHints } from '@/hooks/useBillHints';
+import { SavedSoFar } from './SavedSoFar';
+
+function BillAmount({ form, bill, ...props }) {
+  const text = useText();
+  const { values, category } = form;
+  const { expected, repeatMinor, unusual, sameMonth, awaitsAnother } = useBillHints(form, bill);
+  const period = text.period(values.period);
+  const label = text.t('editor.amountFor', { period });
+  return (
+    <AmountField
+      // With the keyboard up, this line may be all that says where the bill will go.
+      label={category ? `${text.isolate(text.name(category))} · ${period}` : label}
+      aria-label={label}
+      value={values.amount}
+      minor={form.amountMinor}
+      error={form.errors.amount}
+      onChange={form.set('amount')}
+      hint={expected}
+      shortcut={
+        repeatMinor !== undefined && (
+          <Chip
+            icon="repeat"
+            ground="linkTint"
+            label={text.money(repeatMinor)}
+            aria-label={text.t('editor.sameAsLast', { amount: text.money(repeatMinor) })}
+            onPress={() => form.set('amount')(text.amount(repeatMinor))}
+          />
+        )
+      }
+      autoFocus={!bill}
+      testID="bill-amount"
+      {...props}
+    >
+      <Notice kind="caution" message={unusual} />
+      {awaitsAnother && sameMonth ? (
+        <Hint>{sameMonth}</Hint>
+      ) : (
+        <Notice kind="caution" message={sameMonth} />
+      )}
+      <SavedSoFar saving={form.saving} />
+    </AmountField>
+  );
+}
 
 export function BillSheet({ route }) {
-  const { bill, categoryId } = route.params ?? {};
+  const { bill } = route.params ?? {};
   const { currentPeriod } = useHousehold();
-  const text = useText();
-  const { t } = text;
-  const form = useBillForm({ bill, categoryId });
-  const { values, errors, hints } = form;
+  const { t } = useText();
+  const form = useBillForm(route.params ?? {});
+  const { values, errors, saving } = form;
   const nameInput = useRef(null);
   const amountInput = useRef(null);
   const noteInput = useRef(null);
 
-  // Focus brings a faulty field into view, or readies the amount for the next bill.
-  function focus(field) {
-    ({ categoryName: nameInput, amount: amountInput, note: noteInput })[field]?.current.focus();
+  // Focus brings a faulty field into view.
+  function submit(action) {
+    action();
+    const inputs = { categoryName: nameInput, amount: amountInput, note: noteInput };
+    inputs[form.faultyField]?.current?.focus();
   }
-  function save() {
-    form.save();
-    focus(form.faultyField);
-  }
-  function saveAndAddAnother() {
-    form.saveAndAddAnother();
-    focus(form.faultyField ?? 'amount');
-  }
+  const save = () => submit(form.save);
 
   return (
     <Sheet
@@ -56,54 +96,40 @@ export function BillSheet({ route }) {
             kind="soft"
             small
             label={t('editor.saveAndAdd')}
-            onPress={saveAndAddAnother}
+            onPress={() => submit(form.saveAndAddAnother)}
             style={layout.shrink}
+            testID="bill-save-another"
           />
         )
       }
     >
-      <CategoryField
-        label={t('common.category')}
-        value={values.categoryId}
-        onChange={form.set('categoryId')}
-        testID="bill-category"
-      />
-      {form.isNewCategory && (
-        <TextField
-          ref={nameInput}
-          label={t('editor.newCategoryName')}
-          value={values.newCategoryName}
-          error={errors.categoryName}
-          onChange={form.set('newCategoryName')}
-          autoFocus
-        />
-      )}
-      <AmountField
+      {/* Each bill has an input of its own, so no late keystroke can bring the last one's digits. */}
+      <BillAmount
+        key={saving.queued.length}
         ref={amountInput}
-        label={t('editor.amountFor', { period: text.period(values.period) })}
-        value={values.amount}
-        minor={form.amountMinor}
-        error={errors.amount}
-        onChange={form.set('amount')}
+        form={form}
+        bill={bill}
         onSubmitEditing={save}
-        autoFocus={categoryId !== undefined}
-        testID="bill-amount"
-      >
-        {values.amount === '' && hints.lastAmountMinor !== undefined && (
-          <View style={layout.wrap}>
-            <Chip
-              icon="repeat"
-              ground="linkTint"
-              label={t('editor.sameAsLast', { amount: text.money(hints.lastAmountMinor) })}
-              onPress={() => form.set('amount')(text.amount(hints.lastAmountMinor))}
-            />
-          </View>
-        )}
-        <Notice kind="done" message={values.amount === '' && form.lastSaved} />
-        <Notice kind="caution" message={hints.slip} />
-        <Notice kind="caution" message={hints.sameMonth} />
-      </AmountField>
-      <PeriodField value={values.period} latest={currentPeriod} onChange={form.set('period')} />
+      />
+      <CategoryField value={values.categoryId} onChange={form.setCategory} testID="bill-category" />
+      {form.isNewCategory && (
+        <>
+          <TextField
+            ref={nameInput}
+            label={t('editor.newCategoryName')}
+            value={values.newCategoryName}
+            error={errors.categoryName}
+            onChange={form.set('newCategoryName')}
+            autoFocus={values.newCategoryName === ''}
+          />
+          <RhythmField
+            value={values.billingMonths}
+            period={values.period}
+            onChange={form.set('billingMonths')}
+          />
+        </>
+      )}
+      <PeriodField value={values.period} latest={currentPeriod} onChange={form.setPeriod} />
       <TextField
         ref={noteInput}
         label={t('editor.noteOptional')}
@@ -111,6 +137,12 @@ export function BillSheet({ route }) {
         error={errors.note}
         onChange={form.set('note')}
         multiline
+      />
+      <CheckField
+        label={t('editor.oneOff')}
+        hint={t('editor.oneOffHint')}
+        value={values.isOneOff}
+        onChange={form.set('isOneOff')}
       />
     </Sheet>
   );

@@ -10,13 +10,22 @@ export const editor = {
   alreadyBilled_one: '{{name}} already has a bill of {{existing}} in {{period}}.',
   alreadyBilled_other: '{{name}} already has {{count}} bills in {{period}}, making {{existing}}.',
   together: 'With this one, the month comes to {{sum}}.',
-  slip: {
-    high: 'That is over five times the usual bill ({{usual}}). Check the decimal mark.',
-    low: 'That is under a fifth of the usual bill ({{usual}}). Check for a missing digit.',
+  unusual: {
+    high: 'Unusually high: about {{usual}} would be normal. Check the amount.',
+    low: 'Unusually low: about {{usual}} would be normal. Check the amount.',
   },
+  otherCurrency: 'This home is not in {{foreign}}. Nothing is converted: it counts as {{amount}}.',
+  new: 'New',
+  all: 'All',
+  byIcon: 'Categories by icon',
+  oneOff: 'One-off',
+  oneOffHint: 'It counts in your totals, but forecasts leave it out.',
+  saving: 'Saving {{amount}} for {{name}}, {{period}}…',
+  notSaved: 'Not saved: {{amount}} for {{name}}, {{period}}.',
   saved: 'Saved {{amount}} for {{name}}, {{period}}.',
   resumeTitle: 'Resume {{name}}?',
-  resumeBody: 'It is marked as stopped, so it is left out of the forecast.',
+  resumeBody:
+    'Your bill is saved, but this category is stopped, so it has no forecast. Resuming brings back its rhythm: {{rhythm}}.',
   resume: 'Resume',
   keepStopped: 'Keep stopped',
 };

@@ -11,13 +11,22 @@ export const editor = {
   alreadyBilled_other:
     '{{period}} için zaten toplamı {{existing}} olan {{count}} {{name}} faturası var.',
   together: 'Bununla birlikte ayın toplamı {{sum}} olur.',
-  slip: {
-    high: 'Bu tutar, olağan faturanın ({{usual}}) beş katından fazla. Ondalık işaretini kontrol edin.',
-    low: 'Bu tutar, olağan faturanın ({{usual}}) beşte birinden az. Eksik rakam olmasın?',
+  unusual: {
+    high: 'Olağandan çok yüksek: normali {{usual}} civarı. Tutarı kontrol edin.',
+    low: 'Olağandan çok düşük: normali {{usual}} civarı. Tutarı kontrol edin.',
   },
+  otherCurrency: 'Bu evin para birimi {{foreign}} değil. Tutar çevrilmez, {{amount}} sayılır.',
+  new: 'Yeni',
+  all: 'Tümü',
+  byIcon: 'Kategori simgeleri',
+  oneOff: 'Tek seferlik',
+  oneOffHint: 'Toplamlarınıza girer ama tahminlere katılmaz.',
+  saving: '{{name}}, {{period}}: {{amount}} kaydediliyor…',
+  notSaved: '{{name}}, {{period}}: {{amount}} kaydedilemedi.',
   saved: '{{name}}, {{period}}: {{amount}} kaydedildi.',
   resumeTitle: '{{name}} yeniden başlasın mı?',
-  resumeBody: 'Sona erdi olarak işaretli olduğu için tahmine katılmıyor.',
+  resumeBody:
+    'Fatura kaydedildi, ancak bu kategori sona erdi olarak işaretli olduğu için tahmin edilmiyor. Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
   resume: 'Yeniden başlat',
   keepStopped: 'Böyle kalsın',
 };

@@ -1,0 +1,52 @@
+// What became of the bills before this one, while "Save and add another" keeps the editor open.
+import { View } from 'react-native';
+import { Announced } from '@/components/Announced';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/constants/layout';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { priceQuestion } from '@/core/month/priceQuestion';
+import { PriceQuestion } from '../month/PriceQuestion';
+
+const Line = ({ icon, tone, message, children }) => (
+  <View style={layout.row} testID="bill-receipt">
+    <Icon name={icon} size={16} tone={tone} />
+    <Announced variant="caption" tone={tone} style={layout.fill}>
+      {message}
+    </Announced>
+    {children}
+  </View>
+);
+
+export function SavedSoFar({ saving: { queued, describe, retry } }) {
+  const { t } = useText();
+  const { categoriesById, currentPeriod } = useHousehold();
+  const last = queued.at(-1);
+  const asked = last?.question && categoriesById.get(last.question.categoryId);
+  const question = asked && priceQuestion(asked, last.question.period, currentPeriod);
+  return (
+    <>
+      {last?.state === 'saving' && (
+        <Line icon="time-outline" tone="muted" message={t('editor.saving', describe(last.draft))} />
+      )}
+      {last?.state === 'stored' && (
+        <Line icon="checkmark-circle" tone="good" message={last.receipt} />
+      )}
+      {question && <PriceQuestion question={question} />}
+      {queued.map(
+        ({ draft, state }, at) =>
+          state === 'failed' && (
+            <Line
+              key={at}
+              icon="warning"
+              tone="danger"
+              message={t('editor.notSaved', describe(draft))}
+            >
+              <Button kind="danger" small label={t('common.retry')} onPress={() => retry(draft)} />
+            </Line>
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+// Storing the editor's bills, and what is said and asked once one is stored.
+import { useRef, useState } from 'react';
+import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
+import { useText } from '@/context/text';
+import { latestBilled, resuming, scheduleOf } from '@/core/forecast/schedule';
+import { priceQuestion } from '@/core/month/priceQuestion';
+import { confirm } from '@/device/confirm';
+import { saveBill } from '@/storage/bills';
+import { changeCategorySettings } from '@/storage/settings';
+import { rhythmText } from '@/text/suggestions';
+import { resultSentence } from '@/text/trust';
+import { useAttempt } from './useAction';
+
+/** `edited` is the bill that the editor was opened on, if any. */
+export function useBillSaving(edited) {
+  const { profile, categoriesById, currentPeriod, forecast } = useHousehold();
+  const { write } = useDatabase();
+  const attempt = useAttempt();
+  const text = useText();
+  const offeredIds = useRef(new Set());
+  // The bills handed to `queue`, each `{ draft, state }`, and what `store` gave once it is stored.
+  const [queued, setQueued] = useState([]);
+  const lastWrite = useRef(Promise.resolve());
+  const failedCount = useRef(0);
+
+  const describe = ({ categoryId, newCategoryName, period, amountMinor }) => ({
+    amount: text.money(amountMinor),
+    name: newCategoryName?.trim() ?? text.name(categoriesById.get(categoryId)),
+    period: text.period(period),
+  });
+
+  async function offerToResume(category, period) {
+    const isNewest = period === latestBilled(category) && category.id !== edited?.categoryId;
+    if (!category.isStopped || !isNewest || offeredIds.current.has(category.id)) return;
+    offeredIds.current.add(category.id);
+    const rhythm = rhythmText(scheduleOf(category, forecast.calendar).months, text);
+    const accepted = await confirm({
+      title: text.t('editor.resumeTitle', { name: text.name(category) }),
+      body: text.t('editor.resumeBody', { rhythm }),
+      accept: text.t('editor.resume'),
+      decline: text.t('editor.keepStopped'),
+      destructive: false,
+    });
+    const resume = (stored) => resuming(stored, currentPeriod);
+    if (accepted) await attempt(() => write(changeCategorySettings, category.id, resume));
+  }
+
+  /** Returns the stored `bill`, its `receipt`, and any `question` about its price. */
+  async function store(draft) {
+    const { bill, category, result } = await write(saveBill, profile.id, draft);
+    await offerToResume(category, bill.period);
+    const saved = text.t('editor.saved', describe(draft));
+    const isNews = ['categoryId', 'period', 'amountMinor'].some(
+      (key) => bill[key] !== edited?.[key],
+    );
+    return {
+      bill,
+      receipt: result ? `${saved} ${resultSentence(result, text)}` : saved,
+      question: isNews && !bill.isOneOff && priceQuestion(category, bill.period, currentPeriod),
+    };
+  }
+
+  /** Stores a bill while the next one is typed. One that fails is kept, and can be queued again. */
+  function queue(draft, onStored) {
+    const report = (entry) =>
+      setQueued((all) =>
+        all.some((each) => each.draft === draft)
+          ? all.map((each) => (each.draft === draft ? entry : each))
+          : [...all, entry],
+      );
+    report({ draft, state: 'saving' });
+    lastWrite.current = lastWrite.current.then(async () => {
+      const isStored = await attempt(async () => {
+        const stored = await store(draft);
+        report({ draft, state: 'stored', ...stored });
+        onStored?.(stored.bill);
+      });
+      if (isStored) return;
+      failedCount.current += 1;
+      report({ draft, state: 'failed' });
+    });
+  }
+
+  return {
+    queued,
+    describe,
+    store,
+    queue,
+    retry(draft) {
+      failedCount.current -= 1;
+      queue(draft);
+    },
+    /** Waits for the queue, and says whether all of it was stored. */
+    settled: () => lastWrite.current.then(() => failedCount.current === 0),
+  };
+}
