@@ -16,6 +16,8 @@ import { ownHomeOnly } from './ownHomeOnly';
 import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
 import { BillSheet } from './records/BillSheet';
+import { ReminderService } from './reminders/ReminderService';
+import { RemindersScreen } from './reminders/RemindersScreen';
 import { CategorySheet } from './settings/CategorySheet';
 import { FreshStartSheet } from './settings/FreshStartSheet';
 import { HomeSheet } from './settings/HomeSheet';
@@ -44,6 +46,7 @@ const RootStack = stackOf(
     Budgets: proOnly(BudgetsScreen),
     Check: CheckScreen,
     Pro: ProScreen,
+    Reminders: RemindersScreen,
   },
   {
     BillSheet: ownHomeOnly(BillSheet, { isSheet: true }),
@@ -71,6 +74,7 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <RootStack />
+      <ReminderService />
     </NavigationContainer>
   );
 }

@@ -131,6 +131,7 @@ export function BillSheet({ route }) {
       )}
       <PeriodField value={values.period} latest={currentPeriod} onChange={form.setPeriod} />
       <TextField
+        key={`note ${saving.queued.length}`}
         ref={noteInput}
         label={t('editor.noteOptional')}
         value={values.note}

@@ -1,5 +1,6 @@
 // The whole app as it is built for a phone, on real SQLite, with only native modules replaced.
 import 'react-native-gesture-handler/jestSetup';
+import './notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';

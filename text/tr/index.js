@@ -16,5 +16,6 @@ export * from './importing';
 export * from './month';
 export * from './pro';
 export * from './records';
+export * from './reminders';
 export * from './settings';
 export * from './suggestions';

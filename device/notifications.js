@@ -1,0 +1,89 @@
+// Local notifications. The library is imported by path, since its index registers for push.
+import { cancelAllScheduledNotificationsAsync } from 'expo-notifications/build/cancelAllScheduledNotificationsAsync';
+import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications/build/NotificationPermissions';
+import { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+} from 'expo-notifications/build/NotificationsEmitter';
+import { setNotificationHandler } from 'expo-notifications/build/NotificationsHandler';
+import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
+import { setNotificationChannelAsync } from 'expo-notifications/build/setNotificationChannelAsync';
+import { Platform } from 'react-native';
+import { monthOf, yearOf } from '@/core/periods';
+import { now } from './clock';
+
+const CHANNEL_ID = 'reminders';
+const WHILE_OPEN = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
+export const canNotify = true;
+
+async function nameChannel(name) {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.DEFAULT });
+}
+
+export const isAllowed = async () => (await getPermissionsAsync()).granted;
+
+/** Asks the user, unless they have answered before. Android asks only once there is a channel. */
+export async function askPermission(channelName) {
+  await nameChannel(channelName);
+  return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
+}
+
+async function replaceAll(dated, channelName) {
+  await cancelAllScheduledNotificationsAsync();
+  if (dated.length > 0) await nameChannel(channelName);
+  for (const { date, ...content } of dated) {
+    // iOS refuses a moment that has just passed.
+    if (date <= now()) continue;
+    const trigger = { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID };
+    await scheduleNotificationAsync({ content: { ...content, sound: true }, trigger });
+  }
+}
+
+/**
+ * Returns `schedule(notifications, channelName)`, which makes these `{ at, title, body }` the only
+ * ones waiting. Calls take turns, and one that would change nothing leaves the phone alone.
+ */
+export function createScheduler() {
+  let turn = Promise.resolve();
+  let waiting;
+  return function schedule(notifications, channelName) {
+    const dated = notifications.map(({ at: { period, day, hour }, ...content }) => ({
+      ...content,
+      date: new Date(yearOf(period), monthOf(period) - 1, day, hour),
+    }));
+    const done = turn.then(async () => {
+      const wanted = JSON.stringify(dated);
+      if (wanted === waiting) return;
+      waiting = undefined;
+      await replaceAll(dated, channelName);
+      waiting = wanted;
+    });
+    turn = done.catch(() => {});
+    return done;
+  };
+}
+
+/** Shows notifications over the open app too. `onOpen` also gets the tap that started the app. */
+export function watchNotifications(onOpen) {
+  function open() {
+    clearLastNotificationResponse();
+    onOpen();
+  }
+  setNotificationHandler({ handleNotification: async () => WHILE_OPEN });
+  const subscription = addNotificationResponseReceivedListener(open);
+  if (getLastNotificationResponse()) open();
+  return () => subscription.remove();
+}
