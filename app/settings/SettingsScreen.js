@@ -70,6 +70,7 @@ export function SettingsScreen({ navigation }) {
           />
           <Section title={t('settings.manage')}>
             {link('Categories', 'pricetags-outline', 'categories.title')}
+            {link('Reminders', 'notifications-outline', 'reminders.title')}
             {link('Budgets', 'wallet-outline', 'budgets.title', pro)}
             {link('Profiles', 'home-outline', 'profiles.title', pro)}
           </Section>

@@ -21,7 +21,7 @@ export const usualBills = rememberedPer((category, period) => {
   if (!past) return null;
 
   const latest = past.latest.period;
-  const isUnfinished = isPartlyBilled(category, latest) && !isClosed(category, latest);
+  const isUnfinished = isPartlyBilled(category, latest);
   const months = isUnfinished && past.months.length > 1 ? past.months.slice(0, -1) : past.months;
   const model = months.at(-1).period;
   const parts = partsIn(category, model);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
-import { CURRENCIES, parseTypedAmount } from '@/core/money';
+import { CURRENCIES, foreignCurrency, parseTypedAmount } from '@/core/money';
 import { LANGUAGES } from '@/core/languages';
 import { textFor } from '@/text';
 import cases from '../cases/amounts.json';
@@ -10,6 +10,11 @@ const MORE_CASES = [
   { typed: '₺-5', en: 'negative', tr: 'negative' },
   { typed: '(7.00)', en: 'negative', tr: 'negative' },
   { typed: '12,5tl', en: 1250, tr: 1250 },
+  { typed: '100,-', en: 10_000, tr: 10_000 },
+  { typed: '€ 1.250,–', en: 125_000, tr: 125_000 },
+  { typed: '100.-- TL', en: 10_000, tr: 10_000 },
+  { typed: '100-', en: 'negative', tr: 'negative' },
+  { typed: '-100,-', en: 'negative', tr: 'negative' },
   { typed: '1$2', en: 'invalid', tr: 'invalid' },
   { typed: '1.234.56', en: 'invalid', tr: 'invalid' },
   { typed: '1234,567', en: 'decimals', tr: 'decimals' },
@@ -56,4 +61,14 @@ test.each([
   ['en', 'GBP', '£3,250.05'],
 ])('%s with %s writes %s', (language, currency, written) => {
   expect(textFor(language, currency).money(325005)).toBe(written);
+});
+
+test.each([
+  ['€45', 'USD', 'EUR'],
+  ['45 tl', 'USD', 'TRY'],
+  ['45 gbp', 'EUR', 'GBP'],
+  ['₺45 TL', 'TRY', undefined],
+  ['45', 'USD', undefined],
+])('%s in a %s home names the foreign currency %s', (typed, currency, foreign) => {
+  expect(foreignCurrency(typed, currency)).toBe(foreign);
 });

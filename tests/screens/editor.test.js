@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Alert, BackHandler } from 'react-native';
-import { changeCategorySettings } from '@/storage/categories';
+import { changeCategorySettings } from '@/storage/settings';
 import { answerAlert, launch, tap, tapButton, wait } from '../support/phone';
 
 const amountField = () => screen.getByTestId('bill-amount');
@@ -60,31 +60,92 @@ function stall({ connection }) {
   };
 }
 
-test('during a slow save, closing offers no discard, and new digits go to the next bill', async () => {
-  const home = await openEditorWith('70');
+const storedAmounts = async (home) =>
+  (await home.dump()).bills.map((bill) => bill.amount_minor).sort((a, b) => a - b);
+
+async function type(amount) {
+  fireEvent.changeText(amountField(), amount);
+  await wait();
+}
+
+test('during a slow save the next bill has an empty field of its own, and waits its turn', async () => {
+  const home = await openEditorWith('630');
   const release = stall(home);
+  const firstInput = amountField();
   await tapButton('Save and add another');
+  expect(amountField()).toHaveDisplayValue('');
+  expect(amountField() === firstInput).toBe(false);
   await tapButton('Close');
-  fireEvent.changeText(amountField(), '701');
-  await release();
   expect(Alert.alert).not.toHaveBeenCalled();
-  expect(amountField()).toHaveDisplayValue('1');
-  expect((await home.dump()).bills).toMatchObject([{ amount_minor: 7000 }]);
+
+  // These digits begin as the last bill's did, and are all this bill's.
+  await type('6300');
+  await tapButton('Save and add another');
+  await type('440');
+  await tapButton('Save');
+  await release();
+  await wait();
+  expect(await storedAmounts(home)).toEqual([44_000, 63_000, 630_000]);
+  expect(screen.queryByTestId('bill-amount')).toBeNull();
 });
 
-test('resuming a stopped bill sets every month, and does not call the bill its own duplicate', async () => {
+test('a bill that fails behind the next one stays on show until it is stored', async () => {
+  const home = await openEditorWith('630');
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  home.connection.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') throw new Error('Disk full');
+  };
+  await tapButton('Save and add another');
+  home.connection.beforeStatement = null;
+  await type('440');
+  await tapButton('Save');
+  expect(await storedAmounts(home)).toEqual([44_000]);
+  expect(screen.getByText('Not saved: $630.00 for Electricity, March 2026.')).toBeVisible();
+  await tapButton('Close');
+  await answerAlert('Keep editing');
+
+  await tapButton('Try again');
+  await tapButton('Save');
+  expect(await storedAmounts(home)).toEqual([44_000, 63_000]);
+  expect(screen.queryByTestId('bill-amount')).toBeNull();
+  log.mockRestore();
+});
+
+test('resuming a stopped bill brings back its rhythm, and the bill is not its own duplicate', async () => {
+  const billingMonths = [3, 6, 9, 12];
   const home = await launch(async (quarterly) => {
-    for (const period of ['2025-04', '2025-07', '2025-10'])
-      await quarterly.add('Electricity', period, 100);
+    for (const period of ['2025-03', '2025-06']) await quarterly.add('Electricity', period, 100);
     const { id } = await quarterly.category('Electricity');
-    await quarterly.store.write(changeCategorySettings, id, () => ({ billingMonths: [] }));
+    await quarterly.store.write(changeCategorySettings, id, () => ({
+      billingMonths,
+      isStopped: true,
+    }));
   });
   await tapButton('Add bill');
-  fireEvent.changeText(amountField(), '1');
+  await type('1');
   await tap(screen.getByTestId('bill-save'));
   expect(screen.queryByText(/already has/)).toBeNull();
+  expect(Alert.alert.mock.lastCall[1]).toMatch(/every 3 months/i);
   await answerAlert('Resume');
-  expect((await home.category('Electricity')).billingMonths).toHaveLength(12);
+  expect(await home.category('Electricity')).toMatchObject({ billingMonths, isStopped: false });
+});
+
+test('a new category is made once, with its rhythm, and the next bill goes to it', async () => {
+  const home = await openEditorWith('90');
+  await tap(screen.getByRole('radio', { name: 'New' }));
+  fireEvent.changeText(screen.getByLabelText('Name of the new category'), 'Su');
+  expect(screen.getByText(/taken by the category “Water”/)).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Name of the new category'), 'Sewer');
+  await tap(screen.getByRole('radio', { name: /3 months/ }));
+  await tapButton('Save and add another');
+  await type('5');
+  await tap(screen.getByRole('checkbox', { name: 'One-off' }));
+  await tapButton('Save');
+  expect(await home.category('Sewer')).toMatchObject({
+    billingMonths: [3, 6, 9, 12],
+    actuals: { '2026-03': 9500 },
+    withoutOneOffs: { '2026-03': 9000 },
+  });
 });
 
 test('Android’s back button asks before discarding changes', async () => {

@@ -1,7 +1,14 @@
-import { addBill, deleteBill, restoreBill, saveBill, updateBill } from '@/storage/bills';
+import {
+  addBill,
+  deleteBill,
+  readMonthOfBill,
+  restoreBill,
+  saveBill,
+  updateBill,
+} from '@/storage/bills';
 import { addCategories, deleteCategory, updateCategory } from '@/storage/categories';
 import { importBills } from '@/storage/imports';
-import { PAGE_SIZE, readOtherBills, readRecordsPage } from '@/storage/records';
+import { PAGE_SIZE, readRecordsPage } from '@/storage/records';
 import { changeCategorySettings } from '@/storage/settings';
 import { openHousehold } from '../support/household';
 
@@ -191,14 +198,13 @@ describe('reading', () => {
   test('the bill being edited is not among the other bills', async () => {
     const second = await home.add('Gas', '2026-03', 500);
     const alone = await home.add('Gas', '2026-01', 900);
-    const others = async (id) => home.store.read(readOtherBills, await home.category('Gas'), id);
-    expect(await others(second.id)).toMatchObject({
-      latest: march,
-      months: [{ totalMinor: 900 }, { totalMinor: 20_000, billCount: 1 }],
-    });
-    expect(await others(alone.id)).toMatchObject({
-      latest: second,
-      months: [{ totalMinor: 20_500, billCount: 2 }],
+    const others = ({ categoryId, period, id }) =>
+      home.store.read(readMonthOfBill, categoryId, period, id);
+    expect(await others(second)).toMatchObject({ totalMinor: 20_000, billCount: 1 });
+    expect(await others(alone)).toMatchObject({ totalMinor: 0, billCount: 0 });
+    expect(await others({ ...alone, period: '2026-03' })).toMatchObject({
+      totalMinor: 20_500,
+      billCount: 2,
     });
   });
 });

@@ -1,0 +1,235 @@
+import { forecastFor } from '@/core/forecast/forecast';
+import { forecastHousehold } from '@/core/forecast/household';
+import { nextPlace, placeAfter } from '@/core/month/nextBill';
+import { monthOverview } from '@/core/month/overview';
+import { judgeTyped, withoutBill } from '@/core/month/typedBill';
+import { fixedBillsToCome } from '@/core/month/usual';
+import { periodsFrom } from '@/core/periods';
+import { categoryOf, categoryWith, monthsFrom } from '../support/categories';
+
+const NOW = '2027-01';
+const GAS_YEAR = [215, 190, 150, 90, 45, 22, 18, 19, 25, 60, 130, 200].map((each) => each * 100);
+
+const named = (id, first, amounts, fields) =>
+  categoryWith(monthsFrom(first, amounts), { id, ...fields });
+const same = (count, amount) => Array(count).fill(amount);
+const entriesOf = (categories, now = NOW) => forecastHousehold(categories, now).entries;
+const overviewOf = (...categories) => monthOverview(entriesOf(categories), NOW);
+const missingIn = ({ missing }) =>
+  missing.flatMap(({ period, rows }) => rows.map(({ category }) => `${category.id} ${period}`));
+const fixedIn = (category, period = NOW) =>
+  fixedBillsToCome(category, period).map((bill) => bill.amountMinor);
+
+const pairs = (first, count) =>
+  periodsFrom(first, count).flatMap((period) =>
+    [1599, 999].map((amountMinor) => ({ period, amountMinor })),
+  );
+
+describe('this month', () => {
+  test('sums what is entered and what is to come, and lists the bills by due day', () => {
+    const gas = named('gas', '2026-01', GAS_YEAR);
+    const overview = overviewOf(
+      gas,
+      named('rent', '2026-10', same(3, 90_000), { dueDay: 5 }),
+      named('phone', '2026-11', same(3, 3500)),
+      named('water', '2026-06', [9000, null, null, 9000, null, null, 9000], {
+        billingMonths: [3, 6, 9, 12],
+      }),
+      named('gym', '2026-10', same(3, 2000), { isStopped: true }),
+    );
+    expect(overview.toCome.map((row) => [row.category.id, row.expectedMinor])).toEqual([
+      ['rent', 90_000],
+      ['gas', 21_500],
+    ]);
+    expect(overview).toMatchObject({ enteredMinor: 3500, toComeMinor: 111_500, missing: [] });
+  });
+
+  test('a frozen forecast is the figure shown, whatever has changed since', () => {
+    const entries = entriesOf([named('gas', '2026-01', GAS_YEAR)]);
+    const [row] = monthOverview(entries, NOW, { gas: { [NOW]: 12_345 } }).toCome;
+    expect(row).toMatchObject({ expectedMinor: 12_345, isScored: true });
+  });
+
+  test('a month is missing only after the first bill, recently, and unless it is marked', () => {
+    const overview = overviewOf(
+      named('late', '2026-01', same(7, 100)),
+      named('new', '2026-11', [100]),
+      named('marked', '2026-09', [100, 100, null, 100], { noBillMonths: ['2026-11'] }),
+      named('abandoned', '2018-01', same(12, 100)),
+    );
+    expect(missingIn(overview)).toEqual([
+      'late 2026-10',
+      'late 2026-11',
+      'late 2026-12',
+      'new 2026-12',
+    ]);
+    expect(overview.closed).toMatchObject([{ category: { id: 'marked' }, period: '2026-11' }]);
+  });
+
+  test('a quarterly bill that came a month early or late is not missing', () => {
+    const quarterly = (id, period) =>
+      categoryWith(
+        { '2026-08': 100, ...(period && { [period]: 100 }) },
+        { id, billingMonths: [2, 5, 8, 11] },
+      );
+    const overview = overviewOf(
+      quarterly('early', '2026-10'),
+      quarterly('late', '2026-12'),
+      quarterly('none'),
+    );
+    expect(missingIn(overview)).toEqual(['none 2026-11']);
+  });
+});
+
+describe('fixed bills', () => {
+  test.each([
+    ['a repeated amount', [3999, 3999], {}, [3999]],
+    ['the latest price', [4999, 4999, 4999, 8999], {}, [8999]],
+    [
+      'a price that was given',
+      same(3, 1000),
+      { priceChanges: [{ period: NOW, amountMinor: 1200 }] },
+      [1200],
+    ],
+    [
+      'a rise that was given',
+      same(3, 1000),
+      { priceChanges: [{ period: NOW, basisPoints: 2500 }] },
+      [1250],
+    ],
+    ['nothing after a single bill', [3999], {}, []],
+    ['nothing for bills that merely came close', [8000, 8040, 8010], {}, []],
+    ['nothing for a varying bill', GAS_YEAR, {}, []],
+  ])('one tap offers %s', (_, amounts, fields, offered) => {
+    const first = periodsFrom('2026-01', 12).at(-amounts.length);
+    expect(fixedIn(named('bill', first, amounts, fields))).toEqual(offered);
+  });
+
+  test('a flat summer of gas is not offered for the winter', () => {
+    expect(fixedIn(named('gas', '2026-06', same(3, 1800), { name: 'Gas' }))).toEqual([]);
+  });
+
+  test.each([
+    [[], [1599, 999]],
+    [[999], [1599]],
+    [[1799], [999]],
+    [[1599, 999], []],
+    [[2598], []],
+  ])('of two a month, with %j entered, %j are offered', (entered, offered) => {
+    const bills = entered.map((amountMinor) => ({ period: NOW, amountMinor }));
+    expect(fixedIn(categoryOf([...pairs('2026-09', 4), ...bills]))).toEqual(offered);
+  });
+
+  test('a month that lacks its second bill is missing, and no model for the next until marked', () => {
+    const bills = pairs('2026-09', 4).slice(0, -1);
+    const overview = overviewOf(categoryOf(bills));
+    expect(overview.missing).toMatchObject([{ period: '2026-12', rows: [{ restMinor: 999 }] }]);
+    expect(fixedIn(categoryOf(bills))).toEqual([1599, 999]);
+    expect(fixedIn(categoryOf(bills, { noBillMonths: ['2026-12'] }))).toEqual([1599]);
+  });
+});
+
+describe('a typed amount', () => {
+  const gasUpTo = (count, first, amounts) =>
+    named('gas', first, amounts.slice(0, count), { name: 'Gas' });
+
+  test('480 against last January’s 215 is unusual, and 230 is not', () => {
+    const gas = gasUpTo(12, '2026-01', GAS_YEAR);
+    expect(judgeTyped(gas, NOW, 48_000)).toMatchObject({ direction: 'high' });
+    expect(judgeTyped(gas, NOW, 23_000)).toBeNull();
+  });
+
+  test.each([5, 8, 0])(
+    'no ordinary gas bill is unusual in two years that begin after month %i',
+    (skipped) => {
+      const amounts = [...GAS_YEAR, ...GAS_YEAR, ...GAS_YEAR].slice(skipped, skipped + 24);
+      const periods = periodsFrom('2025-01', 36).slice(skipped, skipped + 24);
+      const warned = periods.filter((period, at) =>
+        judgeTyped(gasUpTo(at, periods[0], amounts), period, amounts[at]),
+      );
+      expect(warned).toEqual([]);
+    },
+  );
+
+  test('the first of two bills is not low, but a lost decimal mark is high', () => {
+    const category = categoryOf(pairs('2026-01', 12));
+    expect(judgeTyped(category, NOW, 999)).toBeNull();
+    expect(judgeTyped(category, NOW, 99_900)).toMatchObject({ direction: 'high' });
+  });
+
+  test('before the first bill, a lost decimal mark is judged by the later ones', () => {
+    const gas = named('gas', '2026-06', [2200, 1800, 1900]);
+    expect(judgeTyped(gas, '2026-01', 21_500)).toBeNull();
+    expect(judgeTyped(gas, '2026-05', 450_000)).toMatchObject({ direction: 'high' });
+  });
+
+  test('a bill that is being edited is left out of what was expected', () => {
+    const bills = [...pairs('2026-09', 2), { period: '2026-11', amountMinor: 7000 }];
+    for (const bill of bills) {
+      const without = withoutBill(categoryOf(bills), { ...bill, categoryId: 'category' });
+      const never = categoryOf(bills.filter((other) => other !== bill));
+      expect(forecastFor(without, NOW).forecastMinor).toBe(forecastFor(never, NOW).forecastMinor);
+    }
+  });
+});
+
+describe('the next bill', () => {
+  const OCTOBER = '2026-10';
+  const usual = ['power', 'water', 'net'].map((id) =>
+    named(id, '2026-01', [1, 5, 2, 8, 3, 9, 4, 7, 6]),
+  );
+  const placeOf = (written) => {
+    const [categoryId, period] = written.split(' ');
+    return { categoryId, period };
+  };
+
+  test.each([
+    ['the next one due', usual, ['power 2026-10'], 'water 2026-10'],
+    ['one that was passed over', usual, ['power 2026-10', 'net 2026-10'], 'water 2026-10'],
+    [
+      'nowhere once all are in',
+      usual,
+      ['power 2026-10', 'net 2026-10', 'water 2026-10'],
+      'water 2026-10',
+    ],
+    ['nowhere after a first bill', [], ['power 2026-10'], 'power 2026-10'],
+    ['on from an old month', [], ['power 2026-01'], 'power 2026-02'],
+    ['back for one who goes back', [], ['power 2026-02', 'power 2026-01'], 'power 2025-12'],
+    ['past billed months', usual, ['power 2025-11', 'power 2025-12'], 'power 2026-10'],
+    ['no further than this month', [], ['power 2026-09', 'power 2026-10'], 'power 2026-10'],
+    ['no further than 1970', [], ['power 1970-02', 'power 1970-01'], 'power 1970-01'],
+    [
+      'through a late month',
+      usual.map(({ id }) => named(id, '2026-07', [1, 5])),
+      ['power 2026-09'],
+      'water 2026-09',
+    ],
+    [
+      'by the rhythm',
+      [named('water', '2025-10', [5], { billingMonths: [1, 4, 7, 10] })],
+      ['water 2026-01'],
+      'water 2026-04',
+    ],
+    [
+      'to the second of two',
+      [categoryOf(pairs('2026-07', 3)), ...usual],
+      ['category 2026-10'],
+      'category 2026-10',
+    ],
+  ])('goes %s', (_, categories, saved, next) => {
+    const bills = saved.map((each) => ({ ...placeOf(each), amountMinor: 999 }));
+    expect(nextPlace(bills, entriesOf(categories, OCTOBER), OCTOBER)).toEqual(placeOf(next));
+  });
+
+  test.each([
+    ['power 2026-05', 'power 2026-06', { categoryId: 'gas' }, 'gas 2026-05'],
+    ['gas 2026-10', 'power 2026-10', { period: '2026-09' }, 'gas 2026-09'],
+    ['power 2026-10', 'water 2026-10', { categoryId: 'net' }, 'net 2026-10'],
+    ['power 2026-10', 'water 2026-10', { period: '2025-12' }, 'water 2025-12'],
+  ])('after %s, with %s proposed, choosing %j means %s', (saved, proposed, choice, meant) => {
+    const entries = entriesOf(usual, OCTOBER);
+    expect(placeAfter(choice, placeOf(proposed), [placeOf(saved)], entries)).toEqual(
+      placeOf(meant),
+    );
+  });
+});

@@ -1,0 +1,149 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { notifications } from '../support/notifications';
+import { launch, tap, tapButton, wait } from '../support/phone';
+import { savePreference } from '@/device/preferences';
+import { writeState } from '@/storage/appState';
+import { addProfile } from '@/storage/profiles';
+import { changeCategorySettings } from '@/storage/settings';
+
+const TAPPED = { notification: { request: { content: {} } } };
+
+const settle = () => wait(500);
+const waiting = () => [...notifications.waiting.values()];
+const firstWaiting = () => {
+  const [{ content, trigger }] = waiting();
+  return [content.title, content.body, new Date(trigger.timestamp)];
+};
+const reminderSwitch = () => screen.getByRole('checkbox', { name: 'Remind me of bills' });
+
+async function withDues(home) {
+  for (const period of ['2026-01', '2026-02']) await home.add('Dues', period, 15_000);
+}
+
+async function withReminders(home) {
+  await withDues(home);
+  await home.store.write(changeCategorySettings, (await home.category('Dues')).id, () => ({
+    dueDay: 31,
+  }));
+  await home.store.write(writeState, 'remindersOn', true);
+  notifications.granted = true;
+}
+
+async function openReminders() {
+  await tap(screen.getByTestId('tab-settings'));
+  await tapButton(/^Reminders/);
+}
+
+async function returnToApp() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener('active')));
+  await wait();
+  await settle();
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+test('they are off at first, ask only when turned on, and go when turned off', async () => {
+  await launch(withDues);
+  await openReminders();
+  await tapButton('Dues, Not set');
+  fireEvent(screen.getByTestId('due-day'), 'valueChange', '25');
+  await wait();
+  await settle();
+  expect([notifications.asked, waiting()]).toEqual([[], []]);
+
+  await tap(reminderSwitch());
+  await settle();
+  expect(notifications.asked).toEqual([{ allowAlert: true, allowSound: true }]);
+  expect(firstWaiting()).toEqual([
+    'Dues is due on 25 March',
+    'Expect $150.00.',
+    new Date('2026-03-23T09:00'),
+  ]);
+
+  await tap(reminderSwitch());
+  await settle();
+  expect([notifications.asked.length, waiting()]).toEqual([1, []]);
+});
+
+test('a refusal leaves them off and says what to do, until the phone allows them', async () => {
+  notifications.answer = false;
+  await launch(withDues);
+  await openReminders();
+  await tap(reminderSwitch());
+  await settle();
+  expect(reminderSwitch()).not.toBeChecked();
+  expect(screen.getByText(/Notifications are off/)).toBeVisible();
+  expect(waiting()).toEqual([]);
+
+  notifications.granted = true;
+  await returnToApp();
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
+test('they follow a bill, its undo and the language, and a tap opens this month', async () => {
+  await launch(withReminders);
+  await settle();
+  const { scheduledCount } = notifications;
+  await returnToApp();
+  expect(notifications.scheduledCount).toBe(scheduledCount);
+
+  await act(async () => DeviceEventEmitter.emit('onDidReceiveNotificationResponse', TAPPED));
+  await wait();
+  await tap(screen.getByTestId('enter-fixed'));
+  await settle();
+  expect(firstWaiting()[0]).toBe('Dues is due on 30 April');
+  await tap(screen.getByRole('button', { name: 'Undo' }));
+  await settle();
+  expect(firstWaiting()[0]).toBe('Dues is due on 31 March');
+
+  await tap(screen.getByTestId('tab-settings'));
+  await tap(screen.getByRole('radio', { name: 'Türkçe' }));
+  await settle();
+  expect(firstWaiting()[0]).toBe('Aidat için son gün 31 Mart');
+});
+
+test('the reminder that started the app opens this month', async () => {
+  notifications.lastResponse = TAPPED;
+  await launch(withReminders);
+  expect(screen.getByTestId('enter-fixed')).toBeVisible();
+  await tapButton('Back');
+  expect(screen.getByTestId('forecast-total')).toBeVisible();
+});
+
+test('they are for the open home, which they name', async () => {
+  await savePreference('proUnlocked', true);
+  await launch(async (home) => {
+    await withReminders(home);
+    await home.store.write(addProfile, { name: 'Cabin', currency: 'USD' });
+  });
+  await settle();
+  expect(firstWaiting()[1]).toBe('Home · Expect $150.00.');
+  await tap(screen.getByTestId('home-switcher'));
+  await tap(screen.getByText('Cabin'));
+  await settle();
+  expect(waiting()).toEqual([]);
+});
+
+test('the sample home has none, and leftovers are cancelled', async () => {
+  notifications.waiting.set('left over', {});
+  await launch(async (home) => {
+    await withReminders(home);
+    await home.connection.execAsync('UPDATE profiles SET is_sample = 1');
+  });
+  await settle();
+  expect(waiting()).toEqual([]);
+});
+
+test('a failure to schedule is shown, and mended on the next return', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  notifications.failure = new Error('No alarms left');
+  await launch(withReminders);
+  await settle();
+  expect(screen.getByText(/Reminders could not be updated/)).toBeVisible();
+  notifications.failure = null;
+  await returnToApp();
+  expect(firstWaiting()[0]).toBe('Dues is due on 31 March');
+  log.mockRestore();
+});
