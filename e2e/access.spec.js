@@ -1,9 +1,10 @@
-// Every screen, empty and then with the longest names and largest amounts, at both phone sizes.
+// Every screen, empty and then with the longest names and largest amounts, at both phone sizes,
+// in both themes and both languages.
 import axe from 'axe-core';
 import { periodsFrom } from '@/core/periods';
 import { csvOf } from './support/app';
 import { PHONE, SMALL_PHONE } from './support/browser';
-import { expect, inBothLanguages, test } from './support/test';
+import { expect, test } from './support/test';
 
 const LONG_NAME = 'W'.repeat(30);
 const EXTREME_BILLS = [
@@ -14,6 +15,10 @@ const EXTREME_BILLS = [
     9_999_999 - at * 300_000,
     'note '.repeat(100),
   ]),
+  ...periodsFrom('2026-05', 8).map((period) => [period, 'Phone', '35']),
+  ...periodsFrom('2026-01', 12).map((period, at) => [period, 'חשמל', at === 6 ? 900 : 100 + at]),
+  ['2026-03', 'Dues', '160'],
+  ['2026-06', 'Dues', '160'],
   ...['2026-03', '2026-06', '2026-09', '2026-12'].map((period) => [period, 'Water', '150']),
 ];
 
@@ -55,32 +60,85 @@ async function inspectTabs(app) {
   }
 }
 
-async function inspectSheet(app, opener, name) {
+/** Opens a page or a sheet, inspects it, and leaves it by `exit`. */
+async function visit(app, opener, name, exit = 'common.back') {
   await opener.click();
   await inspect(app, name);
-  await app.button('common.close').click();
+  await app.button(exit).click();
 }
 
-inBothLanguages(() => {
-  test('no screen has a serious access fault or text off its edge', async ({ app }) => {
-    test.slow();
+const visitSheet = (app, opener, name) => visit(app, opener, name, 'common.close');
+const rowNamed = (app, key) => app.page.getByRole('button', { name: app.t(key) }).first();
+
+async function openFolds({ page }) {
+  const shut = page.getByRole('button', { expanded: false });
+  while ((await shut.count()) > 0) await shut.first().click();
+}
+
+async function openExtremeHome(app) {
+  await app.open('2026-12-10');
+  await app.importRows(EXTREME_BILLS);
+  await app.open('2027-01-06');
+  await app.addBill(LONG_NAME, '9999999');
+  await app.buyPro();
+}
+
+function declareTests() {
+  test('a first launch, the sample home and an import', async ({ app }) => {
     await app.open('2026-12-10');
     await inspectTabs(app);
+    await app.tab('forecast');
+    await app.id('sample-open').click();
+    await expect(app.id('forecast-total')).toBeVisible();
+    await inspectTabs(app);
     await app.tab('records');
-    await app.button('importScreen.title').click();
+    await app.id('import-open').click();
+    await inspect(app, 'leaving the sample');
+    await app.id('sample-leave').click();
+    await expect(app.id('import-choose')).toBeVisible();
     await inspect(app, 'import');
-    await app.choose(app.button('importScreen.choose'), csvOf(EXTREME_BILLS));
-    await app.button('importScreen.formats').click();
+    await app.choose(app.id('import-choose'), csvOf(EXTREME_BILLS));
+    await expect(app.id('import-confirm')).toBeVisible();
+    await openFolds(app);
     await inspect(app, 'import preview');
-    await app.button('importScreen.confirm').click();
+    await app.id('import-confirm').click();
     await expect(app.id('import-summary')).toBeVisible();
     await inspect(app, 'import summary');
+  });
 
-    await app.open('2027-01-06');
-    await app.addBill(LONG_NAME, '9999999');
-    await inspectSheet(app, app.id('add-bill'), 'new bill');
-    await inspectSheet(app, app.id('record-row').first(), 'bill');
-    await app.buyPro();
+  test('the forecast’s pages', async ({ app }) => {
+    await openExtremeHome(app);
+    await app.tab('forecast');
+    await openFolds(app);
+    await inspect(app, 'forecast');
+    await visitSheet(app, app.inFront('home-switcher'), 'homes');
+    await visit(app, app.id('check-line'), 'check');
+    await visit(app, app.id('this-month'), 'this month');
+    await app.id('year-ahead').click();
+    await app.page.getByRole('button', { expanded: false }).first().click();
+    await inspect(app, 'year ahead');
+    await app.back();
+
+    await app.openCard(LONG_NAME);
+    await inspect(app, 'category');
+    await openFolds(app);
+    await inspect(app, 'category, unfolded');
+    await visitSheet(app, rowNamed(app, 'detail.priceChanging'), 'price change');
+    await app.id('category-settings').click();
+    await inspect(app, 'category settings');
+    await visitSheet(app, rowNamed(app, 'howOften.label'), 'how often');
+  });
+
+  test('records, analytics and settings', async ({ app }) => {
+    await openExtremeHome(app);
+    await openFolds(app);
+    await inspect(app, 'analytics');
+    await app.tab('records');
+    await visitSheet(app, app.id('add-bill'), 'new bill');
+    await visitSheet(app, app.id('record-row').first(), 'bill');
+    await app.swipeAway(app.id('record-row').first());
+    await inspect(app, 'records, with a toast');
+
     await app.openSetting('budgets.title');
     await app.named('button', LONG_NAME).click();
     await app.field('budgets.limit').fill('1');
@@ -89,24 +147,43 @@ inBothLanguages(() => {
     await app.sheetClosed();
     await inspect(app, 'budgets');
     await app.back();
-    await inspectTabs(app);
 
-    for (const row of ['exportScreen.title', 'backupScreen.title', 'categories.title']) {
-      await app.openSetting(row);
-      await inspect(app, row);
+    for (const key of ['homeSettings.method', 'homeSettings.freshStart']) {
+      await visitSheet(app, rowNamed(app, key), key);
     }
-    await inspectSheet(app, app.id('category-row').last(), 'category');
-    await app.openSetting('profiles.title');
+    for (const key of [
+      'reminders.title',
+      'exportScreen.title',
+      'backupScreen.title',
+      'pro.status',
+    ]) {
+      await visit(app, rowNamed(app, key), key);
+    }
+    await app.row('profiles.title');
     await inspect(app, 'profiles');
-    await inspectSheet(app, app.button('profiles.add'), 'profile');
-
+    await visitSheet(app, app.button('profiles.add'), 'profile');
+    await app.openSetting('categories.title');
+    await inspect(app, 'categories');
+    await visitSheet(app, app.button('categories.add'), 'new category');
+    await app.id('category-row').last().click();
+    await app.button('categories.delete').click();
+    await expect(app.page.getByRole('alertdialog')).toBeVisible();
+    await inspect(app, 'question');
+    await app.answer('common.cancel');
+    await app.button('common.close').click();
     await app.tab('forecast');
-    await app.row('projection.title');
-    await inspect(app, 'year ahead');
-    await app.back();
-    await app.openCard(LONG_NAME);
-    await app.button('detail.chartTable').click();
-    await app.button('backtest.months').click();
-    await inspect(app, 'detail');
+    await inspect(app, 'forecast, over budget');
   });
-});
+}
+
+// Colours do not depend on the language, nor widths on the theme, so two runs cover both.
+for (const [locale, colorScheme] of [
+  ['en-US', 'light'],
+  ['tr-TR', 'dark'],
+]) {
+  test.describe(`${locale}, ${colorScheme}: no serious access fault or text off the edge in`, () => {
+    test.use({ locale, colorScheme, reducedMotion: 'reduce' });
+    test.slow();
+    declareTests();
+  });
+}
