@@ -55,6 +55,8 @@ export function Screen({
         {tab && <SampleBanner />}
         {scrolls ? (
           <ScrollView
+            // A keyboard can then scroll a page that has no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.body, floating && styles.bodyUnderButton]}
           >
