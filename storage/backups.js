@@ -38,25 +38,31 @@ export async function readEverything(db, onProgress) {
   };
 }
 
-// Deleting bills row by row takes longer than writing them, so the table is made anew, with its
-// indexes and triggers. What those triggers keep is cleared by hand.
+/**
+ * Deleting bills row by row takes longer than writing them, so the table is made anew, and what
+ * its triggers keep is cleared by hand. Returns the SQL of its indexes, which are quicker to
+ * build once it is full.
+ */
 async function dropEveryBill(db) {
   const parts = await db.all(
-    `SELECT sql FROM sqlite_schema WHERE tbl_name = 'bills' AND sql IS NOT NULL
-     ORDER BY type <> 'table', rowid`,
+    `SELECT type, sql FROM sqlite_schema WHERE tbl_name = 'bills' AND sql IS NOT NULL`,
   );
-  await db.exec(`DROP TABLE bills; ${parts.map(({ sql }) => sql).join(';')};
+  const sqlOf = (kind) =>
+    parts.flatMap(({ type, sql }) => (type === kind ? `${sql};` : [])).join('');
+  await db.exec(`DROP TABLE bills; ${sqlOf('table')} ${sqlOf('trigger')}
     DELETE FROM monthly_totals; UPDATE capacity SET note_bytes = 0`);
+  return sqlOf('index');
 }
 
 /** `data` comes from `readBackup`. `onProgress` gets the share of the bills written so far. */
 export async function replaceEverything(db, data, onProgress) {
-  await dropEveryBill(db);
+  const billIndexes = await dropEveryBill(db);
   // The cascade takes every other row, and is the only way that a frozen snapshot may go.
   await db.exec('DELETE FROM profiles');
   await profiles.insert(db, data.profiles);
   await categories.insert(db, data.categories);
   await bills.insert(db, data.bills, onProgress);
+  await db.exec(billIndexes);
   await snapshots.insert(db, data.snapshots);
   await budgets.insert(db, data.budgets);
   await importMappings.insert(db, data.importMappings);

@@ -169,3 +169,12 @@ describe('a damaged backup restores whole, or is refused with nothing changed', 
     expect(await outcomesOf(altered, 400)).toEqual(['refused', 'restored']);
   });
 });
+
+test('a restore leaves every table, index and trigger in place', async () => {
+  const home = await sampleHousehold();
+  const schema = () =>
+    home.store.read((db) => db.all('SELECT name, sql FROM sqlite_schema ORDER BY 1'));
+  const before = await schema();
+  await restore(home, await backUp(home));
+  expect(await schema()).toEqual(before);
+});
