@@ -22,6 +22,7 @@ const anyBill = fc.record({
   category: anyText.filter((name) => tidyName(name) !== ''),
   amountMinor: fc.oneof(fc.nat(500_000), fc.nat(MAX_AMOUNT_MINOR)),
   note: fc.option(anyText, { freq: 2 }),
+  isOneOff: fc.boolean(),
 });
 
 async function billsOf(home) {
@@ -32,6 +33,7 @@ async function billsOf(home) {
     names.get(bill.categoryId),
     bill.amountMinor,
     bill.note,
+    bill.isOneOff,
   ]);
 }
 

@@ -2,6 +2,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_BACKUP_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
+import { logError } from '@/device/log';
 import { checkRelations } from './relations';
 import { checkedShape } from './shapes';
 import { checkStructure } from './structure';
@@ -46,7 +47,10 @@ export function writeBackup(data, createdAt) {
   try {
     checkedContents(file);
   } catch (error) {
-    throw error instanceof Refusal ? new Refusal('backup.unwritable') : error;
+    if (!(error instanceof Refusal)) throw error;
+    // The fault is the app's own, and its details name a record without quoting it.
+    logError(new Error(`${error.code} ${JSON.stringify(error.details)}`));
+    throw new Refusal('backup.unwritable');
   }
   const bytes = utf8fromString(JSON.stringify(file));
   checkBackupSize(bytes.length, 'backup.tooLargeToWrite');
