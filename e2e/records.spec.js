@@ -41,9 +41,13 @@ test('further pages are read while scrolling, and the last row ends above the "+
   await page.setViewportSize(SMALL_PHONE);
   await openRecords(
     app,
-    Array.from({ length: 300 }, (_, at) => [`${2025 - (at % 30)}-01`, 'Gas', at + 1]),
+    Array.from({ length: 300 }, (_, at) => [
+      `${2025 - (at % 30)}-01`,
+      'Gas',
+      ((at * 37) % 300) + 1,
+    ]),
   );
-  const last = app.id('record-row').filter({ hasText: '$30.00' });
+  const last = app.id('record-row').filter({ hasText: '$174.00' });
   const plus = await app.id('add-bill').boundingBox();
   await page.mouse.move(150, 300);
   await expect(async () => {

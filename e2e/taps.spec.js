@@ -14,7 +14,9 @@ async function openRecords(app) {
 async function deleteTopRows(app, count) {
   for (let done = 0; done < count; done += 1) {
     const amount = `$${111 - done}.00`;
-    await app.swipeAway(app.id('record-row').filter({ hasText: amount }));
+    const row = app.id('record-row').filter({ hasText: amount });
+    await app.swipeAway(row);
+    await expect(row).toHaveCount(0);
     await expect(app.toast(amount)).toBeVisible();
   }
 }
@@ -92,6 +94,22 @@ test('toasts stay few, and clear of the "+" and of a form', async ({ app, page }
   await app.id('add-bill').click();
   await expect(app.id('toast')).toHaveCount(1);
   expect(await bottomOfToasts()).toBeLessThan(90);
+});
+
+test('under safe-area insets a message takes no tap, on it or elsewhere', async ({ app, page }) => {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await app.open('2026-03-20');
+  await app.openSetting('pro.restore');
+  const { x, y, height } = await app.id('toast').boundingBox();
+  const isInToast = (point) =>
+    document.elementFromPoint(...point).closest('[data-testid=toast]') !== null;
+  expect(await page.evaluate(isInToast, [x + 30, y + height / 2])).toBe(false);
+  await app.tab('records');
+  expect((await app.id('import-open').boundingBox()).y).toBeGreaterThan(47);
+  await app.id('import-open').click();
+  await app.back();
+  await expect(app.id('add-bill')).toBeVisible();
 });
 
 test('Escape closes a sheet, asking first if it has changes, and Space picks a chip', async ({

@@ -1,6 +1,6 @@
 // The records list: bills read a page at a time, with a heading before each month.
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { sum } from '@/core/exact';
@@ -11,13 +11,18 @@ export function useRecords({ category, terms }) {
   const { read } = useDatabase();
   const { profile, categories, categoriesById } = useHousehold();
   const filter = { profileId: profile.id, categoryId: category?.id, terms };
-  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const { data, isPlaceholderData, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['records', filter],
     queryFn: ({ pageParam }) => read(readRecordsPage, { ...filter, after: pageParam }),
     placeholderData: keepPreviousData,
     initialPageParam: null,
     getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
   });
+
+  // It changes when the bills of a new filter arrive, and not while the old ones are still shown.
+  const wantedKey = [category?.id, ...terms.map(({ word }) => word)].join(' ');
+  const [listKey, setListKey] = useState(wantedKey);
+  if (!isPlaceholderData && listKey !== wantedKey) setListKey(wantedKey);
 
   const isSearch = terms.length > 0;
   const items = useMemo(() => {
@@ -41,5 +46,5 @@ export function useRecords({ category, terms }) {
     if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
   }
 
-  return { items, loadMore };
+  return { items, listKey, loadMore };
 }

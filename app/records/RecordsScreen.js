@@ -99,13 +99,7 @@ function Records({ navigation, route }) {
   const hasBills = useHousehold().categories.some(({ billCount }) => billCount > 0);
   const filter = useRecordFilter(route.params);
   const { category, terms } = filter;
-  const { items, loadMore } = useRecords(filter);
-
-  const list = useRef(null);
-  const narrowing = [category?.id, ...terms.map(({ word }) => word)].join(' ');
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [narrowing]);
+  const { items, listKey, loadMore } = useRecords(filter);
 
   const edit = useCallback((bill) => navigation.navigate('BillSheet', { bill }), [navigation]);
   const remove = useRemove();
@@ -146,7 +140,7 @@ function Records({ navigation, route }) {
       {items?.length === 0 && <NoRecords category={category} isSearch={terms.length > 0} />}
       {items?.length > 0 && (
         <FlashList
-          ref={list}
+          key={listKey}
           data={items}
           renderItem={drawItem}
           keyExtractor={keyOf}

@@ -107,6 +107,7 @@ export function driveApp(page, language = 'en') {
     },
 
     async swipeAway(row) {
+      await row.hover();
       const { x, y, width, height } = await row.boundingBox();
       await page.mouse.move(x + width - 20, y + height / 2);
       await page.mouse.down();
