@@ -2,23 +2,25 @@
 import { planImport } from '@/core/importPlan';
 import { Refusal } from '@/core/refusal';
 import { newBill } from './bills';
+import { readRoom } from './capacity';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { readBillCounts } from './histories';
 import { newId } from './ids';
 import { bills, lastImports } from './tables';
 
-/** What `planImport` needs to know of a profile. */
+/** What `planImport` needs to know of a profile, and the `room` left for bills. */
 export const readImportTarget = async (db, profileId) => ({
   categories: await readCategories(db, profileId),
   billCounts: await readBillCounts(db, profileId),
+  room: await readRoom(db),
 });
 
 const IN_MONTHS = `WHERE (category_id, profile_id, period) IN
   (SELECT value ->> 0, ?, value ->> 1 FROM json_each(?))`;
 
 /** The bills of each `[categoryId, period]`. */
-export async function readBillsIn(db, profileId, months) {
+async function readBillsIn(db, profileId, months) {
   if (months.length === 0) return [];
   const query = `SELECT json_group_array(${bills.asJson}) AS packed FROM bills ${IN_MONTHS}`;
   return bills.unpack((await db.first(query, profileId, JSON.stringify(months))).packed);

@@ -28,7 +28,7 @@ function LabelRow({ group, groups, onFile }) {
   const text = useText();
   const { t } = text;
   const { categories } = useHousehold();
-  const [isOpen, setIsOpen] = useState(group.needsName);
+  const [isOpen, setIsOpen] = useState(group.isVague && group.name === group.label);
   // Ticking again brings back the category that was chosen before the tick was removed.
   const [lastName, setLastName] = useState(group.suggestedName);
   const { label, name, stored, count } = group;

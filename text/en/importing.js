@@ -93,6 +93,7 @@ export const importing = {
       running: 'A running total',
       derived: 'An average, a plan or a comparison',
       total: 'The sum of other columns',
+      twin: 'Another column has this bill’s amount',
       part: 'A part of another amount',
       income: 'Money coming in or put aside',
       day: 'A day of the month',

@@ -92,6 +92,7 @@ export const importing = {
       running: 'Birikimli toplam',
       derived: 'Ortalama, plan ya da karşılaştırma',
       total: 'Diğer sütunların toplamı',
+      twin: 'Bu faturanın tutarı başka bir sütunda',
       part: 'Başka bir tutarın parçası',
       income: 'Gelen ya da biriktirilen para',
       day: 'Ayın günü',

@@ -8,6 +8,7 @@ const LONGEST_AMOUNT = 40;
 // A spreadsheet keeps 15 digits. Past them is noise: 1.005 * 100 is 100.49999999999999.
 const SPREADSHEET_DIGITS = 15;
 const SCIENTIFIC = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const DOT_AND_CENTS = /^\d{1,12}\.\d\d$/;
 
 const CURRENCY_BY_MARK = new Map([
@@ -59,8 +60,8 @@ export function amountReadings(cell) {
   if (!cell || cell.length > LONGEST_AMOUNT) return null;
   // Most cells are bare figures, and looking for a currency and a sign is the slow part.
   if (DOT_AND_CENTS.test(cell)) return { dot: Math.round(cell * 100), comma: null, currency: null };
-  const text = cellText(cell);
-  if (/^[\d.,]*$/.test(text)) return readingsOfFigure(text, false, null);
+  if (/^[\d.,]*$/.test(cell)) return readingsOfFigure(cell, false, null);
+  const text = cellText(cell).replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'));
   if (!/\d/.test(text)) return null;
   if (text === FORMULA_ZERO) return amountReadings(0);
   if (SCIENTIFIC.test(text)) return amountReadings(Number(text.replace(',', '.')));

@@ -27,7 +27,7 @@ const TIME =
 const WEEKDAY =
   /\b(?:(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?|pazar(?:tesi)?|sali|carsamba|persembe|cuma(?:rtesi)?)\b,?/;
 
-const YEAR = '(\\d{4})';
+const YEAR = '((?:19|20)\\d\\d)';
 const SHORT_YEAR = '(\\d\\d)';
 const NUMBER = '(\\d\\d?)';
 const DAY = `${NUMBER}(?:st|nd|rd|th)?`;
@@ -44,7 +44,7 @@ const FORMS = [
   [`${SHORT_YEAR}${MARK}${NUMBER}${MARK}${SHORT_YEAR}`, DATE_ORDERS],
   [`${NUMBER}${MARK}${NUMBER}${MARK}${SHORT_YEAR}`, ['dmy', 'mdy', null]],
   [`${NUMBER}${MARK}${YEAR}`, 'my'],
-  ['((?:19|20)\\d\\d)(\\d\\d)(\\d\\d)?', 'ymd'],
+  [`${YEAR}(\\d\\d)(\\d\\d)?`, 'ymd'],
   [`${NAME}${GAP}${YEAR}`, 'my'],
   [`${NAME}(?:[-./]| ?['’])${SHORT_YEAR}`, 'my'],
   [`${DAY}${GAP}${NAME}${GAP}(\\d{4}|\\d\\d)`, 'dmy'],
@@ -56,6 +56,9 @@ const NAME_AND_NUMBER = whole(`${NAME}${GAP}(?:${DAY}|ayi)?`);
 const NUMBER_AND_NAME = whole(`${DAY}${GAP}${NAME}\\.?`);
 const TWO_NUMBERS = whole(`${NUMBER}[-/]${SHORT_YEAR}`);
 
+// A month that heads a column may say its currency, as in "Jan (£)".
+const dateText = (text) => plainText(text).replace(/ ?\((?:[$€£₺]|tl)\)$/, '');
+
 export const monthNamed = (word) => MONTHS_BY_NAME.get(word) ?? null;
 
 /**
@@ -64,7 +67,7 @@ export const monthNamed = (word) => MONTHS_BY_NAME.get(word) ?? null;
  */
 export function looseMonth(cell) {
   if (typeof cell !== 'string' || cell.length > LONGEST_DATE) return null;
-  const text = plainText(cell);
+  const text = dateText(cell);
   const [, first, number] = NAME_AND_NUMBER.exec(text) ?? TWO_NUMBERS.exec(text) ?? [];
   const name = first ?? NUMBER_AND_NAME.exec(text)?.[2];
   const month = ALL_MONTHS.includes(Number(name)) ? Number(name) : monthNamed(name);
@@ -127,7 +130,7 @@ export function dateReadings(cell, date1904 = false) {
   }
   if (/^[\d./-]*$/.test(text)) return readingsOfWritten(text);
   if (!/\d/.test(text)) return NO_DATE;
-  return readingsOfWritten(plainText(text).replace(WEEKDAY, '').trim().replace(TIME, ''));
+  return readingsOfWritten(dateText(text).replace(WEEKDAY, '').trim().replace(TIME, ''));
 }
 
 export const isDate = (cell) => dateReadings(cell).some(Boolean);

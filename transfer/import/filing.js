@@ -4,7 +4,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameKey, tidyName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { remembering } from './cells';
-import { defaultNamedBy } from './names';
+import { defaultNamedBy, isGeneric } from './names';
 import { meaningsOf, wordsOf } from './words';
 
 // A statement with more payees than this is mostly shopping, so the user ticks the bills.
@@ -64,6 +64,7 @@ export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport },
     const isBill = needsTicks ? known || (says.bill && wordsOf(label).length === 1) : !isIncome;
     return {
       ...group,
+      isVague: !hasCategoryColumn && (isUnnamed(label) || isGeneric(label)),
       needsName: !hasCategoryColumn && isUnnamed(label),
       suggestedName: known ?? shortened(label),
       isSuggested: Boolean(isBill || isOwnExport || existing.has(key)),

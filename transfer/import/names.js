@@ -24,7 +24,8 @@ const MONEY = 'tl try usd eur gbp lira dollars? euros? pounds?';
 const FILLER = anyOf(`${MONEY} bills? billing billed costs? amount amt charges? payments? paid due
   spent actual expenses? price value total net gross usage monthly per month in fatura(?:si|lar|lari)?
   tutar(?:i)? bedel(?:i)? ucret(?:i)? fiyat(?:i)? gider(?:i|ler|leri)? odeme(?:si|ler|leri)? odenen
-  odenecek miktar toplam(?:i)? aylik tuketim(?:i)? debit borc (?:19|20)\\d\\d`);
+  odenecek miktar toplam(?:i)? aylik tuketim(?:i)? debit borc transaction islem money out outflow
+  withdrawals? (?:19|20)\\d\\d`);
 const OF_A_TITLE = anyOf(`my our the of for and by household home house utility utilities history
   tracker summary data export report statement account table year yearly annual budget sheet\\d*
   sayfa\\d* ev evin ve takibi takip listesi tablosu gecmisi ozet(?:i)? yil yili yillik yillara gore

@@ -1,4 +1,5 @@
 // From a table and the user's choices to what Confirm would do. A refusal becomes the `problem`.
+import { roomFault } from '@/core/capacity';
 import { sum } from '@/core/exact';
 import { planImport } from '@/core/importPlan';
 import { Refusal } from '@/core/refusal';
@@ -40,6 +41,10 @@ function totalOf(months) {
   };
 }
 
+// The notes of replaced bills are not counted as freed, which errs on the side of refusing.
+const roomProblem = ({ written, removedCount }, { room }) =>
+  roomFault({ ...room, bills: room.bills + removedCount }, written) ?? undefined;
+
 /** Adds the `plan`, what it has `stored` in all, and the same for each label in `groups`. */
 export function previewOf({ reading, labels }, { filing, policy }, target) {
   const { groups, bills, errors } = fileBills(reading, labels, filing);
@@ -54,7 +59,7 @@ export function previewOf({ reading, labels }, { filing, policy }, target) {
     bills,
     errors,
     plan,
-    problem: problem ?? orProblem(() => checkFiling(groups))?.problem,
+    problem: problem ?? orProblem(() => checkFiling(groups))?.problem ?? roomProblem(plan, target),
     groups: groups.map((group, at) => ({ ...group, stored: totalOf(storedMonths[at]) })),
     stored: totalOf(storedMonths.filter((_, at) => groups[at].name !== null).flat()),
   };

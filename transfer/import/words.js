@@ -20,8 +20,8 @@ export function wordsOf(cell) {
 export const anyOf = (words) =>
   new RegExp(`(?:^| )(?:${words.trim().replace(/\s+/g, '|').replaceAll('_', ' ')})(?= |$)`);
 
-const TOTAL = '(?:sub)?totals?(?:bill|cost)? sum toplam(?:i|lar)? yekun';
-const STATISTIC = 'average avg mean median min max minimum maximum ortalama(?:si)?';
+const TOTAL = '(?:sub)?totals?(?:bill|cost)? sum toplam(?:i|lar)? yekun combined overall';
+const STATISTIC = 'average avg mean median minimum maximum ortalama(?:si)?';
 
 const MEANINGS = {
   date: anyOf('date dated datetime timestamp tarih tarihi'),
@@ -39,21 +39,22 @@ const MEANINGS = {
   description: anyOf('description details narrative aciklama(?:si)?'),
   note: anyOf('notes? memo comments? remarks? not notlar'),
   oneOff: anyOf('one_off tek_seferlik'),
-  direction: anyOf('type direction dr_cr cr_dr b_a tur turu tip tipi yon yonu'),
+  direction: anyOf('type kind direction dr_cr cr_dr b_a tur turu tip tipi yon yonu'),
+  method: anyOf('method via with by sekli yontemi araci'),
   currency: anyOf('currency ccy para_birimi doviz'),
   amount: anyOf('amount amt tutar tutari'),
   cost: anyOf(`[a-z]*costs? charges? paid payment value [a-z]*bill billed spent actual price fatura
     faturasi ucret(?:i)? bedel(?:i)? fiyat(?:i)? miktar odenen`),
-  price: anyOf('price fiyat fiyati'),
+  price: anyOf('price fiyat(?:i)? miktar(?:i)?'),
   spent: anyOf('debits? out outflow withdrawals? expenses? borc gider cikan cikis harcama'),
-  received: anyOf(`credits?(?!_card) (?:money|paid)_in inflow deposits? income salary wages?
-    paycheck payroll refunds? alacak gelir(?:ler)? giren giris maas iade`),
-  transfer: anyOf('transfers? xfer savings? virman birikim'),
-  total: anyOf(TOTAL),
+  received: anyOf(`credits?(?!_card) (?:money|paid)_in inflow deposits? income(?!_tax) salary wages?
+    paycheck payroll refunds? alacak gelir(?:ler)?(?!_vergisi) giren giris maas iade`),
+  transfer: anyOf('transfer[si]? xfer savings? virman aktarim havale eft birikim'),
+  total: anyOf(`${TOTAL} ^all(?:_bills)?$ hepsi`),
   unit: anyOf(`[a-z]*kwh kw mwh wh [sn]?m3 m2 [chm]cf cf cu cubic therms? thm btu mmbtu k?gal
-    gallons? l lt ltr litres? liters? tons? tonnes? kg gb mb minutes dk hours? hrs saat days dur
-    duration units? adet metrekup kup gun_sayisi temp temperature degrees? hdd cdd derece sicaklik
-    readings? meter(?!_(?:rent|fee|charge)) endeks(?:i)? sayac okuma qty quantity count sayisi people
+    gallons? l lt ltr litres? liters? tons? tonnes? kg lbs? gb mb mbps minutes dk hours? hrs saat days dur
+    duration units unit(?!$) ^unit adet metrekup kup gun_sayisi temp temperature degrees? hdd cdd derece sicaklik
+    readings? read index meter(?!_(?:rent|fee|charge)) endeks(?:i)? sayac okuma qty quantity count sayisi people
     kisi`),
   usage: anyOf('usage used use consumption tuketim(?:i)? kullanim(?:i)? sarfiyat'),
   rate: anyOf(`rate tariff per(?!_month) daily birim tarife(?:si)? gunluk basina basi kur kuru`),
@@ -61,10 +62,10 @@ const MEANINGS = {
   running: anyOf(`ytd cumulative cum running to_date so_far balance kumulatif birikimli birikmis
     bakiye(?:si)? devreden kalan yilbasindan`),
   derived:
-    anyOf(`${STATISTIC} change diff difference delta variance vs yoy previous last_year budget
+    anyOf(`${STATISTIC} change diff difference delta variance vs yoy previous prev last_year budget
     budgeted planned expected forecast estimate fark(?:i)? degisim(?:i)? artis(?:i)? onceki gecen_yil
     butce(?:si)? planlanan tahmin(?:i)?`),
-  tax: /^(?:tax|taxes|vat|kdv|vergi|vergiler)(?: amount| tutari| tl)?$|(?:^| )(?:vat|kdv)$/,
+  tax: /(?:^| )(?:vat|kdv)(?: amount| tutari| tl)?$/,
   id: anyOf('# id no nr num number ref reference account code zip numara(?:si)? sira kod(?:u)?'),
   bill: anyOf(`(?:electric(?:ity)?|elec|gas|water|internet|phone)(?:bill|cost)? dues subscriptions?
     power energy heating sewer sewage trash garbage broadband wifi mobile telephone tv cable rent
@@ -81,8 +82,9 @@ export function meaningsOf(cell) {
   return meanings;
 }
 
-const SUMMARY = anyOf(`${TOTAL} ${STATISTIC} ytd`);
-const BESIDE_SUMMARY = anyOf(`${TOTAL} ${STATISTIC} ytd grand sub monthly yearly annual overall year
+const SUMMARY = anyOf(`${TOTAL} ${STATISTIC} min max ytd`);
+const BESIDE_SUMMARY =
+  anyOf(`${TOTAL} ${STATISTIC} min max ytd grand sub monthly yearly annual overall year
   month for of per all bills? costs? expenses? spent paid amount genel ara aylik yillik yil yili ay
   gider(?:ler)? fatura(?:lar)? tutar tl try usd eur gbp q?\\d+`);
 
@@ -105,6 +107,6 @@ const OUTGOING = /^(?:dr?|db|b|exp|sale|purchase|payment|odeme|giden(?: .*)?)$/;
 export function directionOf(cell) {
   const [words, says] = [wordsOf(cell).join(' '), meaningsOf(cell)];
   if (says.transfer) return 'transfer';
-  if (INCOMING.test(words) || (says.received && !/tax|vergi/.test(words))) return 'income';
+  if (INCOMING.test(words) || says.received) return 'income';
   return OUTGOING.test(words) || says.spent ? 'payment' : null;
 }

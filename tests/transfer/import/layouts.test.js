@@ -55,6 +55,10 @@ test.each([
   ['money out and money in', 'Date,Description,Paid out,Paid in,Balance / 2026-01-05,ELECTRICITY 88213,81.50,,918.50 / 2026-01-06,ACME,,2400.00,3318.50 / 2026-01-07,GAS,61.25,,3257.25 / 2026-02-05,ELECTRICITY 90417,77.25,,3180.00 / 2026-02-07,GAS,58.90,,3121.10'],
   ['a Turkish statement', 'Hesap No;1234567 / Başlangıç;01.01.2026 / Bakiye;06.01.2027;3.121,10 /  / Tarih;Açıklama;Dekont No;Tutar;Bakiye / 05.01.2026;Elektrik faturası;11;-81,50;918,50 / 06.01.2026;Maaş;12;+2.400,00;3.318,50 / 07.01.2026;Doğalgaz;15;-61,25;3.257,25 / 05.02.2026;Elektrik faturası;19;-77,25;3.180,00 / 07.02.2026;Doğalgaz;21;-58,90;3.121,10'],
   ['debits marked with letters', 'Tarih;Kategori;B/A;Tutar / 2026-01;Elektrik;B;81,50 / 2026-01;Elektrik;A;5,00 / 2026-01;Gaz;B;61,25 / 2026-02;Elektrik;B;77,25 / 2026-02;Gaz;B;58,90'],
+  ['a way of paying that is no income', 'Date,Bill,Amount,Paid via / 2026-01,Electric,81.50,Credit / 2026-01,Gas,61.25,Transfer / 2026-02,Electric,77.25,Credit / 2026-02,Gas,58.90,Transfer'],
+  ["a bank's own types", 'Type,Date,Description,Amount,Balance / CARD,2026-01-05,Electric,-81.50,900 / DD,2026-01-07,Gas,-61.25,800 / CARD,2026-02-05,Electric,-77.25,700 / DD,2026-02-07,Gas,-58.90,600'],
+  ['a quantity beside each amount', 'Ay;Elektrik;;Gaz; / ;Miktar;Tutar;Miktar;Tutar / 2026-01;301;81,50;90;61,25 / 2026-02;288;77,25;87;58,90'],
+  ['dashes for units, and a total with no label', 'Month,Electricity,Gas / ,-,- / 2026-01,81.50,61.25 / 2026-02,77.25,58.90 / ,158.75,120.15'],
   ['a salary with no type', 'Date,Category,Amount / 2026-01,Electric,81.50 / 2026-01,Salary,2400 / 2026-01,Gas,61.25 / 2026-02,Electric,77.25 / 2026-02,Gas,58.90'],
 ])('%s', (_, rows) => expectBills(text(rows), TWO_BILLS));
 
@@ -64,6 +68,8 @@ test.each([
   ['years under a bill', ',Water, / Month,2025,2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
   ['a year in each header', 'Month,Water 2025,Water 2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
   ['years beside a category', 'Month,Category,2025,2026 / Jan,Water,,22 / Feb,Water,,23 / Nov,Water,20, / Dec,Water,21,'],
+  ['years under a word', 'Water / Month,Year, / ,2025,2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
+  ['a year in each label', ',Jan (£),Feb (£),Nov (£),Dec (£) / Water 2025,,,20,21 / Water 2026,22,23,,'],
   ['a row per year', 'Water / Year,Jan,Feb,Nov,Dec,Total / 2025,,,20,21,41 / 2026,22,23,,,45'],
   ['a heading for each year', 'Month,Water / 2025, / Nov,20 / Dec,21 / Total,41 / 2026, / Jan,22 / Feb,23'],
   ['a table for each year', '2025 / Month,Water / Nov,20 / Dec,21 /  / 2026 / Month,Water,Notes / Jan,22, / Feb,23,late'],
@@ -89,7 +95,14 @@ test('an unfamiliar name is a bill, even with a word that can mean a quantity', 
     'Emlak Vergisi',
     'Turkcell',
   ];
-  const headers = [...names, 'Service charge', 'Rent per month', 'TV licence', 'Spotify'];
+  const headers = [
+    ...names,
+    'Service charge',
+    'Rent per month',
+    'HBO Max',
+    'Storage unit',
+    'Income Tax',
+  ];
   const row = (month) => `2026-0${month},${headers.map((_, at) => 40.5 + at * at * month)}`;
   const { groups } = await filed(csv(`Month,${headers}`, row(1), row(2), row(3)));
   expect(groups.map(({ name }) => name)).toEqual(headers);
@@ -158,6 +171,7 @@ describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
     ['merged years', NEW_YEAR, { Bills: [['Year', 'Month', 'Water'], [2025, 'Nov', 20], [null, 'Dec', 21], [2026, 'Jan', 22], [null, 'Feb', 23]] }, ['A2:A3', 'A4:A5']],
     ['merged years across', NEW_YEAR, { Su: [['Fatura', 2025, null, 2026], [null, 'Kasım', 'Aralık', 'Ocak', 'Şubat'], ['Su', 20, 21, 22, 23]] }, ['A1:A2', 'B1:C1', 'D1:E1']],
     ['a summary and a sheet per year', NEW_YEAR, { Summary: [['Month', 2025, 2026], ['Jan', 0, 22]], 'Bills 2026': [['Bills 2025'], ['Month', 'kWh', 'Water'], ['Jan', 1, 22], ['Feb', 2, 23]], 'Bills 2025': [['Month', 'Water'], ['Nov', 20], ['Dec', 21]] }],
+    ['sheets with other words', NEW_YEAR, { 2025: [['Date', 'Category', 'Cost'], ['2025-11', 'Water', 20], ['2025-12', 'Water', 21]], 2026: [['Tarih', 'Kategori', 'Tutar'], ['2026-01', 'Su', 22], ['2026-02', 'Su', 23]] }],
     ['unnamed sheets of different years', NEW_YEAR, { Sheet1: [['Date', 'Water'], ['2025-11', 20], ['2025-12', 21]], Sheet2: [['Date', 'Water'], ['2026-01', 22], ['2026-02', 23]] }],
   ])('%s', (_, actuals, sheets, merges = []) => expectBills(book(sheets, merges), actuals));
 

@@ -1,6 +1,14 @@
 import { strToU8, zipSync } from 'fflate';
 import { CFB } from 'xlsx';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_UNZIPPED_BYTES } from '@/core/limits';
+import {
+  MAX_CELL_LENGTH,
+  MAX_IMPORT_BILLS,
+  MAX_IMPORT_CELLS,
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_UNZIPPED_BYTES,
+} from '@/core/limits';
 import { LANGUAGES } from '@/core/languages';
 import { i18n } from '@/text';
 import { checkImportSize, openTable } from '@/transfer/import';
@@ -76,6 +84,43 @@ describe('limits', () => {
     await expect(openTable(withRows(MAX_IMPORT_ROWS + more))).rejects.toMatchObject(
       refusal('tooManyRows', { limit: 50_000 }),
     );
+  });
+
+  const wide = (columns, rows, cell = '1.5') => {
+    const headers = Array.from({ length: columns - 1 }, (_, at) => `Bill ${at}`);
+    return csv(`Month,${headers}`, `2026-03${`,${cell}`.repeat(columns - 1)}\n`.repeat(rows));
+  };
+  const withLongCell = (length) => csv(HEADER.join(), `2026-03,Gas,1`, 'n'.repeat(length));
+
+  test.each([
+    ['tooManyBills', MAX_IMPORT_BILLS / 100, (rows) => wide(101, rows)],
+    ['tooManyColumns', MAX_IMPORT_COLUMNS, (columns) => wide(columns, 1)],
+    ['cellTooLong', MAX_CELL_LENGTH, withLongCell],
+  ])('%s: the limit is read, and one more is refused', async (key, limit, fileOf) => {
+    expect((await read(fileOf(limit))).bills.length).toBeGreaterThan(0);
+    await expect(read(fileOf(limit + 1))).rejects.toMatchObject(refusal(key));
+  });
+
+  test('cells are limited whether or not they hold bills', async () => {
+    const rows = MAX_IMPORT_CELLS / 200 - 1;
+    expect((await openTable(wide(200, rows, ''))).rows).toHaveLength(rows);
+    await expect(openTable(wide(200, rows + 1, ''))).rejects.toMatchObject(refusal('tooManyCells'));
+  });
+
+  test('a row of megabytes is refused before it is all parsed', async () => {
+    await expect(openTable(withLongCell(5e6))).rejects.toMatchObject(
+      refusal('rowTooLong', { row: 3 }),
+    );
+  });
+
+  test.each([
+    ['tooManyColumns', 'ALL'],
+    ['tooManyCells', 'IV'],
+  ])('a workbook is refused as %s for a cell in column %s of each row', async (key, column) => {
+    const row = (at) => `<row r="${at + 3}"><c r="${column}${at + 3}"><v>1</v></c></row>`;
+    const rows = Array.from({ length: 10_000 }, (_, at) => row(at)).join('');
+    const file = withSheetXml(workbook(BILLS), (xml) => xml.replace('</sheetData>', `${rows}$&`));
+    await expect(openTable(file)).rejects.toMatchObject(refusal(key));
   });
 
   test('a file over 20 MB is refused by its size alone', async () => {

@@ -5,7 +5,14 @@ import { monthNumber } from '../dates';
 import { MAX_TITLE_ROWS } from '../file/grid';
 import { isTotalLabel } from '../words';
 import { findHeader, headsMonths } from './header';
-import { filledCells, findTimeColumn, isFigure, isWording, namesMonth } from './kinds';
+import {
+  filledCells,
+  findTimeColumn,
+  isFigure,
+  isWording,
+  namesMonth,
+  startsAsDate,
+} from './kinds';
 import { joinHeaderRows } from './labels';
 import { combineTitles, isKnownBill, readTitle } from './titles';
 
@@ -20,21 +27,9 @@ function widthOf(rows, start) {
   return width;
 }
 
-/** A quick test that passes nearly every row of a long table, which then needs no closer look. */
-function datedRowTest(timeColumn) {
-  const isMonth = remembering((cell) => Boolean(monthNumber(cell)) || namesMonth(cell));
-  return ({ cells }) => {
-    const cell = cells[timeColumn];
-    if (!cell) return false;
-    return (
-      (cell.length > 7 && cell[0] <= '9' && cell[0] >= '0' && cell[4] !== ' ') || isMonth(cell)
-    );
-  };
-}
-
 /** The rows from `start` up to the next table, and the places among them of lone headings. */
 function scanTable(rows, start, { headerRows, isAcross, timeColumn }, maySplit) {
-  const isDated = datedRowTest(timeColumn);
+  const isMonth = remembering((cell) => Boolean(monthNumber(cell)) || namesMonth(cell));
   const labels = new Set(headerRows.flatMap(filledCells).map(cellText));
   const repeatsHeader = (row, at) =>
     isAcross
@@ -47,7 +42,8 @@ function scanTable(rows, start, { headerRows, isAcross, timeColumn }, maySplit) 
   let end = start;
   for (; end < rows.length; end += 1) {
     const row = rows[end];
-    if (isDated(row)) continue;
+    const when = row.cells[timeColumn];
+    if (startsAsDate(when) || isMonth(when)) continue;
     if (filledCells(row).length === 1) {
       if (isHeading(row)) headings.push(end);
     } else if (maySplit && end > start && repeatsHeader(row, end)) {

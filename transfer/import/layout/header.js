@@ -10,6 +10,7 @@ import {
   isWording,
   looksLikeBill,
   monthColumns,
+  namesMonth,
   placesOf,
 } from './kinds';
 
@@ -55,7 +56,7 @@ export function headsMonths(rows, at, fewest = 1) {
   const first = below.find((row) => !isWording(under(row)) || under(row).cells.some(isAmount));
   if (!first || !under(first).cells.some(isAmount)) return false;
   const runsDown = (row) =>
-    namedHeaderScore(row) || (looksLikeBill(row) && row.cells.some(isFigure));
+    namedHeaderScore(row) || (row.cells.some(namesMonth) && row.cells.some(isFigure));
   return columns.length >= 3 || !below.some(runsDown);
 }
 
@@ -73,6 +74,8 @@ function extendsHeader(row, main, isAbove) {
   return filledCells(row).some(isUnit);
 }
 
+const isYearHeading = (row) => filledCells(row).length === 1 && filledCells(row).some(isBareYear);
+
 function withNeighbours(rows, at, isAcross) {
   let [top, bottom] = [at, at + 1];
   const touches = (above) => rows[above]?.number === rows[above + 1].number - 1;
@@ -83,7 +86,7 @@ function withNeighbours(rows, at, isAcross) {
   const fitsBelow = (row) =>
     isAcross
       ? row && isWording(row) && monthColumns(rows[at]).some((each) => isLabel(row.cells[each]))
-      : extendsHeader(row, rows[at], false) && !filledCells(row).every(isBareYear);
+      : extendsHeader(row, rows[at], false) && !isYearHeading(row);
   while (at - top < ROWS_BESIDE_HEADER && touches(top - 1) && fitsAbove(rows[top - 1])) top -= 1;
   while (bottom - at <= ROWS_BESIDE_HEADER && fitsBelow(rows[bottom])) bottom += 1;
   return { top, main: at, bottom, isAcross };

@@ -18,6 +18,9 @@ export const namesMonth = (cell) =>
     ? /^\d\d?\.(?:19|20)\d\d$/.test(cellText(cell))
     : isDate(cell) || Boolean(looseMonth(cell) ?? rangeIn(cell));
 
+/** A quick test that passes nearly every row of a long table, which then needs no closer look. */
+export const startsAsDate = (cell) => /^\d+[-./]\d+[-./]\d|^\d{4}-(?:0\d|1[0-2])$/.test(cell);
+
 export const isFigure = (cell) => isAmount(cell) && !isBareYear(cell) && !namesMonth(cell);
 
 /** True for a row of words and years, as a header or a title is. */

@@ -1,6 +1,6 @@
 // Makes one label of several: a header of two or three rows, or a row's labels in several columns.
 import { currencyIn } from '../amounts';
-import { cellText } from '../cells';
+import { cellText, isNoBill } from '../cells';
 import { isName } from '../names';
 import { meaningsOf } from '../words';
 import { isBareYear } from './kinds';
@@ -13,7 +13,7 @@ const qualifies = (label) =>
 
 /** `parts` run from the outermost to the innermost. */
 export function joinLabels(parts) {
-  const labels = [...new Set(parts.map(cellText).filter(Boolean))];
+  const labels = [...new Set(parts.map(cellText).filter((part) => !isNoBill(part)))];
   const name = labels.findLast(isName);
   const kept = labels.filter(
     (label, at) => !name || at >= labels.indexOf(name) || qualifies(label),

@@ -11,8 +11,13 @@ import { isKnownBill, readTitle, yearsIn } from './titles';
 const holdsAmounts = (block, column) => mostly(firstValues(block.rows, column), isAmount);
 
 function onlyColumns(block, columns, headerOf = (at) => block.headers[at]) {
+  const only = (values) => columns.map((at) => values[at]);
   const rows = block.rows
-    .map((row) => ({ number: row.number, cells: columns.map((at) => row.cells[at]) }))
+    .map((row) => ({
+      number: row.number,
+      cells: only(row.cells),
+      numbers: row.numbers && only(row.numbers),
+    }))
     .filter(({ cells }) => cells.some(isFilled));
   const headers = columns.map(headerOf);
   return { title: block.title, headers, rows, timeColumn: findTimeColumn(headers, rows) };
@@ -37,6 +42,9 @@ export function splitSideBySide(block) {
   });
 }
 
+const YEAR_IN_HEADER =
+  /\(?(?:19|20)\d\d(?: ?[-–/] ?\d{2,4})?\)?|\byears?\b|\by[ıi]l(?:[ıi]|lar)?(?= |$)/gi;
+
 /** A column for each year, beside months that have none. */
 export function splitYearColumns(block, leaveOut) {
   const { headers, timeColumn, rows } = block;
@@ -54,8 +62,7 @@ export function splitYearColumns(block, leaveOut) {
   for (const at of placesOf(headers, (_, each) => isUndated(each))) {
     leaveOut.column(headers[at], at, 'noYear');
   }
-  const withoutYear = (at) =>
-    tidyName(headers[at].replace(/\(?(?:19|20)\d\d(?: ?[-–/] ?\d{2,4})?\)?(?: y[ıi]l[ıi])?/i, ''));
+  const withoutYear = (at) => tidyName(headers[at].replace(YEAR_IN_HEADER, ''));
   return distinct.map((year) => {
     const columns = placesOf(headers, (_, at) => (yearOf(at) ?? year) === year && !isUndated(at));
     const title = { ...block.title, years: year.split(',').map(Number) };

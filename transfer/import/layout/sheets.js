@@ -2,6 +2,7 @@
 import { Refusal } from '@/core/refusal';
 import { dateReadings, yearOfDay } from '../dates';
 import { looksLikeBill } from './kinds';
+import { isKnownBill } from './titles';
 
 const SAMPLED_ROWS = 60;
 
@@ -16,15 +17,17 @@ function onlyYear({ rows, timeColumn }) {
   return years.size === 1 ? [...years] : undefined;
 }
 
-/** The year, month or bill that a whole sheet is about, or '' if it is about several. */
+/** The year, month and bill that a whole sheet is about, or '' if it has none of them. */
 function subjectOf({ blocks }) {
-  const subjects = blocks.map((block) => {
-    const { title, usesTitle } = block;
-    return [title.years ?? onlyYear(block), title.month, usesTitle ? title.bill : '']
-      .join(' ')
-      .trim();
+  const facts = blocks.map((block) => {
+    const { years, month, bill } = block.title;
+    const ownBill = (block.usesTitle || isKnownBill(bill)) && bill;
+    // A sheet with a name of its own, such as "Cottage", is not placed by its dates alone.
+    return [years ?? (bill ? '' : onlyYear(block)), month, ownBill].map((fact) =>
+      String(fact || ''),
+    );
   });
-  return new Set(subjects).size === 1 ? subjects[0] : '';
+  return facts[0].filter((fact, at) => facts.every((other) => other[at] === fact)).join('');
 }
 
 // A sheet for each year, month or bill is one history. Others may be another home or a summary.

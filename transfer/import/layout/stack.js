@@ -1,13 +1,23 @@
 // Puts blocks one under another, matching their columns by header.
+import { currencyIn } from '../amounts';
 import { isFilled, usualWidth } from '../cells';
 import { checkCellCount, checkColumnCount } from '../file/grid';
-import { wordsOf } from '../words';
+import { isGeneric } from '../names';
+import { meaningsOf, wordsOf } from '../words';
+
+// One year's sheet may say "Cost" where the next says "Amount".
+function keyOf(header) {
+  const says = meaningsOf(header);
+  const isPlainAmount =
+    (says.amount || says.cost) && isGeneric(header) && !says.total && !says.deadline;
+  const name = says.category ? 'category' : isPlainAmount ? 'amount' : wordsOf(header).join(' ');
+  return `${name} ${currencyIn(header)}`;
+}
 
 function keysOf({ headers, timeColumn }) {
   const seen = new Map();
   return headers.map((header, at) => {
-    const name =
-      at === timeColumn ? '?' : wordsOf(header).join(' ') + header.replace(/[^$€£₺]/g, '');
+    const name = at === timeColumn ? '' : keyOf(header);
     seen.set(name, (seen.get(name) ?? 0) + 1);
     return `${name}/${seen.get(name)}`;
   });
@@ -19,7 +29,7 @@ const writtenWidth = ({ headerRows, rows }) =>
     ? Math.max(0, ...headerRows.map(({ cells }) => cells.length)) || usualWidth(rows)
     : Infinity;
 
-/** Each row gets its block's `context`: its `sheet`, its title's `years` and its proper `width`. */
+/** Each row gets its block's `context`: its `sheet`, what its title says, and its proper `width`. */
 export function stack(blocks) {
   const [headers, keys, rows] = [[], [], []];
   const places = blocks.map((block) =>
@@ -35,7 +45,8 @@ export function stack(blocks) {
   blocks.forEach((block, index) => {
     const isInPlace = places[index].every((place, at) => place === at);
     const width = isInPlace ? writtenWidth(block) : headers.length;
-    const context = { sheet: block.sheet, years: block.title.years, width };
+    const { years, month } = block.title;
+    const context = { sheet: block.sheet, years, isOneMonth: Boolean(month), width };
     const move = (values) => {
       const moved = [];
       values.forEach((value, at) => {

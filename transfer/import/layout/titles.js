@@ -1,5 +1,5 @@
 // What a title, a heading or a sheet's name says of the rows under it.
-import { cellText } from '../cells';
+import { cellText, isFilled } from '../cells';
 import { dateReadings, fullYear, monthNamed } from '../dates';
 import { billInTitle } from '../names';
 import { anyOf, meaningsOf, plainText, wordsOf } from '../words';
@@ -34,7 +34,10 @@ export function readTitle(cells) {
   const text = cells.map(cellText).filter(Boolean).join(' ').slice(0, LONGEST_TITLE);
   if (ABOUT_THE_FILE.test(wordsOf(text).join(' '))) return {};
   const month = monthIn(text);
-  const facts = { years: yearsIn(text), month, bill: month ? null : billInTitle(text) };
+  const bill = month ? null : billInTitle(text);
+  // A line of several cells is a detail such as "Name, A. Smith", and no name for the bills.
+  const namesBill = isKnownBill(bill) || cells.filter(isFilled).length === 1;
+  const facts = { years: yearsIn(text), month, bill: namesBill && bill };
   return Object.fromEntries(Object.entries(facts).filter(([, fact]) => fact));
 }
 

@@ -1,6 +1,8 @@
 // What each column's header says, and what its values look like.
-import { cellText, firstValues, mostly } from '../cells';
+import { cellText, firstValues, isFilled, mostly } from '../cells';
 import { meaningsOf } from '../words';
+
+const SAMPLED_ROWS = 60;
 
 /** `says` has the meanings of the header, and `holds(test)` is true if most values pass. */
 export const describeColumns = ({ headers, rows }) =>
@@ -13,6 +15,7 @@ export const describeColumns = ({ headers, rows }) =>
       values,
       sample: cellText(values[0]),
       says,
+      isMostlyFilled: mostly(rows.slice(0, SAMPLED_ROWS), ({ cells }) => isFilled(cells[index])),
       isUnnamed: Object.keys(says).length === 0,
       holds: (test) => mostly(values, test),
     };

@@ -1,89 +1,43 @@
-// A column of figures is a bill unless its header or its values show otherwise.
+// A column of figures is a bill unless it, or the columns beside it, show otherwise.
 import { nameKey } from '@/core/names';
-import { currencyIn, isAmount, roughAmount } from '../amounts';
-import { cellText } from '../cells';
-import { isDate, yearNumber } from '../dates';
+import { isAmount } from '../amounts';
+import { remembering } from '../cells';
 import { defaultNamedBy, isGeneric, nameInHeader } from '../names';
-import { meaningsOf, wordsOf } from '../words';
+import { wordsOf } from '../words';
+import { holdsFigures, moneyRank, ownReason } from './ownReason';
 import { findSums } from './sums';
 
-const LAST_DAY = 31;
+const billNamedBy = (header) =>
+  nameKey(defaultNamedBy(header) ?? wordsOf(nameInHeader(header)).join(' '));
 
-const isMarkedMoney = ({ says, header, holds }) =>
-  Boolean(
-    says.amount ||
-    (says.cost && !says.price) ||
-    currencyIn(header) ||
-    holds((cell) => currencyIn(cellText(cell))),
-  );
+/** The bill that a column is about, whatever aspect of it the column holds. */
+const billOf = ({ header }) =>
+  billNamedBy(header.replace(/[([].*[)\]]|price|fiyat[ıi]?|miktar[ıi]?/gi, ''));
 
-const isDayNumber = (cell) =>
-  /^\d\d?(?:\.0?|st|nd|rd|th)?$/.test(cell) && parseInt(cell, 10) <= LAST_DAY;
-const hasUnit = (cell) =>
-  /^\W*\d/.test(cell) && meaningsOf(String(cell).replace(/[\d.,]+/, ' ')).unit;
-const countsRows = ({ values }) =>
-  values.length > 2 && values.every((cell, at) => Number(cell) === at + 1);
-
-const billOf = ({ header }) => {
-  const outside = header.replace(/[([].*[)\]]|price|fiyat[ıi]?/gi, '');
-  return nameKey(defaultNamedBy(outside) ?? wordsOf(nameInHeader(outside)).join(' '));
-};
-
-// Of "Oil (barrels)" and "Oil (£)", the one that is marked as money is the bill.
-const hasMoneyTwin = (column, figures) =>
-  !isMarkedMoney(column) &&
-  figures.some(
-    (other) =>
-      other !== column &&
-      !other.says.total &&
-      !reasonInHeader(other) &&
-      billOf(other) === billOf(column) &&
-      (isMarkedMoney(other) || (column.says.price && !other.says.price)),
-  );
-
-function reasonInHeader(column) {
-  const { says, holds, values } = column;
-  // Under "Amount", a value that is no money is an error to report.
-  const shows = (test) => !says.amount && holds(test);
-  if (says.percent || shows((cell) => /%/.test(cell))) return 'percent';
-  if (says.rate || (says.unit && currencyIn(column.header) && /\//.test(column.header)))
-    return 'rate';
-  if (says.unit || shows(hasUnit) || (says.usage && !isMarkedMoney(column))) return 'unit';
-  if (says.running) return 'running';
-  if (says.derived) return 'derived';
-  if (says.received || says.transfer) return 'income';
-  const isDue = says.day || says.date || says.month || (says.deadline && !says.amount);
-  if (isDue && values.every(isDayNumber)) return 'day';
-  if (says.date || ((says.start || says.end || says.deadline) && holds(isDate))) return 'date';
-  if (says.year && holds(yearNumber)) return 'date';
-  if ((says.id && !isMarkedMoney(column) && !holds(hasCents)) || countsRows(column)) return 'id';
-  return says.tax ? 'part' : null;
-}
-
-const hasCents = (cell) => roughAmount(cell) % 100 !== 0;
-
-// A bill's column is kept even if its figures cannot be read, so that they are reported.
-function holdsFigures({ says, holds, values }) {
-  const hasDigits = (cell) => /\d/.test(cell) && (isAmount(cell) || !isDate(cell));
-  if (
-    holds(
-      (cell) =>
-        isAmount(cell) || hasUnit(cell) || (/^\W*\d[\d.,]*\s?%?$/.test(cell) && !isDate(cell)),
-    )
-  )
-    return true;
-  return Boolean(
-    (says.bill || says.amount) && !says.note && values.some(hasDigits) && !holds(isDate),
-  );
+// Of "Oil (barrels)" and "Oil (£)" in the same rows, the one more surely money is the bill.
+function twinFinder(rows) {
+  const [billIn, rankOf] = [billOf, moneyRank].map(remembering);
+  const nameOf = remembering(({ header }) => billNamedBy(header));
+  const isSameBill = (a, b) => (rankOf(a) > 0 ? nameOf(a) : billIn(a)) === nameOf(b);
+  const shareRows = (a, b) =>
+    rows.some(({ cells }) => isAmount(cells[a.index]) && isAmount(cells[b.index]));
+  return (column, money) =>
+    money.some(
+      (other) =>
+        rankOf(other) > rankOf(column) &&
+        !other.says.total &&
+        isSameBill(column, other) &&
+        shareRows(column, other),
+    );
 }
 
 // "Gas total" is the bill, unless other columns are its parts.
 function isTotal(column, money) {
   if (!column.says.total) return false;
   const bill = defaultNamedBy(column.header);
-  const isPart = (other) => other !== column && (!bill || billOf(other) === nameKey(bill));
+  const isPart = (other) => !other.says.total && (!bill || billOf(other) === nameKey(bill));
   return (
-    money.some((other) => isPart(other) && !other.says.total) ||
+    money.some(isPart) ||
     (isGeneric(column.header) && money.some((other) => !isGeneric(other.header)))
   );
 }
@@ -101,10 +55,11 @@ export function judgeFigures(columns, rows) {
     }
   }
 
-  leaveOut(reasonInHeader);
+  const hasTwin = twinFinder(rows);
+  leaveOut(ownReason);
   leaveOut((column, money) => !column.header && money.some(({ header }) => header) && 'noHeader');
-  leaveOut((column, money) => hasMoneyTwin(column, money) && (column.says.price ? 'rate' : 'unit'));
   leaveOut((column, money) => isTotal(column, money) && 'total');
+  leaveOut((column, money) => hasTwin(column, money) && 'twin');
   const totals = figures.filter((column) => reasons.get(column) === 'total');
   for (const [column, reason] of findSums(remaining(), totals, rows)) reasons.set(column, reason);
   return { money: remaining(), reasons };

@@ -68,9 +68,12 @@ const holdsWords = ({ holds }) => holds((cell) => !isAmount(cell) && !isDated(ce
 const isBillName = (cell) => wordsOf(cell).length <= 3 && meaningsOf(cell).bill;
 const isDirection = (cell) => wordsOf(cell).length <= 2 && directionOf(cell);
 
+// "Credit" or "Transfer" under "Paid via" is how a bill was paid, and no income.
+const OTHER_THAN_DIRECTION = ['category', 'note', 'payee', 'description', 'method', 'deadline'];
+
 export const suggestDirection = (columns) =>
   pick(
-    columns.filter(({ says }) => !(says.category || says.note || says.payee || says.description)),
+    columns.filter(({ says }) => !OTHER_THAN_DIRECTION.some((meaning) => says[meaning])),
     ({ holds }) => holds(isDirection),
     ({ says, values, holds }) =>
       says.direction &&
@@ -88,19 +91,26 @@ export const suggestCurrency = (columns) =>
     ({ says, holds }) => !says.category && !says.note && holds(isCurrency),
   );
 
+// Beside a balance, "Type" is the bank's own kind of transaction.
+const namesKind = (says, columns) =>
+  says.kind &&
+  !says.deadline &&
+  !says.id &&
+  !(says.direction && columns.some((each) => each.says.running));
+
 /** A column that is headed as the category, or whose values are bills' names. */
 export const suggestCategory = (columns) =>
   pick(
     columns,
     ({ says, values }) => says.category && values.length > 0,
     (column) => holdsWords(column) && column.holds(isBillName) && !column.says.note,
-    (column) => holdsWords(column) && column.says.kind && !column.says.deadline && !column.says.id,
+    (column) => holdsWords(column) && namesKind(column.says, columns),
   );
 
 /** Where nothing else names the bills, whoever was paid does. */
 export const suggestPayee = (columns) =>
   pick(
-    columns.filter(holdsWords),
+    columns.filter((column) => holdsWords(column) && column.isMostlyFilled),
     ({ says }) => says.payee && !says.id,
     ({ says }) => says.description,
     ({ header }) => header === '',

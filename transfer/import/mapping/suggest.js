@@ -45,7 +45,12 @@ function suggestAmount({ money, reasons }, columns) {
 
 function suggestSources({ money, reasons }, columns, hasCategory) {
   const named = money.filter(({ header }) => !isGeneric(header));
-  if (!hasCategory && named.length > 0) return named;
+  // Beside a plain "Amount", an unfamiliar column such as "Late fee" is a detail of it.
+  const hasAmount = money.some(
+    ({ says, header }) => isGeneric(header) && (says.amount || says.cost),
+  );
+  const isDetail = hasAmount && !named.some(({ says }) => says.bill);
+  if (!hasCategory && named.length > 0 && !isDetail) return named;
   if (!hasCategory && money.every(({ header }) => header === '')) return money;
   return [suggestAmount({ money, reasons }, columns)].filter(Boolean);
 }
@@ -75,7 +80,9 @@ export function suggestMapping({ columns, rows }, given = {}) {
   const named = figures.money.filter(({ header }) => !isGeneric(header));
   const hasAmount = named.length < figures.money.length || named.some(({ says }) => says.spent);
   const isColumnPerBill = named.some(({ says }) => says.bill) || (named.length > 1 && !hasAmount);
-  const category = suggestCategory(unused()) ?? suggestPayee(unused());
+  const mayHavePayees = hasAmount || named.every(({ says }) => says.amount || says.cost);
+  const category =
+    suggestCategory(unused()) ?? (mayHavePayees ? suggestPayee(unused()) : undefined);
   if (category?.says.category || !isColumnPerBill) fill({ category });
 
   if (!given.amounts) {

@@ -5,6 +5,7 @@ import { isTotalLabel } from '../words';
 import { defaultNamedBy } from '../names';
 
 const SAMPLED_ROWS = 40;
+const SURE_PARTS = 4;
 const LEAST_AGREEING = 0.75;
 // Each part may have been rounded on its own.
 const TOLERANCE_MINOR = 2;
@@ -14,14 +15,14 @@ export const isClose = (a, b) => Math.abs(a - b) <= TOLERANCE_MINOR;
 const mostlyTrue = (checks, fewest) =>
   checks.length >= fewest && checks.filter(Boolean).length >= LEAST_AGREEING * checks.length;
 
-// Two bills of 10 beside one of 20 are no sum, so a sum must vary.
+// Two bills of 10 beside one of 20 are no sum, so a sum must vary or have more parts.
 function isSumOf(whole, parts) {
   const rows = whole.flatMap((amount, at) => {
     const own = parts.map((part) => part[at]).filter(Boolean);
     return amount && own.length > 0 ? { amount, own } : [];
   });
   return (
-    new Set(rows.map(({ amount }) => amount)).size > 1 &&
+    (new Set(rows.map(({ amount }) => amount)).size > 1 || parts.length >= SURE_PARTS) &&
     rows.some(({ own }) => own.length > 1) &&
     mostlyTrue(
       rows.map(({ amount, own }) => isClose(amount, sum(own))),

@@ -5,6 +5,8 @@ import { question } from '../questions';
 
 const SIDES = ['dot', 'comma'];
 const CLEAR_MAJORITY = 5;
+// One 1.250 among amounts near 1,000 is hardly 1.25, whatever marks they have.
+const LIKE_RATIO = 3;
 
 const otherThan = (side) => (side === 'dot' ? 'comma' : 'dot');
 
@@ -21,13 +23,13 @@ function evidenceIn(readings) {
 }
 
 // The doubtful amounts are like the others when the ratio of their medians is nearer to 1.
-function fitsBetter({ readings, doubtful }, side) {
+function fitsBetter({ readings, doubtful }, side, mostRatio = Infinity) {
   const isDoubtful = new Set(doubtful);
   const sure = readings.filter((each, at) => each && !isDoubtful.has(at));
   const usual = lowerMedian(sure.map(({ dot, comma }) => Math.abs(dot ?? comma)).filter(Boolean));
   const distance = (each) =>
     Math.abs(Math.log(lowerMedian(doubtful.map((at) => Math.abs(readings[at][each]))) / usual));
-  return distance(side) < distance(otherThan(side));
+  return distance(side) < Math.min(distance(otherThan(side)), Math.log(mostRatio));
 }
 
 const groupsThousands = ({ readings, doubtful }, side) =>
@@ -43,8 +45,12 @@ function provenSide(evidence, all) {
     return proven.length === 1 && groupsThousands(evidence, proven[0]) ? proven[0] : null;
   }
   if (proofs < CLEAR_MAJORITY * evidence[otherThan(side)]) return null;
-  const isOutnumbered = doubts > 1 && (proofs === 1 || !groupsThousands(evidence, side));
-  return isOutnumbered && fitsBetter(evidence, otherThan(side)) ? null : side;
+  const hasThreeDecimals = !groupsThousands(evidence, side);
+  const isInDoubt =
+    doubts > 1
+      ? (proofs === 1 || hasThreeDecimals) && fitsBetter(evidence, otherThan(side))
+      : hasThreeDecimals && fitsBetter(evidence, otherThan(side), LIKE_RATIO);
+  return isInDoubt ? null : side;
 }
 
 /**

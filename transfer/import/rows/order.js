@@ -14,7 +14,8 @@ const periodsIn = (dates, order) =>
 
 function fitsBetter(dates, order, than) {
   const [own, other] = [order, than].map((each) => periodsIn(dates, each));
-  const links = (periods) => periods.filter((each) => periods.includes(addMonths(each, 1))).length;
+  const links = (periods) =>
+    periods.filter((each, at) => periods[at + 1] === addMonths(each, 1)).length;
   return links(own) > links(other) || (other.length === 1 && own.length > 2);
 }
 
@@ -32,21 +33,23 @@ function dayOrMonthFirst(dates) {
   return isOddCell && fitsBetter(doubtful, other, order) ? null : order;
 }
 
-// Few people write 26/08/14 for 2026, so that is suspected only where it fits better.
+function fitOf(dates, order, currentPeriod) {
+  const periods = periodsIn(dates, order).filter((period) => period <= currentPeriod);
+  const isPast = ({ days }) => days[order] && periodOfDay(days[order]) <= currentPeriod;
+  const [months, latest] = [periods.length, periods.at(-1)];
+  const density = months && months / (monthsBetween(periods[0], latest) + 1);
+  return { count: dates.filter(isPast).length, months, latest, density };
+}
+
+// Few people write 26/08/14 for 2026, so that is suspected only where it fits better: as a less
+// broken run of months, or a longer one, or a more recent one.
 function judgeYearFirst(dates, order, currentPeriod) {
-  const [last, first] = [order, YMD].map((each) => {
-    const periods = periodsIn(dates, each).filter((period) => period <= currentPeriod);
-    const count = dates.filter(({ days }) => periods.includes(periodOfDay(days[each]))).length;
-    return {
-      count,
-      latest: periods.at(-1),
-      span: count && monthsBetween(periods[0], periods.at(-1)),
-    };
-  });
+  const [last, first] = [order, YMD].map((each) => fitOf(dates, each, currentPeriod));
   if (first.count === 0 || first.count < last.count - 1) return 'no';
   if (first.count > last.count + 1 || last.count === 0) return 'yes';
-  const isNearer = first.span === last.span ? first.latest > last.latest : first.span < last.span;
-  return isNearer && (first.count > 1 || first.span === last.span) ? 'maybe' : 'no';
+  if (first.months < last.months) return 'no';
+  const measure = ['density', 'months', 'latest'].find((name) => first[name] !== last[name]);
+  return first[measure] > last[measure] ? 'maybe' : 'no';
 }
 
 function orderOf(dates, currentPeriod, ask) {
@@ -54,7 +57,13 @@ function orderOf(dates, currentPeriod, ask) {
   const order = dayOrMonthFirst(slashed.length > 0 ? slashed : dates);
   const isDoubtful = ({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY];
   const hasShortYears = dates.some(({ days }) => days[YMD]);
-  const yearFirst = hasShortYears ? judgeYearFirst(dates, order ?? DMY, currentPeriod) : 'no';
+  const yearFirst = hasShortYears
+    ? judgeYearFirst(
+        dates.filter(({ isEnd }) => !isEnd),
+        order ?? DMY,
+        currentPeriod,
+      )
+    : 'no';
   if (yearFirst === 'yes') return YMD;
   if (order !== null && yearFirst === 'no') return order;
 
@@ -63,14 +72,18 @@ function orderOf(dates, currentPeriod, ask) {
   throw ask(answers, (slashed.find(isDoubtful) ?? dates.find(isDoubtful) ?? dates[0]).cell);
 }
 
-/** A map from each distinct one of `cells` to its day, or to null. `rowOf` finds a cell's row. */
-export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf }) {
+/**
+ * A map from each distinct one of `cells` to its day, or to null. `rowOf` finds a cell's row.
+ * Of billing periods, only the `starts` make a run of months.
+ */
+export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf, starts }) {
   const daysByCell = new Map();
   const open = [];
   for (const cell of new Set(cells)) {
     const days = dateReadings(cell, date1904);
     daysByCell.set(cell, days[DMY]);
-    if (days[DMY] !== days[MDY] || days[DMY] !== days[YMD]) open.push({ cell, days });
+    if (days[DMY] !== days[MDY] || days[DMY] !== days[YMD])
+      open.push({ cell, days, isEnd: starts?.has(cell) === false });
   }
   if (open.length === 0) return daysByCell;
 

@@ -77,7 +77,11 @@ function fromRanges(rows, mapping, job) {
     return isChosen(mapping.end) ? [start, end] : (rangeIn(start) ?? [start, start]);
   });
   const rowOf = (cell) => rows[written.findIndex((range) => range.includes(cell))];
-  const days = readDays(written.flat(), { ...job, rowOf });
+  const days = readDays(written.flat(), {
+    ...job,
+    rowOf,
+    starts: new Set(written.map(([start]) => start)),
+  });
   return periodsOfRanges(
     written.map((range) => range.map((cell) => days.get(cell))),
     rows.map(({ cells }) => cells[mapping.category]),

@@ -1,8 +1,10 @@
 // Sets apart the rows that are no bills and no errors: totals, remarks, income and transfers.
+import { sum } from '@/core/exact';
 import { isAmount, roughAmount } from '../amounts';
-import { excerpt, isChosen, isFilled, remembering } from '../cells';
+import { excerpt, isChosen, isFilled, isNoBill, remembering } from '../cells';
 import { monthNamed } from '../dates';
-import { namesMonth } from '../layout/kinds';
+import { namesMonth, startsAsDate } from '../layout/kinds';
+import { isClose } from '../mapping/sums';
 import { directionOf, isTotalLabel } from '../words';
 import { isOwnExport } from './fields';
 
@@ -17,6 +19,22 @@ export const leftOutRow = ({ number, context }, reason, cell) => ({
 
 const hasValue = (cell) => isFilled(cell) && roughAmount(cell) !== 0;
 
+function isRemark(cells, when) {
+  const filled = cells.filter((cell) => !isNoBill(cell));
+  if (filled.length !== 1) return filled.length === 0;
+  return !isAmount(filled[0]) && !namesMonth(filled[0]) && !/^\d[\d./-]*$/.test(when);
+}
+
+/** True for a row of nothing but figures that are the sums of the rows `above`. */
+function sumsUp(cells, above, sources) {
+  const amountsIn = (row) => sum(sources.map(({ column }) => roughAmount(row[column]) ?? 0));
+  return (
+    above.length > 1 &&
+    cells.every((cell) => isNoBill(cell) || isAmount(cell)) &&
+    isClose(amountsIn(cells), sum(above.map((row) => amountsIn(row.cells))))
+  );
+}
+
 /** Returns the `rows` that may be bills, the sheet's own `totals`, and all that are `leftOut`. */
 export function siftRows(table, mapping, sources) {
   const timeColumn = mapping.date ?? mapping.month;
@@ -24,18 +42,23 @@ export function siftRows(table, mapping, sources) {
   const direction = remembering(directionOf);
   const labelColumn = isOwnExport(table) ? null : mapping.category;
   const [hasDirection, hasMoneyIn] = [mapping.direction, mapping.moneyIn].map(isChosen);
+  const [rows, totals, leftOut] = [[], [], []];
+  let partStart = 0;
+
+  function reasonWithoutDate(cells, when) {
+    const total = (isFilled(when) ? [when] : cells).find(isTotal);
+    if (total) return ['total', total];
+    if (isRemark(cells, when)) return ['remark', cells.find(isFilled)];
+    if (isFilled(when)) return null;
+    const above = rows.slice(partStart);
+    partStart = rows.length + 1;
+    return sumsUp(cells, above, sources) ? ['total', cells.find(isFilled)] : null;
+  }
 
   function reasonFor(cells) {
-    const when = cells[timeColumn];
     if (labelColumn !== null && isTotal(cells[labelColumn])) return ['total', cells[labelColumn]];
-    // Nearly every row starts its date with a digit, and then needs no closer look.
-    if (!(when?.length > 5 && when[0] <= '9' && when[0] >= '0' && when[when.length - 1] <= '9')) {
-      const total = (isFilled(when) ? [when] : cells).find(isTotal);
-      if (total) return ['total', total];
-      const filled = cells.filter(isFilled);
-      const isRemark = filled.length === 1 && !isAmount(filled[0]) && !namesMonth(filled[0]);
-      if (isRemark && !/^\d[\d./-]*$/.test(when)) return ['remark', filled[0]];
-    }
+    const reason = !startsAsDate(cells[timeColumn]) && reasonWithoutDate(cells, cells[timeColumn]);
+    if (reason) return reason;
     const type = hasDirection ? direction(cells[mapping.direction]) : null;
     if (type === 'income' || type === 'transfer') return [type, cells[mapping.direction]];
     if (hasMoneyIn && hasValue(cells[mapping.moneyIn]) && !hasValue(cells[sources[0].column])) {
@@ -44,13 +67,22 @@ export function siftRows(table, mapping, sources) {
     return null;
   }
 
-  const [rows, totals, leftOut] = [[], [], []];
+  // With a column per year, one row of the sheet comes by once for each year.
+  const listed = new Set();
   for (let at = 0; at < table.rows.length; at += 1) {
     const row = table.rows[at];
     const reason = reasonFor(row.cells);
-    if (reason === null) rows.push(row);
-    else leftOut.push(leftOutRow(row, ...reason));
-    if (reason?.[0] === 'total') totals.push({ row, label: reason[1] });
+    if (reason === null) {
+      rows.push(row);
+      continue;
+    }
+    const place = `${row.number} ${row.context.sheet}`;
+    if (!listed.has(place)) leftOut.push(leftOutRow(row, ...reason));
+    listed.add(place);
+    if (reason[0] === 'total') {
+      totals.push({ row, label: reason[1] });
+      partStart = rows.length;
+    }
   }
   return { rows, totals, leftOut };
 }

@@ -62,6 +62,10 @@ function shortYearsFit(entries, currentYear) {
   return isUnbroken && (years.length > 1 || years[0] >= currentYear - RECENT_YEARS);
 }
 
+// Tables of one month each run on as one, unless their titles give them different years.
+const isSameTable = ({ context: a }, { context: b }) =>
+  a === b || (a.isOneMonth && b.isOneMonth && String(a.years) === String(b.years));
+
 /** A period for each entry. `firstYear` is the user's answer for the first row that has none. */
 export function placeMonths(entries, { firstYear, currentPeriod }) {
   const currentYear = yearOf(currentPeriod);
@@ -70,8 +74,10 @@ export function placeMonths(entries, { firstYear, currentPeriod }) {
     return entries.map(({ shortYear, month }) => toPeriod(shortYear, month));
   }
 
-  const titleOf = ({ row }) => String(row.context.years);
-  const runs = splitWhere(entries, (entry, last) => entry.year || titleOf(entry) !== titleOf(last));
+  const runs = splitWhere(
+    entries,
+    (entry, last) => entry.year || !isSameTable(entry.row, last.row),
+  );
   let answered;
   function askedYear({ row, cell }) {
     if (!firstYear) throw question('firstYear', recentYears(currentPeriod), { row, cell });
