@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { previewAnswers } from '@/core/forecast/effects';
+import { previewAnswers, weightiestFirst } from '@/core/forecast/effects';
 import { applyAnswers, undoAnswers } from '@/storage/settings';
 import { useAction } from './useAction';
 import { useOfferUndo } from './useOfferUndo';
@@ -17,7 +17,7 @@ export function useCheck(onApplied) {
   const [chosen, setChosen] = useState({});
 
   const { steps, total } = useMemo(() => {
-    const answers = forecast.questions.map((suggestion) => ({
+    const answers = weightiestFirst(forecast.questions).map((suggestion) => ({
       suggestion,
       answer: chosen[suggestion.id] ?? suggestion.answer,
     }));

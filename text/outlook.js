@@ -78,8 +78,20 @@ export function briefLines(forecast, text) {
   return [
     ...baselineLines(forecast, text),
     {
-      label: text.t('detail.confidenceInputs', { count: months.length }),
-      value: `${text.amount(meanMinor)} ± ${text.amount(spreadMinor)}`,
+      text: text.t('detail.confidenceInputs', {
+        count: months.length,
+        mean: text.amount(meanMinor),
+        spread: text.amount(spreadMinor),
+      }),
     },
   ];
+}
+
+const MOST_NAMED = 3;
+
+/** The first few names, and how many more there are. */
+export function fewNames(names, text) {
+  const count = names.length - MOST_NAMED;
+  const more = count > 0 ? [text.t('forecast.more', { count })] : [];
+  return text.list([...names.slice(0, MOST_NAMED), ...more]);
 }

@@ -2,8 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card, Pill } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { CategoryIcon } from '@/components/CategoryIcon';
+import { Icon } from '@/components/Icon';
 import { Sparkline } from '@/components/Sparkline';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -12,12 +13,15 @@ import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { themedStyles, useTheme } from '@/context/theme';
 import { recentAmounts } from '@/core/forecast/cards';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { caveatTexts } from '@/text/explanation';
 import { changeFigures } from '@/text/outlook';
 import { confidenceText } from '@/text/trust';
 import { OverrunBadges } from '../budgets/Overruns';
 import { Change } from './Change';
 import { RhythmLine } from './RhythmLine';
+
+const BILLS_DRAWN = { narrow: 6, wide: 11 };
 
 const Fact = (props) => <Text variant="caption" tone="muted" style={layout.shrink} {...props} />;
 
@@ -44,7 +48,7 @@ function CategoryCard({ category, outlook, budget }) {
   const { navigate } = useNavigation();
   const text = useText();
   const { forecast, isDue, accuracy, schedule } = outlook;
-  const caveats = caveatTexts(outlook, text, 'short');
+  const barCount = useIsNarrow() ? BILLS_DRAWN.narrow : BILLS_DRAWN.wide;
 
   return (
     <Card ground={tintOf(category.color)} style={styles.card} testID="forecast-card">
@@ -67,12 +71,14 @@ function CategoryCard({ category, outlook, budget }) {
             </View>
             <View style={styles.middle}>
               <Standing outlook={outlook} />
-              <Sparkline
-                amounts={recentAmounts(category)}
-                next={forecast?.forecastMinor}
-                color={category.color}
-                height={20}
-              />
+              <View>
+                <Sparkline
+                  amounts={recentAmounts(category, barCount)}
+                  next={forecast?.forecastMinor}
+                  color={category.color}
+                  height={20}
+                />
+              </View>
             </View>
           </View>
         </View>
@@ -86,11 +92,14 @@ function CategoryCard({ category, outlook, budget }) {
             {text.t(accuracy ? 'forecast.accuracy' : 'forecast.noAccuracy', { ...accuracy })}
           </Fact>
         </View>
-        {(caveats.length > 0 || budget?.overruns.length > 0) && (
+        {caveatTexts(outlook, text, 'short').map((caveat) => (
+          <View key={caveat} style={styles.caveat}>
+            <Icon name="alert-circle" size={14} tone="caution" />
+            <Fact tone="caution">{caveat}</Fact>
+          </View>
+        ))}
+        {budget?.overruns.length > 0 && (
           <View style={layout.wrap}>
-            {caveats.map((caveat) => (
-              <Pill key={caveat} icon="alert-circle" tone="caution" label={caveat} />
-            ))}
             <OverrunBadges budget={budget} />
           </View>
         )}
@@ -118,6 +127,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  caveat: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   amount: { marginLeft: 'auto', fontSize: 18 },
   rhythm: { marginHorizontal: space.md, borderTopWidth: 1, borderColor: colors.track },
 }));

@@ -1,7 +1,7 @@
 // The Forecast tab: next month's total, a card for each bill that is due, and the rest in a fold.
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/Button';
+import { ADD_BUTTON_CLEARANCE, AddButton, IconButton } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { cardOrder } from '@/core/forecast/cards';
 import { useBudgets } from '@/hooks/useBudgets';
+import { fewNames } from '@/text/outlook';
 import { NoBillsYet } from '../NoBillsYet';
 import { ProBadge } from '../pro/proOnly';
 import { ForecastCard } from './ForecastCard';
@@ -16,20 +17,18 @@ import { Overview } from './Overview';
 
 // A tall phone shows about this many; the rest are drawn as they scroll near.
 const CARDS_DRAWN_AT_ONCE = 9;
-const NAMES_ON_FOLD = 3;
 const FOLD = 'fold';
 
 function RestingFold({ resting, period, isOpen, onToggle }) {
   const text = useText();
-  const names = resting.slice(0, NAMES_ON_FOLD).map(({ category }) => text.name(category));
-  const count = resting.length - names.length;
+  const names = resting.map(({ category }) => text.name(category));
   return (
     <ListRow
       repeats
       icon="moon-outline"
       iconColor="muted"
       label={text.t('forecast.notDue', { month: text.periodMonth(period) })}
-      detail={text.list(count > 0 ? [...names, text.t('forecast.more', { count })] : names)}
+      detail={fewNames(names, text)}
       end={isOpen ? 'chevron-up' : 'chevron-down'}
       aria-expanded={isOpen}
       onPress={onToggle}
@@ -54,6 +53,7 @@ export function ForecastScreen({ navigation }) {
     );
   }
 
+  const showYear = () => navigation.navigate('YearAhead');
   const renderItem = ({ item }) => (
     <View style={styles.gap}>
       {item === FOLD ? (
@@ -72,6 +72,9 @@ export function ForecastScreen({ navigation }) {
     <Screen
       tab
       scrolls={false}
+      action={
+        <IconButton icon="calendar-outline" label={t('projection.title')} onPress={showYear} />
+      }
       floating={
         <AddButton label={t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />
       }
@@ -91,7 +94,7 @@ export function ForecastScreen({ navigation }) {
             label={t('projection.title')}
             detail={t('projection.pitch')}
             badge={<ProBadge />}
-            onPress={() => navigation.navigate('YearAhead')}
+            onPress={showYear}
             testID="year-ahead"
           />
         }

@@ -4,9 +4,11 @@ import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Pill, SummaryCard } from '@/components/Card';
 import { ShareBar } from '@/components/ShareBar';
+import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useWhileInView } from '@/hooks/useWhileInView';
 import { confidenceText } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
@@ -17,6 +19,8 @@ const SHARES_READ_OUT = 5;
 
 function Total({ total, due }) {
   const text = useText();
+  const { futureBill } = useHousehold();
+  const isBesideCaption = !useIsNarrow() && !futureBill;
   const shares = due.map(({ category, outlook }) => ({
     key: category.id,
     color: category.color,
@@ -31,15 +35,18 @@ function Total({ total, due }) {
       : text.t('forecast.confidence', { value: confidenceText(total.confidence, text) });
   return (
     <SummaryCard
-      caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
+      caption={text.t('forecast.totalFor', {
+        period: (futureBill ? text.period : text.periodMonth)(total.period),
+      })}
       figure={text.money(total.forecastMinor)}
-      badge={<Pill label={standing} />}
+      badge={isBesideCaption && <Pill label={standing} />}
       testID="forecast-total"
     >
       <ShareBar
         shares={shares}
         label={shares.slice(0, SHARES_READ_OUT).map(shareText).join(', ')}
       />
+      {!isBesideCaption && <Text variant="caption">{standing}</Text>}
     </SummaryCard>
   );
 }

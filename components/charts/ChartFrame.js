@@ -9,7 +9,7 @@ const HEIGHT = 190;
 const chartTheme = (colors) => ({
   background: 'transparent',
   plotBackground: 'transparent',
-  grid: colors.line,
+  grid: colors.track,
   text: colors.text,
   mutedText: colors.muted,
   typography: { fontFamily: fonts.regular, axisLabelSize: 11 },

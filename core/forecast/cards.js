@@ -1,8 +1,6 @@
 // The order of the Forecast tab's cards, and the months in a card's small chart.
 import { amountsOf, regularHistory } from './history';
 
-const SMALL_CHART_BILLS = 11;
-
 const amountOf = ({ outlook }) => outlook.forecast?.forecastMinor ?? 0;
 
 /** `due` is largest first. `resting` is soonest first, and ends with those that have no forecast. */
@@ -19,5 +17,4 @@ export function cardOrder(entries) {
 }
 
 /** The last billed months without their one-offs, which would flatten the rest. */
-export const recentAmounts = (category) =>
-  amountsOf(regularHistory(category).slice(-SMALL_CHART_BILLS));
+export const recentAmounts = (category, count) => amountsOf(regularHistory(category).slice(-count));

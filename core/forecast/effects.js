@@ -1,19 +1,20 @@
 // What a change of settings would do to the forecast, before it is made.
 import { rememberedPer } from '../remember';
+import { SUGGESTION_KINDS } from './answers';
 import { forecastHousehold } from './household';
 import { outlookFor } from './outlook';
 import { scheduleOf } from './schedule';
 import { withAnswers } from './suggestions';
 
-// A later month is worth naming beside the target when it moves this many times as much.
-const OUTWEIGHS = 2;
+// A later month is worth naming when it moves this many times as much as the first.
+const OUTWEIGHS = 4;
 
 function yearOf(category, calendar) {
   const { projection } = outlookFor(category, scheduleOf(category, calendar), calendar);
   return new Map(projection.map(({ period, forecastMinor }) => [period, forecastMinor]));
 }
 
-const sizeOf = (move) => (move ? Math.abs(move.toMinor - move.fromMinor) : 0);
+const sizeOf = (move) => Math.abs(move.toMinor - move.fromMinor);
 
 /**
  * The months that best show how two versions of a category differ: the first that moves, and one
@@ -36,6 +37,10 @@ export function effectsBetween(before, after, calendar) {
   if (sizeOf(largest) <= OUTWEIGHS * sizeOf(first)) return [first];
   return first.period === calendar.target ? [first, largest] : [largest];
 }
+
+/** The kinds that move a forecast most come first. A category's own keep the order they rest on. */
+export const weightiestFirst = (questions) =>
+  SUGGESTION_KINDS.flatMap((kind) => questions.filter((question) => question.kind === kind));
 
 // Remembered, so that changing one answer works out only that category again.
 const answered = rememberedPer(

@@ -74,6 +74,7 @@ export function yearAhead(homeEntries, calendar) {
       .map(({ category, outlook }) => ({
         category,
         forecastMinor: sumOfForecasts(outlook.projection),
+        caveats: outlook.caveats,
       }))
       .sort(largestFirst),
     comparison: comparisonOf(entries, calendar.currentPeriod),

@@ -7,7 +7,7 @@ export const forecast = {
   up: '{{month}} ayına göre {{percent}} artış',
   down: '{{month}} ayına göre {{percent}} düşüş',
   flat: '{{month}} ayına göre sabit, {{percent}}',
-  notDue: '{{month}} ayında beklenmeyenler',
+  notDue: '{{month}} ayında gelmeyecekler',
   more: '{{count}} kalem daha',
   nextDue: 'Sıradaki fatura: {{period}}',
   lastBill: 'Son fatura: {{period}}',
@@ -16,15 +16,15 @@ export const forecast = {
   applied: '{{rhythm}} (faturalarınıza göre)',
   change: 'Değiştir',
   futureBill:
-    'Bir {{name}} faturası {{period}} tarihli olduğu için bütün tahmin ileri kaydı. Cihazın tarihi yanlış idiyse faturanın ayını düzeltin.',
+    'Bir {{name}} faturası {{period}} tarihli olduğu için bütün tahmin ileri kaydı. Yanlış tarihle kaydedildiyse ayını düzeltin.',
   empty: 'Tahmin görmek için fatura ekleyin veya içe aktarın',
   emptyHint: 'Başlamak için tek fatura yeter. Bir yıllık faturayla tahmin mevsimleri de izler.',
 };
 
 export const check = {
   title: 'Fatura kontrolü',
-  line_one: 'Faturalarınızı kontrol edin: 1 soru',
-  line_other: 'Faturalarınızı kontrol edin: {{count}} soru',
+  line_one: 'Fatura kontrolü: 1 soru',
+  line_other: 'Fatura kontrolü: {{count}} soru',
   intro: 'En olası yanıtlar işaretli. Yanlış olanı değiştirip uygulayın.',
   noEffect: 'Tahmin değişmiyor',
   totalMoves: '{{month}} toplamı: {{from}} → {{to}}',
@@ -72,8 +72,9 @@ export const detail = {
   latestBaseline: 'Baz: son fatura (uyarlanan)',
   levelBaseline: 'Baz: ortalama ay (uyarlanan)',
   seasonShare: 'Mevsim payı',
-  confidenceInputs_one: 'Güven: 1 ay',
-  confidenceInputs_other: 'Güven: {{count}} ay',
+  confidenceInputs_one: 'Güven tek aya dayanıyor: tutar {{mean}}, standart sapma {{spread}}.',
+  confidenceInputs_other:
+    'Güven {{count}} aya dayanıyor: ortalama {{mean}}, standart sapma {{spread}}.',
   how: 'Nasıl hesaplandı?',
   trust: 'Ne kadar güvenilir?',
   locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',
@@ -102,6 +103,10 @@ export const projection = {
   noComparison: 'Son 12 ayda karşılaştırılacak fatura yok',
   chart:
     'Önümüzdeki 12 ayın kategorilere göre çubuk grafiği. Aynı tutarlar aşağıda da listeleniyor.',
+  caveats: {
+    noWinter: '{{names}} için henüz kış faturası yok; soğuk aylar çok daha pahalı olabilir.',
+    oldBills: '{{names}} için yakın tarihli fatura yok; fiyatlar değişmiş olabilir.',
+  },
   rest: 'Kalanlar',
   tapHint: 'Faturalar için aşağıdan bir ay seçin.',
   scope: 'Hesaba katılan evler',

@@ -1,5 +1,5 @@
 // "Check your bills": every open suggestion with its answer filled in, and one Apply.
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { Announced } from '@/components/Announced';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,6 +9,7 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { themedStyles } from '@/context/theme';
 import { useCheck } from '@/hooks/useCheck';
 import { Question } from './Question';
 
@@ -29,6 +30,7 @@ function TotalEffect({ from, to }) {
 }
 
 export function CheckScreen({ navigation }) {
+  const styles = useStyles();
   const { t } = useText();
   const { forecast } = useHousehold();
   const showForecast = () =>
@@ -70,6 +72,7 @@ export function CheckScreen({ navigation }) {
         )}
         windowSize={5}
         initialNumToRender={QUESTIONS_DRAWN_AT_ONCE}
+        style={styles.frame}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Hint style={styles.intro}>{t('check.intro')}</Hint>}
       />
@@ -77,7 +80,8 @@ export function CheckScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  frame: { borderBottomWidth: 1, borderColor: colors.line },
   list: { paddingHorizontal: space.lg },
   intro: { marginBottom: space.md },
-});
+}));

@@ -6,12 +6,16 @@ import { SummaryCard } from '@/components/Card';
 import { StackedMonths } from '@/components/charts/StackedMonths';
 import { EmptyState } from '@/components/EmptyState';
 import { choiceChips } from '@/components/fields/ChoiceField';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useWhileInView } from '@/hooks/useWhileInView';
 import { useYearAhead } from '@/hooks/useYearAhead';
+import { fewNames } from '@/text/outlook';
+import { CheckLine } from '../LeadLine';
 import { MonthRow } from './MonthRow';
 
 function comparisonText(comparison, text) {
@@ -24,8 +28,27 @@ function comparisonText(comparison, text) {
   });
 }
 
+function Caveats({ shares, nameOf }) {
+  const text = useText();
+  return [...new Set(shares.flatMap(({ caveats }) => caveats))].map((caveat) => {
+    const affected = shares.filter(({ caveats }) => caveats.includes(caveat));
+    const names = fewNames(
+      affected.map(({ category }) => nameOf(category)),
+      text,
+    );
+    return (
+      <Notice
+        key={caveat}
+        kind="caution"
+        message={text.t(`projection.caveats.${caveat}`, { names })}
+      />
+    );
+  });
+}
+
 function Year({ year, nameOf }) {
   const text = useText();
+  const { questions } = useWhileInView(useHousehold().forecast);
   const [tappedPeriod, setTappedPeriod] = useState(null);
   const [opened, setOpened] = useState({});
   const tapped = year.months.find(({ period }) => period === tappedPeriod);
@@ -43,6 +66,8 @@ function Year({ year, nameOf }) {
           <Text variant="small">{comparisonText(year.comparison, text)}</Text>
         </View>
       </SummaryCard>
+      <CheckLine count={questions.length} />
+      <Caveats shares={year.shares} nameOf={nameOf} />
       <StackedMonths
         {...{ year, nameOf, tappedPeriod }}
         onTap={(period) => setTappedPeriod(period === tappedPeriod ? null : period)}
