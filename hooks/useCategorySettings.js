@@ -1,9 +1,7 @@
 // The settings of a category that take effect at a tap.
 import { useDatabase } from '@/context/database';
-import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { withoutPriceChange, withPriceChange } from '@/core/forecast/knowledge';
-import { resuming } from '@/core/forecast/schedule';
 import { choosingHeating, choosingMethod } from '@/core/forecast/suggest/method';
 import { changeCategorySettings } from '@/storage/settings';
 import { useAttempt } from './useAction';
@@ -11,7 +9,6 @@ import { useOfferUndo } from './useOfferUndo';
 
 export function useCategorySettings() {
   const { write } = useDatabase();
-  const { currentPeriod } = useHousehold();
   const { t } = useText();
   const attempt = useAttempt();
   const offerUndo = useOfferUndo();
@@ -21,7 +18,6 @@ export function useCategorySettings() {
   return {
     setMethod: (category, method) => change(category, (stored) => choosingMethod(stored, method)),
     setHeating: (category, heats) => change(category, (stored) => choosingHeating(stored, heats)),
-    resume: (category) => change(category, (stored) => resuming(stored, currentPeriod)),
     async removePriceChange(category, removed) {
       if (!(await change(category, (stored) => withoutPriceChange(stored, removed.period)))) return;
       offerUndo(t('billSettings.priceRemoved'), changeCategorySettings, category.id, (stored) => ({

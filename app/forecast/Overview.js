@@ -2,13 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Pill, SummaryCard } from '@/components/Card';
+import { SummaryCard } from '@/components/Card';
 import { ShareBar } from '@/components/ShareBar';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useWhileInView } from '@/hooks/useWhileInView';
 import { confidenceText } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
@@ -19,8 +18,6 @@ const SHARES_READ_OUT = 5;
 
 function Total({ total, due }) {
   const text = useText();
-  const { futureBill } = useHousehold();
-  const isBesideCaption = !useIsNarrow() && !futureBill;
   const shares = due.map(({ category, outlook }) => ({
     key: category.id,
     color: category.color,
@@ -28,25 +25,32 @@ function Total({ total, due }) {
     amountMinor: outlook.forecast.forecastMinor,
   }));
   const shareText = ({ name, amountMinor }) =>
-    `${name} ${text.percent((100 * amountMinor) / (total.forecastMinor || 1), 0)}`;
+    text.t('forecast.share', {
+      name,
+      percent: text.percent((100 * amountMinor) / (total.forecastMinor || 1), 0),
+    });
   const standing =
     total.confidence === null
       ? text.t('forecast.nothingDue')
       : text.t('forecast.confidence', { value: confidenceText(total.confidence, text) });
   return (
     <SummaryCard
-      caption={text.t('forecast.totalFor', {
-        period: (futureBill ? text.period : text.periodMonth)(total.period),
-      })}
+      caption={text.t('forecast.totalFor', { period: text.period(total.period) })}
       figure={text.money(total.forecastMinor)}
-      badge={isBesideCaption && <Pill label={standing} />}
       testID="forecast-total"
     >
       <ShareBar
         shares={shares}
         label={shares.slice(0, SHARES_READ_OUT).map(shareText).join(', ')}
       />
-      {!isBesideCaption && <Text variant="caption">{standing}</Text>}
+      <View style={layout.ends}>
+        {shares.length > 1 && total.forecastMinor > 0 && (
+          <Text variant="caption" style={layout.shrink}>
+            {shareText(shares[0])}
+          </Text>
+        )}
+        <Text variant="caption">{standing}</Text>
+      </View>
     </SummaryCard>
   );
 }

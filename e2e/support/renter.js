@@ -1,16 +1,16 @@
 // A renter's made-up sheet for 2026 and the January after it, and what February then cost.
 import { periodsFrom } from '@/core/periods';
 
-const monthly = (category, amounts) =>
-  periodsFrom('2026-01', amounts.length).map((period, at) => [period, category, amounts[at]]);
+export const monthlyRows = (category, first, amounts) =>
+  periodsFrom(first, amounts.length).map((period, at) => [period, category, amounts[at]]);
 
 export const RENTER_DAY = '2027-01-20';
 
 export const RENTER_ROWS = [
-  ...monthly('Electricity', [96, 91, 84, 77, 80, 104, 131, 127, 98, 82, 86, 94, 99]),
-  ...monthly('Gas', [128, 117, 88, 52, 31, 24, 22, 22, 26, 47, 83, 119, 133]),
-  ...monthly('Internet', [...Array(7).fill('49.99'), ...Array(6).fill('69.99')]),
-  ...monthly('Phone', Array(13).fill('35')),
+  ...monthlyRows('Electricity', '2026-01', [96, 91, 84, 77, 80, 104, 131, 127, 98, 82, 86, 94, 99]),
+  ...monthlyRows('Gas', '2026-01', [128, 117, 88, 52, 31, 24, 22, 22, 26, 47, 83, 119, 133]),
+  ...monthlyRows('Internet', '2026-01', [...Array(7).fill('49.99'), ...Array(6).fill('69.99')]),
+  ...monthlyRows('Phone', '2026-01', Array(13).fill('35')),
   ['2026-01', 'Water', '158'],
   ['2026-04', 'Water', '163'],
   ['2026-07', 'Water', '900', 'Leak'],

@@ -1,5 +1,6 @@
 export const forecast = {
   totalFor: 'Forecast for {{period}}',
+  share: '{{name}}: {{percent}} of it',
   nothingDue: 'Nothing is due',
   confidence: 'Confidence {{value}}',
   accuracy: 'Accuracy {{score}}',

@@ -1,5 +1,6 @@
 export const forecast = {
   totalFor: '{{period}} tahmini',
+  share: '{{name}} payı: {{percent}}',
   nothingDue: 'Beklenen fatura yok',
   confidence: 'Güven {{value}}',
   accuracy: 'İsabet {{score}}',
