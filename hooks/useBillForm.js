@@ -9,7 +9,7 @@ import { nextPlace, placeAfter } from '@/core/month/nextBill';
 import { isToCome } from '@/core/month/overview';
 import { holderOfName, nameFault } from '@/core/names';
 import { ALL_MONTHS } from '@/core/periods';
-import { priceQuestionText } from '@/text/month';
+import { questionText } from '@/text/month';
 import { useBillSaving } from './useBillSaving';
 import { useDeleteBill } from './useDeleteBill';
 import { useMonthActions } from './useMonthActions';
@@ -110,8 +110,7 @@ export function useBillForm(opening) {
     if (!(await saving.settled())) return saveAndAddAnother();
     const { receipt, question } = await saving.store(draftOf(values, amountMinor));
     form.finish();
-    if (question)
-      toasts.ask(`${receipt} ${priceQuestionText(question, text)}`, answersTo(question));
+    if (question) toasts.ask(`${receipt}\n${questionText(question, text)}`, answersTo(question));
     else toasts.tell(receipt);
   }
 

@@ -4,7 +4,7 @@ import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { latestBilled, resuming, scheduleOf } from '@/core/forecast/schedule';
-import { priceQuestion } from '@/core/month/priceQuestion';
+import { questionAbout } from '@/core/month/questions';
 import { confirm } from '@/device/confirm';
 import { saveBill } from '@/storage/bills';
 import { changeCategorySettings } from '@/storage/settings';
@@ -46,7 +46,7 @@ export function useBillSaving(edited) {
     if (accepted) await attempt(() => write(changeCategorySettings, category.id, resume));
   }
 
-  /** Returns the stored `bill`, its `receipt`, and any `question` about its price. */
+  /** Returns the stored `bill`, its `receipt`, and any `question` that it raises. */
   async function store(draft) {
     const { bill, category, result } = await write(saveBill, profile.id, draft);
     await offerToResume(category, bill.period);
@@ -57,7 +57,7 @@ export function useBillSaving(edited) {
     return {
       bill,
       receipt: result ? `${saved} ${resultSentence(result, text)}` : saved,
-      question: isNews && !bill.isOneOff && priceQuestion(category, bill.period, currentPeriod),
+      question: isNews && !bill.isOneOff && questionAbout(category, bill.period, currentPeriod),
     };
   }
 

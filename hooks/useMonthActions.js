@@ -1,90 +1,75 @@
 // The one-tap answers about a month's bills. Each says what it did, and can be undone.
 import { useDatabase } from '@/context/database';
-import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
 import { closingMonth } from '@/core/month/overview';
-import { acceptingPrice } from '@/core/month/priceQuestion';
+import { acceptingPrice } from '@/core/month/questions';
 import { callOneOff, enterFixedBills, undoFixedBills, undoOneOff } from '@/storage/month';
 import { changeCategorySettings } from '@/storage/settings';
 import { useAttempt } from './useAction';
-import { useToasts } from './useToasts';
+import { useOfferUndo } from './useOfferUndo';
+
+const closing = ({ id }, period, isMarked) => [
+  changeCategorySettings,
+  id,
+  (stored) => closingMonth(stored, period, isMarked),
+];
 
 export function useMonthActions() {
   const { write } = useDatabase();
-  const { categoriesById } = useHousehold();
   const attempt = useAttempt();
-  const toasts = useToasts();
+  const offerUndo = useOfferUndo();
   const text = useText();
 
-  const about = (categoryId, period) => ({
-    name: text.name(categoriesById.get(categoryId)),
-    period: text.period(period),
-  });
-  const offerUndo = (message, ...job) =>
-    toasts.offerUndo(message, {
-      label: text.t('records.undo'),
-      onPress: () => attempt(() => write(...job)),
-    });
+  const say = (key, category, period, details) =>
+    text.t(key, { name: text.name(category), period: text.period(period), ...details });
 
   const enterFixed = (period, picks) =>
     attempt(async () => {
       const entered = await write(enterFixedBills, period, picks);
       if (entered.length === 0) return;
-      const message = text.t(entered.length === 1 ? 'editor.saved' : 'month.savedSeveral', {
-        ...about(entered[0].categoryId, period),
-        bills: entered.length,
-        amount: text.money(sum(amountsOf(entered))),
-      });
-      offerUndo(message, undoFixedBills, entered);
+      const { category } = picks.find((pick) => pick.category.id === entered[0].categoryId);
+      const key = entered.length === 1 ? 'editor.saved' : 'month.savedSeveral';
+      const details = { bills: entered.length, amount: text.money(sum(amountsOf(entered))) };
+      offerUndo(say(key, category, period, details), undoFixedBills, entered);
     });
 
-  const closing = (categoryId, period, isMarked) => [
-    changeCategorySettings,
-    categoryId,
-    (stored) => closingMonth(stored, period, isMarked),
-  ];
-
-  const markNoBill = (categoryId, period) =>
+  const markNoBill = (category, period) =>
     attempt(async () => {
-      await write(...closing(categoryId, period, true));
-      const message = text.t('month.markedNoBill', about(categoryId, period));
-      offerUndo(message, ...closing(categoryId, period, false));
+      await write(...closing(category, period, true));
+      offerUndo(say('month.markedNoBill', category, period), ...closing(category, period, false));
     });
 
-  const markOneOff = ({ categoryId, period }) =>
+  const markOneOff = ({ category, period }) =>
     attempt(async () => {
-      const undo = await write(callOneOff, categoryId, period);
-      offerUndo(text.t('month.markedOneOff', about(categoryId, period)), undoOneOff, undo);
+      const undo = await write(callOneOff, category.id, period);
+      offerUndo(say('month.markedOneOff', category, period), undoOneOff, undo);
     });
 
   const acceptPrice = (question) =>
     attempt(async () => {
-      const { categoryId, period, amountMinor } = question;
+      const { category, period, amountMinor } = question;
       let before;
-      await write(changeCategorySettings, categoryId, (stored) => {
+      await write(changeCategorySettings, category.id, (stored) => {
         before = { priceChanges: stored.priceChanges, method: stored.method };
         return acceptingPrice(stored, question);
       });
-      const details = { ...about(categoryId, period), amount: text.money(amountMinor) };
-      offerUndo(
-        text.t('month.priceAccepted', details),
-        changeCategorySettings,
-        categoryId,
-        () => before,
-      );
+      const message = say('month.priceAccepted', category, period, {
+        amount: text.money(amountMinor),
+      });
+      offerUndo(message, changeCategorySettings, category.id, () => before);
     });
 
-  return {
-    enterFixed,
-    markNoBill,
-    reopen: (categoryId, period) => attempt(() => write(...closing(categoryId, period, false))),
-    markOneOff,
-    /** The two answers to a `priceQuestion`, each `{ label, onPress }`. */
-    answersTo: (question) => [
-      { label: text.t('month.newPrice'), onPress: () => acceptPrice(question) },
-      { label: text.t('month.justOnce'), onPress: () => markOneOff(question) },
-    ],
-  };
+  /** The answers to what `questionAbout` gives, each `{ label, onPress }`. */
+  function answersTo(question) {
+    const answer = (key, carryOut) => ({ label: text.t(key), onPress: () => carryOut(question) });
+    return question.kind === 'price'
+      ? [answer('month.newPrice', acceptPrice), answer('month.justOnce', markOneOff)]
+      : [answer('month.callOneOff', markOneOff)];
+  }
+
+  const reopen = (category, period) => attempt(() => write(...closing(category, period, false)));
+
+  return { enterFixed, markNoBill, reopen, answersTo };
 }

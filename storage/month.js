@@ -1,6 +1,6 @@
 // What This month reads beyond the monthly sums, and what its taps write.
 import { recentPeriods } from '@/core/month/overview';
-import { oneOffsAmong } from '@/core/month/priceQuestion';
+import { oneOffsAmong } from '@/core/month/questions';
 import { fixedBillsToCome, unmatched, usualBills } from '@/core/month/usual';
 import { newBill } from './bills';
 import { changeBills } from './changes';
@@ -56,15 +56,15 @@ const changeEach = (db, changed, change) =>
   );
 
 /**
- * Enters each `{ categoryId, amountMinor, note? }` that `period` still awaits, and returns the new
+ * Enters each `{ category, amountMinor, note? }` that `period` still awaits, and returns the new
  * bills. One that is in already is passed over, so no tap can enter a bill twice.
  */
 export async function enterFixedBills(db, period, picks) {
   const entered = [];
-  for (const id of new Set(picks.map((pick) => pick.categoryId))) {
+  for (const id of new Set(picks.map((pick) => pick.category.id))) {
     const category = await readWithHistory(db, id);
     const awaited = await readFixedBills(db, category, period);
-    for (const { amountMinor, note } of picks.filter((pick) => pick.categoryId === id)) {
+    for (const { amountMinor, note } of picks.filter((pick) => pick.category.id === id)) {
       const at = awaited.findIndex(
         (bill) => bill.amountMinor === amountMinor && (note === undefined || bill.note === note),
       );

@@ -1,5 +1,6 @@
 // Wording that This month, the editor and the reminders share.
 import { dueDayIn } from '@/core/month/dueDay';
+import { unusualText } from './unusual';
 
 /** An estimate in whole units, such as "$408". Cents would claim more than is known. */
 export const roughMoney = (minor, text) => text.symbol + text.number(minor / 100);
@@ -8,5 +9,11 @@ export const roughMoney = (minor, text) => text.symbol + text.number(minor / 100
 export const dueDateText = (category, period, text) =>
   category.dueDay && `${dueDayIn(category, period)} ${text.periodMonth(period)}`;
 
-export const priceQuestionText = ({ usualMinor }, text) =>
-  text.t('month.priceQuestion', { usual: text.money(usualMinor) });
+/** What `questionAbout` gives, in words. */
+export const questionText = (question, text) =>
+  question.kind === 'price'
+    ? text.t('month.priceQuestion', {
+        name: text.name(question.category),
+        usual: text.money(question.usualMinor),
+      })
+    : text.t('marks.unusual', { how: unusualText(question, text) });

@@ -23,7 +23,7 @@ function detailOf({ category, schedule, period, enteredMinor, expectedMinor, fix
   }
   if (category.dueDay) return text.t('month.due', { date: dueDateText(category, period, text) });
   if (schedule.months.length < ALL_MONTHS.length) return rhythmText(schedule.months, text);
-  return fixed.length > 0 ? text.t('month.sameEachTime') : null;
+  return sum(amountsOf(fixed)) === expectedMinor && text.t('month.sameEachTime');
 }
 
 function FixedChips({ row, tapFor }) {
@@ -32,13 +32,14 @@ function FixedChips({ row, tapFor }) {
     <View style={[layout.wrap, styles.chips]}>
       {useNotedBills(row).map((bill, at) => {
         const tap = tapFor(bill);
+        const amount = text.money(bill.amountMinor);
         const note = bill.note && text.isolate(bill.note.split('\n')[0].slice(0, 30));
         return (
           <Chip
             key={at}
             icon="checkmark"
             ground="goodTint"
-            label={[text.money(bill.amountMinor), note].filter(Boolean).join(' · ')}
+            label={note ? `${amount} · ${note}` : text.t('month.enterJust', { amount })}
             aria-label={[tap.label, note].filter(Boolean).join(', ')}
             onPress={tap.onPress}
           />
@@ -60,7 +61,7 @@ export function AwaitedRow({ row, isMissing }) {
   const openEditor = () => navigation.navigate('BillSheet', { categoryId: category.id, period });
   const tapFor = (bill) => ({
     label: text.t('month.enterAmount', { ...about, amount: text.money(bill.amountMinor) }),
-    onPress: () => actions.enterFixed(period, [{ categoryId: category.id, ...bill }]),
+    onPress: () => actions.enterFixed(period, [{ category, ...bill }]),
   });
   // A tick enters the very figure beside it. Any other amount is spelled out on a chip.
   const isExact = fixed.length > 0 && sum(amountsOf(fixed)) === restMinor;
@@ -91,7 +92,7 @@ export function AwaitedRow({ row, isMissing }) {
           kind="plain"
           small
           label={text.t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
-          onPress={() => actions.markNoBill(category.id, period)}
+          onPress={() => actions.markNoBill(category, period)}
           style={styles.link}
         />
       )}

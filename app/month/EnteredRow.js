@@ -1,17 +1,14 @@
 // A category's bills of this month, with what was expected and any question that they raise.
 import { useNavigation } from '@react-navigation/native';
 import { BillMarks } from '@/components/BillMarks';
-import { Chip } from '@/components/Chip';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
-import { unusualMonth } from '@/core/forecast/unusual';
-import { priceQuestion } from '@/core/month/priceQuestion';
+import { questionAbout } from '@/core/month/questions';
 import { isAwaited } from '@/core/month/usual';
 import { useAttempt } from '@/hooks/useAction';
-import { useMonthActions } from '@/hooks/useMonthActions';
 import { readOnlyBill } from '@/storage/month';
+import { BillQuestion } from './BillQuestion';
 import { MonthRow } from './MonthRow';
-import { PriceQuestion } from './PriceQuestion';
 
 function comparison(amountMinor, frozenMinor, text) {
   if (typeof frozenMinor !== 'number') return null;
@@ -24,7 +21,6 @@ export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
   const { read } = useDatabase();
   const attempt = useAttempt();
   const text = useText();
-  const actions = useMonthActions();
   const categoryId = category.id;
 
   const open = () =>
@@ -35,10 +31,7 @@ export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
     });
 
   const isWhole = !isAwaited(category, period);
-  const question = priceQuestion(category, period, period);
-  // Among very many bills, no one of them can be called the odd one.
-  const offersOneOff =
-    isWhole && !question && category.parts[period] !== null && unusualMonth(category, period);
+  const question = questionAbout(category, period, period);
   return (
     <MonthRow
       testID="month-entered"
@@ -54,14 +47,7 @@ export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
           isOneOff={period in category.withoutOneOffs}
         />
       )}
-      {question && <PriceQuestion question={question} />}
-      {offersOneOff && (
-        <Chip
-          ground="linkTint"
-          label={text.t('month.callOneOff')}
-          onPress={() => actions.markOneOff({ categoryId, period })}
-        />
-      )}
+      {question && <BillQuestion question={question} isMarked />}
     </MonthRow>
   );
 }

@@ -1,18 +1,25 @@
 // This month: bills missing from recent months, those to come, and those entered.
+import { memo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { SummaryCard } from '@/components/Card';
 import { Screen, Section } from '@/components/Screen';
 import { Hint } from '@/components/Text';
+import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
 import { useMonthActions } from '@/hooks/useMonthActions';
 import { useMonthOverview, useScoring } from '@/hooks/useMonthOverview';
+import { useWhileInView } from '@/hooks/useWhileInView';
 import { roughMoney } from '@/text/month';
 import { AwaitedRow } from './AwaitedRow';
 import { EnteredRow } from './EnteredRow';
 import { MonthProgress } from './MonthProgress';
 import { MonthRow } from './MonthRow';
+
+// Most homes have fewer lines than this; the rest are drawn as they scroll near.
+const LINES_DRAWN_AT_ONCE = 24;
 
 function Total({ overview }) {
   const text = useText();
@@ -34,25 +41,22 @@ function Total({ overview }) {
   );
 }
 
-function EnterFixed({ period, rows, least, testID }) {
+function EnterFixed({ period, rows, least, ...props }) {
   const text = useText();
   const { enterFixed } = useMonthActions();
-  const picks = rows.flatMap(({ category, fixed }) =>
-    fixed.map((bill) => ({ categoryId: category.id, ...bill })),
-  );
+  const picks = rows.flatMap(({ category, fixed }) => fixed.map((bill) => ({ category, ...bill })));
   if (picks.length < least) return null;
   const amount = text.money(sum(amountsOf(picks)));
   return (
     <Button
-      kind="soft"
       label={text.t('month.enterFixed', { count: picks.length, amount })}
       onPress={() => enterFixed(period, picks)}
-      testID={testID}
+      {...props}
     />
   );
 }
 
-function MissingMonth({ period, rows, areSnapshotsRead }) {
+function MissingHeading({ period, rows, areSnapshotsRead }) {
   const text = useText();
   const unscored = rows.filter(({ isScored }) => areSnapshotsRead && !isScored);
   const names = text.list(unscored.map(({ category }) => text.name(category)));
@@ -65,48 +69,92 @@ function MissingMonth({ period, rows, areSnapshotsRead }) {
           })}
         </Hint>
       )}
-      {rows.map((row) => (
-        <AwaitedRow key={row.category.id} row={row} isMissing />
-      ))}
-      <EnterFixed period={period} rows={rows} least={2} testID="enter-missing-fixed" />
+      <EnterFixed period={period} rows={rows} least={2} kind="soft" testID="enter-missing-fixed" />
     </Section>
   );
 }
 
-function ClosedMonths({ closed }) {
+function ClosedRow({ category, period }) {
   const text = useText();
   const { reopen } = useMonthActions();
   return (
-    <Section title={text.t('month.closed')}>
-      {closed.map(({ category, period }) => (
-        <MonthRow
-          key={category.id + period}
-          testID="month-closed"
-          category={category}
-          detail={text.period(period)}
-          end={
-            <Button
-              kind="plain"
-              small
-              label={text.t('month.reopen')}
-              onPress={() => reopen(category.id, period)}
-            />
-          }
+    <MonthRow
+      testID="month-closed"
+      category={category}
+      detail={text.period(period)}
+      end={
+        <Button
+          kind="plain"
+          small
+          label={text.t('month.reopen')}
+          onPress={() => reopen(category, period)}
         />
-      ))}
-    </Section>
+      }
+    />
   );
 }
 
+/** The page as a flat list of elements. A section with no rows is left out. */
+function linesOf({ period, missing, toCome, entered, closed, snapshots }, t) {
+  const section = (key, heading, rows, draw) =>
+    rows.length === 0
+      ? []
+      : [
+          { key, element: heading },
+          ...rows.map((row) => ({
+            key: `${key} ${row.category.id} ${row.period}`,
+            element: draw(row),
+          })),
+        ];
+  return [
+    ...missing.flatMap((month) =>
+      section(
+        month.period,
+        <MissingHeading {...month} areSnapshotsRead={snapshots !== undefined} />,
+        month.rows,
+        (row) => <AwaitedRow row={row} isMissing />,
+      ),
+    ),
+    ...section(
+      'toCome',
+      <Section title={t('month.toCome')}>
+        <EnterFixed period={period} rows={toCome} least={1} testID="enter-fixed" />
+      </Section>,
+      toCome,
+      (row) => <AwaitedRow row={row} />,
+    ),
+    ...section('entered', <Section title={t('month.entered')} />, entered, (row) => (
+      <EnteredRow {...row} period={period} frozenMinor={snapshots?.[row.category.id]?.[period]} />
+    )),
+    ...section('closed', <Section title={t('month.closed')} />, closed, (row) => (
+      <ClosedRow {...row} />
+    )),
+  ];
+}
+
+const MonthList = memo(function MonthList({ overview }) {
+  const { t } = useText();
+  return (
+    <FlatList
+      data={linesOf(overview, t)}
+      renderItem={({ item }) => <View style={styles.line}>{item.element}</View>}
+      initialNumToRender={LINES_DRAWN_AT_ONCE}
+      windowSize={5}
+      ListHeaderComponent={<Total overview={overview} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
 export function MonthScreen({ navigation }) {
   const text = useText();
-  const overview = useMonthOverview();
+  const overview = useWhileInView(useMonthOverview());
   useScoring(overview);
-  const { period, missing, toCome, entered, closed, snapshots } = overview;
   return (
     <Screen
       back
-      title={text.period(period)}
+      title={text.period(overview.period)}
+      scrolls={false}
       action={
         <IconButton
           icon="add"
@@ -115,31 +163,12 @@ export function MonthScreen({ navigation }) {
         />
       }
     >
-      <Total overview={overview} />
-      {missing.map((month) => (
-        <MissingMonth key={month.period} {...month} areSnapshotsRead={snapshots !== undefined} />
-      ))}
-      {toCome.length > 0 && (
-        <Section title={text.t('month.toCome')}>
-          {toCome.map((row) => (
-            <AwaitedRow key={row.category.id} row={row} />
-          ))}
-          <EnterFixed period={period} rows={toCome} least={1} testID="enter-fixed" />
-        </Section>
-      )}
-      {entered.length > 0 && (
-        <Section title={text.t('month.entered')}>
-          {entered.map((row) => (
-            <EnteredRow
-              key={row.category.id}
-              {...row}
-              period={period}
-              frozenMinor={snapshots?.[row.category.id]?.[period]}
-            />
-          ))}
-        </Section>
-      )}
-      {closed.length > 0 && <ClosedMonths closed={closed} />}
+      <MonthList overview={overview} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingTop: space.xs },
+  line: { paddingTop: space.sm },
+});

@@ -1,13 +1,15 @@
 // What became of the bills before this one, while "Save and add another" keeps the editor open.
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/Announced';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { priceQuestion } from '@/core/month/priceQuestion';
-import { PriceQuestion } from '../month/PriceQuestion';
+import { questionAbout } from '@/core/month/questions';
+import { BillQuestion } from '../month/BillQuestion';
 
 const Line = ({ icon, tone, message, children }) => (
   <View style={layout.row} testID="bill-receipt">
@@ -23,8 +25,8 @@ export function SavedSoFar({ saving: { queued, describe, retry } }) {
   const { t } = useText();
   const { categoriesById, currentPeriod } = useHousehold();
   const last = queued.at(-1);
-  const asked = last?.question && categoriesById.get(last.question.categoryId);
-  const question = asked && priceQuestion(asked, last.question.period, currentPeriod);
+  const asked = last?.question && categoriesById.get(last.bill.categoryId);
+  const question = asked && questionAbout(asked, last.question.period, currentPeriod);
   return (
     <>
       {last?.state === 'saving' && (
@@ -33,7 +35,11 @@ export function SavedSoFar({ saving: { queued, describe, retry } }) {
       {last?.state === 'stored' && (
         <Line icon="checkmark-circle" tone="good" message={last.receipt} />
       )}
-      {question && <PriceQuestion question={question} />}
+      {question && (
+        <Card style={styles.question}>
+          <BillQuestion question={question} />
+        </Card>
+      )}
       {queued.map(
         ({ draft, state }, at) =>
           state === 'failed' && (
@@ -50,3 +56,5 @@ export function SavedSoFar({ saving: { queued, describe, retry } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ question: { padding: space.sm } });

@@ -1,7 +1,7 @@
 // Where "Save and add another" goes next. It follows what the user is doing, and where that is not
 // clear yet it stays put, since a month that moves unasked is how bills land in the wrong one.
 import { partsIn } from '../forecast/parts';
-import { isDue } from '../forecast/schedule';
+import { isDue, nextDuePeriod } from '../forecast/schedule';
 import { addMonths, ALL_MONTHS, FIRST_PERIOD } from '../periods';
 import { isToCome, recentPeriods } from './overview';
 import { fallsShort, usualBills } from './usual';
@@ -38,21 +38,24 @@ export function nextPlace(saved, entries, currentPeriod) {
     return due && { categoryId: due.category.id, period: month };
   }
 
-  function nextMonth(step) {
-    const isBilled = billedIn(entries, saved);
-    const months = own?.outlook.schedule.months ?? last.billingMonths ?? ALL_MONTHS;
-    let month = period;
-    do month = addMonths(month, step);
-    while (isBilled(categoryId, month) || !isDue({ months }, month));
-    return month >= FIRST_PERIOD && month <= currentPeriod && { categoryId, period: month };
-  }
+  const isBilled = (month) => billedIn(entries, saved)(categoryId, month);
+  const rhythm = own?.outlook.schedule.months ?? last.billingMonths;
+  const months = rhythm?.length > 0 ? rhythm : ALL_MONTHS;
+  const freeIn = (month) =>
+    month >= FIRST_PERIOD &&
+    month <= currentPeriod &&
+    !isBilled(month) && { categoryId, period: month };
 
   if (previous?.categoryId === categoryId && previous.period !== period) {
-    return nextMonth(period > previous.period ? 1 : -1) || nextDueIn(period) || here;
+    const step = period > previous.period ? 1 : -1;
+    let month = addMonths(period, step);
+    while (isBilled(month) || !isDue({ months }, month)) month = addMonths(month, step);
+    return freeIn(month) || nextDueIn(period) || here;
   }
   if (previous?.period === period) return nextDueIn(period) || here;
   const isRecent = period >= recentPeriods(currentPeriod)[0];
-  return (isRecent && nextDueIn(period)) || nextMonth(1) || here;
+  const following = nextDuePeriod({ months }, addMonths(period, 1));
+  return (isRecent && nextDueIn(period)) || freeIn(following) || here;
 }
 
 /**

@@ -193,6 +193,7 @@ describe('the next bill', () => {
       'water 2026-10',
     ],
     ['nowhere after a first bill', [], ['power 2026-10'], 'power 2026-10'],
+    ['nowhere after filling a gap', usual, ['power 2025-12'], 'power 2025-12'],
     ['on from an old month', [], ['power 2026-01'], 'power 2026-02'],
     ['back for one who goes back', [], ['power 2026-02', 'power 2026-01'], 'power 2025-12'],
     ['past billed months', usual, ['power 2025-11', 'power 2025-12'], 'power 2026-10'],

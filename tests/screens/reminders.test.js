@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { notifications } from '../support/notifications';
-import { launch, tap, tapButton, wait } from '../support/phone';
+import { answerAlert, launch, tap, tapButton, wait } from '../support/phone';
+import { pickFile, shareFile } from '@/device/files';
 import { savePreference } from '@/device/preferences';
 import { writeState } from '@/storage/appState';
 import { addProfile } from '@/storage/profiles';
@@ -124,6 +125,26 @@ test('they are for the open home, which they name', async () => {
   await tap(screen.getByText('Cabin'));
   await settle();
   expect(waiting()).toEqual([]);
+});
+
+test('they follow a restore', async () => {
+  await savePreference('proUnlocked', true);
+  const home = await launch(withReminders);
+  await tap(screen.getByTestId('tab-settings'));
+  await tapButton(/^Backup/);
+  await tapButton('Back up');
+  await wait();
+  pickFile.mockResolvedValue({ bytes: shareFile.mock.lastCall[0].content });
+  await home.store.write(changeCategorySettings, (await home.category('Dues')).id, () => ({
+    dueDay: 25,
+  }));
+  await returnToApp();
+  expect(firstWaiting()[0]).toBe('Dues is due on 25 March');
+
+  await tapButton('Restore from a file');
+  await answerAlert('Replace all data');
+  await settle();
+  expect(firstWaiting()[0]).toBe('Dues is due on 31 March');
 });
 
 test('the sample home has none, and leftovers are cancelled', async () => {

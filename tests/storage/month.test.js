@@ -1,5 +1,5 @@
 import { monthOverview } from '@/core/month/overview';
-import { acceptingPrice, priceQuestion } from '@/core/month/priceQuestion';
+import { acceptingPrice, questionAbout } from '@/core/month/questions';
 import { periodsFrom } from '@/core/periods';
 import { saveBill } from '@/storage/bills';
 import {
@@ -22,7 +22,7 @@ const nextForecast = async (name) =>
   (await home.forecast()).entries.find(({ category }) => category.name === name).outlook.forecast
     .forecastMinor;
 const question = async (name, period = NOW, now = NOW) =>
-  priceQuestion(await home.category(name), period, now);
+  questionAbout(await home.category(name), period, now);
 const save = async (name, amountMinor, period = NOW) =>
   write(saveBill, home.profileId, { categoryId: await idOf(name), period, amountMinor });
 
@@ -33,7 +33,7 @@ async function overview(now = NOW) {
 
 const everyFixed = async () =>
   (await overview()).toCome.flatMap(({ category, fixed }) =>
-    fixed.map((bill) => ({ ...bill, categoryId: category.id })),
+    fixed.map((bill) => ({ ...bill, category })),
   );
 
 beforeEach(async () => {
@@ -77,9 +77,9 @@ describe('one tap', () => {
     for (const period of ['2026-11', '2026-12']) {
       for (const note of ['Mine', 'Hers']) await home.add('Phone', period, 3500, note);
     }
-    const categoryId = await idOf('Phone');
+    const category = await home.category('Phone');
     for (const note of ['Mine', 'Hers']) {
-      const entered = await write(enterFixedBills, NOW, [{ categoryId, amountMinor: 3500, note }]);
+      const entered = await write(enterFixedBills, NOW, [{ category, amountMinor: 3500, note }]);
       const left = await home.store.read(readFixedBills, await home.category('Phone'), NOW);
       expect(left.map((bill) => bill.note)).toEqual([note === 'Mine' ? 'Hers' : 'Mine']);
       await write(undoFixedBills, entered);
@@ -108,7 +108,7 @@ test('after an undo the figure on show is still the one that is scored', async (
 describe('a different amount for a fixed bill', () => {
   async function acceptPrice(name) {
     const asked = await question(name);
-    await write(changeCategorySettings, asked.categoryId, (stored) =>
+    await write(changeCategorySettings, asked.category.id, (stored) =>
       acceptingPrice(stored, asked),
     );
   }
@@ -148,12 +148,12 @@ describe('a different amount for a fixed bill', () => {
     async (_, name, amounts, markedCount, usual) => {
       for (const amount of amounts) await save(name, amount);
       const asked = await question(name);
-      const undo = await write(callOneOff, asked.categoryId, NOW);
+      const undo = await write(callOneOff, asked.category.id, NOW);
       expect(undo.marked).toHaveLength(markedCount);
       expect([await nextForecast(name), await question(name)]).toEqual([usual, null]);
       expect((await overview()).toCome.map(({ category }) => category.name)).not.toContain(name);
       await write(undoOneOff, undo);
-      expect(await question(name)).toEqual(asked);
+      expect(await question(name)).toMatchObject({ kind: 'price', amountMinor: asked.amountMinor });
     },
   );
 

@@ -1,29 +1,43 @@
-// A fixed bill that comes at another amount: is that the new price, or just this once?
+// What a month's bills make the app ask, and what each answer stores.
 import { isWithinPct, sum } from '../exact';
 import { pastFor, withPriceChange } from '../forecast/knowledge';
 import { partsIn } from '../forecast/parts';
 import { latestBilled } from '../forecast/schedule';
 import { STEADY_WITHIN_PCT, steadinessOf } from '../forecast/steady';
+import { unusualMonth } from '../forecast/unusual';
 import { addMonths } from '../periods';
 import { recentPeriods } from './overview';
 import { asBills, isAwaited, unmatched, usualBills } from './usual';
 
-/**
- * `{ categoryId, period, amountMinor, usualMinor }`, or null. Only a category's newest month is
- * asked about, if it is recent and whole, since later bills answer for any other.
- */
-export function priceQuestion(category, period, currentPeriod) {
+// Only a category's newest month is asked about, since later bills answer for any other.
+function otherPrice(category, period, currentPeriod) {
   if (period !== latestBilled(category) || period < recentPeriods(currentPeriod)[0]) return null;
   const usual = usualBills(category, period);
   const entered = partsIn(category, period);
-  if (!usual?.isFixed || entered.length === 0 || isAwaited(category, period)) return null;
+  if (!usual?.isFixed || entered.length === 0) return null;
 
   const [amountMinor, usualMinor] = [sum(entered), sum(usual.amounts)];
   const isExplained =
     isWithinPct(amountMinor, usualMinor, STEADY_WITHIN_PCT) ||
     category.freshStart > usual.period ||
     category.priceChanges.some((each) => each.period >= period && each.amountMinor === amountMinor);
-  return isExplained ? null : { categoryId: category.id, period, amountMinor, usualMinor };
+  return isExplained ? null : { kind: 'price', amountMinor, usualMinor };
+}
+
+function oddMonth(category, period) {
+  // Among very many bills, no one of them can be called the odd one.
+  const unusual = category.parts[period] !== null && unusualMonth(category, period);
+  return unusual ? { kind: 'unusual', ...unusual } : null;
+}
+
+/**
+ * `{ kind, category, period, amountMinor }` once a month's bills are all in, or null. The kind is
+ * price, with `usualMinor`, for a fixed bill at another amount, or else unusual, as `unusualMonth`.
+ */
+export function questionAbout(category, period, currentPeriod) {
+  if (isAwaited(category, period)) return null;
+  const question = otherPrice(category, period, currentPeriod) ?? oddMonth(category, period);
+  return question && { ...question, category, period };
 }
 
 /** The settings that make `amountMinor`, billed in `period`, the forecast from then on. */

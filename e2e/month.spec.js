@@ -1,0 +1,176 @@
+import { periodsFrom } from '@/core/periods';
+import { expect, inBothLanguages, test } from './support/test';
+
+const YEAR = periodsFrom('2026-01', 12);
+const HEATING = [215, 190, 150, 90, 45, 22, 18, 19, 25, 60, 130, 200];
+const POWER = [90, 96, 102, 108, 114, 120, 95, 101, 107, 113, 119, 94];
+
+const varying = (name, amounts) => amounts.map((amount, at) => [YEAR[at], name, amount]);
+const fixed = (name, amount, note, periods = YEAR) =>
+  periods.map((period) => [period, name, amount, note]);
+
+async function openMonth(app, rows) {
+  await app.open('2027-01-06');
+  await app.importRows(rows);
+  await app.id('this-month').click();
+}
+
+const rowOf = (app, list, name) => app.id(`month-${list}`).filter({ hasText: name });
+const figureOf = (row) => row.getByTestId('month-figure');
+const enter = (app, name, period) =>
+  app.button('month.enter', { name, period: app.text.period(period) }).click();
+
+async function saveAmount(app, amount) {
+  await app.id('bill-amount').fill(amount);
+  await app.id('bill-save').click();
+  await app.sheetClosed();
+}
+
+inBothLanguages(() => {
+  test('four fixed and two varying bills take five taps and their digits', async ({
+    app,
+    page,
+  }) => {
+    await app.open('2027-01-06');
+    await app.importRows([
+      ...Object.entries({ Rent: 900, Fibre: 39.99, Mobile: 35, Gym: 20 }).flatMap(
+        ([name, amount]) => fixed(name, amount),
+      ),
+      ...varying('Heating', HEATING),
+      ...varying('Power', POWER),
+    ]);
+    await page.evaluate(() => {
+      globalThis.taps = 0;
+      addEventListener('pointerdown', () => (globalThis.taps += 1), true);
+    });
+
+    await app.id('this-month').click();
+    await app.id('enter-fixed').click();
+    await expect(app.id('month-to-come')).toHaveCount(2);
+    await enter(app, 'Heating', '2027-01');
+    await expect(app.id('amount-hint')).toContainText(app.text.money(21_500));
+    await page.keyboard.type('220');
+    await app.id('bill-save-another').click();
+    await page.keyboard.type('84,5');
+    await app.id('bill-save').click();
+
+    await expect(app.id('month-total')).toHaveText(app.text.money(129_949));
+    await expect(figureOf(rowOf(app, 'entered', 'Power'))).toHaveText(app.text.money(8450));
+    expect(await page.evaluate(() => globalThis.taps)).toBe(5);
+  });
+
+  test('a missing month is entered for itself, or marked as having had none', async ({ app }) => {
+    await openMonth(app, [...fixed('Mobile', 35, '', YEAR.slice(0, 10)), ...fixed('Rent', 900)]);
+    await expect(app.id('month-missing')).toHaveCount(2);
+    await app.button('month.noBill').first().click();
+    await expect(app.id('month-closed')).toContainText(app.text.period('2026-11'));
+    const december = {
+      name: 'Mobile',
+      period: app.text.period('2026-12'),
+      amount: app.text.money(3500),
+    };
+    await app.button('month.enterAmount', december).dblclick();
+    await expect(app.toast(app.t('editor.saved', december))).toBeVisible();
+    await expect(app.id('month-missing')).toHaveCount(0);
+    await expect(app.id('month-to-come')).toHaveCount(2);
+    await app.button('month.reopen').click();
+    await expect(app.id('month-missing')).toHaveCount(1);
+  });
+});
+
+test('a late user’s score is the one that the figures on screen give', async ({ app }) => {
+  await openMonth(app, varying('Power', POWER));
+  const misses = [];
+  for (const [at, period] of periodsFrom('2027-01', 3).entries()) {
+    const actual = [130, 84, 150][at];
+    await app.open(`2027-0${at + 2}-06`);
+    await app.id('this-month').click();
+    const shown = await figureOf(rowOf(app, 'missing', 'Power')).textContent();
+    misses.push(Math.abs(actual - Number(shown.slice(1))) / actual);
+    await enter(app, 'Power', period);
+    await expect(app.id('amount-hint')).toHaveText(`Expected ${shown}`);
+    await saveAmount(app, String(actual));
+  }
+  await app.back();
+  const score = Math.round(100 - (100 * misses.reduce((a, b) => a + b)) / misses.length);
+  await expect(app.id('card-accuracy')).toHaveText(new RegExp(`\\b${score}$`));
+});
+
+test('two fixed bills a month are both offered, and a double tap on them all is undone at once', async ({
+  app,
+}) => {
+  await openMonth(app, [
+    ...fixed('Streaming', 15.99, 'Films'),
+    ...fixed('Streaming', 9.99, 'Music'),
+    ...fixed('Rent', 900),
+  ]);
+  await app.id('enter-fixed').dblclick();
+  await expect(app.id('month-total')).toHaveText('$925.98');
+  await app.button('records.undo').click();
+
+  const streaming = rowOf(app, 'to-come', 'Streaming');
+  await streaming.getByRole('button', { name: 'Music' }).click();
+  await expect(streaming).toContainText('$9.99 of $25.98 entered');
+  await expect(app.id('month-entered')).toHaveText(/Streaming\$9\.99$/);
+  await streaming.getByRole('button', { name: 'Films' }).click();
+  await expect(app.id('month-entered')).toContainText('As expected');
+});
+
+test('an unusual month is marked in words, and can be called a one-off', async ({ app }) => {
+  await openMonth(app, varying('Gas', HEATING));
+  await enter(app, 'Gas', '2027-01');
+  await app.id('bill-amount').fill('480');
+  await expect(app.words('Unusually high')).toBeVisible();
+  await saveAmount(app, '480');
+  await expect(app.toast('Saved $480.00 for Gas, January 2027')).toContainText('Unusual month');
+  await expect(app.id('unusual-mark')).toContainText('× what was expected');
+  await app.id('month-entered').getByRole('button', { name: 'Call it a one-off' }).click();
+  await expect(app.id('one-off-mark')).toBeVisible();
+  await expect(app.id('unusual-mark')).toBeHidden();
+});
+
+for (const [answer, forecast] of [
+  ['New price', '$250.00'],
+  ['Just this once', '$200.00'],
+]) {
+  test(`a fixed bill at another amount is saved first, and "${answer}" forecasts ${forecast}`, async ({
+    app,
+  }) => {
+    await openMonth(app, fixed('Dues', 200));
+    await enter(app, 'Dues', '2027-01');
+    await saveAmount(app, '250');
+    await app.toast('usually $200.00').getByRole('button', { name: answer }).click();
+    await expect(app.id('bill-question')).toBeHidden();
+    await app.back();
+    await expect(app.id('forecast-total')).toHaveText(forecast);
+    await expect(app.id('card-accuracy')).toContainText('80');
+  });
+}
+
+test('the price question is asked in the editor too, without losing the next bill', async ({
+  app,
+  page,
+}) => {
+  await openMonth(app, [...fixed('Dues', 200), ...varying('Power', POWER)]);
+  await enter(app, 'Dues', '2027-01');
+  await app.id('bill-amount').fill('250');
+  await app.id('bill-save-another').click();
+  await page.keyboard.type('91');
+  await page.getByRole('dialog').getByRole('button', { name: 'New price' }).click();
+  await expect(app.id('bill-question')).toBeHidden();
+  await app.id('bill-save').click();
+  await expect(app.id('month-total')).toHaveText('$341.00');
+});
+
+test('a browser says that it cannot remind, and a due day shows on the month’s page', async ({
+  app,
+}) => {
+  await openMonth(app, fixed('Rent', 900));
+  await app.openSetting('reminders.title');
+  await expect(app.words(app.t('reminders.phoneOnly'))).toBeVisible();
+  await app.id('due-day').selectOption('31');
+  await expect(app.id('due-day')).toHaveValue('31');
+  await app.open('2027-02-06');
+  await app.id('this-month').click();
+  await expect(app.id('month-to-come')).toContainText('Due 28 February');
+});
