@@ -202,7 +202,7 @@ test('a double tap saves once, and leaving with changes asks first', async ({ ap
   await app.answer('common.keepEditing');
   await app.id('bill-save').evaluate((button) => [button.click(), button.click()]);
   await app.sheetClosed();
-  await expect(app.id('record-row')).toHaveText([/<b>meter<\/b>\$5\.00/]);
+  await expect(app.id('record-row')).toHaveText([/\$5\.00.*<b>meter<\/b>/]);
 });
 
 test('on a slow phone, digits typed right after a save all belong to the next bill', async ({

@@ -80,6 +80,7 @@ inBothLanguages(() => {
 
 test('a late user’s score is the one that the figures on screen give', async ({ app }) => {
   await openMonth(app, varying('Power', POWER));
+  await app.open('2027-01-20');
   const misses = [];
   for (const [at, period] of periodsFrom('2027-01', 3).entries()) {
     const actual = [130, 84, 150][at];
@@ -137,7 +138,7 @@ for (const [answer, forecast] of [
     app,
   }) => {
     await openMonth(app, fixed('Dues', 200));
-    await enter(app, 'Dues', '2027-01');
+    await figureOf(rowOf(app, 'to-come', 'Dues')).click();
     await saveAmount(app, '250');
     await app.toast('usually $200.00').getByRole('button', { name: answer }).click();
     await expect(app.id('bill-question')).toBeHidden();
@@ -152,7 +153,7 @@ test('the price question is asked in the editor too, without losing the next bil
   page,
 }) => {
   await openMonth(app, [...fixed('Dues', 200), ...varying('Power', POWER)]);
-  await enter(app, 'Dues', '2027-01');
+  await figureOf(rowOf(app, 'to-come', 'Dues')).click();
   await app.id('bill-amount').fill('250');
   await app.id('bill-save-another').click();
   await page.keyboard.type('91');
