@@ -100,7 +100,10 @@ test('a backup that could not be restored is not written', async () => {
   const home = await sampleHousehold();
   await home.store.write((db) => db.run(`UPDATE bills SET created_at = 'yesterday'`));
   const shared = sharedFiles.calls.length;
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   await expect(backUp(home)).rejects.toThrow('backup.unwritable');
+  expect(log.mock.lastCall[0].message).toContain('"field":"createdAt"');
+  log.mockRestore();
   expect(sharedFiles.calls).toHaveLength(shared);
 });
 

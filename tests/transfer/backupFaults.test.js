@@ -45,6 +45,7 @@ test.each([
   ['unknownVersion', (file) => (file.schemaVersion = 0)],
   ['badPart', (file) => delete file.bills],
   ['badPart', (file) => (file.createdAt = '2026-13-01T00:00:00.000Z')],
+  ['badField', (file) => (file.bills[0].createdAt = '2026-02-31T00:00:00.000Z')],
   ['badField', (file) => (file.bills[0] = null)],
   ['noProfile', (file) => (file.profiles = [])],
   ['duplicate', (file) => file.bills.push(file.bills[0])],

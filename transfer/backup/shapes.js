@@ -1,38 +1,38 @@
 // What each record of a backup must be by itself, by the rules of core/records.js.
-import * as v from 'valibot';
 import { BUILT_IN_NAMES } from '@/core/names';
 import { BACKED_UP } from '@/core/records';
 import { Refusal } from '@/core/refusal';
 import { isTimestamp } from '@/core/timestamps';
 
-const mapValues = (object, convert) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value)]));
+const badField = (list, index, field) =>
+  new Refusal('backup.badField', { list, position: index + 1, field });
 
-const shapeOf = (fields) => v.object(mapValues(fields, ({ holds }) => v.custom(holds)));
-
-// Otherwise two records could show the same built-in name.
-const matchesBuiltInName = ({ name, builtInName }) =>
-  !builtInName || Object.values(BUILT_IN_NAMES[builtInName]).includes(name);
-
-const checkedRecord = (fields) =>
-  'builtInName' in fields
-    ? v.pipe(shapeOf(fields), v.forward(v.check(matchesBuiltInName), ['name']))
-    : shapeOf(fields);
-
-const contents = v.object({
-  createdAt: v.custom(isTimestamp),
-  ...mapValues(BACKED_UP, (fields) => v.array(checkedRecord(fields))),
-});
-
-/** The output of a schema for the whole file, or else a refusal that names the first fault. */
-export function checkedAgainst(schema, file) {
-  const { issues, output } = v.safeParse(schema, file, { abortEarly: true });
-  if (!issues) return output;
-
-  const [list, index, field = 'id'] = issues[0].path.map(({ key }) => key);
-  if (index === undefined) throw new Refusal('backup.badPart', { field: list });
-  throw new Refusal('backup.badField', { list, position: index + 1, field });
+/** The records of `file[list]` with only their `fields`, or a refusal that names the first fault. */
+export function checkedList(file, list, fields) {
+  if (!Array.isArray(file[list])) throw new Refusal('backup.badPart', { field: list });
+  return file[list].map((record, index) => {
+    const checked = {};
+    for (const field in fields) {
+      const value = record?.[field];
+      if (value === undefined || !fields[field].holds(value)) throw badField(list, index, field);
+      checked[field] = value;
+    }
+    return checked;
+  });
 }
 
+// Two records could then show the same built-in name.
+const isMisnamed = ({ name, builtInName }) =>
+  builtInName && !Object.values(BUILT_IN_NAMES[builtInName]).includes(name);
+
 /** The file's date and lists, without any field that the format does not have. */
-export const checkedShape = (file) => checkedAgainst(contents, file);
+export function checkedShape(file) {
+  if (!isTimestamp(file.createdAt)) throw new Refusal('backup.badPart', { field: 'createdAt' });
+  const contents = { createdAt: file.createdAt };
+  for (const [list, fields] of Object.entries(BACKED_UP)) {
+    contents[list] = checkedList(file, list, fields);
+    const misnamed = contents[list].findIndex(isMisnamed);
+    if (misnamed >= 0) throw badField(list, misnamed, 'name');
+  }
+  return contents;
+}

@@ -1,25 +1,26 @@
 // Brings an older backup to today's format, one version at a time, before it is checked.
 // A released step is never edited: add another, which raises the version.
-import * as v from 'valibot';
 import { categoryTo2, profilesTo2 } from '@/core/upgrades';
-import { checkedAgainst } from './shapes';
+import { checkedList } from './shapes';
 
-const listOf = (fields = {}) => v.array(v.looseObject(fields));
+const one = (type) => ({ holds: (value) => typeof value === type });
+const listOf = (type) => ({ holds: (list) => Array.isArray(list) && list.every(one(type).holds) });
 
 // Only what the step itself reads. The rest is checked once the file is up to date.
-const READ_FROM_1 = v.looseObject({
-  profiles: listOf({ name: v.string() }),
-  categories: listOf({
-    billingMonths: v.array(v.number()),
-    followsRecent: v.boolean(),
-    dismissed: v.array(v.string()),
-  }),
-  bills: v.custom(Array.isArray),
-  snapshots: v.custom(Array.isArray),
-});
+const READ_FROM_1 = {
+  profiles: { name: one('string') },
+  categories: {
+    billingMonths: listOf('number'),
+    followsRecent: one('boolean'),
+    dismissed: listOf('string'),
+  },
+  bills: {},
+  snapshots: {},
+};
 
 function toVersion2(file) {
-  const { profiles, categories, bills, snapshots } = checkedAgainst(READ_FROM_1, file);
+  for (const [list, fields] of Object.entries(READ_FROM_1)) checkedList(file, list, fields);
+  const { profiles, categories, bills, snapshots } = file;
   return {
     ...file,
     profiles: profilesTo2(profiles),
