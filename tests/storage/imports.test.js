@@ -141,7 +141,7 @@ describe('kept choices', () => {
   test.each([
     {},
     {
-      mapping: { amounts: [{ column: 9, category: 'Gas' }], payments: null },
+      mapping: { ...suggestMapping({ columns: [], rows: [] }), date: 9 },
       answers: {},
       filing: {},
     },

@@ -1,8 +1,7 @@
 // The choices that are kept for the next file with the same headers.
-import * as v from 'valibot';
 import { foldText, nameKey } from '@/core/names';
 import { excerpt } from './cells';
-import { ROLES, usedColumns } from './mapping/check';
+import { ROLES } from './mapping/check';
 
 // The year is not among them: next year's sheet has the same headers.
 const ANSWERS = ['order', 'decimal', 'currency'];
@@ -10,22 +9,7 @@ const ANSWERS = ['order', 'decimal', 'currency'];
 // Kept choices are in every backup, so they stay small.
 const MOST_LABELS = 300;
 
-const column = v.nullable(v.pipe(v.number(), v.integer(), v.minValue(0)));
-const optionalText = v.nullish(v.string(), null);
-
-// They may come from a backup, where they are any JSON.
-const CHOICES = v.object({
-  mapping: v.object({
-    ...Object.fromEntries(ROLES.map((role) => [role, v.optional(column, null)])),
-    amounts: v.array(v.object({ column, category: v.string() })),
-    payments: v.nullable(v.picklist(['negative', 'positive'])),
-  }),
-  answers: v.object(Object.fromEntries(ANSWERS.map((name) => [name, optionalText]))),
-  filing: v.record(
-    v.string(),
-    v.nullable(v.object({ name: v.string(), categoryId: optionalText })),
-  ),
-});
+const KEPT_MAPPING = [...ROLES, 'amounts', 'payments'];
 
 /** Equal for two tables with the same headers, and null for one that has none. */
 export const headersKey = ({ hasHeader, headers }) =>
@@ -44,24 +28,37 @@ export function choicesToKeep({ mapping, filing, groups }, categories) {
       name === null ? null : { name, categoryId: ids.get(nameKey(name)) ?? null },
     ]);
   return {
-    mapping: only(mapping, [...ROLES, 'amounts', 'payments']),
+    mapping: only(mapping, KEPT_MAPPING),
     answers: only(mapping, ANSWERS),
     filing: Object.fromEntries(places),
   };
 }
 
+// They may come from a backup, where they are any JSON.
+function fits({ mapping, answers, filing }, { headers }) {
+  const isColumn = (at) => Number.isInteger(at) && at in headers;
+  const isText = (value) => typeof value === 'string';
+  return (
+    Boolean(mapping && answers && filing) &&
+    ROLES.every((role) => mapping[role] === null || isColumn(mapping[role])) &&
+    [null, 'negative', 'positive'].includes(mapping.payments) &&
+    Array.isArray(mapping.amounts) &&
+    mapping.amounts.every((each) => isColumn(each?.column) && isText(each.category)) &&
+    Object.values(filing).every((place) => place === null || isText(place.name))
+  );
+}
+
 /** `{ mapping, lastAnswers, filing }` from kept choices, or null if they do not fit the table. */
 export function recallChoices(kept, table, categories) {
-  const { success, output } = v.safeParse(CHOICES, kept);
-  if (!success || usedColumns(output.mapping).some((at) => at >= table.headers.length)) return null;
+  if (!kept || !fits(kept, table)) return null;
   const names = new Map(categories.map(({ id, name }) => [id, name]));
-  const places = Object.entries(output.filing).map(([key, place]) => [
+  const places = Object.entries(kept.filing).map(([key, place]) => [
     key,
     place && (names.get(place.categoryId) ?? place.name),
   ]);
   return {
-    mapping: output.mapping,
-    lastAnswers: output.answers,
+    mapping: only(kept.mapping, KEPT_MAPPING),
+    lastAnswers: kept.answers,
     filing: Object.fromEntries(places),
   };
 }
