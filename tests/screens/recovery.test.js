@@ -95,8 +95,8 @@ describe('a damaged database', () => {
   test('gives way to a fresh start, and the receipt for Pro stays', async () => {
     await billing.purchase();
     await startDamaged('profiles');
-    await tapButton('Start again');
-    await answerAlert('Start again');
+    await tapButton('Start with no bills');
+    await answerAlert('Start with no bills');
     await wait();
     expect(screen.getByTestId('tab-forecast')).toBeVisible();
     expect(screen.queryByTestId('forecast-total')).toBeNull();
@@ -109,7 +109,7 @@ describe('a damaged database', () => {
     pickFile.mockResolvedValue({ bytes: Uint8Array.of(123) });
     await tapButton('Restore a backup');
     expect(screen.getByText(/not a backup, or it is incomplete/)).toBeVisible();
-    await tapButton('Start again');
+    await tapButton('Start with no bills');
     await answerAlert('Cancel');
     expect(folder.list().map(({ name }) => name)).toEqual(['bills.db']);
   });

@@ -12,8 +12,8 @@ export const damage = {
   title: 'The file that holds your records is damaged',
   hint: 'Restore a backup, or start again with no bills. Either way, the damaged file stays on this device, and you do not need Pro.',
   restore: 'Restore a backup',
-  startAgain: 'Start again',
-  confirmTitle: 'Start again with no bills?',
+  startAgain: 'Start with no bills',
+  confirmTitle: 'Start with no bills?',
   confirmBody:
     'The app will no longer show your old records. If you have a backup, restore it instead.',
   failed: 'That did not work. Check that the device has free space, then try again.',
