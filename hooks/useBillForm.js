@@ -49,7 +49,7 @@ export function useBillForm(opening) {
   const toasts = useToasts();
   const deleteBill = useDeleteBill();
   const { answersTo } = useMonthActions();
-  const saving = useBillSaving(opening.bill);
+  const saving = useBillSaving(opening.bill, adoptCategory);
   const { queued } = saving;
   const isWriting = queued.some(({ state }) => state === 'saving');
   const hasUnsaved = queued.some(({ state }) => state === 'failed');
@@ -96,13 +96,17 @@ export function useBillForm(opening) {
     const next = nextPlace([...savedBills, draft], forecast.entries, currentPeriod);
     const { newCategoryName } = values;
     form.restart({ ...BLANK, newCategoryName, ...next });
-    saving.queue(draft, ({ categoryId }) => {
-      if (!isNewCategory) return;
-      form.amend((now) => ({
-        newCategoryName: '',
-        categoryId: now.categoryId === NEW_CATEGORY ? categoryId : now.categoryId,
-      }));
-    });
+    saving.queue(draft);
+  }
+
+  function adoptCategory(name, id) {
+    form.amend(
+      ({ categoryId, newCategoryName }) =>
+        newCategoryName === name && {
+          ...(categoryId === NEW_CATEGORY && { categoryId: id }),
+          newCategoryName: '',
+        },
+    );
   }
 
   async function saveAndClose() {
@@ -114,7 +118,10 @@ export function useBillForm(opening) {
     else toasts.tell(receipt);
   }
 
-  const closeOnceStored = async () => (await saving.settled()) && form.finish();
+  async function closeOnceStored() {
+    for (const { draft } of queued) saving.retry(draft);
+    if (await saving.settled()) form.finish();
+  }
 
   function save() {
     const isBlank = queued.length > 0 && values.amount === '' && values.note === '';

@@ -12,8 +12,8 @@ import { rhythmText } from '@/text/suggestions';
 import { resultSentence } from '@/text/trust';
 import { useAttempt } from './useAction';
 
-/** `edited` is the bill that the editor was opened on, if any. */
-export function useBillSaving(edited) {
+/** `edited` is the bill that the editor opened on. `onCategoryMade(name, id)` follows a queued bill. */
+export function useBillSaving(edited, onCategoryMade) {
   const { profile, categoriesById, currentPeriod, forecast } = useHousehold();
   const { write } = useDatabase();
   const attempt = useAttempt();
@@ -22,7 +22,9 @@ export function useBillSaving(edited) {
   // The bills handed to `queue`, each `{ draft, state }`, and what `store` gave once it is stored.
   const [queued, setQueued] = useState([]);
   const lastWrite = useRef(Promise.resolve());
-  const failedCount = useRef(0);
+  const failed = useRef(new Set());
+  // Several queued bills can name one new category, which the first to be stored makes.
+  const madeIds = useRef(new Map());
 
   const describe = ({ categoryId, newCategoryName, period, amountMinor }) => ({
     amount: text.money(amountMinor),
@@ -48,7 +50,10 @@ export function useBillSaving(edited) {
 
   /** Returns the stored `bill`, its `receipt`, and any `question` that it raises. */
   async function store(draft) {
-    const { bill, category, result } = await write(saveBill, profile.id, draft);
+    const madeId = madeIds.current.get(draft.newCategoryName);
+    const owner = madeId && { categoryId: madeId, newCategoryName: undefined };
+    const { bill, category, result } = await write(saveBill, profile.id, { ...draft, ...owner });
+    if (draft.newCategoryName) madeIds.current.set(draft.newCategoryName, category.id);
     await offerToResume(category, bill.period);
     const saved = text.t('editor.saved', describe(draft));
     const isNews = ['categoryId', 'period', 'amountMinor'].some(
@@ -62,7 +67,7 @@ export function useBillSaving(edited) {
   }
 
   /** Stores a bill while the next one is typed. One that fails is kept, and can be queued again. */
-  function queue(draft, onStored) {
+  function queue(draft) {
     const report = (entry) =>
       setQueued((all) =>
         all.some((each) => each.draft === draft)
@@ -74,10 +79,10 @@ export function useBillSaving(edited) {
       const isStored = await attempt(async () => {
         const stored = await store(draft);
         report({ draft, state: 'stored', ...stored });
-        onStored?.(stored.bill);
+        if (draft.newCategoryName) onCategoryMade(draft.newCategoryName, stored.bill.categoryId);
       });
       if (isStored) return;
-      failedCount.current += 1;
+      failed.current.add(draft);
       report({ draft, state: 'failed' });
     });
   }
@@ -87,11 +92,8 @@ export function useBillSaving(edited) {
     describe,
     store,
     queue,
-    retry(draft) {
-      failedCount.current -= 1;
-      queue(draft);
-    },
+    retry: (draft) => failed.current.delete(draft) && queue(draft),
     /** Waits for the queue, and says whether all of it was stored. */
-    settled: () => lastWrite.current.then(() => failedCount.current === 0),
+    settled: () => lastWrite.current.then(() => failed.current.size === 0),
   };
 }

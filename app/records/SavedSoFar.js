@@ -27,18 +27,18 @@ export function SavedSoFar({ saving: { queued, describe, retry } }) {
   const last = queued.at(-1);
   const asked = last?.question && categoriesById.get(last.bill.categoryId);
   const question = asked && questionAbout(asked, last.question.period, currentPeriod);
+  // A card keeps the question with the saved bill, and apart from the one being typed.
+  const Frame = question ? Card : View;
   return (
     <>
       {last?.state === 'saving' && (
         <Line icon="time-outline" tone="muted" message={t('editor.saving', describe(last.draft))} />
       )}
       {last?.state === 'stored' && (
-        <Line icon="checkmark-circle" tone="good" message={last.receipt} />
-      )}
-      {question && (
-        <Card style={styles.question}>
-          <BillQuestion question={question} />
-        </Card>
+        <Frame style={question && styles.asking}>
+          <Line icon="checkmark-circle" tone="good" message={last.receipt} />
+          {question && <BillQuestion question={question} />}
+        </Frame>
       )}
       {queued.map(
         ({ draft, state }, at) =>
@@ -57,4 +57,4 @@ export function SavedSoFar({ saving: { queued, describe, retry } }) {
   );
 }
 
-const styles = StyleSheet.create({ question: { padding: space.sm } });
+const styles = StyleSheet.create({ asking: { padding: space.sm } });

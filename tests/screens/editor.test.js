@@ -148,6 +148,19 @@ test('a new category is made once, with its rhythm, and the next bill goes to it
   });
 });
 
+test('bills queued for one new category make it once', async () => {
+  const home = await openEditorWith('90');
+  await tap(screen.getByRole('radio', { name: 'New' }));
+  fireEvent.changeText(screen.getByLabelText('Name of the new category'), 'Sewer');
+  const release = stall(home);
+  await tapButton('Save and add another');
+  await type('5');
+  await tapButton('Save and add another');
+  await release();
+  expect((await home.category('Sewer')).actuals).toEqual({ '2026-03': 9500 });
+  expect(screen.getByRole('radio', { name: 'Sewer' })).toBeChecked();
+});
+
 test('Android’s back button asks before discarding changes', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await openEditorWith('5');
