@@ -25,10 +25,7 @@ function Total({ total, due }) {
     amountMinor: outlook.forecast.forecastMinor,
   }));
   const shareText = ({ name, amountMinor }) =>
-    text.t('forecast.share', {
-      name,
-      percent: text.percent((100 * amountMinor) / (total.forecastMinor || 1), 0),
-    });
+    `${text.isolate(name)} ${text.percent((100 * amountMinor) / (total.forecastMinor || 1), 0)}`;
   const standing =
     total.confidence === null
       ? text.t('forecast.nothingDue')
@@ -46,7 +43,7 @@ function Total({ total, due }) {
       <View style={layout.ends}>
         {shares.length > 1 && total.forecastMinor > 0 && (
           <Text variant="caption" style={layout.shrink}>
-            {shareText(shares[0])}
+            {text.t('forecast.largest', { share: shareText(shares[0]) })}
           </Text>
         )}
         <Text variant="caption">{standing}</Text>

@@ -13,7 +13,7 @@ export function Bar({ kind, color, x, width, top, bottom }) {
   const ink = inkOf(color);
   const height = Math.max(LEAST_HEIGHT, bottom - top);
   const paint = {
-    billed: { fill: ink, fillOpacity: 0.5 },
+    billed: { fill: ink, fillOpacity: 0.6 },
     baseline: { fill: ink },
     leftOut: { fill: colors.disabled, fillOpacity: 0.6 },
     projected: { fill: colors.veil, stroke: ink, strokeWidth: 1.5, strokeDasharray: '3 2' },
@@ -76,10 +76,13 @@ export function MonthBar({ month, column, color, isTapped, range, caption }) {
       {isTapped && (
         <Rect
           x={x - 1}
-          y={ceiling}
+          y={Math.min(top, bottom - LEAST_HEIGHT) - 1}
           width={width + 2}
-          height={bottom - ceiling}
-          fill={colors.track}
+          height={Math.max(LEAST_HEIGHT, bottom - top) + 2}
+          rx={3}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2}
         />
       )}
       {oneOffMinor > 0 && <Bar {...bar} kind="leftOut" top={top} bottom={counted} />}

@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import * as cards from '@/core/forecast/cards';
-import { addBill } from '@/storage/bills';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+// First, so that native modules are replaced before anything loads them.
 import { launch, tap, tapButton, wait } from '../support/phone';
+import { ResultsTable } from '@/app/forecast/detail/ResultsTable';
+import { TextProvider } from '@/context/text';
+import * as cards from '@/core/forecast/cards';
+import { periodsFrom } from '@/core/periods';
+import { addBill } from '@/storage/bills';
 
 const NAMES = ['Electricity', 'Water', 'Gas', 'Internet', 'Phone'];
 
@@ -29,4 +33,21 @@ test('a category with only one-offs has a card, a page and settings', async () =
   expect(screen.getByTestId('accuracy')).not.toHaveTextContent(/will give the first score/);
   await tapButton('Forecast settings');
   expect(screen.getByTestId('one-off')).toHaveTextContent(/\$400\.00/);
+});
+
+test('fifty years of results are drawn two years at a time, newest first', () => {
+  const months = periodsFrom('1976-01', 600).map((period) => ({
+    period,
+    forecastMinor: 900,
+    actualMinor: 1000,
+  }));
+  render(
+    <TextProvider language="en" currency="USD">
+      <ResultsTable months={months} />
+    </TextProvider>,
+  );
+  expect(screen.getAllByText('10%')).toHaveLength(24);
+  expect(screen.getByText('Dec 2025')).toBeVisible();
+  fireEvent.press(screen.getByText('Show earlier ones'));
+  expect(screen.getAllByText('10%')).toHaveLength(48);
 });

@@ -1,6 +1,6 @@
 export const forecast = {
   totalFor: 'Forecast for {{period}}',
-  share: '{{name}}: {{percent}} of it',
+  largest: 'Largest: {{share}}',
   nothingDue: 'Nothing is due',
   confidence: 'Confidence {{value}}',
   accuracy: 'Accuracy {{score}}',
@@ -132,7 +132,7 @@ export const billSettings = {
   notSet: 'Not set',
   looks: 'Name, icon and colour',
   freshStartHint:
-    'Once {{name}} has a bill from this month on, its forecast leaves the older ones out. They stay in Records. For the whole home, use Settings.',
+    'Once {{name}} has a bill from the chosen month on, its forecast leaves the older ones out. They stay in Records. For the whole home, use Settings.',
   heats: 'It heats the home',
   heatsHint: 'The adaptive method then expects a winter peak, until a year of bills shows yours.',
   priceChanges: 'Price changes',

@@ -1,6 +1,6 @@
 export const forecast = {
   totalFor: '{{period}} tahmini',
-  share: '{{name}} payı: {{percent}}',
+  largest: 'En büyük: {{share}}',
   nothingDue: 'Beklenen fatura yok',
   confidence: 'Güven {{value}}',
   accuracy: 'İsabet {{score}}',
