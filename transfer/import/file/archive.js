@@ -4,7 +4,7 @@ import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { sum } from '@/core/exact';
 import { MAX_UNZIPPED_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
-import { checkCellCount, checkColumnCount } from './grid';
+import { checkCellCount, checkColumnCount, checkSheetLength } from './grid';
 
 const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$/i;
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
@@ -39,16 +39,19 @@ function checksumTest(bytes) {
 }
 
 const CELL_WITH_VALUE = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
+// Past column Z or row 59,999. A sheet with none is small enough to parse first.
+const FAR_CELL = /r=["'][A-Z](?:[A-Z]|\d{6}|[6-9]\d{4})/;
 const columnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 // xlsx gives a row room for every column up to its last, so that room is counted beforehand.
 function roomNeeded(xml) {
-  if (!/r=["'][A-Z]{2}/.test(xml)) return 0;
+  if (!FAR_CELL.test(xml)) return 0;
   const widths = new Map();
   for (const [, letters, row] of xml.matchAll(CELL_WITH_VALUE)) {
     widths.set(row, Math.max(widths.get(row) ?? 0, columnNumber(letters)));
     checkColumnCount(widths.get(row));
+    checkSheetLength(widths.size);
   }
   return sum([...widths.values()]);
 }

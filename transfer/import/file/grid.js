@@ -2,6 +2,7 @@
 // and refuses the file as soon as it must be past a limit.
 import {
   MAX_CELL_LENGTH,
+  MAX_IMPORT_BILLS,
   MAX_IMPORT_CELLS,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
@@ -17,6 +18,9 @@ function refusePast(limit, count, code) {
 }
 
 export const checkRowCount = (count) => refusePast(MAX_IMPORT_ROWS, count, 'importing.tooManyRows');
+export const checkSheetLength = (count) => checkRowCount(count - MAX_TITLE_ROWS - MAX_HEADER_ROWS);
+export const checkBillCount = (count) =>
+  refusePast(MAX_IMPORT_BILLS, count, 'importing.tooManyBills');
 export const checkCellCount = (count) =>
   refusePast(MAX_IMPORT_CELLS, count, 'importing.tooManyCells');
 export const checkColumnCount = (count) =>
@@ -44,8 +48,7 @@ export function createGrid() {
     cellCount += cells.length;
     rows.push({ number, cells });
     if (cellCount > MAX_IMPORT_CELLS) checkCellCount(cellCount);
-    if (rows.length > MAX_IMPORT_ROWS)
-      checkRowCount(rows.length - MAX_TITLE_ROWS - MAX_HEADER_ROWS);
+    if (rows.length > MAX_IMPORT_ROWS) checkSheetLength(rows.length);
   }
 
   return { rows, add };

@@ -39,6 +39,8 @@ function scanTable(rows, start, { headerRows, isAcross, timeColumn }, maySplit) 
     isWording(row) || (timeColumn < 0 && !isAcross && filledCells(row).length === 1);
 
   const headings = [];
+  // A table with no months of its own is repeated only under the next month's heading.
+  const mayStartTable = (at) => isAcross || timeColumn >= 0 || headings.at(-1) === at - 1;
   let end = start;
   for (; end < rows.length; end += 1) {
     const row = rows[end];
@@ -46,7 +48,7 @@ function scanTable(rows, start, { headerRows, isAcross, timeColumn }, maySplit) 
     if (startsAsDate(when) || isMonth(when)) continue;
     if (filledCells(row).length === 1) {
       if (isHeading(row)) headings.push(end);
-    } else if (maySplit && end > start && repeatsHeader(row, end)) {
+    } else if (maySplit && end > start && mayStartTable(end) && repeatsHeader(row, end)) {
       while (end - 1 > start && isHeading(rows[end - 1])) end -= 1;
       break;
     }

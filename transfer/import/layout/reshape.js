@@ -3,6 +3,7 @@ import { tidyName } from '@/core/names';
 import { isAmount } from '../amounts';
 import { cellText, firstValues, isFilled, isNoBill, mostly } from '../cells';
 import { isDate } from '../dates';
+import { checkBillCount } from '../file/grid';
 import { isGeneric, isName } from '../names';
 import { isTotalLabel, meaningsOf } from '../words';
 import { findTimeColumn, placesOf } from './kinds';
@@ -63,11 +64,13 @@ export function splitYearColumns(block, leaveOut) {
     leaveOut.column(headers[at], at, 'noYear');
   }
   const withoutYear = (at) => tidyName(headers[at].replace(YEAR_IN_HEADER, ''));
+  let billCount = 0;
   return distinct.map((year) => {
     const columns = placesOf(headers, (_, at) => (yearOf(at) ?? year) === year && !isUndated(at));
     const title = { ...block.title, years: year.split(',').map(Number) };
     const own = columns.filter(yearOf);
     const billed = rows.filter(({ cells }) => !own.every((at) => isNoBill(cells[at])));
+    checkBillCount((billCount += billed.length));
     return { ...onlyColumns({ ...block, rows: billed }, columns, withoutYear), title };
   });
 }

@@ -1,22 +1,21 @@
 // What the amount columns say as a whole: which sign is a payment, and in which currency.
-import { MAX_IMPORT_BILLS } from '@/core/limits';
-import { Refusal } from '@/core/refusal';
 import { amountReadings, currencyIn } from '../amounts';
-import { cellText, excerpt, isChosen, remembering } from '../cells';
+import { cellText, excerpt, isChosen, isNoBill, remembering } from '../cells';
+import { checkBillCount } from '../file/grid';
 import { question } from '../questions';
 import { decimalReaders } from './decimals';
 
 const MOST_CURRENCIES = 12;
 
 function readColumns(rows, sources) {
+  const isUnbilled = remembering(isNoBill);
   let count = 0;
   return sources.map(({ column }) => {
     const readings = rows.map(({ cells }) => amountReadings(cells[column]));
     // Cells in error count too, since each becomes a line of the report.
-    for (let at = 0; at < rows.length; at += 1) if (rows[at].cells[column]) count += 1;
-    if (count > MAX_IMPORT_BILLS) {
-      throw new Refusal('importing.tooManyBills', { limit: MAX_IMPORT_BILLS });
-    }
+    for (let at = 0; at < rows.length; at += 1)
+      if (readings[at] !== null || !isUnbilled(rows[at].cells[column])) count += 1;
+    checkBillCount(count);
     return readings;
   });
 }
