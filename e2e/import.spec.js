@@ -163,6 +163,16 @@ test('replace names what it removes, is not carried over, and can be undone', as
   await expect(phoneBills).toHaveText([/\$25\.00/, /\$25\.00/]);
 });
 
+test('the summary can take the import back', async ({ app }) => {
+  await app.open('2027-01-06');
+  await app.previewImport(csvOf([['2026-12', 'Garage', '90']]));
+  await app.id('import-confirm').dblclick();
+  await app.id('import-undo').click();
+  await app.answer('importScreen.undo.accept');
+  await app.choose(app.id('import-choose'), csvOf([['2026-12', 'Garage', '90']]));
+  await expect(label(app, 'Garage')).toContainText('New');
+});
+
 test('Done leads on to the questions that the bills raise', async ({ app }) => {
   await app.open('2027-01-06');
   await app.previewImport(csvOf([['2026-12', 'Gas', '90']]));

@@ -35,7 +35,7 @@ const draftOf = (source, table, recalled) => ({
   lastAnswers: recalled?.lastAnswers ?? {},
   filing: recalled?.filing ?? {},
   policy: 'skip',
-  isRecalled: Boolean(recalled),
+  isRecalled: Boolean(recalled?.isByHand),
   isChanged: false,
 });
 
@@ -45,7 +45,8 @@ async function saveDraft(db, profileId, { draft, preview, onProgress }) {
   const job = { rows, errors, policy, fileName: file.name, onProgress };
   const plan = await importBills(db, profileId, job);
   if (table.hasHeader) {
-    const choices = choicesToKeep({ mapping, filing, groups }, await readCategories(db, profileId));
+    const made = { mapping, filing, groups, isByHand: draft.isChanged || draft.isRecalled };
+    const choices = choicesToKeep(made, await readCategories(db, profileId));
     await saveImportChoices(db, profileId, headersKey(table), choices);
   }
   return plan;

@@ -45,7 +45,11 @@ async function recordImport(db, profileId, records, details) {
  * `rows` are `{ period, category, amountMinor, note, isOneOff }`, and `errors` the rows that could
  * not be read. Returns the plan that was carried out.
  */
-export async function importBills(db, profileId, { rows, errors, policy, fileName, onProgress }) {
+export async function importBills(
+  db,
+  profileId,
+  { rows, errors, policy, fileName = '', onProgress },
+) {
   const plan = planImport(rows, await readImportTarget(db, profileId), policy, errors);
   if (plan.written.length === 0) return plan;
   const added = await addCategories(db, profileId, plan.newCategories);

@@ -13,15 +13,20 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { holderOfName, nameKey, unaccented } from '@/core/names';
+import { monthOf, yearOf } from '@/core/periods';
 import { FileUnder } from './FileUnder';
 import { MoreList } from './MoreList';
 
 const FIRST_SHOWN = 12;
 
-/** Such as "12 bills · Jan 2026 – Dec 2026". */
-export function storedText({ count, first, last }, { t, shortPeriod }) {
-  const months = [...new Set([first, last])].filter(Boolean).map(shortPeriod).join(' – ');
-  return [t('common.bills', { count }), months].filter(Boolean).join(' · ');
+/** Such as "12 bills · Jan – Dec 2026". */
+export function storedText({ count, first, last }, { t, shortPeriod, shortMonthName }) {
+  const bills = t('common.bills', { count });
+  if (count === 0) return bills;
+  if (first === last) return `${bills} · ${shortPeriod(last)}`;
+  const start =
+    yearOf(first) === yearOf(last) ? shortMonthName(monthOf(first)) : shortPeriod(first);
+  return `${bills} · ${start} – ${shortPeriod(last)}`;
 }
 
 function LabelRow({ group, groups, onFile }) {

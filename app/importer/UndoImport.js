@@ -10,7 +10,7 @@ export function UndoImport({ showsFile, onUndone }) {
   const { t, date } = useText();
   const { last, busy, undo } = useImportUndo(onUndone);
   if (!last) return null;
-  const facts = [last.fileName, t('common.bills', last), date(new Date(last.createdAt))];
+  const facts = `${t('common.bills', { count: last.count })} · ${date(new Date(last.createdAt))}`;
   return (
     <View>
       <Button
@@ -21,7 +21,7 @@ export function UndoImport({ showsFile, onUndone }) {
         testID="import-undo"
         onPress={undo}
       />
-      {showsFile && <Hint style={layout.centered}>{facts.filter(Boolean).join(' · ')}</Hint>}
+      {showsFile && <Hint style={layout.centered}>{`${last.fileName}\n${facts}`}</Hint>}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameKey, tidyName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { remembering } from './cells';
-import { defaultNamedBy, isGeneric } from './names';
+import { defaultMentionedIn, defaultNamedBy, isGeneric } from './names';
 import { meaningsOf, wordsOf } from './words';
 
 // A statement with more payees than this is mostly shopping, so the user ticks the bills.
@@ -66,7 +66,8 @@ export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport },
       ...group,
       isVague: !hasCategoryColumn && (isUnnamed(label) || isGeneric(label)),
       needsName: !hasCategoryColumn && isUnnamed(label),
-      suggestedName: known ?? shortened(label),
+      suggestedName:
+        known ?? (needsTicks && says.bill ? defaultMentionedIn(label) : null) ?? shortened(label),
       isSuggested: Boolean(isBill || isOwnExport || existing.has(key)),
       // Bills come about once a month, month after month.
       likeness: (says.bill ? 1000 : 0) + months.size ** 2 / group.count,

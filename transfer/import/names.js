@@ -40,6 +40,12 @@ export function defaultNamedBy(text) {
   return DEFAULTS_BY_SPELLING.get(unglued) ?? null;
 }
 
+/** The one default category that text such as "THAMES WATER" mentions, or null. */
+export function defaultMentionedIn(text) {
+  const mentioned = new Set(wordsOf(text).map(defaultNamedBy).filter(Boolean));
+  return mentioned.size === 1 ? [...mentioned][0] : null;
+}
+
 /** True for "Amount" or "Fatura tutarı (TL)", which could head any bill. */
 export const isGeneric = (header) => ownWords(header).length === 0;
 
@@ -70,6 +76,5 @@ export function billInTitle(title) {
     .split(' ')
     .filter((part) => wordsOf(part).some((word) => words.includes(word)));
   if (written.length > 0 && written.length <= 2) return written.join(' ').replace(/[,:]$/, '');
-  const mentioned = new Set(words.map(defaultNamedBy).filter(Boolean));
-  return mentioned.size === 1 ? [...mentioned][0] : null;
+  return defaultMentionedIn(title);
 }

@@ -17,8 +17,11 @@ export const headersKey = ({ hasHeader, headers }) =>
 
 const only = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
 
-/** `categories` are the profile's after the import. Their ids let a choice outlive a renaming. */
-export function choicesToKeep({ mapping, filing, groups }, categories) {
+/**
+ * `categories` are the profile's after the import: their ids let a choice outlive a renaming.
+ * `isByHand` says that the user changed something, and so is worth telling next time.
+ */
+export function choicesToKeep({ mapping, filing, groups, isByHand }, categories) {
   const ids = new Map(categories.map(({ id, name }) => [nameKey(name), id]));
   const ticked = groups.filter(({ name }) => name !== null).map(({ key, name }) => [key, name]);
   const places = [...new Map([...ticked, ...Object.entries(filing)])]
@@ -31,6 +34,7 @@ export function choicesToKeep({ mapping, filing, groups }, categories) {
     mapping: only(mapping, KEPT_MAPPING),
     answers: only(mapping, ANSWERS),
     filing: Object.fromEntries(places),
+    isByHand,
   };
 }
 
@@ -48,7 +52,7 @@ function fits({ mapping, answers, filing }, { headers }) {
   );
 }
 
-/** `{ mapping, lastAnswers, filing }` from kept choices, or null if they do not fit the table. */
+/** The kept choices as a draft has them, or null if they do not fit the table. */
 export function recallChoices(kept, table, categories) {
   if (!kept || !fits(kept, table)) return null;
   const names = new Map(categories.map(({ id, name }) => [id, name]));
@@ -59,6 +63,7 @@ export function recallChoices(kept, table, categories) {
   return {
     mapping: only(kept.mapping, KEPT_MAPPING),
     lastAnswers: kept.answers,
+    isByHand: kept.isByHand === true,
     filing: Object.fromEntries(places),
   };
 }

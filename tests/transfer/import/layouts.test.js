@@ -70,6 +70,7 @@ test.each([
   ['years beside a category', 'Month,Category,2025,2026 / Jan,Water,,22 / Feb,Water,,23 / Nov,Water,20, / Dec,Water,21,'],
   ['years under a word', 'Water / Month,Year, / ,2025,2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
   ['a year in each label', ',Jan (£),Feb (£),Nov (£),Dec (£) / Water 2025,,,20,21 / Water 2026,22,23,,'],
+  ['last year beside this one', 'Bills 2026 / Month,Water,Water 2025 / Jan,22, / Feb,23, / Nov,,20 / Dec,,21'],
   ['a row per year', 'Water / Year,Jan,Feb,Nov,Dec,Total / 2025,,,20,21,41 / 2026,22,23,,,45'],
   ['a heading for each year', 'Month,Water / 2025, / Nov,20 / Dec,21 / Total,41 / 2026, / Jan,22 / Feb,23'],
   ['a table for each year', '2025 / Month,Water / Nov,20 / Dec,21 /  / 2026 / Month,Water,Notes / Jan,22, / Feb,23,late'],
@@ -140,7 +141,8 @@ describe('statements', () => {
     ]);
     const file = csv('Date,Payee,Amount', ...shops, ...bills);
     const { groups, actuals } = await filed(file);
-    expect([actuals, groups[0].label]).toEqual([{}, 'THAMES WATER DD']);
+    expect(actuals).toEqual({});
+    expect(groups[0]).toMatchObject({ label: 'THAMES WATER DD', suggestedName: 'Water' });
     await expectBills(
       file,
       { Water: { '2026-01': 3000, '2026-02': 3000 } },

@@ -8,6 +8,8 @@ import { checkCellCount, checkColumnCount, checkSheetLength } from './grid';
 
 const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$/i;
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+// One character for each byte, which is quick, and enough to find tags by.
+const AS_BYTES = true;
 const DIRECTORY_ENTRY = { signature: 0x504b0102, checksumAt: 16, length: 46 };
 
 function checkContents(bytes) {
@@ -64,12 +66,12 @@ export function unpackWorkbook(bytes) {
   const parts = Object.entries(unzipSync(bytes)).map(([name, content]) => {
     if (!isIntact(content)) throw new Refusal('importing.damaged');
     if (!SHEET_PART.test(name)) return [name, content];
-    const xml = strFromU8(content);
+    const xml = strFromU8(content, AS_BYTES);
     checkCellCount((room += roomNeeded(xml)));
     hasFormulas ||= xml.includes('f>');
     // xlsx makes a cell for each one in a hyperlink's whole range. Links come after all the cells.
     const links = xml.includes('hyperlink') ? xml.search(/<(?:\w+:)?hyperlink/) : -1;
-    return [name, links < 0 ? content : strToU8(xml.slice(0, links))];
+    return [name, links < 0 ? content : strToU8(xml.slice(0, links), AS_BYTES)];
   });
   return { parts, hasFormulas };
 }

@@ -1,11 +1,10 @@
 // Months across the top become months down, with a column for each row's label.
 import { textFor } from '@/text';
-import { isAmount } from '../amounts';
 import { cellText, firstValues, isNoBill, mostly } from '../cells';
 import { monthNumber } from '../dates';
 import { checkColumnCount } from '../file/grid';
 import { meaningsOf } from '../words';
-import { filledCells, isBareYear, isFigure, monthColumns, namesMonth, placesOf } from './kinds';
+import { filledCells, isBareYear, isFigure, isWord, monthColumns, placesOf } from './kinds';
 import { joinLabels, spreadRight } from './labels';
 import { yearsIn } from './titles';
 
@@ -31,7 +30,7 @@ function labelColumns(block, columns) {
   const worded = columns.filter((column) => {
     const values = firstValues(block.rows, column);
     const { note, deadline } = meaningsOf(block.headers[column]);
-    return !note && !deadline && mostly(values, (cell) => !isAmount(cell) && !namesMonth(cell));
+    return !note && !deadline && mostly(values, isWord);
   });
   const headedAs = (meaning) => worded.filter((at) => meaningsOf(block.headers[at])[meaning]);
   const units = headedAs('unit');

@@ -3,15 +3,10 @@ import { excerpt, isFilled } from '../cells';
 import { checkRowCount } from '../file/grid';
 import { turnMonthsDown } from './across';
 import { splitSheet } from './blocks';
-import {
-  addTitleMonth,
-  fillWrittenOnce,
-  nameAmounts,
-  splitSideBySide,
-  splitYearColumns,
-} from './reshape';
 import { chooseSheets } from './sheets';
+import { splitSideBySide, splitYearColumns } from './splits';
 import { stack } from './stack';
+import { addTitleMonth, fillWrittenOnce, nameAmounts } from './writtenOnce';
 
 function layOutSheet(sheet, hasHeader) {
   const leftOut = [];

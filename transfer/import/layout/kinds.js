@@ -23,6 +23,10 @@ export const startsAsDate = (cell) => /^\d+[-./]\d+[-./]\d|^\d{4}-(?:0\d|1[0-2])
 
 export const isFigure = (cell) => isAmount(cell) && !isBareYear(cell) && !namesMonth(cell);
 
+export const isWord = (cell) => !isAmount(cell) && !namesMonth(cell);
+
+export const holdsAmounts = ({ rows }, column) => mostly(firstValues(rows, column), isAmount);
+
 /** True for a row of words and years, as a header or a title is. */
 export const isWording = (row) =>
   !filledCells(row).some((cell) => isFigure(cell) || namesMonth(cell));

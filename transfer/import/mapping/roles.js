@@ -2,6 +2,7 @@
 import { currencyIn, isAmount } from '../amounts';
 import { cellText } from '../cells';
 import { isDate, looseMonth, monthNumber, rangeIn, yearNumber } from '../dates';
+import { isWord } from '../layout/kinds';
 import { directionOf, meaningsOf, wordsOf } from '../words';
 import { pick } from './columns';
 
@@ -64,7 +65,7 @@ export function suggestPeriod(columns) {
   };
 }
 
-const holdsWords = ({ holds }) => holds((cell) => !isAmount(cell) && !isDated(cell));
+const holdsWords = ({ holds }) => holds(isWord);
 const isBillName = (cell) => wordsOf(cell).length <= 3 && meaningsOf(cell).bill;
 const isDirection = (cell) => wordsOf(cell).length <= 2 && directionOf(cell);
 

@@ -116,7 +116,6 @@ export function readBills(table, mapping, currentPeriod) {
     leftOut: table.leftOut.concat(unused, sifted.leftOut, read.leftOut),
     total: checkTotal(sifted, sources, unused),
     payments: money.payments,
-    isMostlyNegative: money.isMostlyNegative,
     currency: money.currency,
     currencies: money.currencies,
     hasCategoryColumn: isChosen(mapping.category),
