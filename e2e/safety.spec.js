@@ -7,8 +7,10 @@ const MANY = csvOf(
 
 /** Closes the page part-way through a write, and returns the app opened in a new one. */
 async function closeMidWrite({ page }) {
-  await page.waitForFunction(
-    () => document.querySelector('[role=progressbar][aria-valuenow]')?.ariaValueNow >= 50,
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=progressbar]')].some(
+      (bar) => bar.checkVisibility() && bar.ariaValueNow >= 50,
+    ),
   );
   const context = page.context();
   await page.close();
@@ -53,12 +55,12 @@ test('closing the page during a large import leaves the data all old or all new'
 test('closing the page during a restore leaves the data all old or all new', async ({ app }) => {
   await openWithOneBill(app);
   await startReplacing(app);
-  await app.button('common.done').click();
+  await app.finishImport();
   await app.openSetting('backupScreen.title');
   const backup = await app.download(app.button('backupScreen.backUp'));
   await app.previewImport(csvOf([['1999-01', 'Gas', '42']]));
   await app.button('importScreen.confirm').click();
-  await app.button('common.done').click();
+  await app.finishImport();
 
   await app.openSetting('backupScreen.title');
   await app.choose(app.button('backupScreen.restore'), backup);
