@@ -31,16 +31,17 @@ function FixedChips({ row, tapFor }) {
   return (
     <View style={[layout.wrap, styles.chips]}>
       {useNotedBills(row).map((bill, at) => {
-        const tap = tapFor(bill);
         const amount = text.money(bill.amountMinor);
         const note = bill.note && text.isolate(bill.note.split('\n')[0].slice(0, 30));
+        const shown = note ? `${amount} · ${note}` : amount;
+        const tap = tapFor(bill, shown);
         return (
           <Chip
             key={at}
             icon="checkmark"
             ground="goodTint"
-            label={note ? `${amount} · ${note}` : text.t('month.enterJust', { amount })}
-            aria-label={[tap.label, note].filter(Boolean).join(', ')}
+            label={note ? shown : text.t('month.enterJust', { amount })}
+            aria-label={tap.label}
             onPress={tap.onPress}
           />
         );
@@ -59,8 +60,8 @@ export function AwaitedRow({ row, isMissing }) {
   const about = { name: text.name(category), period: text.period(period) };
 
   const openEditor = () => navigation.navigate('BillSheet', { categoryId: category.id, period });
-  const tapFor = (bill) => ({
-    label: text.t('month.enterAmount', { ...about, amount: text.money(bill.amountMinor) }),
+  const tapFor = (bill, amount = text.money(bill.amountMinor)) => ({
+    label: text.t('month.enterAmount', { ...about, amount }),
     onPress: () => actions.enterFixed(period, [{ category, ...bill }]),
   });
   // A tick enters the very figure beside it. Any other amount is spelled out on a chip.
