@@ -34,7 +34,7 @@ function Toast({ id, message, isError, action, answers }) {
     </Touchable>
   );
 
-  // Beside Undo, a near miss must not open the row underneath. Other toasts let taps through.
+  // Beside a button, a near miss must not press what is underneath. Elsewhere taps pass through.
   return (
     <View testID="toast" style={[styles.toast, isError && styles.error, !action && styles.passing]}>
       <View style={[layout.row, !action && styles.inert]}>
@@ -47,7 +47,7 @@ function Toast({ id, message, isError, action, answers }) {
         </Announced>
         {action && button(action)}
       </View>
-      {answers && <View style={[styles.answers, styles.passing]}>{answers.map(button)}</View>}
+      {answers && <View style={styles.answers}>{answers.map(button)}</View>}
     </View>
   );
 }

@@ -24,13 +24,6 @@ export async function readSnapshots(db, categoryId) {
   return snapshots.unpack(packed);
 }
 
-/** The amount that a first bill in this month would be scored against, or null. */
-export async function readOpenForecast(db, categoryId, period) {
-  const clause = 'WHERE category_id = ? AND period = ? AND NOT frozen AND NOT dormant';
-  const [open] = await snapshots.select(db, clause, categoryId, period);
-  return open?.forecastMinor ?? null;
-}
-
 async function readUnsettled(db, profileId) {
   const { packed } = await db.first(
     `SELECT json_group_array(${snapshots.asJson}) AS packed FROM (

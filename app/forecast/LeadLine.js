@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
+import { useQuestionCount } from '@/hooks/useQuestionCount';
 
 export function LeadLine({ icon, tone, ground, label, ...props }) {
   return (
@@ -21,7 +22,8 @@ export function LeadLine({ icon, tone, ground, label, ...props }) {
 }
 
 /** Leads to "Check your bills" while any question is open. */
-export function CheckLine({ count }) {
+export function CheckLine() {
+  const count = useQuestionCount();
   const { navigate } = useNavigation();
   const { t } = useText();
   if (count === 0) return null;

@@ -1,6 +1,5 @@
 // The top of the Forecast tab: the total, and whatever about it needs the user's eye.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { SummaryCard } from '@/components/Card';
 import { ShareBar } from '@/components/ShareBar';
@@ -8,7 +7,6 @@ import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useWhileInView } from '@/hooks/useWhileInView';
 import { confidenceText } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
 import { ThisMonthStrip } from '../month/ThisMonthStrip';
@@ -72,13 +70,11 @@ function FutureBill({ bill }) {
 
 export function Overview({ due, budgets }) {
   const { forecast, futureBill } = useHousehold();
-  // Finding the questions replays every category, which the figures should not wait for.
-  const checked = useDeferredValue(useWhileInView(forecast), null);
   return (
     <View style={layout.close}>
       <Total total={forecast.total} due={due} />
       {futureBill && <FutureBill bill={futureBill} />}
-      <CheckLine count={checked?.questions.length ?? 0} />
+      <CheckLine />
       <ThisMonthStrip />
       <OverrunBanner budgets={budgets} />
     </View>

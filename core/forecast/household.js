@@ -1,6 +1,5 @@
 // The forecast of a household, which is one profile's categories taken together.
 import { sum } from '../exact';
-import { periodsFrom } from '../periods';
 import { withLazy } from '../remember';
 import { combinedConfidence } from './confidence';
 import { outlookFor } from './outlook';
@@ -32,13 +31,4 @@ export function forecastHousehold(categories, currentPeriod) {
     { entries, calendar, total: totalOf(calendar.target, due) },
     { questions: () => entries.flatMap(({ category }) => suggestionsFor(category, calendar)) },
   );
-}
-
-/** The twelve months from the target on, with every category summed. */
-export function projectHousehold({ entries, total }) {
-  const projected = entries.flatMap(({ outlook }) => outlook.projection);
-  return periodsFrom(total.period, 12).flatMap((period) => {
-    const due = projected.filter((month) => month.period === period);
-    return due.length > 0 ? totalOf(period, due) : [];
-  });
 }

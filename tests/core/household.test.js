@@ -2,7 +2,7 @@ import { analyseYear, billedYears } from '@/core/analytics';
 import { budgetStanding } from '@/core/budgets';
 import { chartMonths } from '@/core/forecast/chart';
 import { confidenceLabel } from '@/core/forecast/confidence';
-import { forecastHousehold, projectHousehold } from '@/core/forecast/household';
+import { forecastHousehold } from '@/core/forecast/household';
 import cases from '../cases/forecast.json';
 import { categoryWith, entryFor, monthsFrom } from '../support/categories';
 
@@ -53,12 +53,6 @@ describe('billing months', () => {
       ['2027-09', 17_434, 61],
       ['2027-12', 16_232, 46],
     ]);
-  });
-
-  test('the household projection sums each month', () => {
-    const months = projectHousehold(household);
-    expect(months).toHaveLength(12);
-    expect(months.slice(0, 3).map((month) => month.forecastMinor)).toEqual([9000, 25_302, 9000]);
   });
 });
 

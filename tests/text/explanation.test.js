@@ -178,7 +178,7 @@ describe('what else a forecast says', () => {
     expect(explained(category).notes).toEqual([
       'Left out as a one-off: July 2026 (900.00).',
       'Bills from before your fresh start in May 2026 are left out.',
-      'The price changed by +12.5% from January 2027, so earlier bills are scaled to match.',
+      'From January 2027 the price differs by +12.5%, so earlier bills are scaled to match.',
       'A later price change is set for June 2027: 150.00.',
     ]);
   });

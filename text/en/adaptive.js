@@ -29,7 +29,7 @@ export const knowledge = {
   freshStartWaits: 'Your fresh start takes effect with the first bill from {{period}} on.',
   awaited: '{{period}} is left out until all of its usual bills are in.',
   repriced:
-    'The price changed by {{change}} from {{period}}, so earlier bills are scaled to match.',
+    'From {{period}} the price differs by {{change}}, so earlier bills are scaled to match.',
   laterChange: 'A later price change is set for {{period}}: {{change}}.',
   repricing:
     'Every bill from before a price change is scaled by it, and rounded. The steps below use the scaled amounts.',

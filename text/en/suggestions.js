@@ -14,7 +14,7 @@ export const suggestion = {
   },
   stopped: {
     alone: 'No bill since {{period}}, while others kept coming.',
-    withOthers: 'No bill since {{period}}, about when your other bills end too.',
+    withOthers: 'No bill since {{period}}, which is about when all your records end.',
     answers: { stop: 'It has stopped', keep: 'Still paying' },
   },
   oneOff: {

@@ -32,7 +32,7 @@ export const knowledge = {
     'Yeni başlangıç, {{period}} ya da sonrasına ait ilk faturayı girdiğinizde geçerli olacak.',
   awaited: '{{period}}, o ayın bütün faturaları girilene kadar hesaba katılmıyor.',
   repriced:
-    'Fiyat {{period}} itibarıyla {{change}} değiştiği için önceki faturalar aynı oranda güncellendi.',
+    '{{period}} itibarıyla fiyat farkı {{change}}; önceki faturalar da aynı oranda güncellendi.',
   laterChange: '{{period}} için ileri tarihli bir fiyat değişikliği var: {{change}}.',
   repricing:
     'Fiyat değişikliğinden önceki her fatura aynı oranda güncellenir ve yuvarlanır. Aşağıdaki adımlarda güncellenmiş tutarlar kullanılır.',

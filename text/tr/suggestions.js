@@ -14,7 +14,7 @@ export const suggestion = {
   },
   stopped: {
     alone: 'Diğer faturalar gelmeye devam etti, ama bunun sonuncusu {{period}} dönemine ait.',
-    withOthers: 'Son faturası {{period}} dönemine ait; diğer kayıtlarınız da o sıralarda bitiyor.',
+    withOthers: 'Son faturası {{period}} dönemine ait; bütün kayıtlarınız o sıralarda bitiyor.',
     answers: { stop: 'Sona erdi', keep: 'Hâlâ ödüyorum' },
   },
   oneOff: {

@@ -12,7 +12,6 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useWhileInView } from '@/hooks/useWhileInView';
 import { useYearAhead } from '@/hooks/useYearAhead';
 import { fewNames } from '@/text/outlook';
 import { CheckLine } from '../LeadLine';
@@ -48,7 +47,6 @@ function Caveats({ shares, nameOf }) {
 
 function Year({ year, nameOf }) {
   const text = useText();
-  const { questions } = useWhileInView(useHousehold().forecast);
   const [tappedPeriod, setTappedPeriod] = useState(null);
   const [opened, setOpened] = useState({});
   const tapped = year.months.find(({ period }) => period === tappedPeriod);
@@ -66,7 +64,7 @@ function Year({ year, nameOf }) {
           <Text variant="small">{comparisonText(year.comparison, text)}</Text>
         </View>
       </SummaryCard>
-      <CheckLine count={questions.length} />
+      <CheckLine />
       <Caveats shares={year.shares} nameOf={nameOf} />
       <StackedMonths
         {...{ year, nameOf, tappedPeriod }}
