@@ -116,7 +116,7 @@ test('analytics use only the months that have bills', () => {
     averageMinor: 500,
     costliest: { period: '2026-02', amountMinor: 1000 },
   });
-  expect(year.months[2]).toEqual({ period: '2026-03', amountMinor: null });
+  expect(year.months[2]).toEqual({ period: '2026-03', amountMinor: null, earlierMinor: null });
   expect(year.categories.map((each) => [each.minMinor, each.maxMinor, each.averageMinor])).toEqual([
     [0, 401, 167],
     [1000, 1000, 1000],
