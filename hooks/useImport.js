@@ -100,7 +100,7 @@ export function useImport() {
   }
 
   async function confirm() {
-    const onProgress = (progress) => setState({ step: 'saving', draft, progress });
+    const onProgress = (progress) => setState({ step: 'saving', progress });
     onProgress(0);
     await nextPaint();
     try {
