@@ -85,7 +85,7 @@ export function monthNumber(cell) {
 /** The year in a cell that holds nothing else, or null. */
 export function yearNumber(cell) {
   const text = cellText(cell);
-  return /^(?:19|20)\d\d(?:[.,]0+)?$/.test(text) ? parseInt(text, 10) : null;
+  return /^(?:19|20)\d\d(?:[.,]0+| y[ıi]l[ıi])?$/i.test(text) ? parseInt(text, 10) : null;
 }
 
 export function fullYear(digits) {

@@ -5,7 +5,7 @@ import { nameKey, tidyName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { remembering } from './cells';
 import { defaultMentionedIn, defaultNamedBy, isGeneric } from './names';
-import { meaningsOf, wordsOf } from './words';
+import { meaningsOf, namesIncome, wordsOf } from './words';
 
 // A statement with more payees than this is mostly shopping, so the user ticks the bills.
 const FEW_PAYEES = 12;
@@ -60,8 +60,9 @@ export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport },
     const { key, label, months } = group;
     const says = meaningsOf(label);
     const known = existing.has(key) ? label : defaultNamedBy(label);
-    const isIncome = (says.received || says.transfer) && !says.bill && wordsOf(label).length === 1;
-    const isBill = needsTicks ? known || (says.bill && wordsOf(label).length === 1) : !isIncome;
+    const isBill = needsTicks
+      ? known || (says.bill && wordsOf(label).length === 1)
+      : !namesIncome(label);
     return {
       ...group,
       isVague: !hasCategoryColumn && (isUnnamed(label) || isGeneric(label)),

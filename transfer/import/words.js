@@ -28,8 +28,10 @@ const MEANINGS = {
   month: anyOf('months? mo period ay ayi aylar donem donemi'),
   year: anyOf('year yr yil yili sene'),
   day: anyOf('day gun gunu'),
-  start: anyOf('start(?:date)? started from begin beginning baslangic(?:i)? baslama basi ilk'),
-  end: anyOf('end(?:date)? ended to until through thru bitis(?:i)? sonu son_okuma'),
+  start: anyOf(
+    'start(?:date)? started from begin beginning baslangic(?:i)? baslama basi ilk previous prior onceki',
+  ),
+  end: anyOf('end(?:date)? ended to until through thru bitis(?:i)? sonu son_okuma current present'),
   deadline: anyOf('due paid payment odeme vade'),
   category: anyOf('category categories kategori kategorisi'),
   kind: anyOf(`type bills? utility service item expenses? tur turu tip tipi cinsi fatura hizmet
@@ -48,10 +50,10 @@ const MEANINGS = {
   price: anyOf('price fiyat(?:i)? miktar(?:i)?'),
   spent: anyOf('debits? out outflow withdrawals? expenses? borc gider cikan cikis harcama'),
   received: anyOf(`credits?(?!_card) (?:money|paid)_in inflow deposits? income(?!_tax) salary wages?
-    paycheck payroll refunds? alacak gelir(?:ler)?(?!_vergisi) giren giris maas iade`),
+    paycheck payroll refunds? alacak gelir(?:i|ler)?(?!_vergisi) giren giris maas iade`),
   transfer: anyOf('transfer[si]? xfer savings? virman aktarim havale eft birikim'),
   total: anyOf(`${TOTAL} ^all(?:_bills)?$ hepsi`),
-  unit: anyOf(`[a-z]*kwh kw mwh wh [sn]?m3 m2 [chm]cf cf cu cubic therms? thm btu mmbtu k?gal
+  unit: anyOf(`[a-z]*kwh kws? ft3 m_3 mwh wh [sn]?m3 m2 [chm]cf cf cu cubic therms? thm btu mmbtu k?gal
     gallons? l lt ltr litres? liters? tons? tonnes? kg lbs? gb mb mbps minutes dk hours? hrs saat days dur
     duration units unit(?!$) ^unit adet metrekup kup gun_sayisi temp temperature degrees? hdd cdd derece sicaklik
     readings? read index meter(?!_(?:rent|fee|charge)) endeks(?:i)? sayac okuma qty quantity count sayisi people
@@ -100,8 +102,15 @@ export function isTotalLabel(cell, isOwnWord = () => false) {
   );
 }
 
-const INCOMING = /^(?:cr?|a|in|gelen(?: .*)?)$/;
-const OUTGOING = /^(?:dr?|db|b|exp|sale|purchase|payment|odeme|giden(?: .*)?)$/;
+/** True for a label that can only be money coming in or moved, such as "Income: Salary". */
+export function namesIncome(label) {
+  const [words, says] = [wordsOf(label), meaningsOf(label)];
+  const isPlain = words.length === 1 || /^(?:income|gelir|salary|maas|transfer)$/.test(words[0]);
+  return Boolean((says.received || says.transfer) && !says.bill && isPlain);
+}
+
+const INCOMING = /^(?:cr?|crdt|a|in|gelen(?: .*)?)$/;
+const OUTGOING = /^(?:dr?|db|dbit|b|exp|sale|purchase|payment|odeme|giden(?: .*)?)$/;
 
 /** What a type or direction cell says of its row: 'income', 'transfer', 'payment' or null. */
 export function directionOf(cell) {

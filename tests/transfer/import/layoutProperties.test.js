@@ -239,6 +239,6 @@ test.each(NAMES)('%s', (layout) =>
       );
       expect({ actuals, errors }).toEqual({ actuals: home.actuals, errors: [] });
     }),
-    { numRuns: Number(process.env.RUNS ?? 25), endOnFailure: true },
+    { numRuns: 25, endOnFailure: true },
   ),
 );

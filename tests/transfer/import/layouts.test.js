@@ -59,6 +59,8 @@ test.each([
   ["a bank's own types", 'Type,Date,Description,Amount,Balance / CARD,2026-01-05,Electric,-81.50,900 / DD,2026-01-07,Gas,-61.25,800 / CARD,2026-02-05,Electric,-77.25,700 / DD,2026-02-07,Gas,-58.90,600'],
   ['a quantity beside each amount', 'Ay;Elektrik;;Gaz; / ;Miktar;Tutar;Miktar;Tutar / 2026-01;301;81,50;90;61,25 / 2026-02;288;77,25;87;58,90'],
   ['dashes for units, and a total with no label', 'Month,Electricity,Gas / ,-,- / 2026-01,81.50,61.25 / 2026-02,77.25,58.90 / ,158.75,120.15'],
+  ['a unit in brackets that is not known', 'Month,Electricity (xyz),Electricity,Gas (ft³),Gas / 2026-01,301,81.50,90,61.25 / 2026-02,288,77.25,87,58.90'],
+  ['periods between readings', 'Previous reading,Current reading,Electric,Gas / 2026-01-01,2026-01-30,81.50,61.25 / 2026-01-31,2026-03-02,77.25,58.90'],
   ['a salary with no type', 'Date,Category,Amount / 2026-01,Electric,81.50 / 2026-01,Salary,2400 / 2026-01,Gas,61.25 / 2026-02,Electric,77.25 / 2026-02,Gas,58.90'],
 ])('%s', (_, rows) => expectBills(text(rows), TWO_BILLS));
 
@@ -71,6 +73,7 @@ test.each([
   ['years under a word', 'Water / Month,Year, / ,2025,2026 / Jan,,22 / Feb,,23 / Nov,20, / Dec,21,'],
   ['a year in each label', ',Jan (£),Feb (£),Nov (£),Dec (£) / Water 2025,,,20,21 / Water 2026,22,23,,'],
   ['last year beside this one', 'Bills 2026 / Month,Water,Water 2025 / Jan,22, / Feb,23, / Nov,,20 / Dec,,21'],
+  ['the bill in the corner', 'Water,Nov 2025,Dec 2025,Jan 2026,Feb 2026 / Cost,20,21,22,23 / Gallons,900,910,920,930'],
   ['a row per year', 'Water / Year,Jan,Feb,Nov,Dec,Total / 2025,,,20,21,41 / 2026,22,23,,,45'],
   ['a heading for each year', 'Month,Water / 2025, / Nov,20 / Dec,21 / Total,41 / 2026, / Jan,22 / Feb,23'],
   ['a table for each year', '2025 / Month,Water / Nov,20 / Dec,21 /  / 2026 / Month,Water,Notes / Jan,22, / Feb,23,late'],

@@ -6,7 +6,7 @@ import { checkColumnCount } from '../file/grid';
 import { meaningsOf } from '../words';
 import { filledCells, isBareYear, isFigure, isWord, monthColumns, placesOf } from './kinds';
 import { joinLabels, spreadRight } from './labels';
-import { yearsIn } from './titles';
+import { isKnownBill, readTitle } from './titles';
 
 /** Each column under a month. A month that spans several from `start` has an `aspect` in each. */
 function monthsOf({ headers, headerRows, main }) {
@@ -85,8 +85,8 @@ export function turnMonthsDown(block, leaveOut) {
       meaningsOf(block.headers[at]).total ? 'total' : 'noMonth',
     );
   }
-  const corner = yearsIn(others.map((at) => cellText(block.main.cells[at])).join(' '));
-  const title = { ...block.title, years: corner ?? block.title.years };
+  const { years, bill } = readTitle(others.map((at) => block.main.cells[at]));
+  const title = { ...block.title, ...(years && { years }), ...(isKnownBill(bill) && { bill }) };
 
   const byYear = new Map();
   for (const { row, year: rowYear, label } of labelRows(block, months, others)) {

@@ -15,12 +15,14 @@ const hasCents = (cell) => roughAmount(cell) % 100 !== 0;
 const countsRows = (values) =>
   values.length > 2 && values.every((cell, at) => Number(cell) === at + 1);
 
-/** How surely a column is money: above 0 if it is marked so, and below if it may be a price. */
-export function moneyRank({ says, header, holds }) {
+/** How surely a column is money: above 0 if it is marked so, and below if it may be something else. */
+export function moneyRank({ says, header, holds, values }) {
   if (says.price || says.deadline) return -1;
   if (currencyIn(header) || holds((cell) => currencyIn(cellText(cell)))) return 3;
   if (says.cost) return 2;
-  return says.amount ? 1 : 0;
+  if (says.amount) return 1;
+  // Changing whole numbers under a word in brackets are most likely in a unit not known here.
+  return /[([]/.test(header) && !values.some(hasCents) && new Set(values).size > 1 ? -1 : 0;
 }
 
 // A bill's column counts even if its figures cannot be read, so that they are reported.

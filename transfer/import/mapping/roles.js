@@ -70,11 +70,14 @@ const isBillName = (cell) => wordsOf(cell).length <= 3 && meaningsOf(cell).bill;
 const isDirection = (cell) => wordsOf(cell).length <= 2 && directionOf(cell);
 
 // "Credit" or "Transfer" under "Paid via" is how a bill was paid, and no income.
-const OTHER_THAN_DIRECTION = ['category', 'note', 'payee', 'description', 'method', 'deadline'];
+function mayBeDirection({ says, values }) {
+  if (says.category || says.note || says.payee || says.description) return false;
+  return !(says.method || says.deadline) || values.some((cell) => /^(?:income|gelir)$/i.test(cell));
+}
 
 export const suggestDirection = (columns) =>
   pick(
-    columns.filter(({ says }) => !OTHER_THAN_DIRECTION.some((meaning) => says[meaning])),
+    columns.filter(mayBeDirection),
     ({ holds }) => holds(isDirection),
     ({ says, values, holds }) =>
       says.direction &&
