@@ -31,7 +31,7 @@ const CHOOSING = { step: 'choosing' };
 const draftOf = (source, table, recalled) => ({
   ...source,
   table,
-  mapping: { ...suggestMapping(table), ...recalled?.mapping },
+  mapping: recalled?.mapping ?? suggestMapping(table),
   lastAnswers: recalled?.lastAnswers ?? {},
   filing: recalled?.filing ?? {},
   policy: 'skip',
@@ -45,7 +45,7 @@ async function saveDraft(db, profileId, { draft, preview, onProgress }) {
   const job = { rows, errors, policy, fileName: file.name, onProgress };
   const plan = await importBills(db, profileId, job);
   if (table.hasHeader) {
-    const made = { mapping, filing, groups, isByHand: draft.isChanged || draft.isRecalled };
+    const made = { table, mapping, filing, groups, isByHand: draft.isChanged || draft.isRecalled };
     const choices = choicesToKeep(made, await readCategories(db, profileId));
     await saveImportChoices(db, profileId, headersKey(table), choices);
   }

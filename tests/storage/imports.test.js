@@ -110,6 +110,7 @@ describe('kept choices', () => {
     const table = await tableOf('04/02/2026,80,18');
     const [power, netflix] = ['Power', 'Netflix'].map(labelKey);
     const made = {
+      table,
       mapping: { ...suggestMapping(table), order: 'dmy' },
       filing: { [power]: 'Elektrik', [netflix]: null },
       groups: [],
@@ -138,10 +139,20 @@ describe('kept choices', () => {
     expect(await home.store.read(readImportChoices, other.id, headersKey(table))).toBeNull();
   });
 
+  test('take in a column that was empty last time, and not one that was declined', async () => {
+    const sheet = (row) => openTable(csv('Month,Gas,Netflix,Water', row));
+    const table = await sheet('2026-01,60,18,');
+    const mapping = { ...suggestMapping(table), amounts: [{ column: 1, category: 'Gas' }] };
+    const kept = choicesToKeep({ table, mapping, filing: {}, groups: [] }, []);
+    const { amounts } = recallChoices(kept, await sheet('2026-02,50,18,20'), []).mapping;
+    expect(amounts.map(({ category }) => category)).toEqual(['Gas', 'Water']);
+  });
+
   test.each([
     {},
     {
       mapping: { ...suggestMapping({ columns: [], rows: [] }), date: 9 },
+      declined: [],
       answers: {},
       filing: {},
     },

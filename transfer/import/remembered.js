@@ -1,7 +1,8 @@
 // The choices that are kept for the next file with the same headers.
 import { foldText, nameKey } from '@/core/names';
 import { excerpt } from './cells';
-import { ROLES } from './mapping/check';
+import { ROLES, usedColumns } from './mapping/check';
+import { suggestMapping } from './mapping/suggest';
 
 // The year is not among them: next year's sheet has the same headers.
 const ANSWERS = ['order', 'decimal', 'currency'];
@@ -21,7 +22,7 @@ const only = (object, keys) => Object.fromEntries(keys.map((key) => [key, object
  * `categories` are the profile's after the import: their ids let a choice outlive a renaming.
  * `isByHand` says that the user changed something, and so is worth telling next time.
  */
-export function choicesToKeep({ mapping, filing, groups, isByHand }, categories) {
+export function choicesToKeep({ table, mapping, filing, groups, isByHand }, categories) {
   const ids = new Map(categories.map(({ id, name }) => [nameKey(name), id]));
   const ticked = groups.filter(({ name }) => name !== null).map(({ key, name }) => [key, name]);
   const places = [...new Map([...ticked, ...Object.entries(filing)])]
@@ -32,6 +33,7 @@ export function choicesToKeep({ mapping, filing, groups, isByHand }, categories)
     ]);
   return {
     mapping: only(mapping, KEPT_MAPPING),
+    declined: usedColumns(suggestMapping(table)).filter((at) => !usedColumns(mapping).includes(at)),
     answers: only(mapping, ANSWERS),
     filing: Object.fromEntries(places),
     isByHand,
@@ -39,17 +41,29 @@ export function choicesToKeep({ mapping, filing, groups, isByHand }, categories)
 }
 
 // They may come from a backup, where they are any JSON.
-function fits({ mapping, answers, filing }, { headers }) {
+function fits({ mapping, declined, answers, filing }, { headers }) {
   const isColumn = (at) => Number.isInteger(at) && at in headers;
   const isText = (value) => typeof value === 'string';
   return (
     Boolean(mapping && answers && filing) &&
     ROLES.every((role) => mapping[role] === null || isColumn(mapping[role])) &&
     [null, 'negative', 'positive'].includes(mapping.payments) &&
-    Array.isArray(mapping.amounts) &&
+    [mapping.amounts, declined].every(Array.isArray) &&
     mapping.amounts.every((each) => isColumn(each?.column) && isText(each.category)) &&
     Object.values(filing).every((place) => place === null || isText(place.name))
   );
+}
+
+const OPTIONAL_ROLES = ['note', 'oneOff', 'direction', 'moneyIn', 'currencyColumn'];
+
+// A column that was still empty last time was never declined, and may hold bills by now.
+function withNewColumns({ mapping: kept, declined }, suggested) {
+  const mapping = { ...suggested, ...only(kept, KEPT_MAPPING) };
+  const isNew = (column) => ![...usedColumns(kept), ...declined].includes(column);
+  for (const role of OPTIONAL_ROLES) if (isNew(suggested[role])) mapping[role] ??= suggested[role];
+  if (mapping.category !== null || suggested.category !== null) return mapping;
+  const added = suggested.amounts.filter(({ column }) => isNew(column));
+  return { ...mapping, amounts: [...mapping.amounts, ...added] };
 }
 
 /** The kept choices as a draft has them, or null if they do not fit the table. */
@@ -61,7 +75,7 @@ export function recallChoices(kept, table, categories) {
     place && (names.get(place.categoryId) ?? place.name),
   ]);
   return {
-    mapping: only(kept.mapping, KEPT_MAPPING),
+    mapping: withNewColumns(kept, suggestMapping(table)),
     lastAnswers: kept.answers,
     isByHand: kept.isByHand === true,
     filing: Object.fromEntries(places),
