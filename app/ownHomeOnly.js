@@ -31,7 +31,7 @@ function LeaveSample({ isSheet }) {
 export const ownHomeOnly = (Entry, { isSheet } = {}) =>
   function OwnHomeOnly(props) {
     const { navigation, route } = props;
-    const { isSample } = useHousehold().profile;
+    const { id, isSample } = useHousehold().profile;
     const [isHeld] = useState(isSample && !route.params?.bill);
 
     // Opened afresh, since its parameters name the sample's categories.
@@ -39,5 +39,6 @@ export const ownHomeOnly = (Entry, { isSheet } = {}) =>
       if (isHeld && !isSample) navigation.replace(route.name);
     }, [isHeld, isSample, navigation, route.name]);
 
-    return isHeld ? <LeaveSample isSheet={isSheet} /> : <Entry {...props} />;
+    // Opened while a switch of homes is still loading, a form would keep the old home's categories.
+    return isHeld ? <LeaveSample isSheet={isSheet} /> : <Entry key={id} {...props} />;
   };

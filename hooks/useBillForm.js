@@ -23,11 +23,12 @@ const BLANK = { newCategoryName: '', billingMonths: null, amount: '', note: '', 
 function initialValues({ bill, categoryId, period }, household, text) {
   if (bill)
     return { ...BLANK, ...bill, amount: text.amount(bill.amountMinor), note: bill.note ?? '' };
-  const { categories, forecast, currentPeriod } = household;
+  const { categories, categoriesById, forecast, currentPeriod } = household;
   const due = forecast.entries.find((entry) => isToCome(entry, currentPeriod));
   return {
     ...BLANK,
-    categoryId: categoryId ?? (due?.category ?? categories[0])?.id ?? NEW_CATEGORY,
+    categoryId:
+      (categoriesById.get(categoryId) ?? due?.category ?? categories[0])?.id ?? NEW_CATEGORY,
     period: period ?? currentPeriod,
   };
 }
