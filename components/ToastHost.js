@@ -13,7 +13,7 @@ import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Toast({ id, message, isError, action, answers }) {
+function Toast({ id, message, isError, action, answers, isOverSheet }) {
   const styles = useStyles();
   const { hide } = useToasts();
   // A second tap can land before the toast has gone.
@@ -41,6 +41,8 @@ function Toast({ id, message, isError, action, answers }) {
         <Announced
           tone="onFill"
           urgent={isError}
+          // Any taller, and an offer to undo would hide the label of the form's first field.
+          numberOfLines={isOverSheet && action ? 1 : undefined}
           style={[layout.fill, styles.message, answers && styles.question]}
         >
           {message}
@@ -64,7 +66,7 @@ function Toasts() {
   return (
     <View style={[styles.stack, layout.column, place]}>
       {toasts.slice(isOverSheet ? -1 : -2).map((toast) => (
-        <Toast key={toast.id} {...toast} />
+        <Toast key={toast.id} {...toast} isOverSheet={isOverSheet} />
       ))}
     </View>
   );

@@ -31,7 +31,8 @@ function sameMonthText({ billCount, totalMinor }, about, amountMinor, text) {
 }
 
 /** `bill` is the one being edited, which is not among the other bills. */
-export function useBillHints({ category, values: { period, isOneOff }, amountMinor, busy }, bill) {
+export function useBillHints({ category, values, amountMinor, busy, saving }, bill) {
+  const { period, isOneOff } = values;
   const { read } = useDatabase();
   const { forecast } = useHousehold();
   const text = useText();
@@ -62,6 +63,10 @@ export function useBillHints({ category, values: { period, isOneOff }, amountMin
   // Every amount is too low while its first digits are typed.
   const warns = unusual && (unusual.direction === 'high' || hasPaused);
   const about = { name: text.name(category), period: text.period(period) };
+  // The receipt has just named this month's bill, so a warning waits for a second amount.
+  const last = saving.queued.at(-1)?.bill;
+  const isOnReceipt = last?.categoryId === category.id && last.period === period;
+  const tellsOfOthers = month?.billCount > 0 && !(isOnReceipt && values.amount === '');
   return {
     ...hints,
     unusual:
@@ -69,7 +74,7 @@ export function useBillHints({ category, values: { period, isOneOff }, amountMin
       text.t(`editor.unusual.${unusual.direction}`, {
         usual: roughMoney(unusual.expectedMinor, text),
       }),
-    sameMonth: month?.billCount > 0 && sameMonthText(month, about, amountMinor, text),
+    sameMonth: tellsOfOthers && sameMonthText(month, about, amountMinor, text),
     awaitsAnother: isAwaited(others, period),
   };
 }

@@ -59,11 +59,11 @@ export function useBillSaving(edited, onCategoryMade) {
     const isNews = ['categoryId', 'period', 'amountMinor'].some(
       (key) => bill[key] !== edited?.[key],
     );
-    return {
-      bill,
-      receipt: result ? `${saved} ${resultSentence(result, text)}` : saved,
-      question: isNews && !bill.isOneOff && questionAbout(category, bill.period, currentPeriod),
-    };
+    const question =
+      isNews && !bill.isOneOff && questionAbout(category, bill.period, currentPeriod);
+    // A question compares the amounts itself, and must not be buried.
+    const receipt = result && !question ? `${saved} ${resultSentence(result, text)}` : saved;
+    return { bill, receipt, question };
   }
 
   /** Stores a bill while the next one is typed. One that fails is kept, and can be queued again. */

@@ -9,6 +9,7 @@ import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
+import { isMonthlyByDefault } from '@/core/month/overview';
 import { ALL_MONTHS } from '@/core/periods';
 import { useMonthActions } from '@/hooks/useMonthActions';
 import { useNotedBills } from '@/hooks/useMonthOverview';
@@ -50,7 +51,26 @@ function FixedChips({ row, tapFor }) {
   );
 }
 
-/** `row` is an `Awaited`. One that `isMissing` can also be marked as having had no bill. */
+/** Why a missing bill may not be missing: it never came, or it does not come every month. */
+function Excuses({ row: { category, period, enteredMinor } }) {
+  const { navigate } = useNavigation();
+  const { t } = useText();
+  const { markNoBill } = useMonthActions();
+  const link = (key, onPress) => (
+    <Button kind="plain" small label={t(key)} onPress={onPress} style={styles.link} />
+  );
+  return (
+    <View style={styles.links}>
+      {link(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill', () =>
+        markNoBill(category, period),
+      )}
+      {isMonthlyByDefault(category) &&
+        link('month.notMonthly', () => navigate('RhythmSheet', { categoryId: category.id }))}
+    </View>
+  );
+}
+
+/** `row` is an `Awaited`, of a month that is over if it `isMissing`. */
 export function AwaitedRow({ row, isMissing }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -88,20 +108,13 @@ export function AwaitedRow({ row, isMissing }) {
       }
     >
       {fixed.length > 0 && !hasTick && <FixedChips row={row} tapFor={tapFor} />}
-      {isMissing && (
-        <Button
-          kind="plain"
-          small
-          label={text.t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
-          onPress={() => actions.markNoBill(category, period)}
-          style={styles.link}
-        />
-      )}
+      {isMissing && <Excuses row={row} />}
     </MonthRow>
   );
 }
 
 const styles = StyleSheet.create({
   chips: { maxWidth: '100%', paddingTop: space.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: space.lg },
   link: { paddingHorizontal: 0, justifyContent: 'flex-start', alignItems: 'flex-start' },
 });

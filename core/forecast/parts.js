@@ -9,12 +9,19 @@ export function partsIn(category, period) {
   return month ? (category.parts[period] ?? [month.amountMinor]) : [];
 }
 
-/** The bills of the last month before `period`, if the month before that had as many. */
+/**
+ * The bills of the last month before `period`, if the month before that had as many. After a first
+ * month, it takes the bills of `period` to repeat some of its own to the cent.
+ */
 function usualParts(category, period) {
-  const [earlier, latest = []] = before(regularHistory(category), period)
+  const [latest = [], earlier] = before(regularHistory(category), period)
     .slice(-2)
-    .map((month) => partsIn(category, month.period));
-  return latest.length > 1 && earlier.length === latest.length ? latest : [];
+    .map((month) => partsIn(category, month.period))
+    .reverse();
+  const recurs = earlier
+    ? earlier.length === latest.length
+    : partsIn(category, period).every((minor) => latest.includes(minor));
+  return latest.length > 1 && recurs ? latest : [];
 }
 
 /** Whether a month has some of its usual bills, but neither all of them nor their sum, so far. */

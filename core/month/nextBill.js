@@ -52,7 +52,9 @@ export function nextPlace(saved, entries, currentPeriod) {
     while (isBilled(month) || !isDue({ months }, month)) month = addMonths(month, step);
     return freeIn(month) || nextDueIn(period) || here;
   }
-  if (previous?.period === period) return nextDueIn(period) || here;
+  if (previous?.period === period) {
+    return nextDueIn(period) || (period < currentPeriod && nextDueIn(addMonths(period, 1))) || here;
+  }
   const isRecent = period >= recentPeriods(currentPeriod)[0];
   const following = nextDuePeriod({ months }, addMonths(period, 1));
   return (isRecent && nextDueIn(period)) || freeIn(following) || here;

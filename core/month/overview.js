@@ -1,9 +1,9 @@
 // This month at a glance: what is entered, what is to come, and what recent months still lack.
 import { sum } from '../exact';
 import { forecastFor } from '../forecast/forecast';
-import { amountsOf } from '../forecast/history';
+import { amountsOf, fullHistory } from '../forecast/history';
 import { partsIn } from '../forecast/parts';
-import { isDue, isLongSilent } from '../forecast/schedule';
+import { isDue, isLongSilent, latestBilled } from '../forecast/schedule';
 import { addMonths, periodsFrom } from '../periods';
 import { fixedBillsToCome, isAwaited, isClosed, usualBills } from './usual';
 
@@ -28,10 +28,21 @@ function cameBeside({ category, outlook: { schedule } }, period) {
   return isStray(1) || (isStray(-1) && !wasLateForEarlier);
 }
 
-/** The same for a month that is over. A bill that was given up long ago is not missed. */
-export const isMissing = (entry, period, currentPeriod) =>
+/** Whether a category counts as monthly only because it has had one bill, and no rhythm was chosen. */
+export const isMonthlyByDefault = (category) =>
+  category.billingMonths === null && fullHistory(category).length === 1;
+
+/** Such a bill may be yearly, so while the others keep coming it is missed only once. */
+const wasMissedOnce = ({ category }, period, entries) =>
+  isMonthlyByDefault(category) &&
+  period > addMonths(latestBilled(category), 1) &&
+  entries.some((other) => period in other.category.actuals);
+
+/** As `isToCome`, for a month that is over. A bill that was given up long ago is not missed. */
+export const isMissing = (entry, period, currentPeriod, entries) =>
   isToCome(entry, period) &&
   !cameBeside(entry, period) &&
+  !wasMissedOnce(entry, period, entries) &&
   !isLongSilent(entry.category, { currentPeriod });
 
 /** The figure that a month is scored against. `snapshots` is `{ period: frozenMinor | null }`. */
@@ -72,7 +83,7 @@ const byDueDay = (a, b) => (a.category.dueDay ?? 32) - (b.category.dueDay ?? 32)
 export function monthOverview(entries, currentPeriod, snapshots = {}) {
   const rowsOf = (period, isListed) =>
     entries
-      .filter((entry) => isListed(entry, period, currentPeriod))
+      .filter((entry) => isListed(entry, period, currentPeriod, entries))
       .map((entry) => awaitedIn(entry, period, snapshots[entry.category.id]))
       .sort(byDueDay);
 

@@ -7,7 +7,7 @@ import { STEADY_WITHIN_PCT, steadinessOf } from '../forecast/steady';
 import { unusualMonth } from '../forecast/unusual';
 import { addMonths } from '../periods';
 import { recentPeriods } from './overview';
-import { asBills, isAwaited, unmatched, usualBills } from './usual';
+import { asBills, isAwaited, isBackToNormal, unmatched, usualBills } from './usual';
 
 // Only a category's newest month is asked about, since later bills answer for any other.
 function otherPrice(category, period, currentPeriod) {
@@ -27,7 +27,8 @@ function otherPrice(category, period, currentPeriod) {
 function oddMonth(category, period) {
   // Among very many bills, no one of them can be called the odd one.
   const unusual = category.parts[period] !== null && unusualMonth(category, period);
-  return unusual ? { kind: 'unusual', ...unusual } : null;
+  const isOdd = unusual && !isBackToNormal(category, period, unusual.amountMinor);
+  return isOdd ? { kind: 'unusual', ...unusual } : null;
 }
 
 /**

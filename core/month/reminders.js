@@ -40,7 +40,7 @@ function dueReminders(entries, period) {
 function nudgeIn(entries, period) {
   const missing = recentPeriods(period).flatMap((earlier) =>
     entries
-      .filter((entry) => isMissing(entry, earlier, period))
+      .filter((entry) => isMissing(entry, earlier, period, entries))
       .map(({ category }) => ({ period: earlier, fixed: fixedBillsToCome(category, earlier) })),
   );
   if (missing.length === 0) return [];

@@ -3,7 +3,14 @@ import { median, sum } from '../exact';
 import { amountsOf, regularHistory, since } from '../forecast/history';
 import { partsIn } from '../forecast/parts';
 import { judgeAmount } from '../forecast/unusual';
-import { fixedBillsToCome, unmatched, asBills, usualBills } from './usual';
+import {
+  asBills,
+  fixedBillsToCome,
+  isAwaited,
+  isBackToNormal,
+  unmatched,
+  usualBills,
+} from './usual';
 
 const LATER_BILLS_READ = 3;
 // More than any winter is to its summer, and less than a lost decimal mark.
@@ -27,8 +34,9 @@ export function withoutBill(category, bill) {
 const laterBills = (category, period) =>
   amountsOf(since(regularHistory(category), period).slice(0, LATER_BILLS_READ));
 
-/** The amount to offer for an empty field, or undefined. */
+/** The amount to offer for an empty field, or undefined. A month that has its bills needs none. */
 export function amountToRepeat(category, period) {
+  if (partsIn(category, period).length > 0 && !isAwaited(category, period)) return undefined;
   const usual = usualBills(category, period);
   if (!usual) return laterBills(category, period)[0];
   if (usual.amounts.length > 1) return fixedBillsToCome(category, period)[0]?.amountMinor;
@@ -46,6 +54,7 @@ export function judgeTyped(category, period, amountMinor) {
   }
   const parts = [...partsIn(category, period), amountMinor];
   const unusual = judgeAmount(category, period, sum(parts));
+  if (unusual && isBackToNormal(category, period, sum(parts))) return null;
   const awaitsMore = parts.length < usual.amounts.length || category.parts[usual.period] === null;
   return unusual?.direction === 'low' && awaitsMore ? null : unusual;
 }

@@ -3,7 +3,7 @@ import { sum } from '../exact';
 import { pastFor, repriced } from '../forecast/knowledge';
 import { isPartlyBilled, partsIn } from '../forecast/parts';
 import { movesOf, steadinessOf } from '../forecast/steady';
-import { probablyHeats } from '../forecast/unusual';
+import { judgeAmount, probablyHeats, unusualMonth } from '../forecast/unusual';
 import { rememberedPer } from '../remember';
 
 export const isClosed = (category, period) => category.noBillMonths.includes(period);
@@ -38,6 +38,12 @@ export const usualBills = rememberedPer((category, period) => {
     isFixed: areKnown && steadiness !== null && repeatsExactly(steadiness),
   };
 });
+
+/** Whether `amountMinor` is odd only beside the last month, which was the odd one itself. */
+export function isBackToNormal(category, period, amountMinor) {
+  const last = usualBills(category, period)?.period;
+  return Boolean(last && unusualMonth(category, last) && !judgeAmount(category, last, amountMinor));
+}
 
 const gapBetween = (a, b) => Math.abs(a.amountMinor - b.amountMinor);
 const shareNote = (a, b) => Boolean(a.note) && a.note === b.note;

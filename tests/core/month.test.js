@@ -2,9 +2,10 @@ import { forecastFor } from '@/core/forecast/forecast';
 import { forecastHousehold } from '@/core/forecast/household';
 import { nextPlace, placeAfter } from '@/core/month/nextBill';
 import { monthOverview } from '@/core/month/overview';
-import { judgeTyped, withoutBill } from '@/core/month/typedBill';
-import { fixedBillsToCome } from '@/core/month/usual';
-import { periodsFrom } from '@/core/periods';
+import { questionAbout } from '@/core/month/questions';
+import { amountToRepeat, judgeTyped, withoutBill } from '@/core/month/typedBill';
+import { fixedBillsToCome, isAwaited } from '@/core/month/usual';
+import { ALL_MONTHS, periodsFrom } from '@/core/periods';
 import { categoryOf, categoryWith, monthsFrom } from '../support/categories';
 
 const NOW = '2027-01';
@@ -66,6 +67,15 @@ describe('this month', () => {
     expect(overview.closed).toMatchObject([{ category: { id: 'marked' }, period: '2026-11' }]);
   });
 
+  test('a single bill is missed once while others keep coming, unless it is known to be monthly', () => {
+    const tax = (fields) => named('tax', '2026-09', [185_000], fields);
+    const rent = named('rent', '2026-09', same(4, 900));
+    expect(missingIn(overviewOf(tax(), rent))).toEqual(['tax 2026-10']);
+    expect(missingIn(overviewOf(named('tax', '2026-03', [185_000]), rent))).toEqual([]);
+    expect(missingIn(overviewOf(tax({ billingMonths: ALL_MONTHS }), rent))).toHaveLength(3);
+    expect(missingIn(overviewOf(tax()))).toHaveLength(3);
+  });
+
   test('a quarterly bill that came a month early or late is not missing', () => {
     const quarterly = (id, period) =>
       categoryWith(
@@ -120,6 +130,14 @@ describe('fixed bills', () => {
     expect(fixedIn(categoryOf([...pairs('2026-09', 4), ...bills]))).toEqual(offered);
   });
 
+  test.each([
+    [1599, true],
+    [1700, false],
+  ])('after a first month of two bills, %i awaits another: %s', (amountMinor, awaits) => {
+    const category = categoryOf([...pairs('2026-12', 1), { period: NOW, amountMinor }]);
+    expect(isAwaited(category, NOW)).toBe(awaits);
+  });
+
   test('a month that lacks its second bill is missing, and no model for the next until marked', () => {
     const bills = pairs('2026-09', 4).slice(0, -1);
     const overview = overviewOf(categoryOf(bills));
@@ -150,6 +168,21 @@ describe('a typed amount', () => {
       expect(warned).toEqual([]);
     },
   );
+
+  test('after a leak, a normal bill is neither warned of nor offered as a one-off', () => {
+    const leaked = [386, 431, 402, 415, 428, 440, 520, 3900];
+    const water = (...later) => named('water', '2026-05', [...leaked, ...later]);
+    expect(judgeTyped(water(), NOW, 545)).toBeNull();
+    expect(questionAbout(water(545), NOW, NOW)).toBeNull();
+    expect(judgeTyped(water(), NOW, 54)).toMatchObject({ direction: 'low' });
+    expect(questionAbout(water(54), NOW, NOW)).toMatchObject({ kind: 'unusual' });
+  });
+
+  test('the last amount is offered only while the month lacks its bill', () => {
+    expect(amountToRepeat(named('power', '2026-12', [700]), NOW)).toBe(700);
+    expect(amountToRepeat(named('power', '2026-12', [700, 800]), NOW)).toBeUndefined();
+    expect(amountToRepeat(named('power', NOW, [800]), NOW)).toBeUndefined();
+  });
 
   test('the first of two bills is not low, but a lost decimal mark is high', () => {
     const category = categoryOf(pairs('2026-01', 12));
@@ -204,6 +237,12 @@ describe('the next bill', () => {
       usual.map(({ id }) => named(id, '2026-07', [1, 5])),
       ['power 2026-09'],
       'water 2026-09',
+    ],
+    [
+      'on from a late month that is complete',
+      usual.map(({ id }) => named(id, '2026-06', [1, 5])),
+      ['power 2026-08', 'water 2026-08', 'net 2026-08'],
+      'power 2026-09',
     ],
     [
       'by the rhythm',

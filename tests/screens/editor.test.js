@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Alert, BackHandler } from 'react-native';
 import { changeCategorySettings } from '@/storage/settings';
@@ -87,6 +88,38 @@ test('during a slow save the next bill has an empty field of its own, and waits 
   await wait();
   expect(await storedAmounts(home)).toEqual([44_000, 63_000, 630_000]);
   expect(screen.queryByTestId('bill-amount')).toBeNull();
+});
+
+test('the bill just saved is not warned of until another amount is typed for its month', async () => {
+  await openEditorWith('630');
+  await tapButton('Save and add another');
+  await wait();
+  expect(screen.getByText('Saved $630.00 for Electricity, March 2026.')).toBeVisible();
+  expect(screen.queryByText(/already has/)).toBeNull();
+  await type('44');
+  expect(screen.getByText(/already has a bill of \$630\.00/)).toBeVisible();
+});
+
+test('an editor opened just before a new home has loaded saves into that home', async () => {
+  const home = await launch();
+  await tap(screen.getByTestId('tab-analytics'));
+  await tap(screen.getByTestId('pro-buy'));
+  await tap(screen.getByTestId('tab-settings'));
+  await tapButton(/^Profiles/);
+  await tapButton('Add profile');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Cottage');
+  let finishSwitch;
+  AsyncStorage.setItem.mockImplementationOnce(() => new Promise((done) => (finishSwitch = done)));
+  await tapButton('Save');
+  await tap(screen.getByTestId('tab-forecast'));
+  await tapButton('Add bill');
+  finishSwitch();
+  await wait();
+  await wait();
+  await type('12');
+  await tapButton('Save');
+  const { bills, profiles } = await home.dump();
+  expect(bills).toMatchObject([{ profile_id: profiles.find(({ name }) => name === 'Cottage').id }]);
 });
 
 test('a bill that fails behind the next one stays on show until it is stored', async () => {

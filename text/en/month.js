@@ -32,6 +32,7 @@ export const month = {
   savedSeveral: 'Saved {{bills}} bills for {{period}}, {{amount}} in all.',
   noBill: 'There was no bill',
   noOtherBill: 'There was no other',
+  notMonthly: 'It is not monthly',
   markedNoBill: '{{name}}, {{period}} is no longer listed as missing.',
   reopen: 'Put back',
   callOneOff: 'Call it a one-off',

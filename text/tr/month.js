@@ -32,6 +32,7 @@ export const month = {
   savedSeveral: '{{period}} için toplam {{amount}} tutarında {{bills}} fatura kaydedildi.',
   noBill: 'Fatura gelmedi',
   noOtherBill: 'Başka gelmedi',
+  notMonthly: 'Her ay gelmiyor',
   markedNoBill: '{{name}}, {{period}} artık eksik sayılmıyor.',
   reopen: 'Geri koy',
   callOneOff: 'Tek seferlik say',
