@@ -49,9 +49,11 @@ function withoutOneSlip(bills, interval) {
 /** `bills` are the ordinals of the billed months. */
 function regularRhythm(bills) {
   const last = bills.slice(-BILLS_READ);
+  // Straight after monthly bills, an uneven run is likelier to be a few months not entered.
+  const followsMonthly = last[0] - bills.at(-BILLS_READ - 1) === 1;
   const readings = [
     () => [last],
-    (interval) => withoutOneSlip(last, interval),
+    (interval) => (followsMonthly ? [] : withoutOneSlip(last, interval)),
     // The rhythm may have changed, which the last few bills then show with no slip.
     (_, needed) => [last.slice(-Math.max(needed, LEAST_AFTER_CHANGE))],
   ];

@@ -58,6 +58,10 @@ test.each([[[1, 0]], [[9, 8, 7, 6, 0]], [[7, 6, 4, 2, 1, 0]], [[2, 1, 0]]])(
   },
 );
 
+test('a monthly bill with three months not entered stays monthly', () => {
+  expect(resultOf(billed([10, 9, 8, 6, 4, 3, 2, 0]))).toEqual({ ...AS_MONTHLY, asked: [] });
+});
+
 test('a one-off in place of a due bill does not break the rhythm', () => {
   const bills = ['2026-06', '2026-09', '2026-12'].map((period, at) => ({
     period,
