@@ -35,6 +35,20 @@ test('a category with only one-offs has a card, a page and settings', async () =
   expect(screen.getByTestId('one-off')).toHaveTextContent(/\$400\.00/);
 });
 
+test('a category’s page leads to the questions only if one is its own', async () => {
+  await launch(async (home) => {
+    for (const name of ['Gas', 'Phone']) await home.add(name, '2026-02', 5000);
+  });
+  const hasLineOn = async (name) => {
+    await tap(screen.getByText(name));
+    await wait(500);
+    const hasLine = screen.queryByTestId('check-line') !== null;
+    await tapButton('Back');
+    return hasLine;
+  };
+  expect([await hasLineOn('Gas'), await hasLineOn('Phone')]).toEqual([true, false]);
+});
+
 test('fifty years of results are drawn two years at a time, newest first', () => {
   const months = periodsFrom('1976-01', 600).map((period) => ({
     period,

@@ -44,7 +44,7 @@ function Explanation({ summary, notes = [], caveats = [] }) {
 }
 
 function CategoryPage({ category, outlook, navigation }) {
-  const { forecast: household, currentPeriod } = useHousehold();
+  const { forecast, currentPeriod } = useHousehold();
   const text = useText();
   const { t } = text;
   const entry = { category, outlook };
@@ -72,7 +72,7 @@ function CategoryPage({ category, outlook, navigation }) {
     >
       <Headline {...entry} {...chart} />
       <Explanation {...(explanation ?? { summary: t(noForecastKey(outlook)) })} />
-      <CheckLine count={suggestionsFor(category, household.calendar).length} />
+      {suggestionsFor(category, forecast.calendar).length > 0 && <CheckLine />}
       <RhythmLine category={category} schedule={outlook.schedule} style={styles.rhythm} />
       {explanation && <InBrief outlook={outlook} />}
       <View style={layout.close}>
