@@ -4,10 +4,9 @@ import { answering, answerKey } from '@/core/forecast/answers';
 import { isAwaited } from '@/core/month/usual';
 import { BILL_DETAILS, recordOf } from '@/core/records';
 import { Refusal } from '@/core/refusal';
-import { addCategories, readCategory } from './categories';
+import { addCategories, readCategory, readWithHistory } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
-import { readWithHistory } from './settings';
 import { bills, categories } from './tables';
 
 function checkedDetails(draft, latestPeriod) {
@@ -60,7 +59,7 @@ async function takeOutEdited(db, id, draft) {
   const old = await readBill(db, id);
   // With the clock set back, a bill may stay in the month that it already has.
   const latestPeriod = draft.period === old.period ? old.period : db.currentPeriod;
-  const details = checkedDetails({ isOneOff: old.isOneOff, ...draft }, latestPeriod);
+  const details = checkedDetails({ ...old, ...draft }, latestPeriod);
   const category = await categoryFor(db, old.profileId, draft);
   if (old.isOneOff && !details.isOneOff) {
     await categories.update(

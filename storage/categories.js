@@ -5,6 +5,7 @@ import { nameFault, tidyName } from '@/core/names';
 import { CATEGORY, recordOf } from '@/core/records';
 import { Refusal, refuseFault } from '@/core/refusal';
 import { changeBills } from './changes';
+import { readHistories } from './histories';
 import { newId } from './ids';
 import { categories, profiles } from './tables';
 
@@ -15,6 +16,12 @@ export async function readCategory(db, id) {
   const [category] = await categories.select(db, 'WHERE id = ?', id);
   if (!category) throw new Refusal('refused.categoryGone');
   return category;
+}
+
+/** As the engine reads it: see histories.js. */
+export async function readWithHistory(db, id) {
+  const { profileId } = await readCategory(db, id);
+  return (await readHistories(db, profileId)).find((category) => category.id === id);
 }
 
 function checkedName(name, others) {

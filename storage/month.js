@@ -3,11 +3,10 @@ import { recentPeriods } from '@/core/month/overview';
 import { oneOffsAmong } from '@/core/month/questions';
 import { fixedBillsToCome, unmatched, usualBills } from '@/core/month/usual';
 import { newBill } from './bills';
-import { changeBills } from './changes';
-import { markOneOffs, readWithHistory } from './settings';
+import { readWithHistory } from './categories';
+import { changeBills, changeEachBill } from './changes';
+import { markOneOffs, readRegularBills } from './oneOffs';
 import { bills } from './tables';
-
-const IN_MONTH = 'WHERE category_id = ? AND profile_id = ? AND period = ?';
 
 /** `{ categoryId: { period: frozenMinor | null } }` for the snapshots that This month can show. */
 export async function readRecentSnapshots(db, profileId) {
@@ -24,18 +23,10 @@ export async function readRecentSnapshots(db, profileId) {
 
 /** A month's bill, or null if it has several. */
 export async function readOnlyBill(db, { id, profileId }, period) {
-  const found = await bills.select(db, `${IN_MONTH} LIMIT 2`, id, profileId, period);
+  const where = 'WHERE category_id = ? AND profile_id = ? AND period = ? LIMIT 2';
+  const found = await bills.select(db, where, id, profileId, period);
   return found.length === 1 ? found[0] : null;
 }
-
-const readRegularBills = (db, { id, profileId }, period) =>
-  bills.select(
-    db,
-    `${IN_MONTH} AND NOT is_one_off ORDER BY amount_minor DESC, id`,
-    id,
-    profileId,
-    period,
-  );
 
 /** `fixedBillsToCome`. Where a month has several, each keeps the note that tells it apart. */
 export async function readFixedBills(db, category, period) {
@@ -47,21 +38,14 @@ export async function readFixedBills(db, category, period) {
   return unmatched(noted, await readRegularBills(db, category, period));
 }
 
-const changeEach = (db, changed, change) =>
-  changeBills(
-    db,
-    changed[0].profileId,
-    [...new Set(changed.map((bill) => bill.categoryId))],
-    change,
-  );
-
 /**
  * Enters each `{ category, amountMinor, note? }` that `period` still awaits, and returns the new
  * bills. One that is in already is passed over, so no tap can enter a bill twice.
  */
 export async function enterFixedBills(db, period, picks) {
   const entered = [];
-  for (const id of new Set(picks.map((pick) => pick.category.id))) {
+  const categoryIds = [...new Set(picks.map((pick) => pick.category.id))];
+  for (const id of categoryIds) {
     const category = await readWithHistory(db, id);
     const awaited = await readFixedBills(db, category, period);
     for (const { amountMinor, note } of picks.filter((pick) => pick.category.id === id)) {
@@ -72,14 +56,14 @@ export async function enterFixedBills(db, period, picks) {
       entered.push(newBill(db, category, { ...awaited.splice(at, 1)[0], period }, 'manual'));
     }
   }
-  if (entered.length > 0) await changeEach(db, entered, () => bills.insert(db, entered));
+  if (entered.length > 0) {
+    await changeBills(db, entered[0].profileId, categoryIds, () => bills.insert(db, entered));
+  }
   return entered;
 }
 
 export const undoFixedBills = (db, entered) =>
-  changeEach(db, entered, async () => {
-    for (const { id } of entered) await bills.remove(db, id);
-  });
+  changeEachBill(db, entered[0].profileId, entered, (id) => bills.remove(db, id));
 
 /** Keeps what was odd about a month out of the forecasts. Returns what `undoOneOff` takes. */
 export async function callOneOff(db, categoryId, period) {

@@ -1,4 +1,5 @@
 // The bills that are marked as one-offs.
+import { changeEachBill } from './changes';
 import { bills } from './tables';
 
 /** A category's newest ones. */
@@ -9,3 +10,17 @@ export const readOneOffs = (db, categoryId, limit) =>
     categoryId,
     limit,
   );
+
+/** A month's other bills, largest first. */
+export const readRegularBills = (db, { id, profileId }, period) =>
+  bills.select(
+    db,
+    `WHERE category_id = ? AND profile_id = ? AND period = ? AND NOT is_one_off
+     ORDER BY amount_minor DESC, id`,
+    id,
+    profileId,
+    period,
+  );
+
+export const markOneOffs = (db, profileId, marked, isOneOff) =>
+  changeEachBill(db, profileId, marked, (id) => bills.update(db, id, { isOneOff }));

@@ -4,11 +4,11 @@ import { choosingMethod } from '@/core/forecast/suggest/method';
 import { settingsAfter } from '@/core/forecast/suggestions';
 import { FORECAST_SETTINGS, recordOf } from '@/core/records';
 import { refuseFault } from '@/core/refusal';
-import { readCategory } from './categories';
-import { changeBills } from './changes';
+import { readWithHistory } from './categories';
 import { readHistories } from './histories';
+import { markOneOffs, readRegularBills } from './oneOffs';
 import { settleSnapshots } from './snapshots';
-import { bills, categories, profiles } from './tables';
+import { categories, profiles } from './tables';
 
 async function storeSettings(db, category, changes) {
   const settings = recordOf(FORECAST_SETTINGS, { ...category, ...changes });
@@ -19,11 +19,6 @@ async function storeSettings(db, category, changes) {
   );
   if (invalid) throw new Error(`Not a valid ${invalid}`);
   await categories.update(db, category.id, settings);
-}
-
-export async function readWithHistory(db, id) {
-  const { profileId } = await readCategory(db, id);
-  return (await readHistories(db, profileId)).find((category) => category.id === id);
 }
 
 /** `change` gets the category as stored and returns the settings to set, so quick taps add up. */
@@ -47,28 +42,6 @@ export async function setHomeMethod(db, profileId, method) {
   await changeHomeSettings(db, profileId, (category) => choosingMethod(category, method));
 }
 
-async function largestBill(db, { id, profileId }, period) {
-  const [bill] = await bills.select(
-    db,
-    `WHERE category_id = ? AND profile_id = ? AND period = ? AND NOT is_one_off
-     ORDER BY amount_minor DESC, id LIMIT 1`,
-    id,
-    profileId,
-    period,
-  );
-  return bill;
-}
-
-export const markOneOffs = (db, profileId, marked, isOneOff) =>
-  changeBills(
-    db,
-    profileId,
-    marked.map((bill) => bill.categoryId),
-    async () => {
-      for (const { id } of marked) await bills.update(db, id, { isOneOff });
-    },
-  );
-
 /** Carries out `answers`, each `{ suggestion, answer }`. Returns what `undoAnswers` takes. */
 export async function applyAnswers(db, profileId, answers) {
   const stored = await readHistories(db, profileId);
@@ -80,8 +53,8 @@ export async function applyAnswers(db, profileId, answers) {
     for (const { suggestion, answer } of own) {
       Object.assign(changes, settingsAfter({ ...before, ...changes }, suggestion, answer));
       const { oneOffIn } = suggestion.options[answer];
-      const bill = oneOffIn && (await largestBill(db, before, oneOffIn));
-      if (bill) undo.marked.push(bill);
+      const [largest] = oneOffIn ? await readRegularBills(db, before, oneOffIn) : [];
+      if (largest) undo.marked.push(largest);
     }
     await storeSettings(db, before, changes);
     const earlier = Object.keys(changes).map((name) => [name, before[name]]);

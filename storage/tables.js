@@ -14,9 +14,10 @@ function table(name, shape) {
   const fields = Object.keys(shape);
   const converted = fields.filter((field) => shape[field].kind);
 
-  // A field that is left out becomes NULL, which a required column refuses.
+  // A field that is left out gets its initial value. With none it is NULL, which most columns refuse.
   function store(record, field) {
-    const [value, { kind }] = [record[field] ?? null, shape[field]];
+    const { kind, initial = null } = shape[field];
+    const value = record[field] === undefined ? initial : record[field];
     return kind && value !== null ? CONVERSIONS[kind].store(value) : value;
   }
 
@@ -34,8 +35,6 @@ function table(name, shape) {
     SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
 
   return {
-    columns,
-    load,
     /** SQL for a row as JSON. Many rows cross from SQLite much faster as one array of these. */
     asJson: `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`,
     /** The records of such an array. */
