@@ -102,8 +102,8 @@ test('the preview opens on what will be stored, and an updated copy is read the 
   await app.previewImport(lines(...sheet));
   await expect(app.id('import-total')).toBeInViewport();
   await expect(app.words('The file is in GBP, and this home uses USD')).toBeVisible();
-  await expect(app.words('The chosen columns add up to')).toBeVisible();
-  await expect(app.id('left-out')).toContainText(['A quantity', 'The sum of other columns']);
+  await expect(app.words('The chosen amounts add up to')).toBeVisible();
+  await expect(app.id('left-out')).toContainText(['A quantity', 'The sum of other amounts']);
   await label(app, 'Netflix').getByRole('checkbox').click();
   await label(app, 'Power').getByRole('button').click();
   await app.field('importScreen.fileUnder').selectOption({ label: 'Electricity' });

@@ -3,6 +3,8 @@
 /** Where a row, column, sheet or label is. */
 export function placeText({ kind = 'row', ...place }, { t }) {
   if (kind === 'row') return t(`importing.place.${place.sheet ? 'rowOnSheet' : 'row'}`, place);
+  // With months across, a column of the plain table is a row of the sheet.
+  if (place.isAcross && place.name) return t('importing.place.namedRow', place);
   return t(`importing.place.${kind === 'column' && !place.name ? 'unnamedColumn' : kind}`, place);
 }
 
@@ -11,7 +13,8 @@ export const reasonText = ({ kind, reason }, { t }) => t(`importing.leftOut.${ki
 export const errorText = (error, text) =>
   `${placeText(error, text)}: ${text.t(error.code, error.details)}`;
 
-export function totalText({ name, differing, row }, { t }) {
+export function totalText({ name, differing, row, period }, text) {
+  const place = period ? text.period(period) : placeText({ row }, text);
   const key = differing > 0 ? 'importing.totalDiffers' : 'importing.totalAgrees';
-  return t(key, { name, row, count: differing });
+  return text.t(key, { name, place, count: differing });
 }

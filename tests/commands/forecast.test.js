@@ -55,7 +55,7 @@ test.concurrent(
     });
     expect(output.import.leftOut).toEqual([
       'Column “kWh”: A quantity, not money',
-      'Column “Total”: The sum of other columns',
+      'Column “Total”: The sum of other amounts',
       '“Netflix”: Not ticked as a bill',
     ]);
     expect(actualsOf(await json(file, ['--only', 'Netflix=TV']))).toEqual({

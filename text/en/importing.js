@@ -75,6 +75,7 @@ export const importing = {
     row: 'Row {{row}}',
     rowOnSheet: 'Sheet “{{sheet}}”, row {{row}}',
     column: 'Column “{{name}}”',
+    namedRow: 'Row “{{name}}”',
     unnamedColumn: 'Column {{number}}',
     sheet: 'Sheet “{{name}}”',
     label: '“{{name}}”',
@@ -88,11 +89,11 @@ export const importing = {
     },
     column: {
       unit: 'A quantity, not money',
-      rate: 'A price per unit',
+      rate: 'A figure per unit, day or person',
       percent: 'A percentage',
       running: 'A running total',
       derived: 'An average, a plan or a comparison',
-      total: 'The sum of other columns',
+      total: 'The sum of other amounts',
       twin: 'Another column has this bill’s amount',
       part: 'A part of another amount',
       income: 'Money coming in or put aside',
@@ -118,10 +119,10 @@ export const importing = {
     },
   },
   negativePayments: 'Negative amounts are read as payments, and positive ones are left out.',
-  totalAgrees: 'The chosen columns add up to “{{name}}” in the file.',
-  totalDiffers_one: 'The chosen columns do not add up to “{{name}}” in row {{row}}.',
+  totalAgrees: 'The chosen amounts add up to “{{name}}” in the file.',
+  totalDiffers_one: 'The chosen amounts do not add up to “{{name}}” ({{place}}).',
   totalDiffers_other:
-    'The chosen columns do not add up to “{{name}}” in {{count, number}} rows, the first being row {{row}}.',
+    'The chosen amounts do not add up to “{{name}}” in {{count, number}} places (first: {{place}}).',
 
   billsRead: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
 };

@@ -74,6 +74,7 @@ export const importing = {
     row: '{{row}}. satır',
     rowOnSheet: '“{{sheet}}” sayfası, {{row}}. satır',
     column: '“{{name}}” sütunu',
+    namedRow: '“{{name}}” satırı',
     unnamedColumn: '{{number}}. sütun',
     sheet: '“{{name}}” sayfası',
     label: '“{{name}}”',
@@ -87,11 +88,11 @@ export const importing = {
     },
     column: {
       unit: 'Para değil, miktar',
-      rate: 'Birim fiyat',
+      rate: 'Birim, gün ya da kişi başına değer',
       percent: 'Yüzde',
       running: 'Birikimli toplam',
       derived: 'Ortalama, plan ya da karşılaştırma',
-      total: 'Diğer sütunların toplamı',
+      total: 'Diğer tutarların toplamı',
       twin: 'Bu faturanın tutarı başka bir sütunda',
       part: 'Başka bir tutarın parçası',
       income: 'Gelen ya da biriktirilen para',
@@ -117,10 +118,10 @@ export const importing = {
     },
   },
   negativePayments: 'Eksi tutarlar ödeme sayılıyor; artı tutarlar alınmıyor.',
-  totalAgrees: 'Seçili sütunların toplamı, dosyadaki “{{name}}” ile aynı.',
-  totalDiffers_one: 'Seçili sütunların toplamı, {{row}}. satırda “{{name}}” ile uyuşmuyor.',
+  totalAgrees: 'Seçili tutarların toplamı, dosyadaki “{{name}}” ile aynı.',
+  totalDiffers_one: 'Seçili tutarların toplamı “{{name}}” ile uyuşmuyor ({{place}}).',
   totalDiffers_other:
-    'Seçili sütunların toplamı, {{count, number}} satırda “{{name}}” ile uyuşmuyor. İlki {{row}}. satır.',
+    'Seçili tutarların toplamı {{count, number}} yerde “{{name}}” ile uyuşmuyor (ilki: {{place}}).',
 
   billsRead: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
 };

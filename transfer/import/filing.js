@@ -4,7 +4,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameKey, tidyName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
 import { remembering } from './cells';
-import { defaultMentionedIn, defaultNamedBy, isGeneric } from './names';
+import { defaultInHeader, defaultMentionedIn, defaultNamedBy, isGeneric } from './names';
 import { meaningsOf, namesIncome, wordsOf } from './words';
 
 // A statement with more payees than this is mostly shopping, so the user ticks the bills.
@@ -54,12 +54,13 @@ const shortened = (label) =>
 export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport }, categories) {
   const existing = new Set(categories.map(({ name }) => labelKey(name)));
   const groups = groupByLabel(bills);
+  const defaultOf = hasCategoryColumn ? defaultNamedBy : defaultInHeader;
   const needsTicks = isStatement && groups.length > FEW_PAYEES;
 
   const labels = groups.map((group) => {
     const { key, label, months } = group;
     const says = meaningsOf(label);
-    const known = existing.has(key) ? label : defaultNamedBy(label);
+    const known = existing.has(key) ? label : defaultOf(label);
     const isBill = needsTicks
       ? known || (says.bill && wordsOf(label).length === 1)
       : !namesIncome(label);
@@ -88,7 +89,7 @@ export function fileBills({ bills, errors }, labels, filing) {
   const nameOf = remembering((label) => {
     const key = labelKey(label);
     if (names.has(key)) return names.get(key);
-    return key in filing ? filing[key] : (defaultNamedBy(label) ?? label);
+    return key in filing ? filing[key] : (defaultInHeader(label) ?? label);
   });
 
   function refile(entries) {

@@ -7,6 +7,7 @@ const SPELLINGS = {
   electricity: { en: 'electric electrical elec elect', tr: 'elk elekt' },
   gas: { en: 'naturalgas natgas', tr: 'gaz dgaz' },
   phone: { en: 'telephone phones', tr: 'tel' },
+  internet: { tr: 'int' },
   dues: { tr: 'aidatlar' },
   subscriptions: { en: 'subscription', tr: 'abonelik' },
   other: { en: 'others' },
@@ -22,7 +23,7 @@ const DEFAULTS_BY_SPELLING = new Map(
 
 const MONEY = 'tl try usd eur gbp lira dollars? euros? pounds?';
 const FILLER = anyOf(`${MONEY} bills? billing billed costs? amount amt charges? payments? paid due
-  spent actual expenses? price value total net gross usage monthly per month in fatura(?:si|lar|lari)?
+  spent actual expenses? current price value total net gross usage monthly per month in fatura(?:si|lar|lari)?
   tutar(?:i)? bedel(?:i)? ucret(?:i)? fiyat(?:i)? gider(?:i|ler|leri)? odeme(?:si|ler|leri)? odenen
   odenecek miktar toplam(?:i)? aylik tuketim(?:i)? debit borc transaction islem money out outflow
   withdrawals? (?:19|20)\\d\\d`);
@@ -39,6 +40,10 @@ export function defaultNamedBy(text) {
   const unglued = spelling.replace(/(?:bill|cost|amount|fatura(?:si)?)$/, '');
   return DEFAULTS_BY_SPELLING.get(unglued) ?? null;
 }
+
+/** As `defaultNamedBy`, for a header that may say more in brackets: "Electric (ConEd)". */
+export const defaultInHeader = (header) =>
+  defaultNamedBy(header) ?? defaultNamedBy(header.replace(/\(.*\)/, ''));
 
 /** The one default category that text such as "THAMES WATER" mentions, or null. */
 export function defaultMentionedIn(text) {

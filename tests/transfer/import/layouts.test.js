@@ -61,6 +61,8 @@ test.each([
   ['dashes for units, and a total with no label', 'Month,Electricity,Gas / ,-,- / 2026-01,81.50,61.25 / 2026-02,77.25,58.90 / ,158.75,120.15'],
   ['a unit in brackets that is not known', 'Month,Electricity (xyz),Electricity,Gas (ft³),Gas / 2026-01,301,81.50,90,61.25 / 2026-02,288,77.25,87,58.90'],
   ['periods between readings', 'Previous reading,Current reading,Electric,Gas / 2026-01-01,2026-01-30,81.50,61.25 / 2026-01-31,2026-03-02,77.25,58.90'],
+  ['a supplier in brackets, and shares of one bill', ',Electric (ConEd),Gas, / Month,,Flat,Shed / 2026-01,81.50,60,1.25 / 2026-02,77.25,58,0.90'],
+  ['debits under Details', 'Details,Date,Description,Amount / DEBIT,2026-01,Electric #12 01/5,-81.50 / DEBIT,2026-01,Gas JPM99cq4l5s,-61.25 / CREDIT,2026-01,Acme,900 / DEBIT,2026-02,Electric #14 02/5,-77.25 / DEBIT,2026-02,Gas JPM99lj8bsd,-58.90'],
   ['a salary with no type', 'Date,Category,Amount / 2026-01,Electric,81.50 / 2026-01,Salary,2400 / 2026-01,Gas,61.25 / 2026-02,Electric,77.25 / 2026-02,Gas,58.90'],
 ])('%s', (_, rows) => expectBills(text(rows), TWO_BILLS));
 
@@ -121,9 +123,29 @@ test.each([
   await expectBills(text(rows), NEW_YEAR, { firstYear: 2025 });
 });
 
+test("a flatmate's share of the total is no bill", async () => {
+  const file = text(
+    '2026,Jan,Feb,Mar / Gas,60,50,41 / Rent,900,900,900 / Total,960,950,941 / My half,480,475,470.5',
+  );
+  expect(Object.keys((await filed(file)).actuals)).toEqual(['Gas', 'Rent']);
+});
+
+test("therms make a download gas, and its bill is the month's own charges", () =>
+  expectBills(
+    text(
+      'Bill Date,Previous Balance,Payments,Current Charges,Total Amount Due,Therms / 2026-01,30,0,24.80,54.80,15',
+    ),
+    { Gas: { '2026-01': 2480 } },
+  ));
+
 test('the report says whether the chosen columns make the total', async () => {
   const file = text('Month,Gas,Water,Total / 2026-01,10,5,15 / 2026-02,11,5,20');
-  expect((await read(file)).total).toEqual({ name: 'Total', differing: 1, row: 3 });
+  expect((await read(file)).total).toEqual({
+    name: 'Total',
+    differing: 1,
+    row: 3,
+    period: '2026-02',
+  });
   const withRow = text('Month,Gas / 2026-01,10 / 2026-02,11 / Sum,21');
   expect((await read(withRow)).total).toMatchObject({ name: 'Sum', differing: 0 });
 });

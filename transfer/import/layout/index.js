@@ -60,6 +60,7 @@ export function layOut({ kind, date1904, sheets }, { sheets: names, hasHeader } 
     date1904,
     sheetNames: all.filter((sheet) => sheet.rows.length > 0).map(({ name }) => name),
     sheets: chosen.map(({ name }) => name),
+    isAcross: found.length > 0 && found.every(({ isAcross }) => isAcross),
     hasHeader: found.some(({ headerRows }) => headerRows.length > 0),
     headers: withEveryColumn(headers, rows),
     rows,

@@ -1,7 +1,8 @@
 // Makes one label of several: a header of two or three rows, or a row's labels in several columns.
+import { nameKey } from '@/core/names';
 import { currencyIn } from '../amounts';
 import { cellText, isNoBill } from '../cells';
-import { isName } from '../names';
+import { defaultNamedBy, isName } from '../names';
 import { meaningsOf } from '../words';
 import { isBareYear } from './kinds';
 
@@ -30,6 +31,15 @@ export function spreadRight(cells, width, stopsAt = () => false) {
   });
 }
 
+// Under "Phone", "Mine" and "Hers" are phone bills. Under "Subscriptions", each is its own.
+function isShareOfBill(levels, at) {
+  const [upper, lower] = levels.slice(-2);
+  const bill = lower && defaultNamedBy(upper[at]);
+  if (!bill || ['subscriptions', 'other'].includes(nameKey(bill))) return false;
+  const shares = lower.filter((_, column) => upper[column] === upper[at]);
+  return shares.length > 1 && shares.every((label) => isName(label) && !namesBill(label));
+}
+
 /** One header for each column. */
 export function joinHeaderRows(rows, width) {
   const levels = [];
@@ -40,6 +50,7 @@ export function joinHeaderRows(rows, width) {
   });
   return Array.from({ length: width }, (_, at) => {
     const parts = levels.map((level) => level[at]);
+    if (isShareOfBill(levels, at)) return `${parts.at(-2)} (${parts.at(-1)})`;
     // The month's column and a note keep their own header, whatever group they stand under.
     const { date, month, category, note } = meaningsOf(parts.at(-1));
     const standsAlone = (date || month || category || note) && !parts.some(isBareYear);

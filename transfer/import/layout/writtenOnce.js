@@ -18,9 +18,10 @@ export function addTitleMonth(block) {
   };
 }
 
-/** A column headed only "Amount" belongs to the bill in its title, or in the header to its left. */
+/** A column headed only "Amount" belongs to the bill in its title, the header to its left or its unit. */
 export function nameAmounts(block) {
-  const { bill } = block.title;
+  const isGas = block.headers.some((header) => /\b(?:therms?|sm[3³])(?!\w)/i.test(header));
+  const bill = isGas && !isKnownBill(block.title.bill) ? 'Gas' : block.title.bill;
   const says = block.headers.map(meaningsOf);
   const hasCategories = says.some(
     ({ category, kind, payee, description }, at) =>
@@ -32,7 +33,7 @@ export function nameAmounts(block) {
 
   const figures = placesOf(says, (_, at) => at !== block.timeColumn && holdsAmounts(block, at));
   const isNamed = (at) => isName(block.headers[at]) && !says[at].unit;
-  const titled = isKnownBill(bill) || !figures.some(isNamed) ? bill : undefined;
+  const titled = isKnownBill(block.title.bill) || !figures.some(isNamed) ? bill : undefined;
   let usesTitle = false;
   const headers = block.headers.map((header, at) => {
     if (!figures.includes(at) || !isGeneric(header) || says[at].usage) return header;

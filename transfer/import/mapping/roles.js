@@ -71,7 +71,8 @@ const isDirection = (cell) => wordsOf(cell).length <= 2 && directionOf(cell);
 
 // "Credit" or "Transfer" under "Paid via" is how a bill was paid, and no income.
 function mayBeDirection({ says, values }) {
-  if (says.category || says.note || says.payee || says.description) return false;
+  if (says.category || says.note || says.payee) return false;
+  if (says.description) return values.every(isDirection);
   return !(says.method || says.deadline) || values.some((cell) => /^(?:income|gelir)$/i.test(cell));
 }
 

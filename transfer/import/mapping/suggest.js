@@ -30,6 +30,8 @@ function suggestAmount({ money, reasons }, columns) {
     money,
     ({ says }) => says.amount && Object.keys(says).length === 1,
     ({ says }) => says.amount || says.spent,
+    // A total that is due may carry an unpaid bill as well.
+    ({ header }) => /current charges/i.test(header),
   );
   return (
     named ??

@@ -43,6 +43,19 @@ function runsOn(running, amounts) {
   return [-1, 1].some((before) => mostlyTrue(steps(before), startsEqual ? 1 : 3));
 }
 
+// "My half" keeps one ratio to the total. A bill can too, but only if the total never changes.
+function isShareOf(amounts, total) {
+  const rows = total.flatMap((whole, at) =>
+    whole && amounts[at] ? { whole, part: amounts[at] } : [],
+  );
+  const ratio = rows[0]?.part / rows[0]?.whole;
+  return (
+    ratio < 1 &&
+    new Set(rows.map(({ whole }) => whole)).size > 2 &&
+    rows.every(({ whole, part }) => isClose(part, whole * ratio))
+  );
+}
+
 /** The columns beside `at` that add up to it: all the others, or a run on either side. */
 function partsOf(at, series) {
   const others = series.map((_, index) => index).filter((index) => index !== at);
@@ -79,6 +92,11 @@ export function findSums(money, totals, allRows) {
     const sources = [...all.filter((_, index) => index !== at), rest];
     if (!defaultNamedBy(column.header) && sources.some((amounts) => runsOn(all[at], amounts))) {
       reasons.set(column, 'running');
+    } else if (
+      !column.says.bill &&
+      all.slice(money.length).some((total) => isShareOf(all[at], total))
+    ) {
+      reasons.set(column, 'part');
     }
   });
   for (const column of money) {

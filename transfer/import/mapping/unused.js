@@ -3,7 +3,7 @@ import { isAmount } from '../amounts';
 import { usedColumns } from './check';
 import { judgeFigures } from './figures';
 
-export function unusedFigures({ columns, rows }, mapping) {
+export function unusedFigures({ columns, rows, isAcross }, mapping) {
   const used = usedColumns(mapping);
   const isAmountColumn = ({ index }) => mapping.amounts.some(({ column }) => column === index);
   const candidates = columns.filter((each) => !used.includes(each.index) || isAmountColumn(each));
@@ -20,6 +20,7 @@ export function unusedFigures({ columns, rows }, mapping) {
             number: column.index + 1,
             reason,
             isMappable: true,
+            isAcross,
           }
         : [];
     });

@@ -96,6 +96,13 @@ function readRows(table, mapping, columns, currentPeriod) {
   return { bills, errors, leftOut };
 }
 
+// One row of a sheet can come by for each month or year, and one column for each sheet.
+function listedOnce(entries) {
+  const keyOf = ({ kind, row, sheet, name, number, reason }) =>
+    kind === 'row' ? `${row} ${sheet} ${reason}` : `${kind} ${name || number} ${reason}`;
+  return [...new Map(entries.map((entry) => [keyOf(entry), entry])).values()];
+}
+
 /**
  * Returns `bills`, `errors`, and what is `leftOut` with its reason, beside what was found of the
  * file as a whole. A bill's `category` is its label as written: `fileBills` finds its place.
@@ -113,8 +120,8 @@ export function readBills(table, mapping, currentPeriod) {
   return {
     bills: read.bills,
     errors: read.errors,
-    leftOut: table.leftOut.concat(unused, sifted.leftOut, read.leftOut),
-    total: checkTotal(sifted, sources, unused),
+    leftOut: listedOnce(table.leftOut.concat(unused, sifted.leftOut, read.leftOut)),
+    total: checkTotal({ ...sifted, periods }, sources, unused),
     payments: money.payments,
     currency: money.currency,
     currencies: money.currencies,

@@ -67,8 +67,6 @@ export function siftRows(table, mapping, sources) {
     return null;
   }
 
-  // With a column per year, one row of the sheet comes by once for each year.
-  const listed = new Set();
   for (let at = 0; at < table.rows.length; at += 1) {
     const row = table.rows[at];
     const reason = reasonFor(row.cells);
@@ -76,9 +74,7 @@ export function siftRows(table, mapping, sources) {
       rows.push(row);
       continue;
     }
-    const place = `${row.number} ${row.context.sheet}`;
-    if (!listed.has(place)) leftOut.push(leftOutRow(row, ...reason));
-    listed.add(place);
+    leftOut.push(leftOutRow(row, ...reason));
     if (reason[0] === 'total') {
       totals.push({ row, label: reason[1] });
       partStart = rows.length;

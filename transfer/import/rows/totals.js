@@ -7,12 +7,18 @@ import { meaningsOf } from '../words';
 const sumIn = ({ cells }, sources) =>
   Math.abs(sum(sources.map(({ column }) => roughAmount(cells[column]) ?? 0)));
 
-function checkColumn(rows, sources, { name, number }) {
+function checkColumn({ rows, periods }, sources, { name, number }) {
   const differing = rows.filter((row) => {
     const total = roughAmount(row.cells[number - 1]);
     return total !== null && !isClose(Math.abs(total), sumIn(row, sources));
   });
-  return { name, differing: differing.length, row: differing[0]?.number };
+  const [first] = differing;
+  return {
+    name,
+    differing: differing.length,
+    row: first?.number,
+    period: periods[rows.indexOf(first)],
+  };
 }
 
 // The total rows are either each a part's sum, or end with the sum of everything.
@@ -26,10 +32,10 @@ function checkRows(rows, sources, totals) {
   return { name: label, differing: addsUp ? 0 : 1, row: row.number };
 }
 
-/** `{ name, differing, row }`: how many rows do not add up, and the first. Null with no total. */
-export function checkTotal({ rows, totals }, sources, unusedColumns) {
+/** `{ name, differing, row, period }`: how many rows do not add up, and the first. Or null. */
+export function checkTotal({ rows, periods, totals }, sources, unusedColumns) {
   const columns = unusedColumns.filter(({ reason }) => reason === 'total');
-  const checks = columns.map((column) => checkColumn(rows, sources, column));
+  const checks = columns.map((column) => checkColumn({ rows, periods }, sources, column));
   return (
     checks.find(({ differing }) => differing === 0) ??
     checks.at(-1) ??
