@@ -39,7 +39,7 @@ export const CATEGORY_ICONS = Object.keys(HINTS);
 const matches = (word, hint) =>
   hint.endsWith('*') ? word.startsWith(hint.slice(0, -1)) : word === hint;
 
-export function guessIcon(name) {
+function guessIcon(name) {
   const words = unaccented(name).match(/[a-z]+/g) ?? [];
   const suits = (icon) =>
     HINTS[icon].split(' ').some((hint) => words.some((word) => matches(word, hint)));

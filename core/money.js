@@ -5,6 +5,15 @@ import { MAX_AMOUNT_MINOR } from './limits';
 export const CURRENCY_SYMBOLS = { USD: '$', TRY: '₺', EUR: '€', GBP: '£' };
 export const CURRENCIES = Object.keys(CURRENCY_SYMBOLS);
 
+/** The currency that each code, symbol or abbreviation stands for. */
+export const CURRENCY_BY_MARK = new Map([
+  ['TL', 'TRY'],
+  ...CURRENCIES.flatMap((code) => [
+    [code, code],
+    [CURRENCY_SYMBOLS[code], code],
+  ]),
+]);
+
 const CURRENCY = `(?:[${Object.values(CURRENCY_SYMBOLS).join('')}]|${CURRENCIES.join('|')}|TL)`;
 const CURRENCY_AT_EDGE = new RegExp(`^(?:${CURRENCY} ?){1,2}|(?: ?${CURRENCY}){1,2}$`, 'gi');
 const SIGN_AT_EDGE = /^[-‐-―−(]|[-‐-―−)]$/g;
@@ -62,13 +71,10 @@ export function parseTypedAmount(typed, language) {
   return fault ? { fault } : { minor };
 }
 
-const currencyNamed = (sign) =>
-  sign === 'TL' ? 'TRY' : CURRENCIES.find((code) => [code, CURRENCY_SYMBOLS[code]].includes(sign));
-
 /** The currency that a typed amount names, if it is another than `currency`. */
 export const foreignCurrency = (typed, currency) =>
   typed
     .toUpperCase()
     .match(ANY_CURRENCY)
-    ?.map(currencyNamed)
+    ?.map((mark) => CURRENCY_BY_MARK.get(mark))
     .find((named) => named !== currency);

@@ -12,6 +12,11 @@ const twoDigits = (text, at) => (text.charCodeAt(at) - 48) * 10 + text.charCodeA
 export const yearOf = (period) => twoDigits(period, 0) * 100 + twoDigits(period, 2);
 export const monthOf = (period) => twoDigits(period, 5);
 
+export function daysInMonth(year, month) {
+  if (month !== 2) return [4, 6, 9, 11].includes(month) ? 30 : 31;
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
+}
+
 /** The period that a Date falls in, in local time. */
 export const periodOfDate = (date) => toPeriod(date.getFullYear(), date.getMonth() + 1);
 

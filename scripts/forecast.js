@@ -1,5 +1,6 @@
 // Forecasts a bill file with the app's own reader and engine, and stores nothing.
 import { explainForecast } from '@/text/explanation';
+import { noForecastKey } from '@/text/outlook';
 import { answerLabel, suggestionSentence } from '@/text/suggestions';
 import { rangeEnds } from '@/text/trust';
 import { readBillFile } from './lib/billFile';
@@ -50,8 +51,7 @@ function asTable({ import: report, total, categories }, questions, text) {
 }
 
 function explanationOf(entry, text, currentPeriod) {
-  const { forecast, schedule } = entry.outlook;
-  if (!forecast) return text.t(schedule.isStopped ? 'summary.stopped' : 'summary.onlyOneOffs');
+  if (!entry.outlook.forecast) return text.t(noForecastKey(entry.outlook));
   const { summary, notes, caveats } = explainForecast(entry, text, currentPeriod);
   return [summary, ...notes, ...caveats].join(' ');
 }

@@ -65,14 +65,3 @@ export async function readHistories(db, profileId) {
     return kept.category;
   });
 }
-
-/** `{ categoryId: { period: billCount } }` for a profile. */
-export async function readBillCounts(db, profileId) {
-  const rows = await db.all(
-    `SELECT id, (SELECT json_group_object(period, bill_count) FROM monthly_totals
-       WHERE ${OF_CATEGORY}) AS counts
-     FROM categories WHERE profile_id = ?`,
-    profileId,
-  );
-  return Object.fromEntries(rows.map(({ id, counts }) => [id, JSON.parse(counts)]));
-}

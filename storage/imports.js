@@ -5,9 +5,19 @@ import { newBill } from './bills';
 import { readRoom } from './capacity';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
-import { readBillCounts } from './histories';
 import { newId } from './ids';
 import { bills, lastImports } from './tables';
+
+/** `{ categoryId: { period: billCount } }` for a profile. */
+async function readBillCounts(db, profileId) {
+  const rows = await db.all(
+    `SELECT id, (SELECT json_group_object(period, bill_count) FROM monthly_totals
+       WHERE category_id = categories.id) AS counts
+     FROM categories WHERE profile_id = ?`,
+    profileId,
+  );
+  return Object.fromEntries(rows.map(({ id, counts }) => [id, JSON.parse(counts)]));
+}
 
 /** What `planImport` needs to know of a profile, and the `room` left for bills. */
 export const readImportTarget = async (db, profileId) => ({

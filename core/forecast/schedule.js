@@ -6,7 +6,7 @@ import { targetPeriod } from './forecast';
 import { fullHistory } from './history';
 import { fillsMostGaps, holdsForMost, observedRhythm } from './rhythm';
 
-export const SILENT_MONTHS_TO_STOP = 13;
+const SILENT_MONTHS_TO_STOP = 13;
 
 /**
  * @typedef {object} Schedule

@@ -5,11 +5,11 @@ import { daysIn, dueDayIn } from './dueDay';
 import { awaitedIn, countBills, isMissing, isToCome, recentPeriods } from './overview';
 import { fixedBillsToCome } from './usual';
 
-export const DAYS_BEFORE = 2;
-export const REMINDER_HOUR = 9;
-export const NUDGE = { day: 3, hour: 18 };
+const DAYS_BEFORE = 2;
+const REMINDER_HOUR = 9;
+const NUDGE = { day: 3, hour: 18 };
 // iOS drops whatever is waiting beyond this many.
-export const MOST_PENDING = 64;
+const MOST_PENDING = 64;
 const MONTHS_AHEAD = 12;
 
 const compare = (a, b) =>

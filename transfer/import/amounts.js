@@ -1,5 +1,5 @@
 // Reads an amount cell into minor units, rounding the digits past the cent.
-import { bareAmount, CURRENCY_SYMBOLS, ungroup } from '@/core/money';
+import { bareAmount, CURRENCY_BY_MARK, ungroup } from '@/core/money';
 import { cellText, FORMULA_ZERO } from './cells';
 
 export const DECIMAL_MARKS = ['.', ','];
@@ -10,14 +10,6 @@ const SPREADSHEET_DIGITS = 15;
 const SCIENTIFIC = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const DOT_AND_CENTS = /^\d{1,12}\.\d\d$/;
-
-const CURRENCY_BY_MARK = new Map([
-  ['TL', 'TRY'],
-  ...Object.entries(CURRENCY_SYMBOLS).flatMap(([code, symbol]) => [
-    [code, code],
-    [symbol, code],
-  ]),
-]);
 
 /** The code of the first currency that a header or a cell shows, or null. */
 export function currencyIn(text) {

@@ -1,11 +1,11 @@
 // Reads the day that a date names, as it is written, whatever time or zone follows it.
 // A day is a number such as 20260315, and 20260300 where only the month is written.
 import { LANGUAGES } from '@/core/languages';
-import { ALL_MONTHS, toPeriod } from '@/core/periods';
+import { unaccented } from '@/core/names';
+import { ALL_MONTHS, daysInMonth, toPeriod } from '@/core/periods';
 import { monthFormats } from '@/text/months';
 import { cellText } from './cells';
 import { dateOfSerial } from './serials';
-import { plainText } from './words';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
@@ -17,7 +17,7 @@ const MONTHS_BY_NAME = new Map([
   ['sept', 9],
   ...LANGUAGES.map(monthFormats).flatMap(({ monthName, shortMonthName }) =>
     ALL_MONTHS.flatMap((month) =>
-      [monthName(month), shortMonthName(month)].map((name) => [plainText(name), month]),
+      [monthName(month), shortMonthName(month)].map((name) => [unaccented(name), month]),
     ),
   ),
 ]);
@@ -57,7 +57,7 @@ const NUMBER_AND_NAME = whole(`${DAY}${GAP}${NAME}\\.?`);
 const TWO_NUMBERS = whole(`${NUMBER}[-/]${SHORT_YEAR}`);
 
 // A month that heads a column may say its currency, as in "Jan (£)".
-const dateText = (text) => plainText(text).replace(/ ?\((?:[$€£₺]|tl)\)$/, '');
+const dateText = (text) => unaccented(text).replace(/ ?\((?:[$€£₺]|tl)\)$/, '');
 
 export const monthNamed = (word) => MONTHS_BY_NAME.get(word) ?? null;
 
@@ -94,18 +94,13 @@ export function fullYear(digits) {
   return year + (year < FIRST_SHORT_YEAR ? 2000 : 1900);
 }
 
-function daysIn(year, month) {
-  if (month !== 2) return [4, 6, 9, 11].includes(month) ? 30 : 31;
-  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
-}
-
 function dayOf(match, parts) {
   const year = fullYear(match[parts.indexOf('y') + 1]);
   const writtenMonth = match[parts.indexOf('m') + 1];
   const month = Number(writtenMonth) || monthNamed(writtenMonth);
   const writtenDay = parts.length > 2 ? match[parts.indexOf('d') + 1] : undefined;
   const day = Number(writtenDay ?? 0);
-  const isRealDay = writtenDay === undefined || (day >= 1 && day <= daysIn(year, month));
+  const isRealDay = writtenDay === undefined || (day >= 1 && day <= daysInMonth(year, month));
   return month && month <= 12 && isRealDay ? year * 10_000 + month * 100 + day : null;
 }
 

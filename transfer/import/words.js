@@ -4,16 +4,14 @@ import { cellText } from './cells';
 
 const LONGEST_LABEL = 120;
 
-/** Without case, accents or invisible marks. Turkish is often typed without its own letters. */
-export const plainText = (text) => unaccented(text).replace(/[\u200b-\u200f\u202a-\u202e]/g, '');
-
 /** "billDate" and "Bill_date (UTC)" both start with the words bill and date. */
 export function wordsOf(cell) {
   const spaced = cellText(cell)
     .slice(0, LONGEST_LABEL)
     .normalize('NFKC')
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2');
-  return plainText(spaced).match(/[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+|[%#]/g) ?? [];
+  // Turkish is often typed without its own letters.
+  return unaccented(spaced).match(/[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+|[%#]/g) ?? [];
 }
 
 /** Matches text that holds one of the words. An underscore stands for the space in a phrase. */

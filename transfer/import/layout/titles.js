@@ -1,8 +1,9 @@
 // What a title, a heading or a sheet's name says of the rows under it.
+import { unaccented } from '@/core/names';
 import { cellText, isFilled } from '../cells';
 import { dateReadings, fullYear, monthNamed } from '../dates';
 import { billInTitle } from '../names';
-import { anyOf, meaningsOf, plainText, wordsOf } from '../words';
+import { anyOf, meaningsOf, wordsOf } from '../words';
 
 const LONGEST_TITLE = 200;
 const WHOLE_DATE =
@@ -15,7 +16,7 @@ const isWholeDate = (text) => dateReadings(text).some((day) => day % 100 > 0);
 
 /** One year, or two in a row as in "2025-26". Undefined for none, or for any others. */
 export function yearsIn(text) {
-  const undated = plainText(text).replace(WHOLE_DATE, (part) => (isWholeDate(part) ? '' : part));
+  const undated = unaccented(text).replace(WHOLE_DATE, (part) => (isWholeDate(part) ? '' : part));
   const written = [...undated.matchAll(YEARS)].flatMap(([, first, second]) =>
     second && fullYear(second) > first ? [Number(first), fullYear(second)] : Number(first),
   );

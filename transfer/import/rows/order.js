@@ -9,6 +9,7 @@ const [DMY, MDY, YMD] = [0, 1, 2];
 const CLEAR_MAJORITY = 5;
 
 const isDotted = ({ cell }) => /^\d\d?\.\d\d?\.\d/.test(cellText(cell));
+const isDoubtful = ({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY];
 const periodsIn = (dates, order) =>
   [...new Set(dates.map(({ days }) => periodOfDay(days[order])))].filter(Boolean).sort();
 
@@ -21,7 +22,7 @@ function fitsBetter(dates, order, than) {
 
 /** Day first or month first, or null if the column cannot say. */
 function dayOrMonthFirst(dates) {
-  const doubtful = dates.filter(({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY]);
+  const doubtful = dates.filter(isDoubtful);
   const proofs = [DMY, MDY].map(
     (order) => dates.filter(({ days }) => days[order] && !days[1 - order]).length,
   );
@@ -55,7 +56,6 @@ function judgeYearFirst(dates, order, currentPeriod) {
 function orderOf(dates, currentPeriod, ask) {
   const slashed = dates.filter((date) => !isDotted(date));
   const order = dayOrMonthFirst(slashed.length > 0 ? slashed : dates);
-  const isDoubtful = ({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MDY];
   const hasShortYears = dates.some(({ days }) => days[YMD]);
   const yearFirst = hasShortYears
     ? judgeYearFirst(
