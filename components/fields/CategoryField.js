@@ -1,5 +1,4 @@
 // One of the profile's categories by id, or NEW_CATEGORY: a row of icons, and a picker of them all.
-import { Picker } from '@react-native-picker/picker';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { layout } from '@/constants/layout';
@@ -12,6 +11,7 @@ import { CategoryIcon } from '../CategoryIcon';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { BarePicker } from './SelectField';
 
 const MOST_ICONS = 12;
 const ICON = 34;
@@ -104,25 +104,12 @@ function ChoosableTile({ onPress, reveal, ...tile }) {
   );
 }
 
-function FullList({ value, onChange, ...props }) {
+function FullList(props) {
   const { t, name } = useText();
-  const { colors } = useTheme();
-  return (
-    <Picker
-      aria-label={t('common.category')}
-      accessibilityLabel={t('common.category')}
-      selectedValue={value}
-      // Android also reports the item that is already chosen.
-      onValueChange={(chosen) => chosen !== null && chosen !== value && onChange(chosen)}
-      itemStyle={{ color: colors.text }}
-      {...props}
-    >
-      {useHousehold().categories.map((category) => (
-        <Picker.Item key={category.id} value={category.id} label={name(category)} />
-      ))}
-      <Picker.Item value={NEW_CATEGORY} label={t('editor.newCategory')} />
-    </Picker>
-  );
+  const options = useHousehold()
+    .categories.map((category) => ({ value: category.id, label: name(category) }))
+    .concat({ value: NEW_CATEGORY, label: t('editor.newCategory') });
+  return <BarePicker label={t('common.category')} options={options} {...props} />;
 }
 
 export function CategoryField({ testID, ...choice }) {

@@ -36,28 +36,36 @@ function FoldedWheel({ label, chosen, children }) {
   );
 }
 
-export function SelectField({ label, options, value, onChange, testID }) {
-  const input = useInputStyles();
+/** The picker alone, with no label or box around it. */
+export function BarePicker({ label, options, value, onChange, ...props }) {
   const { colors } = useTheme();
   // Android also reports the item that is already chosen, and null when none is.
   function choose(chosen) {
     if (chosen !== null && chosen !== value) onChange(chosen);
   }
-  const picker = (
+  return (
     <Picker
       aria-label={label}
       accessibilityLabel={label}
       selectedValue={value}
       onValueChange={choose}
-      style={Platform.OS === 'web' ? input.box : { color: colors.text }}
       itemStyle={{ color: colors.text }}
       dropdownIconColor={colors.muted}
-      testID={testID}
+      {...props}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
       ))}
     </Picker>
+  );
+}
+
+export function SelectField(props) {
+  const { label, options, value } = props;
+  const input = useInputStyles();
+  const { colors } = useTheme();
+  const picker = (
+    <BarePicker {...props} style={Platform.OS === 'web' ? input.box : { color: colors.text }} />
   );
   const chosen = options.find((option) => option.value === value)?.label;
   return (
