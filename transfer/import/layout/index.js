@@ -42,7 +42,7 @@ function withEveryColumn(headers, rows) {
   return Array.from({ length: width }, (_, at) => headers[at] ?? '');
 }
 
-/** The table has `headers`, `rows`, the `sheets` they come from, and what was `leftOut` so far. */
+/** A `Table`, but for its `columns`. */
 export function layOut({ kind, date1904, sheets }, { sheets: names, hasHeader } = {}) {
   const all = sheets.map((sheet) => layOutSheet(sheet, hasHeader));
   const { chosen, others } = chooseSheets(all, names);

@@ -12,10 +12,22 @@ import {
   suggestPeriod,
 } from './roles';
 
+/**
+ * @typedef {object} Mapping How a table is read. Each of `ROLES` is a column's index, or null. The
+ *   last five properties answer the reader's questions, and are null while the file decides.
+ * @property {{ column: number, category: string }[]} amounts With a category column there is one.
+ *   Otherwise there is one for each bill, which `category` labels.
+ * @property {'dmy' | 'mdy' | 'ymd' | null} order
+ * @property {'.' | ',' | null} decimal
+ * @property {number | null} firstYear The year of the first month that is written without one.
+ * @property {string | null} currency The one to import, of several.
+ * @property {'negative' | 'positive' | null} payments The sign that a payment has.
+ */
+
+/** @type {Mapping} */
 const BLANK = {
   ...Object.fromEntries(ROLES.map((role) => [role, null])),
   amounts: [],
-  // The answers to the reader's questions.
   order: null,
   decimal: null,
   firstYear: null,
