@@ -35,18 +35,18 @@ describe('totals', () => {
 });
 
 describe('billing months', () => {
-  const household = forecastHousehold([quarterly, steady], '2027-01');
+  const forecast = forecastHousehold([quarterly, steady], '2027-01');
 
   test('a bill that is not due is left out of the total, and names its next month', () => {
-    expect(household.total.forecastMinor).toBe(9000);
-    expect(household.entries[0].outlook).toMatchObject({
+    expect(forecast.total.forecastMinor).toBe(9000);
+    expect(forecast.entries[0].outlook).toMatchObject({
       isDue: false,
       forecast: { period: '2027-03', forecastMinor: 16_302, confidence: 91 },
     });
   });
 
   test('the projection holds only due months, losing 5 confidence for each calendar month', () => {
-    const rows = household.entries[0].outlook.projection.map((month) => Object.values(month));
+    const rows = forecast.entries[0].outlook.projection.map((month) => Object.values(month));
     expect(rows).toEqual([
       ['2027-03', 16_302, 91],
       ['2027-06', 16_536, 76],

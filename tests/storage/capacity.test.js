@@ -8,7 +8,7 @@ import { readRoom } from '@/storage/capacity';
 import { deleteProfile } from '@/storage/profiles';
 import { bills } from '@/storage/tables';
 import { openHousehold } from '../support/household';
-import { backUp, restore, sampleHousehold } from '../transfer/backup.support';
+import { backUp, restore, withEveryRecord } from '../transfer/backup.support';
 
 jest.mock('@/core/limits', () => ({
   ...jest.requireActual('@/core/limits'),
@@ -20,7 +20,7 @@ const addGas = (home, note) => home.add('Gas', '2026-01', 100, note);
 const roomOf = (home) => home.store.read(readRoom);
 
 test('the last bill fits, the next changes nothing, and deleting makes room', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const last = await addGas(home);
   const before = await home.dump();
   await expect(addGas(home)).rejects.toThrow('capacity.bills');
@@ -61,7 +61,7 @@ test('the check before a write agrees with the write, to the byte', async () => 
 });
 
 test('a restore and a deleted home leave the count right', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const room = await roomOf(home);
   await restore(home, await backUp(home));
   expect(await roomOf(home)).toEqual(room);

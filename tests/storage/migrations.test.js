@@ -5,7 +5,7 @@ import { addProfile, updateProfile } from '@/storage/profiles';
 import { createStore } from '@/storage/store';
 import { openHousehold } from '../support/household';
 import { openConnection } from '../support/sqlite';
-import { backUp, restore, sampleHousehold, toBytes, toFile } from '../transfer/backup.support';
+import { backUp, restore, withEveryRecord, toBytes, toFile } from '../transfer/backup.support';
 
 const version = async ({ store }) =>
   (await store.read((db) => db.first('PRAGMA user_version'))).user_version;
@@ -39,7 +39,7 @@ describe('the runner', () => {
   test.each(['profiles', 'categories'])(
     'rebuilding %s keeps its children, and their cascade',
     async (table) => {
-      const home = await sampleHousehold();
+      const home = await withEveryRecord();
       const before = await home.dump();
       await home.store.read(migrate, [...MIGRATIONS, rebuilding(table, 'true')]);
       expect(await home.dump()).toEqual(before);
@@ -49,7 +49,7 @@ describe('the runner', () => {
   );
 
   test('a step that would leave rows without their parent is rolled back', async () => {
-    const home = await sampleHousehold();
+    const home = await withEveryRecord();
     const before = await home.dump();
     const losesOne = rebuilding('profiles', "name = 'Home'");
     await expect(home.store.read(migrate, [...MIGRATIONS, losesOne])).rejects.toThrow(

@@ -1,4 +1,4 @@
-// Households with every kind of record, made through the real repositories.
+// Homes with every kind of record, made through the real repositories.
 import fc from 'fast-check';
 import { SUGGESTION_KINDS } from '@/core/forecast/answers';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
@@ -33,7 +33,7 @@ export const toBytes = (file) => Buffer.from(JSON.stringify(file));
 export const toFile = (bytes) => JSON.parse(Buffer.from(bytes));
 
 /** Two profiles in April 2026, with a frozen snapshot, open ones, and both kinds of budget. */
-export async function sampleHousehold() {
+export async function withEveryRecord() {
   const home = await openHousehold('2026-03-20');
   const { write } = home.store;
   await home.add('Gas', '2026-02', 10000, 'Şubat "tahmini" 🔥');
@@ -117,8 +117,8 @@ async function act(db, { action, choice, text, amount, currency, settings }) {
   await actions[action]();
 }
 
-/** The household that `steps` lead to, and the day on which they end. */
-export async function householdAfter(steps) {
+/** The homes that `steps` lead to, and the day on which they end. */
+export async function homesAfter(steps) {
   let month = '2026-03';
   const home = await openHousehold(`${month}-10`);
   for (const each of steps) {

@@ -7,19 +7,19 @@ import { openHousehold } from '../support/household';
 import {
   anySteps,
   backUp,
-  householdAfter,
+  homesAfter,
   restore,
-  sampleHousehold,
+  withEveryRecord,
   sharedFiles,
   toBytes,
   toFile,
 } from './backup.support';
 
 test('backup then restore is the identity, on another phone that has its own data', async () => {
-  const other = await sampleHousehold();
+  const other = await withEveryRecord();
   await fc.assert(
     fc.asyncProperty(anySteps, async (steps) => {
-      const { home, today } = await householdAfter(steps);
+      const { home, today } = await homesAfter(steps);
       other.setClock(today);
       await restore(other, await backUp(home));
       expect(await other.dump()).toEqual(await home.dump());
@@ -29,7 +29,7 @@ test('backup then restore is the identity, on another phone that has its own dat
 });
 
 test('a deleted profile returns with every row', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const before = await home.dump();
   const bytes = await backUp(home);
   await home.store.write(deleteProfile, home.profileId);
@@ -53,7 +53,7 @@ test('more bills than one batch return, with progress', async () => {
 });
 
 test('the file is dated, and holds no derived value and no entitlement', async () => {
-  const file = toFile(await backUp(await sampleHousehold()));
+  const file = toFile(await backUp(await withEveryRecord()));
   expect(sharedFiles.lastCall[0]).toMatchObject({
     name: 'bill-forecaster-backup-2026-04-15.json',
     mimeType: 'application/json',
@@ -65,7 +65,7 @@ test('the file is dated, and holds no derived value and no entitlement', async (
 });
 
 test('bills dated after the clock restore, and can be backed up again', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const behind = await openHousehold('2020-01-01');
   await restore(behind, await backUp(home));
   expect((await behind.dump()).bills).toEqual((await home.dump()).bills);
@@ -73,7 +73,7 @@ test('bills dated after the clock restore, and can be backed up again', async ()
 });
 
 test('a later restore keeps frozen snapshots and opens one for the new month', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const { snapshots } = await home.category('Gas');
   const bytes = await backUp(home);
   home.setClock('2026-09-01');
@@ -86,8 +86,8 @@ test('a later restore keeps frozen snapshots and opens one for the new month', a
 });
 
 test('a failure late in a restore leaves the old data', async () => {
-  const bytes = await backUp(await sampleHousehold());
-  const home = await sampleHousehold();
+  const bytes = await backUp(await withEveryRecord());
+  const home = await withEveryRecord();
   const before = await home.dump();
   home.connection.beforeStatement = (sql) => {
     if (sql.includes('INSERT INTO budgets')) throw new Error('disk full');
@@ -97,7 +97,7 @@ test('a failure late in a restore leaves the old data', async () => {
 });
 
 test('a backup that could not be restored is not written', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   await home.store.write((db) => db.run(`UPDATE bills SET created_at = 'yesterday'`));
   const shared = sharedFiles.calls.length;
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -109,7 +109,7 @@ test('a backup that could not be restored is not written', async () => {
 
 describe('a damaged backup restores whole, or is refused with nothing changed', () => {
   let bytes;
-  beforeAll(async () => (bytes = await backUp(await sampleHousehold())));
+  beforeAll(async () => (bytes = await backUp(await withEveryRecord())));
 
   const sorted = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
   // Open snapshots are refreshed by a restore, so only the frozen ones must match the file.
@@ -117,7 +117,7 @@ describe('a damaged backup restores whole, or is refused with nothing changed', 
     [profiles, categories, bills, snapshots.filter(({ frozen }) => frozen), budgets].map(sorted);
 
   async function outcomesOf(anyDamage, numRuns) {
-    const home = await sampleHousehold();
+    const home = await withEveryRecord();
     const outcomes = new Set();
     const restoresWholeOrNot = fc.asyncProperty(anyDamage, async (damaged) => {
       const before = await home.dump();
@@ -174,7 +174,7 @@ describe('a damaged backup restores whole, or is refused with nothing changed', 
 });
 
 test('a restore leaves every table, index and trigger in place', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   const schema = () =>
     home.store.read((db) => db.all('SELECT name, sql FROM sqlite_schema ORDER BY 1'));
   const before = await schema();

@@ -1,10 +1,10 @@
 import { MAX_BACKUP_BYTES, MAX_CATEGORIES } from '@/core/limits';
 import { textFor } from '@/text';
 import { checkBackupSize, readBackup } from '@/transfer/backup/file';
-import { backUp, sampleHousehold, toBytes, toFile } from './backup.support';
+import { backUp, withEveryRecord, toBytes, toFile } from './backup.support';
 
 let bytes;
-beforeAll(async () => (bytes = await backUp(await sampleHousehold())));
+beforeAll(async () => (bytes = await backUp(await withEveryRecord())));
 
 function refusalOf(content) {
   try {
@@ -41,7 +41,7 @@ test('the summary says what the file holds', () => {
 test.each([
   ['notBackup', (file) => delete file.format],
   ['notBackup', (file) => (file.schemaVersion = '1')],
-  ['newer', (file) => (file.schemaVersion = 3)],
+  ['newer', (file) => (file.schemaVersion += 1)],
   ['unknownVersion', (file) => (file.schemaVersion = 0)],
   ['badPart', (file) => delete file.bills],
   ['badPart', (file) => (file.createdAt = '2026-13-01T00:00:00.000Z')],

@@ -1,5 +1,5 @@
 import { importBills } from '@/storage/imports';
-import { backUp, sampleHousehold } from './backup.support';
+import { backUp, withEveryRecord } from './backup.support';
 
 jest.mock('@/core/limits', () => ({
   ...jest.requireActual('@/core/limits'),
@@ -7,7 +7,7 @@ jest.mock('@/core/limits', () => ({
 }));
 
 test('a backup with more bytes than a restore accepts is not written', async () => {
-  const home = await sampleHousehold();
+  const home = await withEveryRecord();
   await backUp(home);
   // Under the limit in characters, and over it in bytes.
   const bill = { category: 'Gas', period: '2026-01', amountMinor: 1, note: '₺'.repeat(500) };
