@@ -1,4 +1,5 @@
 import { periodsFrom } from '@/core/periods';
+import { SMALL_PHONE } from './support/browser';
 import { expect, inBothLanguages, test } from './support/test';
 
 const YEAR = periodsFrom('2026-01', 12);
@@ -97,6 +98,30 @@ test('a late user’s score is the one that the figures on screen give', async (
   await expect(app.id('card-accuracy')).toHaveText(new RegExp(`\\b${score}$`));
 });
 
+test('a lone bill is missed once, and its row leads to how often it comes', async ({ app }) => {
+  await openMonth(app, [...fixed('Rent', 900), ['2026-09', 'Property tax', 1850]]);
+  await expect(app.id('month-missing')).toHaveCount(1);
+  await app.button('month.notMonthly').click();
+  await app.named('radio', 'Yearly').click();
+  await app.button('common.save').click();
+  await expect(app.id('month-missing')).toHaveCount(0);
+  await expect(app.id('month-total')).toHaveText('about $900');
+});
+
+test('on a small phone, an offer to undo leaves the editor’s label in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openMonth(app, [...fixed('Rent', 900), ...fixed('Gym', 20), ...varying('Power', POWER)]);
+  await app.id('enter-fixed').click();
+  await app.button('editor.add').click();
+  await app.id('bill-save').hover();
+  const toast = await app.toast('Undo').boundingBox();
+  const label = await app.words('Power · January 2027').boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual(label.y);
+});
+
 test('two fixed bills a month are both offered, and a double tap on them all is undone at once', async ({
   app,
 }) => {
@@ -124,7 +149,7 @@ test('an unusual month is marked in words, and can be called a one-off', async (
   await expect(app.words('Unusually high')).toBeVisible();
   await saveAmount(app, '480');
   await expect(app.toast('Saved $480.00 for Gas, January 2027')).toContainText('Unusual month');
-  await expect(app.id('unusual-mark')).toContainText('× what was expected');
+  await expect(app.id('unusual-mark')).toContainText('× the normal amount');
   await app.id('month-entered').getByRole('button', { name: 'Call it a one-off' }).click();
   await expect(app.id('one-off-mark')).toBeVisible();
   await expect(app.id('unusual-mark')).toBeHidden();

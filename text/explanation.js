@@ -1,9 +1,10 @@
 // Writes a forecast as a sentence, and its working as steps that a calculator can follow.
 import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
+import { probablyHeats } from '@/core/forecast/unusual';
 import { adaptiveSteps, adaptiveSummary } from './working/adaptive';
 import { knowledgeNotes, priceSteps, priceSummary, repricingSteps } from './working/knowledge';
 import { step } from './working/lines';
-import { standardSteps, standardSummary } from './working/standard';
+import { isAtOldPrices, standardSteps, standardSummary } from './working/standard';
 
 // By the part of the working that gave the amount.
 const WORDINGS = {
@@ -39,15 +40,18 @@ export const caveatTexts = ({ forecast, caveats }, text, length) =>
   );
 
 /**
- * For an entry that has a forecast. `notes` say what the user's own knowledge changed, and
- * `caveats` why the figure may be far off.
+ * For an entry that has a forecast. `notes` say what the user's own knowledge changed or could
+ * change, and `caveats` why the figure may be far off.
  */
 export function explainForecast({ category, outlook }, text, currentPeriod) {
   const { forecast } = outlook;
   const wording = WORDINGS[Object.keys(WORDINGS).find((part) => forecast.working[part])];
   return {
     summary: wording.summary(forecast, text, historyPhrase(outlook, text), currentPeriod),
-    notes: knowledgeNotes(category, forecast, text),
+    notes: [
+      ...knowledgeNotes(category, forecast, text),
+      ...(isAtOldPrices(forecast) && !probablyHeats(category) ? [text.t('summary.oldPrices')] : []),
+    ],
     caveats: caveatTexts(outlook, text, 'full'),
     steps: [
       ...repricingSteps(forecast, text),

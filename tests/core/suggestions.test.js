@@ -32,7 +32,7 @@ test.each([
   [
     'oneOff:2026-07',
     ending(water),
-    'July 2026 cost $900.00, 5.4 times the $168.00 that was expected.',
+    'July 2026 cost $900.00, 5.4 times the $168.00 that would be normal.',
   ],
   [
     'newPrice:8999',

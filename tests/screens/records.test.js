@@ -18,7 +18,7 @@ test('rows say what changed, what is a one-off and what is unusual', async () =>
     await home.store.write(setOneOff, repair.id, true);
     await home.add('Phone', '2026-03', 12_000);
   });
-  expect(rows()[0]).toHaveTextContent(/↑ 200% on Jan.*Unusual month: 3× what was expected/);
+  expect(rows()[0]).toHaveTextContent(/↑ 200% on Jan.*Unusual month: 3× the normal amount/);
   expect(rows()[1]).toHaveTextContent(/One-offNew screen/);
   expect(rows()[2]).toHaveTextContent(/Same as December$/);
 });

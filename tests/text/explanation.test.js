@@ -158,6 +158,20 @@ describe('what else a forecast says', () => {
     expect(explained(categoryWith(year), '2027-04').caveats).toEqual([]);
   });
 
+  test('a forecast that falls back to last year’s price says so, until a rise is given', () => {
+    const rising = monthsFrom(
+      '2026-01',
+      [386, 402, 415, 428, 440, 470, 520, 530, 545, 570, 590, 610],
+    );
+    const said = [expect.stringContaining('leaves out any rise in prices')];
+    const priceChanges = [{ period: '2026-07', basisPoints: 4000 }];
+    expect(explained(categoryWith(rising)).notes).toEqual(said);
+    expect(explained(categoryWith(rising, { priceChanges })).notes).not.toEqual(
+      expect.arrayContaining(said),
+    );
+    expect(explained(categoryWith(year)).notes).toEqual([]);
+  });
+
   test('gas that has seen no winter says so', () => {
     const gas = (first) => categoryWith(monthsFrom(first, [190, 200, 185]), { name: 'Doğalgaz' });
     expect(explained(gas('2026-07'), '2026-11').caveats).toEqual([
@@ -178,7 +192,7 @@ describe('what else a forecast says', () => {
     expect(explained(category).notes).toEqual([
       'Left out as a one-off: July 2026 (900.00).',
       'Bills from before your fresh start in May 2026 are left out.',
-      'From January 2027 the price differs by +12.5%, so earlier bills are scaled to match.',
+      'From January 2027 the price differs by +12.5%, so earlier bills count at the new price.',
       'A later price change is set for June 2027: 150.00.',
     ]);
   });

@@ -1,7 +1,7 @@
 // The adaptive method's working, and what the user's own knowledge changed.
 export const adaptive = {
   steady:
-    'Of its last {{moves}} moves from one bill to the next, {{level}} stayed within 1%. That is at least half, so the forecast is the latest bill.',
+    '{{level}} of the last {{moves}} bills came within 1% of the one before. That is at least half, so the forecast is the latest bill.',
   latest: 'Latest bill',
   repeat:
     'The seasons are known once the bills span a year. Until then, the latest bill stands for the two months after it.',
@@ -29,10 +29,10 @@ export const knowledge = {
   freshStartWaits: 'Your fresh start takes effect with the first bill from {{period}} on.',
   awaited: '{{period}} is left out until all of its usual bills are in.',
   repriced:
-    'From {{period}} the price differs by {{change}}, so earlier bills are scaled to match.',
+    'From {{period}} the price differs by {{change}}, so earlier bills count at the new price.',
   laterChange: 'A later price change is set for {{period}}: {{change}}.',
   repricing:
-    'Every bill from before a price change is scaled by it, and rounded. The steps below use the scaled amounts.',
+    'Every bill from before a price change is scaled by it, and rounded. The steps below use the scaled amounts; your records do not change.',
 };
 
 export const method = {

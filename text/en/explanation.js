@@ -31,6 +31,8 @@ export const summary = {
     even: 'Based on the average of the last year’s bills ({{level}}), from {{history}}.',
   },
   price: 'The price that you gave from {{period}}, until a bill confirms it.',
+  oldPrices:
+    'With no trend yet, this leaves out any rise in prices since then. If there was one, add a price change.',
   stopped: 'This bill has stopped, so it is left out of the forecast.',
   onlyOneOffs: 'Every bill here is a one-off, so there is nothing to forecast.',
   notDue: 'not due',
@@ -122,7 +124,7 @@ export const range = {
   replayed:
     'Your last {{count}} billed months were forecast again, each from the months before it. In four out of five, the larger of forecast and bill was at most {{factor}} times the smaller.',
   deciding:
-    'That factor is the one of {{period}}, which is in place {{rank}} of {{count}} from the smallest.',
+    'That factor comes from {{period}}: number {{rank}} of {{count}}, counting from the smallest.',
 };
 
 export const caveat = {
@@ -143,14 +145,13 @@ export const accuracy = {
   notEnough: 'not enough data',
   restsOn_one: 'From the last forecast, frozen before its bill was entered.',
   restsOn_other: 'From the last {{count}} forecasts, each frozen before its bill was entered.',
-  formula: 'The score is 100 less the average miss, in percent of the bill.',
+  formula: 'The score is 100 minus the average miss, as a percent of the bill.',
   firstScore:
     'Your bill for {{period}} will give the first score. Only a forecast made before its bill was known counts.',
   noneWhileStopped: 'A stopped bill is not forecast, so there is nothing to score.',
   result: 'Forecast {{forecast}}, actual {{actual}}: {{miss}} off.',
   resultZero: 'Forecast {{forecast}}, actual {{actual}}. A bill of zero is not scored.',
   overTime: 'Accuracy over time',
-  overTimeLocked: 'See every past forecast beside its bill.',
   overTimeEmpty: 'Each forecast appears here once its month has come.',
   chart: 'Accuracy after each bill. {{scores}}',
   forecast: 'Forecast',

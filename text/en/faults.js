@@ -17,7 +17,7 @@ export const period = {
 export const note = { tooLong: 'A note can have at most 500 characters.' };
 
 export const priceChange = {
-  invalid: 'That is not a price change that can be stored.',
+  invalid: 'That price change cannot be saved.',
   outOfRange: 'Enter a change between −99% and +1,000%.',
   tooMany: 'A category can have at most 120 price changes. Remove an old one first.',
 };
@@ -35,9 +35,9 @@ export const profileName = {
 };
 
 export const refused = {
-  tooManyCategories: 'A profile can have at most 200 categories.',
+  tooManyCategories: 'A home can have at most 200 categories.',
   importedCategories:
-    'This file would take the profile past its limit of 200 categories. Check that the category column is the right one.',
+    'This file would take this home past its limit of 200 categories. Check that the category column is the right one.',
   categoryHasBills: 'This category has bills. Delete it with its records, or keep it.',
   categoryGone: 'That category no longer exists.',
   billGone: 'That bill no longer exists.',

@@ -42,13 +42,13 @@ export const check = {
 export const detail = {
   chart:
     'Bar chart of monthly bills from {{first}} to {{last}}. The same figures follow as a table.',
-  chartTable: 'The chart as a table',
+  chartTable: 'Show as a table',
   tapHint: 'Tap a bar to see its amount.',
   noBill: 'No bill',
   legend: {
     baseline: 'Baseline',
     projected: 'Forecast',
-    range: 'Usual range',
+    range: 'Likely range',
     leftOut: 'Left out',
     priceChange: 'Price change',
     freshStart: 'Fresh start',
@@ -77,7 +77,7 @@ export const detail = {
   locked: 'See the next 12 months, and every past forecast beside its bill.',
   bills_one: 'See its bill',
   bills_other: 'See its {{count, number}} bills',
-  priceChanging: 'The price is changing',
+  priceChanging: 'Enter a price change',
   earlier: 'Show earlier ones',
   settings: 'Forecast settings',
 };
@@ -151,7 +151,8 @@ export const priceSheet = {
   amount: 'Price from {{period}}',
   percent: 'Percent from {{period}}',
   replaces: 'This replaces the change already set for that month ({{change}}).',
-  goesAdaptive: 'A new price also switches this bill to the adaptive method, which keeps to it.',
+  goesAdaptive:
+    'A new price also switches this category to the adaptive method, which keeps to it.',
 };
 
 export const percent = {

@@ -21,7 +21,7 @@ export const homeSettings = {
   about: {
     standard: 'The same month last year, moved by the recent trend.',
     adaptive:
-      'Follows new prices at once, and learns the seasons from all your years. It usually misses by less.',
+      'Follows new prices at once, and takes the seasons from your past years. It usually misses by less.',
   },
   methodHint: 'Saving sets the method of every category in this home, and of those you add later.',
   freshStart: 'Fresh start after a move',

@@ -17,6 +17,6 @@ export const recordList = {
 export const marks = {
   oneOff: 'One-off',
   unusual: 'Unusual month: {{how}}',
-  high: '{{times}}× what was expected',
+  high: '{{times}}× the normal amount',
   low: '{{percent}} of what was expected',
 };

@@ -1,8 +1,8 @@
 export const reminders = {
   title: 'Reminders',
   remindMe: 'Remind me of bills',
-  what: 'At 9:00, two days before a bill that you have not entered is due, and on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
-  openHomeOnly: 'They are for the home that is open.',
+  what: 'At 9:00, two days before a bill is due, unless you have entered it. Also on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
+  openHomeOnly: 'They cover only the home in use.',
   notForSample: 'There are none while the sample home is open.',
   blocked:
     'Notifications are off for this app, so it cannot remind you. Allow them in your phone’s settings.',

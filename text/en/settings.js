@@ -71,7 +71,7 @@ export const categories = {
 
 export const profiles = {
   title: 'Profiles',
-  hint: 'Each profile has its own bills, categories, budgets and currency. Tap one to switch to it.',
+  hint: 'Each home is a profile, with its own bills, categories, budgets and currency. Tap one to switch to it.',
   add: 'Add profile',
   edit: 'Edit profile',
   editNamed: 'Edit {{name}}',

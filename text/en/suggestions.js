@@ -18,12 +18,12 @@ export const suggestion = {
     answers: { stop: 'It has stopped', keep: 'Still paying' },
   },
   oneOff: {
-    month: '{{period}} cost {{amount}}, {{times}} times the {{expected}} that was expected.',
-    bill: 'A bill of {{amount}} took {{period}} to {{times}} times the {{expected}} that was expected.',
+    month: '{{period}} cost {{amount}}, {{times}} times the {{expected}} that would be normal.',
+    bill: 'A bill of {{amount}} took {{period}} to {{times}} times the {{expected}} that would be normal.',
     answers: { oneOff: 'A one-off', keep: 'It may recur' },
   },
   heating: {
-    why: 'There is not yet a year of bills to show its seasons. Does it heat the home?',
+    why: 'Does it heat the home? If so, the forecast allows for winter before you have a year of bills.',
     answers: { heats: 'It heats the home', keep: 'No, it does not' },
   },
   newPrice: {

@@ -2,8 +2,8 @@ export const analytics = {
   totalFor: '{{year}} toplamı',
   monthlyTotals: 'Aylık toplamlar',
   average: 'Aylık ortalama',
-  averageOver_one: 'Faturası olan tek ay için',
-  averageOver_other: 'Faturası olan {{count}} ay için',
+  averageOver_one: 'Faturası olan tek ay üzerinden',
+  averageOver_other: 'Faturası olan {{count}} ay üzerinden',
   costliest: 'En pahalı ay',
   chart: '{{year}} yılının aylık toplamları',
   tapHint: 'Tutarı görmek için bir çubuğa dokunun.',
@@ -15,8 +15,10 @@ export const analytics = {
     same: '{{year}} yılının aynı aylarıyla hemen hemen aynı',
   },
   changes: 'En çok değişenler',
-  comparedOver_one: '{{year}} yılına göre, iki yılda da faturası olan tek ayda.',
-  comparedOver_other: '{{year}} yılına göre, iki yılda da faturası olan {{count}} ayda.',
+  comparedOver_one:
+    '{{year}} ile karşılaştırma; her iki yılda da faturası olan tek ay esas alındı.',
+  comparedOver_other:
+    '{{year}} ile karşılaştırma; her iki yılda da faturası olan {{count}} ay esas alındı.',
   change: {
     more: '{{name}} gideri {{amount}} ({{percent}}) arttı.',
     less: '{{name}} gideri {{amount}} ({{percent}}) azaldı.',
@@ -27,8 +29,8 @@ export const analytics = {
   others_one: 'Diğer 1 kategori',
   others_other: 'Diğer {{count}} kategori',
   byCategory: 'Kategoriye göre aylık tutar',
-  min: 'En az',
-  max: 'En çok',
+  min: 'En düşük',
+  max: 'En yüksek',
   mean: 'Ortalama',
   empty: 'Yıllık rakamlarınızı görmek için fatura ekleyin veya içe aktarın',
 };

@@ -7,13 +7,13 @@ export const editor = {
   noteOptional: 'Not (isteğe bağlı)',
   sameAsLast: 'Öncekiyle aynı ({{amount}})',
   saveAndAdd: 'Kaydet ve yenisini ekle',
-  alreadyBilled_one: '{{period}} için zaten {{existing}} tutarında bir {{name}} faturası var.',
+  alreadyBilled_one: '{{name}}, {{period}} için zaten {{existing}} tutarında bir fatura var.',
   alreadyBilled_other:
-    '{{period}} için zaten toplamı {{existing}} olan {{count}} {{name}} faturası var.',
+    '{{name}}, {{period}} için zaten {{count}} fatura var; toplamı {{existing}}.',
   together: 'Bununla birlikte ayın toplamı {{sum}} olur.',
   unusual: {
-    high: 'Olağandan çok yüksek: normali {{usual}} civarı. Tutarı kontrol edin.',
-    low: 'Olağandan çok düşük: normali {{usual}} civarı. Tutarı kontrol edin.',
+    high: 'Çok yüksek görünüyor: normalde {{usual}} civarında gelir. Tutarı kontrol edin.',
+    low: 'Çok düşük görünüyor: normalde {{usual}} civarında gelir. Tutarı kontrol edin.',
   },
   otherCurrency: 'Bu evin para birimi {{foreign}} değil. Tutar çevrilmez, {{amount}} sayılır.',
   new: 'Yeni',
@@ -24,9 +24,9 @@ export const editor = {
   saving: '{{name}}, {{period}}: {{amount}} kaydediliyor…',
   notSaved: '{{name}}, {{period}}: {{amount}} kaydedilemedi.',
   saved: '{{name}}, {{period}}: {{amount}} kaydedildi.',
-  resumeTitle: '{{name}} yeniden başlasın mı?',
+  resumeTitle: '{{name}} yeniden başlatılsın mı?',
   resumeBody:
-    'Fatura kaydedildi, ancak bu kategori sona erdi olarak işaretli olduğu için tahmin edilmiyor. Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
+    'Fatura kaydedildi ancak bu kategori “Sona erdi” olarak işaretli, bu yüzden tahmini yapılmıyor. Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
   resume: 'Yeniden başlat',
   keepStopped: 'Böyle kalsın',
 };

@@ -21,18 +21,20 @@ export const summary = {
       'Faturası olan son {{months}} ayın ağırlıklı ortalaması ({{baseline}}) baz alındı, eğilim {{trend}} ile sınırlandı; tahmin {{history}} dayanıyor.',
   },
   single: {
-    none: 'Faturası olan tek ay, {{period}} ({{baseline}}), baz alındı; henüz eğilim yok.',
+    none: 'Yalnızca {{period}} için fatura olduğundan o ay ({{baseline}}) baz alındı; henüz eğilim yok.',
   },
-  steady: 'Bu fatura pek değişmediği için son tutar ({{amount}}, {{period}}) aynen alındı.',
+  steady: 'Bu fatura pek değişmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
   repeat:
-    'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik son tutar ({{amount}}, {{period}}) aynen alındı.',
+    'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik {{period}} tutarı ({{amount}}) aynen alındı.',
   level: {
-    own: 'Ortalama bir ay şu sıralar yaklaşık {{level}} tutuyor; faturalarınıza göre {{month}} ayının mevsim payı {{share}}. Tahmin {{history}} dayanıyor.',
+    own: 'Ortalama bir ay şu sıralar yaklaşık {{level}} tutuyor; faturalarınıza göre {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
     heating:
-      'Ortalama bir ay yaklaşık {{level}} tutuyor; tipik bir ısınma faturasında {{month}} ayının mevsim payı {{share}}. Tahmin {{history}} dayanıyor.',
+      'Ortalama bir ay yaklaşık {{level}} tutuyor; tipik bir ısınma faturasında {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
     even: 'Son bir yıldaki faturaların ortalaması ({{level}}) baz alındı; tahmin {{history}} dayanıyor.',
   },
-  price: 'Yeni bir fatura gelene kadar, {{period}} itibarıyla girdiğiniz fiyat kullanılıyor.',
+  price: '{{period}} ve sonrası için girdiğiniz fiyat, yeni bir fatura gelene kadar kullanılıyor.',
+  oldPrices:
+    'Henüz eğilim olmadığı için o günden beri gelen zamlar bu tutara yansımıyor. Zam geldiyse fiyat değişikliği ekleyin.',
   stopped: 'Bu fatura sona erdiği için tahmine katılmıyor.',
   onlyOneOffs: 'Buradaki bütün faturalar tek seferlik olduğu için tahmin yapılmıyor.',
   notDue: 'beklenmiyor',
@@ -69,9 +71,9 @@ export const working = {
   seasonalOld:
     'Başlangıç noktası, faturası olan en yakın {{month}} ayıdır; bu da {{years}} yıl öncedir.',
   single:
-    'Önceki yıllarda {{month}} faturası olmadığı için, faturası olan tek ay başlangıç noktasıdır.',
+    'Önceki yıllara ait {{month}} faturası yok; bu yüzden eldeki tek ay başlangıç noktasıdır.',
   weighted:
-    'Önceki yıllarda {{month}} faturası olmadığı için faturası olan son {{months}} ayın ortalaması alınır; en yeni ay en çok ağırlığı taşır.',
+    'Önceki yıllara ait {{month}} faturası yok; bu yüzden faturası olan son {{months}} ayın ortalaması alınır. En yeni ayın ağırlığı en yüksektir.',
   gaps: 'Faturası olmayan aylar sıfır sayılmaz, atlanır.',
   weight: '{{period}}, ağırlık {{weight}}',
   trendShort_one:
@@ -86,13 +88,13 @@ export const working = {
   recentSum: 'Son üç ayın toplamı',
   earlierSum: 'Bir yıl önceki toplam',
   trendZeroBase: 'Önceki ayların toplamı sıfır olduğu için eğilim ölçülemez.',
-  withinCap: 'Bu değer ±%20 sınırının içinde olduğu için olduğu gibi kullanılır.',
-  cappedRise: 'Bu artış sınırı aştığı için +%20 kullanılır.',
-  cappedFall: 'Bu düşüş sınırı aştığı için −%20 kullanılır.',
+  withinCap: 'Bu değer ±%20 sınırını aşmadığı için aynen kullanılır.',
+  cappedRise: 'Bu artış, sınırı aştığı için +%20 kullanılır.',
+  cappedFall: 'Bu düşüş, sınırı aştığı için −%20 kullanılır.',
   result: 'Eğilim baz tutara uygulanır ve sonuç iki ondalık basamağa yuvarlanır.',
   change: 'Tahmin, faturası olan son ayla ({{period}}) karşılaştırılır.',
   changeFlat:
-    'Tahmin, faturası olan son aydan ({{period}}) en çok %2 farklı olduğu için sabit sayılır.',
+    'Tahmin, faturası olan son aydan ({{period}}) en fazla %2 farklı olduğu için sabit sayılır.',
   changeFromZero:
     'Faturası olan son ayın ({{period}}) tutarı sıfır olduğu için yüzde hesaplanamaz; değişim sabit gösterilir.',
 };
@@ -103,8 +105,8 @@ export const confidence = {
   medium: 'Orta',
   low: 'Düşük',
   meaning:
-    'Güven, tahminin ne kadar doğru olduğunu değil, son aylarınızın birbirine ne kadar benzediğini ölçer. Her kış yükselen bir doğalgaz faturası iyi tahmin edilse bile Düşük çıkar.',
-  months: 'Kullanılan ay',
+    'Güven, tahminin ne kadar doğru olduğunu değil, son aylarınızın birbirine ne kadar benzediğini ölçer. Her kış yükselen doğalgaz faturası iyi tahmin edilse bile güveni Düşük çıkar.',
+  months: 'Ay sayısı',
   mean: 'Ortalama',
   spread: 'Standart sapma',
   floored: 'Standart sapma ortalamadan büyük olduğu için puan 0 olur.',
@@ -122,15 +124,15 @@ export const range = {
   noWidth: 'Bu fatura hemen her zaman tahmin edildiği gibi geldiği için aralık gösterilmiyor.',
   givenPrice: 'Tahmin sizin girdiğiniz fiyat olduğu için aralık yok.',
   replayed:
-    'Faturası olan son {{count}} ayın her biri, yalnızca kendinden önceki aylara bakılarak yeniden tahmin edildi. Bunların beşte dördünde tahmin ile fatura arasındaki oran en çok {{factor}} kat oldu.',
+    'Faturası olan son {{count}} ayın her biri, yalnızca kendinden önceki aylara bakılarak yeniden tahmin edildi. Bunların beşte dördünde tahmin ile fatura arasındaki fark {{factor}} katı aşmadı.',
   deciding:
-    'Bu oran {{period}} dönemine ait; küçükten büyüğe dizilen {{count}} oranın içinde {{rank}}. sırada.',
+    'Bu oran {{period}} dönemine ait; {{count}} oran küçükten büyüğe dizilince {{rank}}. sırada yer alıyor.',
 };
 
 export const caveat = {
   noWinter: {
     short: 'Henüz kış faturası yok',
-    full: 'Henüz hiç kış faturası girilmediği için soğuk aylar tahminden çok daha pahalı gelebilir.',
+    full: 'Henüz kış faturası girilmedi; soğuk aylarda fatura tahminden çok daha yüksek gelebilir.',
   },
   oldBills: {
     short: 'Son fatura: {{period}}',
@@ -143,16 +145,15 @@ export const accuracy = {
   score: '100 üzerinden puan',
   noScore: 'Puan',
   notEnough: 'yeterli veri yok',
-  restsOn_one: 'Faturası girilmeden önce dondurulan son tahmine dayanır.',
-  restsOn_other: 'Her biri faturası girilmeden önce dondurulan son {{count}} tahmine dayanır.',
-  formula: 'Puan, faturaya göre ortalama yüzde sapmanın 100’den çıkarılmasıyla bulunur.',
+  restsOn_one: 'Fatura girilmeden önce kaydedilmiş tek tahmine dayanır.',
+  restsOn_other: 'Faturalar girilmeden önce kaydedilmiş son {{count}} tahmine dayanır.',
+  formula: 'Her tahminin faturadan yüzde kaç saptığına bakılır; ortalaması 100’den çıkarılır.',
   firstScore:
-    'İlk puanı {{period}} faturanız verecek. Yalnızca fatura bilinmeden önce yapılan tahminler sayılır.',
+    'İlk puan, {{period}} faturanızı girdiğinizde hesaplanacak. Yalnızca fatura bilinmeden önce yapılan tahminler sayılır.',
   noneWhileStopped: 'Sona eren bir fatura tahmin edilmediği için puanlanacak bir şey yok.',
   result: 'Tahmin {{forecast}}, gerçekleşen {{actual}}: {{miss}} sapma.',
   resultZero: 'Tahmin {{forecast}}, gerçekleşen {{actual}}. Sıfır tutarlı fatura puanlanmaz.',
   overTime: 'Zaman içinde isabet',
-  overTimeLocked: 'Geçmiş her tahmini faturasıyla yan yana görün.',
   overTimeEmpty: 'Her tahmin, ayı geldiğinde burada görünür.',
   chart: 'Her faturadan sonraki isabet. {{scores}}',
   forecast: 'Tahmin',
@@ -166,9 +167,9 @@ export const backtest = {
   title: 'Geriye dönük test',
   score: 'Test puanı',
   meaning_one:
-    'Bugünkü yöntemin son faturanızda nasıl sonuç vereceğini gösterir. Sonradan hesaplandığı için isabet sayılmaz.',
+    'Bugünkü yöntemin son faturanızı ne kadar tutturacağını gösterir. Sonradan hesaplandığı için isabet puanına katılmaz.',
   meaning_other:
-    'Bugünkü yöntemin son {{count}} faturanızda nasıl sonuç vereceğini gösterir. Sonradan hesaplandığı için isabet sayılmaz.',
+    'Bugünkü yöntemin son {{count}} faturanızı ne kadar tutturacağını gösterir. Sonradan hesaplandığı için isabet puanına katılmaz.',
   none: 'Bu test için ilk aydan sonra sıfırdan büyük bir fatura gerekir.',
-  months: 'Yeniden hesaplanan aylar',
+  months: 'Yeniden tahmin edilen aylar',
 };

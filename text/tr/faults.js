@@ -1,15 +1,15 @@
 export const amount = {
   empty: 'Tutarı girin.',
-  invalid: 'Bu bir tutar değil. 1.250,40 gibi yazın.',
+  invalid: 'Geçerli bir tutar girin; örneğin 1.250,40.',
   negative: 'Tutar eksi olamaz.',
-  decimals: 'En fazla iki ondalık basamak kullanın. Binler için 3250 ya da 3.250 yazın.',
+  decimals: 'En fazla iki ondalık basamak kullanın. Binlik tutarları 3250 ya da 3.250 gibi yazın.',
   tooLarge: 'Tutar en fazla 9.999.999,99 olabilir.',
   zero: 'Sınır sıfırdan büyük olmalı.',
 };
 
 export const period = {
   invalid: 'Bu geçerli bir ay değil.',
-  tooEarly: 'En erken ay Ocak 1970 olabilir.',
+  tooEarly: 'Ocak 1970’ten öncesi girilemez.',
   future: 'İçinde bulunduğumuz aydan sonrası girilemez.',
 };
 
@@ -18,26 +18,27 @@ export const note = { tooLong: 'Not en fazla 500 karakter olabilir.' };
 export const priceChange = {
   invalid: 'Bu fiyat değişikliği kaydedilemez.',
   outOfRange: '−%99 ile +%1.000 arasında bir oran girin.',
-  tooMany: 'Bir kategoride en fazla 120 fiyat değişikliği olabilir. Önce eskilerden birini silin.',
+  tooMany:
+    'Bir kategoride en fazla 120 fiyat değişikliği olabilir. Önce eskilerden birini kaldırın.',
 };
 
 export const categoryName = {
-  empty: 'Kategoriye bir ad verin.',
+  empty: 'Kategori için bir ad girin.',
   tooLong: 'Kategori adı en fazla 30 karakter olabilir.',
   taken: 'Bu adda bir kategori zaten var.',
 };
 
 export const profileName = {
-  empty: 'Profile bir ad verin.',
+  empty: 'Profil için bir ad girin.',
   tooLong: 'Profil adı en fazla 40 karakter olabilir.',
   taken: 'Bu adda bir profil zaten var.',
 };
 
 export const refused = {
-  tooManyCategories: 'Bir profilde en fazla 200 kategori olabilir.',
+  tooManyCategories: 'Bir evde en fazla 200 kategori olabilir.',
   importedCategories:
-    'Bu dosya profili 200 kategori sınırının üzerine çıkarır. Kategori sütununun doğru seçildiğini kontrol edin.',
-  categoryHasBills: 'Bu kategoride faturalar var. Kayıtlarıyla birlikte silin ya da saklayın.',
+    'Bu dosyayla evin 200 kategori sınırı aşılır. Kategori sütununun doğru seçildiğini kontrol edin.',
+  categoryHasBills: 'Bu kategoride faturalar var. Ancak kayıtlarıyla birlikte silinebilir.',
   categoryGone: 'Bu kategori artık yok.',
   billGone: 'Bu fatura artık yok.',
   lastProfile: 'Son profil silinemez.',

@@ -7,9 +7,9 @@ export const forecast = {
   noAccuracy: 'İsabet: yeterli veri yok',
   up: '{{month}} ayına göre {{percent}} artış',
   down: '{{month}} ayına göre {{percent}} düşüş',
-  flat: '{{month}} ayına göre sabit, {{percent}}',
-  notDue: '{{month}} ayında gelmeyecekler',
-  more: '{{count}} kalem daha',
+  flat: '{{month}} ayına göre sabit ({{percent}})',
+  notDue: '{{month}} ayında beklenmeyenler',
+  more: '{{count}} kategori daha',
   nextDue: 'Sıradaki fatura: {{period}}',
   lastBill: 'Son fatura: {{period}}',
   onlyOneOffs: 'Yalnızca tek seferlik faturalar var',
@@ -19,21 +19,22 @@ export const forecast = {
   futureBill:
     'Bir {{name}} faturası {{period}} tarihli olduğu için bütün tahmin ileri kaydı. Yanlış tarihle kaydedildiyse ayını düzeltin.',
   empty: 'Tahmin görmek için fatura ekleyin veya içe aktarın',
-  emptyHint: 'Başlamak için tek fatura yeter. Bir yıllık faturayla tahmin mevsimleri de izler.',
+  emptyHint:
+    'Başlamak için tek fatura yeter. Bir yıllık fatura birikince tahmin mevsimleri de hesaba katar.',
 };
 
 export const check = {
   title: 'Fatura kontrolü',
   line_one: 'Fatura kontrolü: 1 soru',
   line_other: 'Fatura kontrolü: {{count}} soru',
-  intro: 'En olası yanıtlar işaretli. Yanlış olanı değiştirip uygulayın.',
+  intro: 'En olası yanıtlar işaretli. Yanlış olan varsa değiştirin, sonra uygulayın.',
   noEffect: 'Tahmin değişmiyor',
   totalMoves: '{{month}} toplamı: {{from}} → {{to}}',
   totalStays: '{{month}} toplamı değişmiyor: {{to}}',
   apply_one: 'Uygula',
   apply_other: '{{count}} yanıtı uygula',
   applied_one: 'Yanıtınız uygulandı.',
-  applied_other: '{{count}} yanıt uygulandı.',
+  applied_other: '{{count}} yanıtınız uygulandı.',
   empty: 'Kontrol edilecek bir şey yok',
   emptyHint: 'Faturalarınızda yeni bir fiyat ya da olağan dışı bir tutar görülürse burada sorulur.',
   seeForecast: 'Tahmini gör',
@@ -42,13 +43,13 @@ export const check = {
 export const detail = {
   chart:
     '{{first}} ile {{last}} arasındaki aylık faturaların çubuk grafiği. Aynı tutarlar aşağıda tablo olarak da var.',
-  chartTable: 'Grafiğin tablosu',
+  chartTable: 'Tablo olarak göster',
   tapHint: 'Tutar için bir çubuğa dokunun.',
   noBill: 'Fatura yok',
   legend: {
     baseline: 'Baz alınan',
     projected: 'Tahmin',
-    range: 'Olağan aralık',
+    range: 'Olası aralık',
     leftOut: 'Hesap dışı',
     priceChange: 'Fiyat değişikliği',
     freshStart: 'Yeni başlangıç',
@@ -61,7 +62,7 @@ export const detail = {
     freshStart: 'yeni başlangıç',
     beforeFreshStart: 'yeni başlangıçtan önce',
   },
-  olderBaseline: 'Baz tutarda, bu grafikten önceki şu aylar kullanılıyor: {{months}}.',
+  olderBaseline: 'Baz tutar, grafikte görünmeyen daha eski aylara dayanıyor: {{months}}.',
   skipsMonths: 'Grafik, {{latest}} sonrasındaki boş ayları atlıyor.',
   confidence: 'Güven: {{level}}',
   change: {
@@ -81,14 +82,14 @@ export const detail = {
   locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',
   bills_one: 'Faturasını gör',
   bills_other: '{{count, number}} faturayı gör',
-  priceChanging: 'Fiyat değişiyor',
+  priceChanging: 'Zam ya da indirim gir',
   earlier: 'Daha eskileri göster',
   settings: 'Tahmin ayarları',
 };
 
 export const projection = {
   title: 'Önümüzdeki 12 ay',
-  pitch: 'Her ay ne kadar ayırmalı?',
+  pitch: 'Her ay ne kadar ayırmalısınız?',
   setAside: 'Her ay ayrılacak tutar',
   inAll: 'Toplam {{total}}',
   whole: {
@@ -105,24 +106,26 @@ export const projection = {
   chart:
     'Önümüzdeki 12 ayın kategorilere göre çubuk grafiği. Aynı tutarlar aşağıda da listeleniyor.',
   caveats: {
-    noWinter: '{{names}} için henüz kış faturası yok; soğuk aylar çok daha pahalı olabilir.',
+    noWinter:
+      '{{names}} için henüz kış faturası yok; soğuk aylarda fatura çok daha yüksek gelebilir.',
     oldBills: '{{names}} için yakın tarihli fatura yok; fiyatlar değişmiş olabilir.',
   },
-  rest: 'Kalanlar',
+  rest: 'Diğerleri',
   tapHint: 'Faturalar için aşağıdan bir ay seçin.',
   scope: 'Hesaba katılan evler',
   allHomes: 'Tüm evler',
   allHomesIn: '{{currency}} kullanan tüm evler',
   hint: 'Ayrılacak tutar, toplamın on ikide birinin yukarı yuvarlanmış hâlidir. Güven, ilerleyen her ay için 5 puan düşer.',
   method: {
-    standard: 'Her ay, önceki aylar faturalanmış gibi tahmin edilir. Güven her ay 5 puan düşer.',
+    standard:
+      'Her ay, önceki ayların faturası tahmin edildiği gibi gelmiş sayılarak hesaplanır. Güven her ay 5 puan düşer.',
     adaptive: 'Her ay yalnızca gerçek faturalarınızdan tahmin edilir. Güven her ay 5 puan düşer.',
   },
   priceChange: '{{period}} fiyat değişikliği hesaba katıldı: {{change}}.',
-  oneOffs: 'Tek seferlik faturalar tekrarlanmaz.',
+  oneOffs: 'Tek seferlik faturalar hesaba katılmaz.',
   empty: 'Beklenen fatura yok',
   emptyHint:
-    'Bütün faturalar sona ermiş ya da tek seferlik. Tahmin sekmesindeki kartından birini yeniden başlatın veya yeni bir fatura ekleyin.',
+    'Bütün faturalar sona ermiş ya da tek seferlik. Birini Tahmin sekmesindeki kartından yeniden başlatın ya da yeni bir fatura ekleyin.',
 };
 
 export const billSettings = {
@@ -130,7 +133,7 @@ export const billSettings = {
   automatic: 'Faturalarıma göre belirlensin',
   stop: 'Bu fatura sona erdi',
   stoppedByBills: '13 aydır fatura gelmediği için sona ermiş sayılıyor ve tahmine katılmıyor.',
-  resumesAs: 'Yeniden başlatırsanız eski düzeniyle sürer: {{rhythm}}.',
+  resumesAs: 'Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
   resume: 'Yeniden başlat',
   budget: 'Bütçe',
   notSet: 'Belirlenmedi',
@@ -138,7 +141,8 @@ export const billSettings = {
   freshStartHint:
     'Seçtiğiniz aydan itibaren bir {{name}} faturası girildiğinde, daha eskileri tahmine katılmaz ama Kayıtlar’da kalır. Bütün ev için Ayarlar’ı kullanın.',
   heats: 'Evi bununla ısıtıyorum',
-  heatsHint: 'Bir yıllık faturanız birikene kadar uyarlanan yöntem, kışın artış bekler.',
+  heatsHint:
+    'Uyarlanan yöntem, bir yıllık faturanız birikene kadar kış aylarını daha yüksek tahmin eder.',
   priceChanges: 'Fiyat değişiklikleri',
   addPrice: 'Fiyat değişikliği ekle',
   removePrice: '{{period}} fiyat değişikliğini kaldır',
@@ -155,15 +159,15 @@ export const priceSheet = {
   amount: '{{period}} itibarıyla fiyat',
   percent: '{{period}} itibarıyla değişim yüzdesi',
   replaces: 'O ay için daha önce girdiğiniz değişikliğin ({{change}}) yerini alır.',
-  goesAdaptive: 'Yeni fiyatın korunması için bu fatura uyarlanan yönteme geçer.',
+  goesAdaptive: 'Tahminin yeni fiyatta kalması için bu kategori uyarlanan yönteme geçer.',
 };
 
 export const percent = {
   empty: 'Yüzdeyi girin.',
-  invalid: 'Bu bir yüzde değil. 12,5 gibi, en çok iki ondalıkla yazın.',
+  invalid: 'Geçerli bir yüzde girin: 12,5 gibi, en fazla iki ondalık basamakla.',
   negative: 'Fiyat düşüyorsa “% indirim” seçeneğini kullanın.',
   zero: 'Yüzde sıfırdan büyük olmalı.',
-  outOfRange: 'Zam en çok %1.000, indirim en çok %99 olabilir.',
+  outOfRange: 'Zam en fazla %1.000, indirim en fazla %99 olabilir.',
 };
 
 export const howOften = {

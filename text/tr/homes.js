@@ -6,9 +6,9 @@ export const homes = {
 export const sample = {
   name: 'Örnek ev',
   open: 'Örnek bir eve göz at',
-  label: 'Örnek ev, hayalî faturalar',
+  label: 'Örnek ev, temsilî faturalar',
   remove: 'Örneği kaldır',
-  ownTitle: 'Sıra kendi faturalarınızda mı?',
+  ownTitle: 'Kendi faturalarınıza geçelim mi?',
   ownHint: 'Faturalarınız bu örneklere karışmaz, kendi evinize kaydedilir.',
   leave: 'Örneği kaldır ve başla',
 };
@@ -21,12 +21,12 @@ export const homeSettings = {
   about: {
     standard: 'Geçen yılın aynı ayını son eğilime göre düzeltir.',
     adaptive:
-      'Yeni fiyatları hemen izler, mevsimleri bütün yıllarınızdan öğrenir. Genellikle daha az yanılır.',
+      'Yeni fiyatlara hemen uyar, mevsim etkisini geçmiş yılların faturalarından çıkarır. Genellikle daha az yanılır.',
   },
   methodHint:
     'Kaydettiğiniz yöntem, bu evin bütün kategorilerinde ve sonradan eklediklerinizde kullanılır.',
-  freshStart: 'Taşınınca yeni başlangıç',
-  noFreshStart: 'Ayarlanmadı',
+  freshStart: 'Yeni başlangıç (taşınma)',
+  noFreshStart: 'Belirlenmedi',
   from: '{{period}} ve sonrası',
   fromForSome_one: '1 kategoride {{period}} ve sonrası',
   fromForSome_other: '{{count}} kategoride {{period}} ve sonrası',

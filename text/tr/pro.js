@@ -1,15 +1,15 @@
 export const pro = {
   title: 'Fatura Tahmini Pro',
   badge: 'Pro',
-  once: 'Tek seferlik ödeme, abonelik yok',
+  once: 'Bir kez ödersiniz, abonelik yok',
   features: {
-    projection: 'Önümüzdeki 12 ay ve kenara koyulacak tutar',
+    projection: 'Önümüzdeki 12 ay ve her ay ayrılacak tutar',
     analytics: 'Yıllık toplamlar, paylar ve değişimler',
     accuracy: 'Zaman içinde isabet',
     budgets: 'Aşım uyarılı bütçeler',
     export: 'CSV, Excel ya da PDF olarak dışa aktarma',
     backup: 'Yedekleme ve geri yükleme',
-    profiles: 'Birden fazla ev için profiller',
+    profiles: 'Her eviniz için ayrı profil',
   },
   buy: 'Satın al',
   restore: 'Satın alımları geri yükle',
@@ -20,5 +20,5 @@ export const pro = {
   local: 'Bu sürümde satın alma cihazda yapılır ve ücret alınmaz.',
   cancelled: 'Satın alma iptal edildi.',
   unavailable: 'Mağazaya ulaşılamıyor, daha sonra tekrar deneyin',
-  nothingToRestore: 'Önceki bir satın alım bulunamadı.',
+  nothingToRestore: 'Daha önce yapılmış bir satın alım bulunamadı.',
 };

@@ -1,6 +1,6 @@
 export const recordList = {
   all: 'Tümü',
-  filter: 'Kategoriye göre süz',
+  filter: 'Kategoriye göre filtrele',
   empty: 'Henüz fatura yok',
   emptyIn: '{{name}} için henüz fatura yok',
   emptyHint: '+ ile ekleyin ya da bir tabloyu içe aktarın.',
@@ -8,7 +8,7 @@ export const recordList = {
   clearSearch: 'Aramayı temizle',
   noMatch: 'Eşleşen fatura yok',
   noMatchIn: '{{name}} için eşleşen fatura yok',
-  noMatchHint: 'Bir kategori, nottan bir sözcük, tutar, ay ya da yıl deneyin.',
+  noMatchHint: 'Kategori adı, notta geçen bir sözcük, tutar, ay ya da yıl yazmayı deneyin.',
   up: '{{month}} ayına göre ↑ {{percent}}',
   down: '{{month}} ayına göre ↓ {{percent}}',
   same: '{{month}} ile aynı',
@@ -17,6 +17,6 @@ export const recordList = {
 export const marks = {
   oneOff: 'Tek seferlik',
   unusual: 'Olağan dışı ay: {{how}}',
-  high: 'Beklenenin {{times}} katı',
-  low: 'Beklenenin {{percent}} kadarı',
+  high: 'normalin {{times}} katı',
+  low: 'beklenenin {{percent}} kadarı',
 };

@@ -1,8 +1,8 @@
 export const reminders = {
   title: 'Hatırlatmalar',
   remindMe: 'Faturaları hatırlat',
-  what: 'Henüz girmediğiniz bir faturanın son gününden iki gün önce saat 09.00’da, eksik fatura varsa da her ayın 3’ünde hatırlatılır. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
-  openHomeOnly: 'Yalnızca açık olan ev için hatırlatma yapılır.',
+  what: 'Girmediğiniz faturalar, son ödeme gününden iki gün önce saat 09.00’da hatırlatılır. Eksik fatura varsa her ayın 3’ünde de bildirim gelir. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
+  openHomeOnly: 'Yalnızca kullanımdaki ev için hatırlatma yapılır.',
   notForSample: 'Örnek ev açıkken hatırlatma yapılmaz.',
   blocked:
     'Bu uygulamanın bildirimleri kapalı olduğu için hatırlatma yapılamıyor. Telefonun ayarlarından izin verin.',
@@ -17,6 +17,6 @@ export const reminders = {
   dueSeveral: '{{bills}} fatura için son gün {{date}}',
   expected: 'Beklenen tutar {{amount}}.',
   bill: '{{name}}: {{amount}}',
-  nudge: 'Tahmininiz güncel kalsın diye dokunup eksikleri tamamlayın.',
+  nudge: 'Tahmininizin güncel kalması için eksikleri tamamlayın.',
   inHome: '{{home}} · {{body}}',
 };

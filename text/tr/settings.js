@@ -5,7 +5,7 @@ export const settings = {
   manage: 'Yönet',
   yourData: 'Verileriniz',
   privacy:
-    'Verileriniz yalnızca bu telefonda durur ve bulut yedeklerine girmez. Başka bir telefona taşımak için Yedekleme’yi kullanın.',
+    'Verileriniz yalnızca bu telefonda saklanır ve bulut yedeklerine girmez. Başka bir telefona taşımak için Yedekleme’yi kullanın.',
 };
 
 export const categories = {
@@ -57,11 +57,11 @@ export const categories = {
     repeat: 'Oklar',
     receipt: 'Fiş',
   },
-  taken: 'Bu adı {{name}} kategorisi kullanıyor.',
+  taken: 'Bu adı “{{name}}” kategorisi kullanıyor.',
   delete: 'Kategoriyi sil',
   deleteTitle: '{{name}} silinsin mi?',
   deleteEmpty: 'Hiç faturası yok. Bu işlem geri alınamaz.',
-  deleteBudgeted: 'Hiç faturası yok, ancak bütçesi de silinir. Bu işlem geri alınamaz.',
+  deleteBudgeted: 'Hiç faturası yok ancak bütçesi de silinir. Bu işlem geri alınamaz.',
   deleteBilled_one:
     '1 faturası olduğu için ancak kayıtları, bütçesi ve isabet geçmişiyle birlikte silinebilir. Bu işlem geri alınamaz.',
   deleteBilled_other:
@@ -71,11 +71,11 @@ export const categories = {
 
 export const profiles = {
   title: 'Profiller',
-  hint: 'Her profilin kendi faturaları, kategorileri, bütçeleri ve para birimi vardır. Geçmek istediğinize dokunun.',
+  hint: 'Her ev ayrı bir profildir; kendi faturaları, kategorileri, bütçeleri ve para birimi vardır. Geçmek istediğiniz eve dokunun.',
   add: 'Profil ekle',
   edit: 'Profili düzenle',
   editNamed: 'Düzenle: {{name}}',
-  taken: 'Bu adı {{name}} profili kullanıyor.',
+  taken: 'Bu adı “{{name}}” profili kullanıyor.',
   active: 'Kullanımda',
   delete: 'Profili sil',
   deleteTitle: '{{name}} silinsin mi?',
@@ -87,7 +87,7 @@ export const budgets = {
   title: 'Bütçeler',
   hint: 'Aylık sınır, bu ayın faturalarıyla ve tahminle karşılaştırılır.',
   total: 'Tüm kategoriler',
-  unset: 'Sınırı olmayanlar',
+  unset: 'Henüz sınırı olmayanlar',
   limit: 'Aylık sınır',
   limitOf: 'Sınır {{amount}}',
   spent: '{{month}} harcaması {{amount}}',

@@ -9,28 +9,28 @@ export const rhythm = {
 export const suggestion = {
   schedule: {
     single: 'Şimdiye kadar tek fatura var: {{period}}. Ne sıklıkla geliyor?',
-    spaced: 'Faturaları şu aylarda geldi: {{months}}. Ne sıklıkla geliyor?',
-    sameMonths: 'Son iki yılda hep aynı aylarda geldi. Düzeni bu mu?',
+    spaced: 'Bu fatura {{months}} aylarında geldi. Ne sıklıkla geliyor?',
+    sameMonths: 'Son iki yılda hep aynı aylarda geldi. Her yıl böyle mi geliyor?',
   },
   stopped: {
-    alone: 'Diğer faturalar gelmeye devam etti, ama bunun sonuncusu {{period}} dönemine ait.',
-    withOthers: 'Son faturası {{period}} dönemine ait; bütün kayıtlarınız o sıralarda bitiyor.',
+    alone: 'Diğer faturalar gelmeye devam etti ama bu fatura en son {{period}} için girildi.',
+    withOthers: 'En son {{period}} için girildi; diğer kayıtlarınız da o sıralarda bitiyor.',
     answers: { stop: 'Sona erdi', keep: 'Hâlâ ödüyorum' },
   },
   oneOff: {
     month:
-      '{{period}} faturası {{amount}} geldi. Bu, beklenen tutarın ({{expected}}) {{times}} katı.',
-    bill: '{{amount}} tutarındaki bir faturayla {{period}} toplamı, beklenenin ({{expected}}) {{times}} katına çıktı.',
+      '{{period}} faturası {{amount}} geldi. Bu, normal tutarın ({{expected}}) {{times}} katı.',
+    bill: '{{amount}} tutarındaki bir faturayla {{period}} toplamı, normalin ({{expected}}) {{times}} katına çıktı.',
     answers: { oneOff: 'Tek seferlik', keep: 'Tekrarlayabilir' },
   },
   heating: {
-    why: 'Mevsim etkisini gösterecek bir yıllık fatura henüz yok. Evi bununla mı ısıtıyorsunuz?',
-    answers: { heats: 'Evet, ısınma için', keep: 'Hayır' },
+    why: 'Evi bununla mı ısıtıyorsunuz? Öyleyse tahmin, bir yıllık fatura birikmeden de kışı hesaba katar.',
+    answers: { heats: 'Evet, ısıtıyorum', keep: 'Hayır' },
   },
   newPrice: {
-    why_one: 'Son faturanız {{amount}} geldi, oysa standart formül {{standard}} bekliyor.',
+    why_one: 'Son faturanız {{amount}} geldi; oysa standart formül {{standard}} bekliyor.',
     why_other:
-      'Son {{count}} faturanız hep {{amount}} civarında geldi, oysa standart formül {{standard}} bekliyor.',
+      'Son {{count}} faturanız hep {{amount}} civarında geldi; oysa standart formül {{standard}} bekliyor.',
     answers: { adaptive: 'Fiyat artık bu', keep: 'Standart formül' },
   },
   adaptive: {

@@ -25,6 +25,13 @@ export function standardSummary(forecast, text, history, currentPeriod) {
   });
 }
 
+/** Whether an earlier year's bill is repeated as it was, though the latest bill was higher. */
+export const isAtOldPrices = ({ direction, working: { standard, past } }) =>
+  standard?.baseline.method === 'seasonal' &&
+  ['short', 'missing'].includes(standard.trend.status) &&
+  past.rises.length === 0 &&
+  direction === 'down';
+
 function baselineLines({ period, working }, text) {
   const { method, months, weightSum, minor } = working.standard.baseline;
   const month = text.periodMonth(period);
