@@ -20,7 +20,8 @@ const billedIn = (entries, saved) => (categoryId, period) =>
 export function nextPlace(saved, entries, currentPeriod) {
   const [last, previous] = [saved.at(-1), saved.at(-2)];
   const { categoryId, period } = last;
-  const at = entries.findIndex(({ category }) => category.id === categoryId);
+  const indexOf = (bill) => entries.findIndex(({ category }) => category.id === bill.categoryId);
+  const at = indexOf(last);
   const own = entries[at];
   const here = { categoryId, period };
 
@@ -30,9 +31,9 @@ export function nextPlace(saved, entries, currentPeriod) {
     if (fallsShort(entered, usual.amounts)) return here;
   }
 
-  function nextDueIn(month) {
+  function nextDueIn(month, from = at + 1) {
     const wasSaved = billedIn([], saved);
-    const due = [...entries.slice(at + 1), ...entries.slice(0, at + 1)].find(
+    const due = [...entries.slice(from), ...entries.slice(0, from)].find(
       (entry) => isToCome(entry, month) && !wasSaved(entry.category.id, month),
     );
     return due && { categoryId: due.category.id, period: month };
@@ -53,7 +54,10 @@ export function nextPlace(saved, entries, currentPeriod) {
     return freeIn(month) || nextDueIn(period) || here;
   }
   if (previous?.period === period) {
-    return nextDueIn(period) || (period < currentPeriod && nextDueIn(addMonths(period, 1))) || here;
+    // The next month begins as this one did, since the same bills are likely to follow in order.
+    const first = Math.max(0, indexOf(saved.find((bill) => bill.period === period)));
+    const onward = period < currentPeriod && nextDueIn(addMonths(period, 1), first);
+    return nextDueIn(period) || onward || here;
   }
   const isRecent = period >= recentPeriods(currentPeriod)[0];
   const following = nextDuePeriod({ months }, addMonths(period, 1));

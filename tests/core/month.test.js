@@ -239,10 +239,10 @@ describe('the next bill', () => {
       'water 2026-09',
     ],
     [
-      'on from a late month that is complete',
+      'on from a complete late month, to the category that began it',
       usual.map(({ id }) => named(id, '2026-06', [1, 5])),
-      ['power 2026-08', 'water 2026-08', 'net 2026-08'],
-      'power 2026-09',
+      ['water 2026-08', 'power 2026-08', 'net 2026-08'],
+      'water 2026-09',
     ],
     [
       'by the rhythm',
