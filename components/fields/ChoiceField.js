@@ -17,12 +17,17 @@ export const choiceChips = (options, value, onChange) =>
     />
   ));
 
-export function ChoiceField({ label, options, value, onChange, hint }) {
+/** The chips alone, with a `label` that only a screen reader gives. */
+export const Choices = ({ label, options, value, onChange }) => (
+  <View role="radiogroup" aria-label={label} style={layout.wrap}>
+    {choiceChips(options, value, onChange)}
+  </View>
+);
+
+export function ChoiceField({ hint, ...choice }) {
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={layout.wrap}>
-        {choiceChips(options, value, onChange)}
-      </View>
+    <Field label={choice.label}>
+      <Choices {...choice} />
       {hint && <Hint>{hint}</Hint>}
     </Field>
   );

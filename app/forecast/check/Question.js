@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/Announced';
 import { Card } from '@/components/Card';
 import { CategoryIcon } from '@/components/CategoryIcon';
-import { choiceChips } from '@/components/fields/ChoiceField';
+import { Choices } from '@/components/fields/ChoiceField';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
@@ -33,9 +33,12 @@ export const Question = memo(function Question(props) {
           <Text variant="small">{suggestionSentence(suggestion, text)}</Text>
         </View>
       </View>
-      <View role="radiogroup" aria-label={text.name(category)} style={layout.wrap}>
-        {choiceChips(options, answer, (value) => onChoose(id, value))}
-      </View>
+      <Choices
+        label={text.name(category)}
+        options={options}
+        value={answer}
+        onChange={(value) => onChoose(id, value)}
+      />
       <Announced onlyChanges variant="small" tone="muted">
         {effectsText(effectsBetween(before, after, calendar), text)}
       </Announced>

@@ -1,7 +1,7 @@
 // Everything that the user can tell the forecast about one category.
 import { View } from 'react-native';
 import { CheckField } from '@/components/fields/CheckField';
-import { choiceChips } from '@/components/fields/ChoiceField';
+import { Choices } from '@/components/fields/ChoiceField';
 import { DueDayField } from '@/components/fields/DueDayField';
 import { ListRow } from '@/components/ListRow';
 import { Screen, Section } from '@/components/Screen';
@@ -26,9 +26,12 @@ function Method({ category }) {
   const options = METHOD_NAMES.map((value) => ({ value, label: t(`method.${value}`) }));
   return (
     <Section title={t('homeSettings.method')}>
-      <View role="radiogroup" aria-label={t('homeSettings.method')} style={layout.wrap}>
-        {choiceChips(options, method, (chosen) => setMethod(category, chosen))}
-      </View>
+      <Choices
+        label={t('homeSettings.method')}
+        options={options}
+        value={method}
+        onChange={(chosen) => setMethod(category, chosen)}
+      />
       <Hint>{t(`homeSettings.about.${method}`)}</Hint>
       <CheckField
         label={t('billSettings.heats')}

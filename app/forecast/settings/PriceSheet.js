@@ -1,12 +1,10 @@
 // Adds a price change, and shows what it would do before it is saved.
-import { View } from 'react-native';
 import { AmountField } from '@/components/fields/AmountField';
-import { choiceChips } from '@/components/fields/ChoiceField';
+import { Choices } from '@/components/fields/ChoiceField';
 import { PeriodField } from '@/components/fields/PeriodField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Hint, Text } from '@/components/Text';
-import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { LAST_PERIOD } from '@/core/periods';
 import { PRICE_KINDS, usePriceForm } from '@/hooks/usePriceForm';
@@ -25,9 +23,12 @@ function PriceForm({ category }) {
 
   return (
     <Sheet title={t('priceSheet.title')} form={form} saveTestID="price-save">
-      <View role="radiogroup" aria-label={t('priceSheet.title')} style={layout.wrap}>
-        {choiceChips(kinds, values.kind, form.set('kind'))}
-      </View>
+      <Choices
+        label={t('priceSheet.title')}
+        options={kinds}
+        value={values.kind}
+        onChange={form.set('kind')}
+      />
       <AmountField
         label={t(`priceSheet.${field}`, { period: text.period(values.period) })}
         placeholder={isAmount ? text.symbol : '%'}
