@@ -46,14 +46,14 @@ export function IconButton({ icon, label, tone = 'text', style, ...props }) {
   );
 }
 
-/** It floats over the screen's corner, unless it is `docked` in a footer. */
-export function AddButton({ docked, ...props }) {
+/** It floats over the screen's corner, unless it is `docked` in a footer or, `small`, in a header. */
+export function AddButton({ docked, small, ...props }) {
   const ground = { backgroundColor: useTheme().colors.action };
   return (
     <IconButton
       icon="add"
       tone="onFill"
-      style={[styles.add, !docked && styles.floating, ground]}
+      style={[styles.add, small && styles.smallAdd, !docked && styles.floating, ground]}
       {...props}
     />
   );
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
     height: size.fab,
     borderRadius: size.fab / 2,
   },
+  smallAdd: { width: size.touch, height: size.touch, boxShadow: 'none' },
 });

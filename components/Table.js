@@ -1,7 +1,8 @@
 // A table of text. The first column is set left and the figures right.
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { space, type } from '@/constants/theme';
+import { size, space, type } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
+import { sum } from '@/core/exact';
 import { Text } from './Text';
 
 const LONGEST_LABEL = 13;
@@ -14,15 +15,17 @@ const widthOf = (word) =>
 // Text may wrap between words, but an amount never breaks: past that the table scrolls sideways.
 const longestWord = (cells) => Math.max(...cells.flatMap((cell) => cell.split(' ').map(widthOf)));
 
-/** With `namesAbove`, the first cell gets a line of its own and the figures the whole width. */
-export function Table({ header, rows, footer, namesAbove, testID }) {
+/** One that `stacks` gives the first cell a line of its own when a row is too wide for the screen. */
+export function Table({ header, rows, footer, stacks, testID }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const all = [header, ...rows, ...(footer ? [footer] : [])];
   const widths = header.map((_, column) => {
     const length = longestWord(all.map((cells) => cells[column]));
     return (column === 0 ? Math.min(length, LONGEST_LABEL) : length) * CHARACTER_WIDTH * fontScale;
   });
+  const room = Math.min(width, size.widestContent) - 2 * space.lg - (header.length - 1) * space.sm;
+  const namesAbove = stacks && sum(widths) > room;
 
   function drawRow(cells, index) {
     const isEdge = cells === header || cells === footer;

@@ -12,6 +12,8 @@ export const CATEGORY_COLORS = {
   brown: '#795548',
 };
 
-const ROTATION = Object.values(CATEGORY_COLORS);
+const ALL = Object.values(CATEGORY_COLORS);
+// Colours are reused from the back, since nearly every home has bills in the first few.
+const ROTATION = [...ALL, ...ALL.slice(0, -2).reverse(), ...ALL.slice(-2)];
 
 export const colorAt = (position) => ROTATION[position % ROTATION.length];

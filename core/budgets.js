@@ -24,3 +24,14 @@ export function budgetStanding(budget, forecast, currentPeriod) {
     .filter(({ overMinor }) => overMinor > 0);
   return { ...budget, spentMinor: amounts.actual, forecastMinor: amounts.forecast, overruns };
 }
+
+const largestExcess = ({ overruns }) => Math.max(...overruns.map(({ overMinor }) => overMinor));
+
+/** The standings that are over their limit: the total, and then the furthest over. */
+export const exceededBudgets = (standings) =>
+  standings
+    .filter(({ overruns }) => overruns.length > 0)
+    .sort(
+      (a, b) =>
+        (b.categoryId === null) - (a.categoryId === null) || largestExcess(b) - largestExcess(a),
+    );

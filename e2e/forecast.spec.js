@@ -117,9 +117,12 @@ test('imported history gets a back-test, no accuracy, and a chart that answers a
   await app.openCard('Gas');
   await expect(app.id('detail-range')).toHaveText(/^Usually \$\d+ to \$\d+$/);
   await expect(app.id('monthly-bars')).toContainText('$265.51 (');
+  const gridLines = app.id('monthly-bars').locator('line:not([stroke-dasharray])');
+  await expect(gridLines).not.toHaveCount(0);
   // The chart takes taps on a layer above its bars.
   await app.id('monthly-bars').locator('rect[stroke-dasharray]').click({ force: true });
   await expect(app.id('chart-readout')).toHaveText('February 2027: $265.51 (forecast)');
+  await expect(gridLines).not.toHaveCount(0);
 
   await app.row('detail.trust');
   await expect(app.id('backtest')).toContainText('Back-test score90');
@@ -194,9 +197,15 @@ test('Next 12 months leads with what to put aside, for one home or all', async (
   await app.field('common.name').fill('Cabin');
   await app.button('common.save').click();
   await app.sheetClosed();
-  await app.addBill('Water', '20');
+  await app.addBill('Phone', '20');
   await app.tab('forecast');
   await expect(app.id('set-aside')).toHaveText('$20');
   await app.named('radio', 'All homes').click();
   await expect(app.id('set-aside')).toHaveText('$156');
+  await expect(
+    app.page
+      .getByText(/^Phone/)
+      .and(app.page.locator(':not([inert] *)'))
+      .filter({ visible: true }),
+  ).toHaveText(['Phone']);
 });

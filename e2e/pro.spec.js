@@ -70,6 +70,19 @@ inBothLanguages(() => {
     await expect(app.card(app.text.money(6200))).toContainText(/12\.00 over|12,00 fazla/);
   });
 
+  test('many overruns make one short banner, which leads with the total', async ({ app }) => {
+    await openAsPro(app);
+    await setBudget(app, app.text.name({ builtInName: 'water' }), '50');
+    await setBudget(app, 'Site Aidatı', '100');
+    await setBudget(app, app.t('budgets.total'), '1000');
+    await app.tab('forecast');
+    const banner = app.id('overrun-banner');
+    await expect(banner).toContainText(app.t('budgets.total'));
+    await expect(banner).toContainText(app.t('forecast.more', { count: 2 }));
+    expect((await banner.boundingBox()).height).toBeLessThan(64);
+    await expect(app.card('Site Aidatı')).toContainText(/over|fazla/);
+  });
+
   test('check 9: back up, delete the profile and restore, and every row returns', async ({
     app,
   }) => {

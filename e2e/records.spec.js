@@ -1,4 +1,5 @@
-// The records list: filter, search, paging and the floating "+".
+// The records list: filter, search, paging and the docked "+".
+import { periodsFrom } from '@/core/periods';
 import { SMALL_PHONE } from './support/browser';
 import { expect, inBothLanguages, test } from './support/test';
 
@@ -32,6 +33,28 @@ test('a bill saved outside the filter comes into view', async ({ app }) => {
   await expect(app.id('record-month')).toHaveText(['February 2026$950.00', 'January 2026$900.00']);
   await app.addBill('Water', '33');
   await expect(app.id('record-row').filter({ hasText: 'Water' })).toContainText('$33.00');
+});
+
+test('a keyboard meets the rows in the order shown, after an add and a scroll', async ({
+  app,
+  page,
+}) => {
+  const rows = periodsFrom('2010-01', 190).map((period, at) => [period, 'Rent', 900 + at]);
+  await openRecords(app, rows);
+  const isInOrder = () =>
+    app.id('record-row').evaluateAll((drawn) => {
+      const tops = drawn.map((row) => row.getBoundingClientRect().top);
+      return tops.every((top, at) => at === 0 || top > tops[at - 1]);
+    });
+  await app.addBill('Water', '33');
+  await expect(app.id('record-row').first()).toContainText('Water');
+  await app.id('record-row').first().hover();
+  for (const distance of [3500, 3500, -5000]) {
+    const top = await app.id('record-row').first().textContent();
+    await page.mouse.wheel(0, distance);
+    await expect(app.id('record-row').first()).not.toHaveText(top);
+    await expect.poll(isInOrder).toBe(true);
+  }
 });
 
 test('further pages are read while scrolling, and the last row ends above the "+"', async ({

@@ -65,7 +65,7 @@ function Year({ year, categories, currentPeriod }) {
       <Shares figures={figures} />
       <Section title={t('analytics.byCategory')}>
         <Table
-          namesAbove
+          stacks
           header={COLUMNS.map((key) => t(key))}
           rows={figures.categories.map(({ category, minMinor, maxMinor, averageMinor }) => [
             text.name(category),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { Announced } from '@/components/Announced';
-import { ChartFrame } from '@/components/charts/ChartFrame';
+import { ChartFrame, OWN_SELECTION } from '@/components/charts/ChartFrame';
 import { Disclosure } from '@/components/Disclosure';
 import { Table } from '@/components/Table';
 import { Text } from '@/components/Text';
@@ -19,7 +19,7 @@ const LEAST_HEIGHT = 2;
 // Left to itself, the axis of tiny or all-zero amounts would count in parts of a cent.
 const SHORTEST_AXIS = [0, 300];
 
-function drawBar({ bar, fill }) {
+function drawBar({ bar, fill }, isDimmed) {
   const height = Math.max(LEAST_HEIGHT, bar.height);
   return (
     <Rect
@@ -29,6 +29,7 @@ function drawBar({ bar, fill }) {
       height={height}
       rx={2}
       fill={fill}
+      opacity={isDimmed ? 0.45 : 1}
     />
   );
 }
@@ -71,10 +72,9 @@ export function YearBars({ year, months }) {
             barWidthRatio={0.8}
             formatXLabel={(period) => text.shortMonthName(monthOf(period))}
             formatYLabel={(minor) => text.number(minor / 100, 2)}
-            tooltip={false}
-            selectionAnimation={false}
+            {...OWN_SELECTION}
             interaction={{ onSelect: ({ raw }) => setTappedPeriod(raw.period) }}
-            renderBar={drawBar}
+            renderBar={(drawn) => drawBar(drawn, tapped && tapped !== months[drawn.bar.dataIndex])}
             accessibilityLabel={text.t('analytics.chart', { year })}
             testID="monthly-bars"
           />

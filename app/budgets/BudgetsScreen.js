@@ -54,15 +54,16 @@ function BudgetCard({ name, category, budget, onPress }) {
 }
 
 export function BudgetsScreen({ navigation }) {
-  const { t } = useText();
+  const { t, name } = useText();
+  const { profile, profiles, categories } = useHousehold();
   const budgets = useBudgets();
   const nameOf = useBudgetName();
-  const all = [TOTAL, ...useHousehold().categories];
+  const all = [TOTAL, ...categories];
   const unset = all.filter(({ id }) => !budgets.has(id));
   const edit = (categoryId) => () => navigation.navigate('BudgetSheet', { categoryId });
 
   return (
-    <Screen title={t('budgets.title')} back>
+    <Screen title={t('budgets.title')} subtitle={profiles.length > 1 && name(profile)} back>
       <Hint>{t('budgets.hint')}</Hint>
       {all
         .filter(({ id }) => budgets.has(id))

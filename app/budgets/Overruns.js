@@ -1,10 +1,14 @@
 // Budget overruns: the red banner on Forecast, and the badges on a card.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Pill } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { layout } from '@/constants/layout';
+import { radius, space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { exceededBudgets } from '@/core/budgets';
 
 const overrunText = ({ basis, overMinor }, text) =>
   text.t(`budgets.over.${basis}`, { amount: text.money(overMinor) });
@@ -20,27 +24,37 @@ export function useBudgetName() {
   };
 }
 
+/** It spells out one budget, so that it stays short. The cards' badges have the others. */
 export function OverrunBanner({ budgets }) {
   const { navigate } = useNavigation();
   const text = useText();
   const nameOf = useBudgetName();
-  const exceeded = [...budgets.values()].filter(({ overruns }) => overruns.length > 0);
-  if (exceeded.length === 0) return null;
+  const [first, ...others] = exceededBudgets([...budgets.values()]);
+  if (!first) return null;
   return (
-    <Card ground="alarm" onPress={() => navigate('Budgets')} testID="overrun-banner">
-      <Text variant="strong" tone="onFill">
-        {text.t('budgets.overTitle')}
-      </Text>
-      {exceeded.map(({ id, categoryId, overruns }) => (
-        <View key={id}>
-          <Text variant="label" tone="onFill">
-            {nameOf(categoryId)}
+    <Card
+      ground="alarm"
+      style={[layout.row, styles.banner]}
+      onPress={() => navigate('Budgets')}
+      testID="overrun-banner"
+    >
+      <Icon name="warning" tone="onFill" />
+      <View style={layout.fill}>
+        <Text variant="label" tone="onFill">
+          {text.t('budgets.overTitle', { name: nameOf(first.categoryId) })}
+        </Text>
+        {first.overruns.map((overrun) => (
+          <Text key={overrun.basis} variant="caption" tone="onFill">
+            {overrunText(overrun, text)}
           </Text>
-          <Text variant="small" tone="onFill">
-            {overruns.map((overrun) => overrunText(overrun, text)).join('\n')}
-          </Text>
-        </View>
-      ))}
+        ))}
+      </View>
+      {others.length > 0 && (
+        <Text variant="caption" tone="onFill">
+          {text.t('forecast.more', { count: others.length })}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} tone="onFill" />
     </Card>
   );
 }
@@ -57,3 +71,7 @@ export function OverrunBadges({ budget }) {
     />
   ));
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.row },
+});

@@ -71,12 +71,12 @@ function CategoryCard({ category, outlook, budget }) {
             </View>
             <View style={styles.middle}>
               <Standing outlook={outlook} />
-              <View>
+              <View style={styles.chart}>
                 <Sparkline
                   amounts={recentAmounts(category, barCount)}
                   next={forecast?.forecastMinor}
                   color={category.color}
-                  height={20}
+                  height={18}
                 />
               </View>
             </View>
@@ -127,6 +127,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  chart: { marginTop: 2 },
   caveat: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   amount: { marginLeft: 'auto', fontSize: 18 },
   rhythm: { marginHorizontal: space.md, borderTopWidth: 1, borderColor: colors.track },

@@ -1,7 +1,7 @@
 // The Forecast tab: next month's total, a card for each bill that is due, and the rest in a fold.
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_CLEARANCE, AddButton, IconButton } from '@/components/Button';
+import { AddButton, IconButton } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/theme';
@@ -73,10 +73,16 @@ export function ForecastScreen({ navigation }) {
       tab
       scrolls={false}
       action={
-        <IconButton icon="calendar-outline" label={t('projection.title')} onPress={showYear} />
-      }
-      floating={
-        <AddButton label={t('editor.add')} onPress={() => navigation.navigate('BillSheet')} />
+        <>
+          <IconButton icon="calendar-outline" label={t('projection.title')} onPress={showYear} />
+          {/* In the header, since a floating "+" would cover a card's amount. */}
+          <AddButton
+            docked
+            small
+            label={t('editor.add')}
+            onPress={() => navigation.navigate('BillSheet')}
+          />
+        </>
       }
     >
       <FlatList
@@ -105,5 +111,5 @@ export function ForecastScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   gap: { paddingTop: space.sm },
-  list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

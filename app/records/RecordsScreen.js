@@ -6,6 +6,7 @@ import { AddButton, Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { choiceChips } from '@/components/fields/ChoiceField';
 import { SearchField } from '@/components/fields/SearchField';
+import { ListCell } from '@/components/ListCell';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
@@ -143,6 +144,7 @@ function Records({ navigation, route }) {
           key={listKey}
           data={items}
           renderItem={drawItem}
+          CellRendererComponent={ListCell}
           keyExtractor={keyOf}
           getItemType={typeOf}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}

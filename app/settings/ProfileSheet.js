@@ -25,7 +25,11 @@ export function ProfileSheet({ route }) {
         onChange={form.set('name')}
         autoFocus={!profileId}
       />
-      <CurrencyField value={form.values.currency} onChange={form.set('currency')} />
+      <CurrencyField
+        isNewHome={!profileId}
+        value={form.values.currency}
+        onChange={form.set('currency')}
+      />
       {profileId && removal}
     </Sheet>
   );

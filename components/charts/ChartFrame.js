@@ -6,6 +6,13 @@ import { useTheme } from '@/context/theme';
 
 const HEIGHT = 190;
 
+// The screens mark a tapped bar themselves. The library would also take the grid away.
+export const OWN_SELECTION = {
+  selectedBar: null,
+  selectionAnimation: false,
+  tooltip: false,
+};
+
 const chartTheme = (colors) => ({
   background: 'transparent',
   plotBackground: 'transparent',

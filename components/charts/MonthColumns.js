@@ -2,7 +2,7 @@
 // its bar, and `draw(month, column)` fills it.
 import { BarChart } from 'react-native-chart-kit/v2';
 import { useText } from '@/context/text';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, OWN_SELECTION } from './ChartFrame';
 
 // Left to itself, the axis of tiny or all-zero amounts would count in parts of a cent.
 const SHORTEST_AXIS_MINOR = 300;
@@ -33,8 +33,7 @@ export function MonthColumns({ months, highestMinor, draw, onTap, label, ...prop
           yTickCount={4}
           barWidthRatio={0.85}
           formatYLabel={(minor) => text.number(minor / 100, 2)}
-          tooltip={false}
-          selectionAnimation={false}
+          {...OWN_SELECTION}
           interaction={{ onSelect: ({ raw }) => onTap(raw.period) }}
           renderBar={renderBar}
           accessibilityLabel={label}

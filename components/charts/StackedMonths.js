@@ -13,22 +13,33 @@ import { MonthColumns } from './MonthColumns';
 const MOST_LAYERS = 8;
 const SEAM = 1;
 
-/** `year` is what `yearAhead` gives, and `nameOf` names a category. */
-export function StackedMonths({ year, nameOf, tappedPeriod, onTap }) {
-  const text = useText();
-  const { colors, inkOf } = useTheme();
-  const { months, shares, setAsideMinor } = year;
-  const named = shares.slice(0, MOST_LAYERS).map(({ category }) => category);
-  const layers = named.map((category) => ({
-    key: category.id,
-    label: nameOf(category),
-    fill: inkOf(category.color),
-    holds: (bill) => bill.category === category,
+/** Categories of one name in several homes make one layer, since they share a colour. */
+function layersOf(shares, text, { colors, inkOf }) {
+  const names = new Map(shares.map(({ category }) => [category, text.name(category)]));
+  const colorsByName = new Map();
+  for (const [{ color }, name] of names) if (!colorsByName.has(name)) colorsByName.set(name, color);
+  const named = [...colorsByName.keys()].slice(0, MOST_LAYERS);
+  const layers = named.map((name, key) => ({
+    key,
+    label: name,
+    fill: inkOf(colorsByName.get(name)),
+    holds: (bill) => names.get(bill.category) === name,
   }));
-  if (shares.length > named.length) {
-    const holds = (bill) => !named.includes(bill.category);
-    layers.push({ key: 'rest', label: text.t('projection.rest'), fill: colors.disabled, holds });
-  }
+  if (colorsByName.size === named.length) return layers;
+  const holds = (bill) => !named.includes(names.get(bill.category));
+  return [
+    ...layers,
+    { key: 'rest', label: text.t('projection.rest'), fill: colors.disabled, holds },
+  ];
+}
+
+/** `year` is what `yearAhead` gives. */
+export function StackedMonths({ year, tappedPeriod, onTap }) {
+  const text = useText();
+  const theme = useTheme();
+  const { colors } = theme;
+  const { months, shares, setAsideMinor } = year;
+  const layers = layersOf(shares, text, theme);
 
   const level = (x1, x2, y) => (
     <Line {...{ x1, x2 }} y1={y} y2={y} stroke={colors.text} strokeDasharray="3 2" />

@@ -8,12 +8,12 @@ const OPTIONS = CURRENCIES.map((code) => ({
   label: `${CURRENCY_SYMBOLS[code]} ${code}`,
 }));
 
-export function CurrencyField(props) {
+export function CurrencyField({ isNewHome, ...props }) {
   const { t } = useText();
   return (
     <ChoiceField
       label={t('settings.currency')}
-      hint={t('settings.relabelled')}
+      hint={isNewHome ? undefined : t('settings.relabelled')}
       options={OPTIONS}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { CATEGORY_COLORS } from '@/constants/categoryColors';
+import { CATEGORY_COLORS, colorAt } from '@/constants/categoryColors';
 import { THEMES } from '@/constants/palettes';
 
 function luminance(color) {
@@ -50,4 +50,9 @@ describe.each(Object.entries(THEMES))('the %s theme', (_, { paint, tintOf, inkOf
       ...fainterThan(3, ['progress', 'pastBar', ...categoryColors.map(inkOf)], ['ground']),
     ]).toEqual([]);
   });
+});
+
+test('the first seven categories added differ from electricity, water, gas and each other', () => {
+  const positions = [0, 1, 2, 8, 9, 10, 11, 12, 13, 14];
+  expect(new Set(positions.map(colorAt)).size).toBe(positions.length);
 });

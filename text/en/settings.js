@@ -94,7 +94,7 @@ export const budgets = {
   remaining: 'Remaining {{amount}}',
   forecast: 'Forecast for {{nextMonth}} {{amount}}',
   remove: 'Remove budget',
-  overTitle: 'Over budget',
+  overTitle: 'Over budget: {{name}}',
   over: {
     actual: 'This month’s bills: {{amount}} over',
     forecast: 'Forecast: {{amount}} over',

@@ -94,7 +94,7 @@ export const budgets = {
   remaining: 'Kalan {{amount}}',
   forecast: '{{nextMonth}} tahmini {{amount}}',
   remove: 'Bütçeyi kaldır',
-  overTitle: 'Bütçe aşımı',
+  overTitle: 'Bütçe aşımı: {{name}}',
   over: {
     actual: 'Bu ayın faturaları: {{amount}} fazla',
     forecast: 'Tahmin: {{amount}} fazla',

@@ -67,7 +67,7 @@ function Year({ year, nameOf }) {
       <CheckLine />
       <Caveats shares={year.shares} nameOf={nameOf} />
       <StackedMonths
-        {...{ year, nameOf, tappedPeriod }}
+        {...{ year, tappedPeriod }}
         onTap={(period) => setTappedPeriod(period === tappedPeriod ? null : period)}
       />
       <Announced onlyChanges variant={tapped ? 'label' : 'small'} tone={tapped ? 'text' : 'muted'}>
@@ -107,7 +107,9 @@ export function YearAheadScreen() {
 
   function nameOf(category) {
     const home = isAll && homes.find(({ id }) => id === category.profileId);
-    return home ? `${text.name(category)} · ${text.name(home)}` : text.name(category);
+    return home
+      ? `${text.isolate(text.name(category))} (${text.isolate(text.name(home))})`
+      : text.name(category);
   }
 
   return (
