@@ -49,10 +49,16 @@ test('a keyboard meets the rows in the order shown, after an add and a scroll', 
   await app.addBill('Water', '33');
   await expect(app.id('record-row').first()).toContainText('Water');
   await app.id('record-row').first().hover();
-  for (const distance of [3500, 3500, -5000]) {
-    const top = await app.id('record-row').first().textContent();
-    await page.mouse.wheel(0, distance);
-    await expect(app.id('record-row').first()).not.toHaveText(top);
+  for (const [distance, reached] of [
+    [2000, 'Jan 2018'],
+    [-1000, 'Jan 2023'],
+  ]) {
+    const row = app.id('record-row').filter({ hasText: reached });
+    await expect(async () => {
+      await page.mouse.wheel(0, distance);
+      const { y } = await row.boundingBox({ timeout: 500 });
+      expect(y * Math.sign(distance)).toBeLessThan(1000);
+    }).toPass({ intervals: [100] });
     await expect.poll(isInOrder).toBe(true);
   }
 });

@@ -1,17 +1,17 @@
 // The form that adds, renames and deletes a profile.
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
-import { usePreferences } from '@/context/preferences';
 import { useText } from '@/context/text';
 import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
 import { holderOfName, nameFault } from '@/core/names';
 import { confirm } from '@/device/confirm';
 import { addProfile, deleteProfile, updateProfile } from '@/storage/profiles';
 import { useSheetForm } from './useSheetForm';
+import { useSwitchHome } from './useSwitchHome';
 
 export function useProfileForm(profileId) {
   const { profile: active, profiles } = useHousehold();
-  const { setPreference } = usePreferences();
+  const switchHome = useSwitchHome();
   const { write } = useDatabase();
   const text = useText();
   const profile = profiles.find(({ id }) => id === profileId);
@@ -31,8 +31,8 @@ export function useProfileForm(profileId) {
       form.finish();
     } else {
       const added = await write(addProfile, { name, currency });
-      form.finish();
-      await setPreference('activeProfileId', added.id);
+      // The home exists now, so a failed switch must not leave a form that would add it again.
+      await switchHome(added.id).finally(form.finish);
     }
   }
 

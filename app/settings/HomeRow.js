@@ -1,18 +1,18 @@
 // One home in a list of them. A tap switches to it.
 import { ListRow } from '@/components/ListRow';
 import { useHousehold } from '@/context/household';
-import { usePreferences } from '@/context/preferences';
 import { useText } from '@/context/text';
 import { useAttempt } from '@/hooks/useAction';
+import { useSwitchHome } from '@/hooks/useSwitchHome';
 
 export function HomeRow({ profile, onChosen, style }) {
   const isActive = useHousehold().profile.id === profile.id;
-  const { setPreference } = usePreferences();
+  const switchHome = useSwitchHome();
   const { t, name } = useText();
   const attempt = useAttempt();
 
   async function choose() {
-    if (await attempt(() => setPreference('activeProfileId', profile.id))) onChosen?.();
+    if (await attempt(() => switchHome(profile.id))) onChosen?.();
   }
 
   return (
