@@ -205,5 +205,10 @@ test('Next 12 months leads with what to put aside, for one home or all', async (
   await app.named('radio', 'All homes').click();
   await expect(app.id('set-aside')).toHaveText('$156');
   // The chart has one layer for both homes' phones, and the open month names each.
-  await expect(app.words(/^Phone/)).toHaveText(['Phone', 'Phone (Home)', 'Phone (Cabin)']);
+  const inFront = app.page.locator(':not([inert] *)');
+  await expect(app.words(/^Phone/).and(inFront)).toHaveText([
+    'Phone',
+    'Phone (Home)',
+    'Phone (Cabin)',
+  ]);
 });
