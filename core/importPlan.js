@@ -67,3 +67,19 @@ export function planImport(rows, { categories, billCounts }, policy, errors = []
     removedCount: replaced.reduce((count, [id, period]) => count + billCounts[id][period], 0),
   };
 }
+
+/**
+ * The skipped months whose amount in the file is not the stored one, as after a corrected bill.
+ * Each is `[categoryId, period, fileMinor]`, the newest first.
+ */
+export function differingMonths({ skipped, categoryOf }, categoriesById) {
+  const months = new Map();
+  for (const row of skipped) {
+    const { id } = categoryOf(row);
+    const key = `${id} ${row.period}`;
+    months.set(key, [id, row.period, (months.get(key)?.[2] ?? 0) + row.amountMinor]);
+  }
+  return [...months.values()]
+    .filter(([id, period, fileMinor]) => categoriesById.get(id).actuals[period] !== fileMinor)
+    .sort(([, a], [, b]) => (a < b) - (a > b));
+}

@@ -140,6 +140,21 @@ test('one payee among hundreds is found, ticked and filed', async ({ app }) => {
   await expect(app.id('record-row')).toHaveText([/Phone.*\$30/]);
 });
 
+test('a figure corrected in an updated sheet is not skipped unseen', async ({ app }) => {
+  const january = [
+    ['2026-01', 'Gas', '60'],
+    ['2026-01', 'Gas', '40'],
+  ];
+  await app.open('2026-04-06');
+  await app.importRows([...january, ['2026-02', 'Gas', '90']]);
+  await app.previewImport(csvOf([...january, ['2026-02', 'Gas', '131'], ['2026-03', 'Gas', '70']]));
+  const notice = app.words(/^1 skipped month has another amount/);
+  await expect(notice).toContainText('Gas, Feb 2026 ($90.00 here, $131.00 in the file)');
+  await expect(notice).toBeInViewport();
+  await app.named('radio', 'Replace').click();
+  await expect(notice).toBeHidden();
+});
+
 test('replace names what it removes, is not carried over, and can be undone', async ({ app }) => {
   const newer = csvOf([['2026-05', 'Telefon', '30']]);
   const phoneBills = app.id('record-row').filter({ hasText: 'Phone' });

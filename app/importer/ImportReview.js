@@ -7,7 +7,7 @@ import { Hint, Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { questionIn } from '@/transfer/import';
 import { ColumnMapping } from './ColumnMapping';
-import { Duplicates, ReplacedBills } from './Duplicates';
+import { Duplicates, ReplacedBills, SkippedChanges } from './Duplicates';
 import { Findings } from './Findings';
 import { FirstRows } from './FirstRows';
 import { FormatChoices, SheetChoices } from './FormatChoices';
@@ -72,6 +72,7 @@ export function ImportReview({ job }) {
       footer={<Footer job={job} />}
     >
       {reading && <Stored stored={preview.stored} />}
+      {plan && draft.policy === 'skip' && <SkippedChanges plan={plan} />}
       <Findings job={job} />
       <Disclosure
         icon="options-outline"

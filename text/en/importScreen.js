@@ -94,6 +94,11 @@ export const importScreen = {
   },
   willRemove_one: 'Removes 1 earlier bill: {{names}}.',
   willRemove_other: 'Removes {{count, number}} earlier bills: {{names}}.',
+  skipsChanged_one:
+    '1 skipped month has another amount in the file: {{names}}. To take it, choose Replace.',
+  skipsChanged_other:
+    '{{count, number}} skipped months have other amounts in the file: {{names}}. To take them, choose Replace.',
+  storedAndFile: '{{stored}} here, {{inFile}} in the file',
   moreMonths_one: 'and 1 more month',
   moreMonths_other: 'and {{count, number}} more months',
   keptForError_one: '1 bill is skipped, since another row of its month has an error.',

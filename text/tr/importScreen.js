@@ -94,6 +94,11 @@ export const importScreen = {
   },
   willRemove_one: 'Önceki 1 fatura silinecek: {{names}}.',
   willRemove_other: 'Önceki {{count, number}} fatura silinecek: {{names}}.',
+  skipsChanged_one:
+    'Atlanacak 1 ayın tutarı dosyada farklı: {{names}}. Dosyadakini almak için Değiştir’i seçin.',
+  skipsChanged_other:
+    'Atlanacak {{count, number}} ayın tutarı dosyada farklı: {{names}}. Dosyadakileri almak için Değiştir’i seçin.',
+  storedAndFile: 'burada {{stored}}, dosyada {{inFile}}',
   moreMonths_one: 've 1 ay daha',
   moreMonths_other: 've {{count, number}} ay daha',
   keptForError_one: 'Aynı ayın başka bir satırı hatalı olduğu için 1 fatura atlanacak.',

@@ -9,6 +9,7 @@ import { meaningsOf, namesIncome, wordsOf } from './words';
 
 // A statement with more payees than this is mostly shopping, so the user ticks the bills.
 const FEW_PAYEES = 12;
+const FEWEST_MONTHS = 4;
 const LONGEST_KEY = 100;
 
 /** The key of a label in `filing`. The colon keeps a label such as "constructor" a plain key. */
@@ -56,6 +57,10 @@ export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport },
   const groups = groupByLabel(bills);
   const defaultOf = hasCategoryColumn ? defaultNamedBy : defaultInHeader;
   const needsTicks = isStatement && groups.length > FEW_PAYEES;
+  // Bills come once a month, month after month, which says more than a word in a shop's name.
+  const monthCount = new Set(groups.flatMap(({ months }) => [...months.keys()])).size;
+  const isMonthly = ({ months, count }) =>
+    monthCount >= FEWEST_MONTHS && count <= months.size + 1 && months.size >= 0.75 * monthCount;
 
   const labels = groups.map((group) => {
     const { key, label, months } = group;
@@ -71,8 +76,8 @@ export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport },
       suggestedName:
         known ?? (needsTicks && says.bill ? defaultMentionedIn(label) : null) ?? shortened(label),
       isSuggested: Boolean(isBill || isOwnExport || existing.has(key)),
-      // Bills come about once a month, month after month.
-      likeness: (says.bill ? 1000 : 0) + months.size ** 2 / group.count,
+      likeness:
+        (isMonthly(group) ? 2000 : 0) + (says.bill ? 1000 : 0) + months.size ** 2 / group.count,
     };
   });
   if (needsTicks) labels.sort((a, b) => b.isSuggested - a.isSuggested || b.likeness - a.likeness);

@@ -175,6 +175,16 @@ describe('statements', () => {
     );
   });
 
+  test('a payee of every month comes before a shop with a bill’s word in its name', async () => {
+    const shops = Array.from({ length: 20 }, (_, at) => `2026-01-09,Shop ${at},-5`);
+    const power = [1, 2, 3, 4, 5].map(
+      (month) => `2026-0${month}-03,CON ED 99${month}12 PPD ID: 246246,-90`,
+    );
+    const file = csv('Date,Payee,Amount', ...shops, '2026-02-11,GAS N GO,-30', ...power);
+    const { groups } = await filed(file);
+    expect(groups.slice(0, 2).map(({ label }) => label)).toEqual(['CON ED', 'GAS N GO']);
+  });
+
   test('a currency column raises the question, and the other rows are listed', async () => {
     const file = text('Date,Category,Amount,Currency / 2026-01,Gas,10,EUR / 2026-02,Gas,9,CHF');
     await expect(read(file)).rejects.toMatchObject(

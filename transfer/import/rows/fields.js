@@ -44,11 +44,14 @@ export function periodChecker(mapping, currentPeriod) {
 
 // A word with four digits, a long one with any, a branch's #451, or a day such as 12/6.
 const REFERENCE = /\S*\d[\d./-]{2,}\d\S*|(?=\S*\d)\S{8,}|#\d+|\b\d\d?\/\d\d?\b/g;
+// What announces a reference: "WEB ID:", "Ref:" or "transaction#:".
+const REFERENCE_LABEL = /\b(?:(?:web|ppd|ccd|tel) )?id:|\bref:|\b\w+#:/gi;
 const LONGEST_PAYEE = 200;
 
 // "NETFLIX.COM 88213" and "NETFLIX.COM 90417" are one payee.
 const withoutReferences = (payee) =>
-  tidyName(payee.slice(0, LONGEST_PAYEE).replace(REFERENCE, ' ')) || payee;
+  tidyName(payee.slice(0, LONGEST_PAYEE).replace(REFERENCE, ' ').replace(REFERENCE_LABEL, ' ')) ||
+  payee;
 
 export const categoryReader = (table, isPayee) =>
   remembering((cell) => {
