@@ -18,6 +18,8 @@ export const METHODS = {
   standard: {
     // The specification's projection treats each forecast as an actual for the months after it.
     buildsOnProjection: true,
+    // The trend reads the last three months, and the same three a year earlier.
+    monthsThatWeigh: 15,
     estimate(past, period) {
       const standard = standardForecast(past, period);
       const { method, minor, months } = standard.baseline;
@@ -32,6 +34,8 @@ export const METHODS = {
   },
   adaptive: {
     buildsOnProjection: false,
+    // Older months are read too, but the medians of the season shares then outvote a spike.
+    monthsThatWeigh: 24,
     estimate(past, period, category) {
       const { period: last } = past.at(-1);
       const awaited = past.length > 1 && isPartlyBilled(category, last) ? last : null;

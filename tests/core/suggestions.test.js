@@ -73,6 +73,11 @@ describe('a one-off', () => {
     expect(answering(category).withoutOneOffs).toEqual({ '2026-07': 16_000 });
   });
 
+  test('is looked for further back under the adaptive method, whose seasons it would bend', () => {
+    const twoYears = [...water, ...water.with(6, 16_000)];
+    expect(oneOffsOf(ending(twoYears, { method: 'adaptive' }))).toEqual(['oneOff:2025-07']);
+  });
+
   test('can be the very first bill', () => {
     expect(oneOffsOf(ending([90_000, 16_000, 15_000, 17_000]))).toEqual(['oneOff:2026-09']);
   });
@@ -85,7 +90,11 @@ describe('a one-off', () => {
   test.each([
     ['later bills stayed as high', [...water.slice(0, 7), 88_000, 91_000, 86_000], {}],
     ['it came the year before too', [...water, ...water], {}],
-    ['the standard method will not read it', [...water, ...water.with(6, 16_000)], {}],
+    [
+      'the standard method will not read it',
+      [...water, ...water.with(6, 16_000)],
+      { dismissed: ['adaptive'] },
+    ],
     ['it is the first winter of gas', [190, 200, 185, 210, 400, 1450, 2600], { name: 'Gas' }],
   ])('is not suggested when %s', (_, amounts, fields) => {
     expect(oneOffsOf(ending(amounts, fields))).toEqual([]);

@@ -4,13 +4,12 @@ import { addMonths, monthOf, monthsBetween } from '../../periods';
 import { answerKey, wasAnswered } from '../answers';
 import { actualIn, amountsOf, before, since } from '../history';
 import { pastFor } from '../knowledge';
+import { METHODS } from '../methods';
 import { partsIn } from '../parts';
 import { HEATING_SHARES, knowsSeasons } from '../seasons';
 import { steadinessOf } from '../steady';
 import { probablyHeats, unusualMonth } from '../unusual';
 
-// The trend reads the last three months, and the same three a year earlier.
-const MONTHS_IN_TRENDS = 15;
 const LATER_BILLS_READ = 3;
 // Past this, even a steady bill is likelier to have had a mishap than a new price.
 const NEW_PRICE_AT_MOST_TIMES = 4;
@@ -19,14 +18,14 @@ const HEATING_SEASON_SHARE = 65;
 
 const isAboutAsHigh = (minor, highMinor) => 3 * minor > 2 * highMinor;
 
-/** The months that the standard method would read over the next twelve. */
-function monthsInUse(months) {
+/** The months in which a spike would move one of the next twelve forecasts. */
+function monthsInUse(months, { monthsThatWeigh }) {
   const latest = months.at(-1).period;
   return months
-    .slice(-MONTHS_IN_TRENDS)
+    .slice(-monthsThatWeigh)
     .filter(
       ({ period }, at, last) =>
-        monthsBetween(period, latest) < MONTHS_IN_TRENDS ||
+        monthsBetween(period, latest) < monthsThatWeigh ||
         !last.slice(at + 1).some((later) => monthOf(later.period) === monthOf(period)),
     );
 }
@@ -75,7 +74,7 @@ function oneOffEvidence(category, months, month) {
 export function suggestOneOff(category, _, { target }) {
   const months = pastFor(category, target)?.months;
   if (!months) return null;
-  for (const month of monthsInUse(months)) {
+  for (const month of monthsInUse(months, METHODS[category.method])) {
     const evidence = oneOffEvidence(category, months, month);
     if (evidence) {
       return {
