@@ -20,15 +20,18 @@ const QUERY_DEFAULTS = {
 export function DatabaseProvider({ store, children }) {
   const database = useMemo(() => {
     const queries = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
-    async function write(job, ...args) {
-      const result = await store.write(job, ...args);
+    function reread() {
       // Only the household is waited for: a list scrolled far down has many pages to read again.
       const household = queries.invalidateQueries({ queryKey: [HOUSEHOLD_QUERY] });
       queries.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== HOUSEHOLD_QUERY });
-      await household;
+      return household;
+    }
+    async function write(job, ...args) {
+      const result = await store.write(job, ...args);
+      await reread();
       return result;
     }
-    return { queries, read: store.read, write };
+    return { queries, read: store.read, write, reread };
   }, [store]);
 
   return (

@@ -6,8 +6,11 @@ import { refreshEverySnapshot } from '@/storage/snapshots';
 import { useAttempt } from './useAction';
 
 export function useMonthTurnover() {
-  const { write } = useDatabase();
+  const { write, reread } = useDatabase();
   const attempt = useAttempt();
-  const refresh = useEffectEvent(() => attempt(() => write(refreshEverySnapshot)));
+  const refresh = useEffectEvent(async () => {
+    // On a full disk the write fails, but the screens must still move on to the new month.
+    if (!(await attempt(() => write(refreshEverySnapshot)))) await reread();
+  });
   useEffect(() => watchCalendar(() => refresh()), []);
 }

@@ -17,6 +17,18 @@ describe('the month turns over', () => {
     expect(await snapshotPeriods(home)).toEqual(['2026-04', '2026-05']);
   });
 
+  test('while the app is open and storage is full', async () => {
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.setSystemTime(new Date('2026-03-31T23:59:30'));
+    const home = await launch(withMarchGas);
+    home.connection.beforeStatement = (sql) => {
+      if (sql.includes('INSERT')) throw new Error('database or disk is full');
+    };
+    await wait(31_000);
+    expect(screen.getByText('Forecast for May 2026')).toBeVisible();
+    log.mockRestore();
+  });
+
   test('after months in the background, with no forecast made up for the months that ended', async () => {
     AppState.addEventListener.mockClear();
     const home = await launch(withMarchGas);
