@@ -3,10 +3,10 @@ import { reloadAppAsync } from 'expo';
 import { Button } from '@/components/Button';
 import { Failure } from '@/components/Failure';
 import { Notice } from '@/components/Notice';
+import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
 import { useRecovery } from '@/hooks/useRecovery';
 import { replaceDamagedStore } from '@/storage/open';
-import { Stage } from './settings/Stage';
 import { storeOptions } from './startup';
 
 const replaceStore = () => replaceDamagedStore(storeOptions());

@@ -59,9 +59,9 @@ export function SummaryCard({
   );
 }
 
-/** A small card for `layout.tiles`: two to a row, or one when the text is large. */
-export function Tile(props) {
-  const flexBasis = `${Math.min(100, 40 * useWindowDimensions().fontScale)}%`;
+/** A small card for `layout.tiles`: two to a row, or one when it `isWide` or the text is large. */
+export function Tile({ isWide, ...props }) {
+  const flexBasis = `${Math.min(100, (isWide ? 100 : 40) * useWindowDimensions().fontScale)}%`;
   return <Card style={[styles.tile, { flexBasis }]} {...props} />;
 }
 

@@ -6,12 +6,15 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // A title is large already, and has to share its line with the header's actions.
 const LARGEST_SCALE = 1.2;
+// A longer name of a home is set smaller, or it would wrap beside those actions.
+const LONGEST_LARGE_NAME = { narrow: 11, wide: 16 };
 
 export function ScreenTitle({ title, subtitle, variant = 'title', tone, switches }) {
   const chevron = (size) => <Icon name="chevron-down" size={size} tone={tone} />;
@@ -51,7 +54,9 @@ export function TabTitle({ title, tone }) {
   const name = text.name(profile);
   const subtitle = title && !profile.isSample && profiles.length > 1 ? name : undefined;
   const switches = isPro && Boolean(!title || subtitle);
-  const lines = <ScreenTitle title={title ?? name} {...{ subtitle, tone, switches }} />;
+  const longest = useIsNarrow() ? LONGEST_LARGE_NAME.narrow : LONGEST_LARGE_NAME.wide;
+  const variant = !title && name.length > longest ? 'heading' : 'title';
+  const lines = <ScreenTitle title={title ?? name} {...{ subtitle, variant, tone, switches }} />;
   if (!switches) return lines;
   return (
     <Touchable

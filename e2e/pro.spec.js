@@ -182,3 +182,12 @@ test('a cut backup names its fault and changes nothing', async ({ app }) => {
   await expect(app.words(app.t('backup.unreadable'))).toBeVisible();
   expect((await backUp(app)).rows).toEqual(rows);
 });
+
+test('Analytics says when its comparison rests on part of the year', async ({ app }) => {
+  await app.open('2026-04-10');
+  await app.importRows(
+    ['2025-03', '2026-01', '2026-02', '2026-03'].map((period) => [period, 'Gas', '50']),
+  );
+  await app.buyPro();
+  await expect(app.id('analytics-compared')).toHaveText('Only 1 month has bills in both years.');
+});

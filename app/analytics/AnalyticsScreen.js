@@ -18,8 +18,11 @@ import { YearBars } from './YearBars';
 
 const COLUMNS = ['common.category', 'analytics.min', 'analytics.max', 'analytics.mean'];
 
+// Half of a small phone's width holds an amount of this many characters.
+const LONGEST_HALF_FIGURE = 11;
+
 const Figure = ({ label, figure, remark, testID }) => (
-  <Tile accessible testID={testID}>
+  <Tile accessible isWide={figure.length > LONGEST_HALF_FIGURE} testID={testID}>
     <Text variant="caption" tone="muted">
       {label}
     </Text>
@@ -42,7 +45,13 @@ function Year({ year, categories, currentPeriod }) {
         figure={text.money(figures.totalMinor)}
         testID="analytics-total"
       >
-        {comparison && <TotalChange comparison={comparison} year={year} />}
+        {comparison && (
+          <TotalChange
+            comparison={comparison}
+            billedMonthCount={figures.billedMonthCount}
+            year={year}
+          />
+        )}
       </SummaryCard>
       <View style={layout.tiles}>
         <Figure

@@ -11,19 +11,27 @@ import { useText } from '@/context/text';
 const MOST_CHANGES = 3;
 const ARROWS = { more: 'arrow-up', less: 'arrow-down', same: 'arrow-forward' };
 
-export function TotalChange({ comparison: { total }, year }) {
+/** It says so when fewer months are compared than the year's `billedMonthCount`. */
+export function TotalChange({ comparison: { total, monthCount }, billedMonthCount, year }) {
   const text = useText();
   if (total.percent === null) return null;
   const kind = total.percent < 0.5 ? 'same' : total.kind === 'more' ? 'more' : 'less';
   return (
     <View style={layout.row}>
       <Icon name={ARROWS[kind]} size={16} />
-      <Text variant="small" style={layout.fill} testID="analytics-against">
-        {text.t(`analytics.against.${kind}`, {
-          percent: text.percent(total.percent, 0),
-          year: year - 1,
-        })}
-      </Text>
+      <View style={layout.fill}>
+        <Text variant="small" testID="analytics-against">
+          {text.t(`analytics.against.${kind}`, {
+            percent: text.percent(total.percent, 0),
+            year: year - 1,
+          })}
+        </Text>
+        {monthCount < billedMonthCount && (
+          <Text variant="caption" testID="analytics-compared">
+            {text.t('analytics.onlyCompared', { count: monthCount })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,15 +1,14 @@
 // A year's monthly totals beside those of the year before, with a tapped month's amounts.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { Announced } from '@/components/Announced';
 import { ChartFrame, OWN_SELECTION } from '@/components/charts/ChartFrame';
+import { Legend, swatch } from '@/components/charts/Legend';
 import { Disclosure } from '@/components/Disclosure';
 import { Table } from '@/components/Table';
-import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
-import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { monthOf } from '@/core/periods';
@@ -81,16 +80,9 @@ export function YearBars({ year, months }) {
         )}
       </ChartFrame>
       {series.length > 1 && (
-        <View style={styles.legend}>
-          {series.map(({ label, color }) => (
-            <View key={label} style={layout.row}>
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-              <Text variant="caption" tone="muted">
-                {label}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <Legend
+          items={series.map(({ label, color }) => ({ key: label, label, sample: swatch(color) }))}
+        />
       )}
       <Disclosure label={text.t('analytics.asTable')}>
         <Table
@@ -104,8 +96,3 @@ export function YearBars({ year, months }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
-  swatch: { width: 10, height: 10, borderRadius: 2 },
-});

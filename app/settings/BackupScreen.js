@@ -4,10 +4,10 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
 import { useBackup } from '@/hooks/useBackup';
 import { useLastBackup } from '@/hooks/useLastBackup';
-import { Stage } from './Stage';
 
 export function BackupScreen() {
   const { t } = useText();

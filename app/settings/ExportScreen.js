@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Hint } from '@/components/Text';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
+import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
 import { billedYears } from '@/core/analytics';
 import { MAX_PDF_BILLS } from '@/core/limits';
@@ -16,7 +17,6 @@ import { useSharing } from '@/hooks/useSharing';
 import { countBills } from '@/storage/exports';
 import { EXPORT_FORMATS, exportBills, givesTotalsOnly } from '@/transfer/export';
 import { NoBillsYet } from '../NoBillsYet';
-import { Stage } from './Stage';
 
 const FORMAT_OPTIONS = EXPORT_FORMATS.map((format) => ({
   value: format,

@@ -1,11 +1,15 @@
 // A chart's key: `{ key, label, sample }` items, where a sample is SVG in a square of LEGEND_SIZE.
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { Text } from '../Text';
 
 export const LEGEND_SIZE = 12;
+
+export const swatch = (fill) => (
+  <Rect width={LEGEND_SIZE} height={LEGEND_SIZE} rx={3} fill={fill} />
+);
 
 export const Legend = ({ items }) => (
   <View style={styles.legend}>

@@ -6,7 +6,7 @@ import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { sumOfForecasts } from '@/core/forecast/household';
 import { monthOf } from '@/core/periods';
-import { Legend, LEGEND_SIZE } from './Legend';
+import { Legend, LEGEND_SIZE, swatch } from './Legend';
 import { MonthColumns } from './MonthColumns';
 
 // Past this many the colours cannot be told apart, so the rest are drawn as one.
@@ -63,7 +63,6 @@ export function StackedMonths({ year, tappedPeriod, onTap }) {
     );
   }
 
-  const swatch = (fill) => <Rect width={LEGEND_SIZE} height={LEGEND_SIZE} rx={3} fill={fill} />;
   return (
     <View style={layout.tight}>
       <MonthColumns

@@ -1,5 +1,5 @@
 // The rhythm that a category's own bills show, such as every third month.
-import { ALL_MONTHS, monthsBetween, ordinal, periodsFrom } from '../periods';
+import { ALL_MONTHS, monthOf, monthsBetween, ordinal, periodsFrom } from '../periods';
 import { rememberedPer } from '../remember';
 import { fullHistory, regularHistory } from './history';
 import { sinceFreshStart } from './knowledge';
@@ -117,17 +117,29 @@ export function fillsMostGaps({ periods }, hasBills) {
 
 const strengthOf = (rhythm) => (rhythm ? (rhythm.isHint ? 1 : rhythm.periods.length) : 0);
 
-/**
- * `{ months, isHint, periods }`, with the billed months that show it, or null for a monthly or
- * irregular bill. A one-off can be an extra bill or stand in for the usual one, so both are tried.
- */
-export const observedRhythm = rememberedPer((category) => {
+// A one-off can be an extra bill or stand in for the usual one, so both are tried.
+function rhythmSince(category, freshStart) {
   const [regular, full] = [regularHistory, fullHistory].map((historyOf) =>
-    sinceFreshStart(historyOf(category), category.freshStart),
+    sinceFreshStart(historyOf(category), freshStart),
   );
   const rhythm = rhythmOf(regular);
   if (regular.length === full.length) return rhythm;
   const withOneOffs = rhythmOf(full);
   const isMadeByMarks = rhythm && fillsMostGaps(rhythm, (period) => period in category.actuals);
   return isMadeByMarks || strengthOf(withOneOffs) > strengthOf(rhythm) ? withOneOffs : rhythm;
+}
+
+/**
+ * `{ months, isHint, periods }`, with the billed months that show it, or null for a monthly or
+ * irregular bill. After a fresh start, the earlier rhythm holds while the new bills keep to it.
+ */
+export const observedRhythm = rememberedPer((category) => {
+  const { freshStart } = category;
+  const fresh = rhythmSince(category, freshStart);
+  if (freshStart === null || (fresh && !fresh.isHint)) return fresh;
+  const earlier = rhythmSince(category, null);
+  const keepsToIt = ({ period }) => earlier.months.includes(monthOf(period));
+  return earlier && sinceFreshStart(regularHistory(category), freshStart).every(keepsToIt)
+    ? earlier
+    : fresh;
 });

@@ -133,3 +133,12 @@ describe('a bill that no longer comes', () => {
     });
   });
 });
+
+test.each([
+  ['one bill on time keeps', [12, 9, 6, 3, 0], '2026-11', [3, 6, 9, 12]],
+  ['two bills on time keep', [12, 9, 6, 3, 0], '2026-08', [3, 6, 9, 12]],
+  ['a bill in another month ends', [13, 10, 7, 4, 0], '2026-11', ALL_MONTHS],
+  ['monthly bills end', [10, 7, 4, 1, 0], '2026-10', ALL_MONTHS],
+])('after a fresh start, %s the earlier rhythm', (_, monthsAgo, freshStart, months) => {
+  expect(resultOf(billed(monthsAgo, { freshStart })).months).toEqual(months);
+});

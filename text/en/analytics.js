@@ -14,6 +14,8 @@ export const analytics = {
     less: '{{percent}} less than the same months of {{year}}',
     same: 'About the same as those months of {{year}}',
   },
+  onlyCompared_one: 'Only 1 month has bills in both years.',
+  onlyCompared_other: 'Only {{count}} months have bills in both years.',
   changes: 'What changed most',
   comparedOver_one: 'Against {{year}}, in the one month with bills in both years.',
   comparedOver_other: 'Against {{year}}, in the {{count}} months with bills in both years.',

@@ -5,7 +5,7 @@ import { Announced } from '@/components/Announced';
 import { SummaryCard } from '@/components/Card';
 import { StackedMonths } from '@/components/charts/StackedMonths';
 import { EmptyState } from '@/components/EmptyState';
-import { choiceChips } from '@/components/fields/ChoiceField';
+import { Choices } from '@/components/fields/ChoiceField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
@@ -119,9 +119,12 @@ export function YearAheadScreen() {
       back
     >
       {homes.length > 1 && (
-        <View role="radiogroup" aria-label={text.t('projection.scope')} style={layout.wrap}>
-          {choiceChips(scopes, isAll, setWantsAll)}
-        </View>
+        <Choices
+          label={text.t('projection.scope')}
+          options={scopes}
+          value={isAll}
+          onChange={setWantsAll}
+        />
       )}
       {year.shares.length > 0 ? (
         <Year year={year} nameOf={nameOf} />

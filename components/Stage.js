@@ -1,7 +1,7 @@
 // What a long export, backup or restore is doing, with a bar where its `share` is known.
 import { View } from 'react-native';
-import { Announced } from '@/components/Announced';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Announced } from './Announced';
+import { ProgressBar } from './ProgressBar';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 
