@@ -13,7 +13,7 @@ export const CATEGORY_COLORS = {
 };
 
 const ALL = Object.values(CATEGORY_COLORS);
-// Colours are reused from the back, since nearly every home has bills in the first few.
-const ROTATION = [...ALL, ...ALL.slice(0, -2).reverse(), ...ALL.slice(-2)];
+// Bright colours are reused from the back, since nearly every home has bills in the first few.
+const ROTATION = [...ALL, ...ALL.slice(0, -3).reverse(), ...ALL.slice(-3)];
 
 export const colorAt = (position) => ROTATION[position % ROTATION.length];
