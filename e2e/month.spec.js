@@ -115,6 +115,7 @@ test('on a small phone, an offer to undo leaves the editor’s label in view', a
   await page.setViewportSize(SMALL_PHONE);
   await openMonth(app, [...fixed('Rent', 900), ...fixed('Gym', 20), ...varying('Power', POWER)]);
   await app.id('enter-fixed').click();
+  await expect(app.id('month-to-come')).toHaveCount(1);
   await app.button('editor.add').click();
   await app.id('bill-save').hover();
   const toast = await app.toast('Undo').boundingBox();
@@ -149,10 +150,10 @@ test('an unusual month is marked in words, and can be called a one-off', async (
   await expect(app.words('Unusually high')).toBeVisible();
   await saveAmount(app, '480');
   await expect(app.toast('Saved $480.00 for Gas, January 2027')).toContainText('Unusual month');
-  await expect(app.id('unusual-mark')).toContainText('× the normal amount');
+  await expect(app.inFront('unusual-mark')).toContainText('× the normal amount');
   await app.id('month-entered').getByRole('button', { name: 'Call it a one-off' }).click();
-  await expect(app.id('one-off-mark')).toBeVisible();
-  await expect(app.id('unusual-mark')).toBeHidden();
+  await expect(app.inFront('one-off-mark')).toBeVisible();
+  await expect(app.inFront('unusual-mark')).toBeHidden();
 });
 
 for (const [answer, forecast] of [
@@ -165,7 +166,7 @@ for (const [answer, forecast] of [
     await openMonth(app, fixed('Dues', 200));
     await figureOf(rowOf(app, 'to-come', 'Dues')).click();
     await saveAmount(app, '250');
-    await app.toast('usually $200.00').getByRole('button', { name: answer }).click();
+    await app.toast('not the usual $200.00').getByRole('button', { name: answer }).click();
     await expect(app.id('bill-question')).toBeHidden();
     await app.back();
     await expect(app.id('forecast-total')).toHaveText(forecast);

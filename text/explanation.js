@@ -49,8 +49,8 @@ export function explainForecast({ category, outlook }, text, currentPeriod) {
   return {
     summary: wording.summary(forecast, text, historyPhrase(outlook, text), currentPeriod),
     notes: [
-      ...knowledgeNotes(category, forecast, text),
       ...(isAtOldPrices(forecast) && !probablyHeats(category) ? [text.t('summary.oldPrices')] : []),
+      ...knowledgeNotes(category, forecast, text),
     ],
     caveats: caveatTexts(outlook, text, 'full'),
     steps: [

@@ -14,6 +14,7 @@ export const questionText = (question, text) =>
   question.kind === 'price'
     ? text.t('month.priceQuestion', {
         name: text.name(question.category),
+        amount: text.money(question.amountMinor),
         usual: text.money(question.usualMinor),
       })
     : text.t('marks.unusual', { how: unusualText(question, text) });

@@ -50,6 +50,12 @@ test.each([
   expect(keysOf(answering(category, 'keep'))).not.toContain(key);
 });
 
+test('a bill that only continues a climb has "it may recur" filled in, and a leak does not', () => {
+  const inflating = [386, 431, 402, 415, 428, 440, 520, null, 545, 570, 610, 640, 665];
+  expect(questionsOf(ending(inflating))[0]).toMatchObject({ kind: 'oneOff', answer: 'keep' });
+  expect(questionsOf(ending(water))[0]).toMatchObject({ kind: 'oneOff', answer: 'oneOff' });
+});
+
 test('the smaller yearly rise is offered, from its month', () => {
   expect(answering(ending(yearlyRises, { method: 'adaptive' })).priceChanges).toEqual([
     { period: '2027-04', basisPoints: 2000 },

@@ -22,7 +22,7 @@ export const common = {
   bills_other: '{{count, number}} bills',
   saveFailed: 'That could not be saved, and nothing was changed. Try again.',
   discardTitle: 'Discard your changes?',
-  discardBody: 'What you entered has not been saved.',
+  discardBody: 'Your latest changes have not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
 };

@@ -37,7 +37,8 @@ export const month = {
   reopen: 'Put back',
   callOneOff: 'Call it a one-off',
   markedOneOff: '{{name}}, {{period}}: marked as a one-off, which forecasts leave out.',
-  priceQuestion: 'The {{name}} bill is usually {{usual}}. New price, or just this once?',
+  priceQuestion:
+    '{{name}} came to {{amount}}, not the usual {{usual}}. New price, or just this once?',
   newPrice: 'New price',
   justOnce: 'Just this once',
   priceAccepted: '{{name}} is now forecast at {{amount}}.',

@@ -22,7 +22,7 @@ export const common = {
   bills_other: '{{count, number}} fatura',
   saveFailed: 'Kaydedilemedi; hiçbir şey değişmedi. Tekrar deneyin.',
   discardTitle: 'Kaydetmeden çıkılsın mı?',
-  discardBody: 'Girdikleriniz henüz kaydedilmedi.',
+  discardBody: 'Son değişiklikleriniz kaydedilmedi.',
   discard: 'Kaydetmeden çık',
   keepEditing: 'Düzenlemeye dön',
 };

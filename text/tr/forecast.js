@@ -7,7 +7,7 @@ export const forecast = {
   noAccuracy: 'İsabet: yeterli veri yok',
   up: '{{month}} ayına göre {{percent}} artış',
   down: '{{month}} ayına göre {{percent}} düşüş',
-  flat: '{{month}} ayına göre sabit ({{percent}})',
+  flat: '{{month}} düzeyinde ({{percent}})',
   notDue: '{{month}} ayında beklenmeyenler',
   more: '{{count}} kategori daha',
   nextDue: 'Sıradaki fatura: {{period}}',
@@ -68,7 +68,7 @@ export const detail = {
   change: {
     up: '{{month}} ayına göre artış',
     down: '{{month}} ayına göre düşüş',
-    flat: '{{month}} ayına göre sabit',
+    flat: '{{month}} düzeyinde',
   },
   trend: { none: 'Henüz yok', applied: '{{trend}}, sınır içinde', capped: '{{trend}}, sınırlandı' },
   latestBaseline: 'Baz: son fatura (uyarlanan)',

@@ -6,7 +6,7 @@ export const homes = {
 export const sample = {
   name: 'Örnek ev',
   open: 'Örnek bir eve göz at',
-  label: 'Örnek ev, temsilî faturalar',
+  label: 'Örnek ev (temsilî)',
   remove: 'Örneği kaldır',
   ownTitle: 'Kendi faturalarınıza geçelim mi?',
   ownHint: 'Faturalarınız bu örneklere karışmaz, kendi evinize kaydedilir.',

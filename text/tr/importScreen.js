@@ -2,7 +2,7 @@ export const importScreen = {
   title: 'İçe aktar',
   intro: 'Faturalarınızı bir tablodan alın',
   introHint:
-    'Kendi tablonuz ya da banka dökümünüz; .csv, .xlsx ya da .xls olabilir. Kaydetmeden önce önizlemeyi görürsünüz.',
+    'Kendi tablonuzu ya da banka dökümünüzü .csv, .xlsx veya .xls dosyası olarak seçin. Kaydetmeden önce önizlemeyi görürsünüz.',
   choose: 'Dosya seç',
   chooseAnother: 'Başka dosya seç',
   reading: 'Dosya okunuyor…',
@@ -10,7 +10,7 @@ export const importScreen = {
   writing: 'Faturalar kaydediliyor…',
 
   willStore: 'Kaydedilecek',
-  recalled: 'Aynı sütunlara sahip son dosyadaki seçimleriniz uygulandı.',
+  recalled: 'Sütunları aynı olan son dosyadaki seçimleriniz uygulandı.',
   forgetChoices: 'Bu seçimleri kullanma',
   otherCurrency:
     'Dosyanın para birimi {{currency}}, bu evinki ise {{home}}. Tutarlar çevrilmeden, yazıldığı gibi kaydedilir.',
@@ -45,7 +45,7 @@ export const importScreen = {
   encodings: {
     'utf-8': 'Unicode',
     'windows-1254': 'Türkçe (Windows)',
-    'windows-1252': 'Batı (Windows)',
+    'windows-1252': 'Batı Avrupa (Windows)',
   },
   hasHeader: 'Dosyada başlık satırı var',
   columnNumber: '{{number}}. sütun',
@@ -81,7 +81,7 @@ export const importScreen = {
   pickOne: 'Seçin…',
   automatic: 'Otomatik',
 
-  policy: 'Kategorinin o ayda zaten faturası varsa',
+  policy: 'O ay için zaten fatura varsa',
   policies: { skip: 'Atla', replace: 'Değiştir', add: 'Ekle' },
   noDuplicates: 'Hiçbir fatura, zaten faturası olan bir aya denk gelmiyor.',
   effect: {

@@ -14,11 +14,10 @@ export const importing = {
   cellTooLong: '{{row}}. satırdaki bir hücre {{limit, number}} karakter sınırını aşıyor.',
   rowTooLong: '{{row}}. satır çok uzun. Kapatılmamış bir tırnak (") içeriyor olabilir.',
   notSpreadsheet:
-    'Adı ne olursa olsun, bu bir CSV ya da Excel dosyası değil. Faturaları bir tablo uygulamasından .csv ya da .xlsx olarak kaydedin.',
+    'Uzantısı öyle görünse de bu bir CSV ya da Excel dosyası değil. Faturaları bir tablo uygulamasından .csv ya da .xlsx olarak kaydedin.',
   notWorkbook:
-    'Bu dosyanın uzantısı Excel, ama içeriği Excel değil. Metin dosyasıysa uzantısını .csv yapın.',
-  notCsv:
-    'Bu dosyanın uzantısı .csv, ama içeriği bir çalışma kitabı. Uzantısını .{{format}} yapın.',
+    'Bu dosyanın uzantısı Excel ama içeriği Excel değil. Metin dosyasıysa uzantısını .csv yapın.',
+  notCsv: 'Bu dosyanın uzantısı .csv ama içeriği bir çalışma kitabı. Uzantısını .{{format}} yapın.',
   notText:
     'Bu dosya metin değil ya da kodlaması tanınmıyor. CSV UTF-8 ya da .xlsx olarak yeniden kaydedin.',
   encoding:
@@ -41,7 +40,7 @@ export const importing = {
   askOrder:
     '{{row}}. satırdaki “{{value}}” tarihi birden fazla şekilde okunabiliyor. Tarih sırasını seçin.',
   askDecimal:
-    '{{row}}. satırdaki “{{value}}” tutarındaki işaret binlik de olabilir, ondalık da. Ondalık işaretini seçin.',
+    '{{row}}. satırdaki “{{value}}” tutarında işaret, binlik ayırıcı da ondalık işareti de olabilir. Ondalık işaretini seçin.',
   askYear:
     '{{row}}. satırdaki “{{value}}” ayının hangi yıla ait olduğu dosyada yazmıyor. Yılını seçin.',
   askCurrency:
@@ -50,7 +49,7 @@ export const importing = {
 
   row: {
     extraCell:
-      '“{{value}}” değeri sütunlara fazla geliyor. İçinde ayırıcı geçen değerleri tırnak içine alın.',
+      '“{{value}}” değeri hiçbir sütuna denk gelmiyor. İçinde ayırıcı geçen değerleri tırnak içine alın.',
     date: {
       empty: 'Tarih eksik.',
       invalid: '“{{value}}” geçerli bir tarih değil.',
@@ -99,7 +98,7 @@ export const importing = {
       day: 'Ayın günü',
       date: 'Tarih',
       id: 'Kayıt numarası',
-      words: 'Çoğu yazı',
+      words: 'Çoğunlukla metin',
       noHeader: 'Başlığı yok',
       noMonth: 'Bir ayın altında değil',
       noYear: 'Bir yılın altında değil',

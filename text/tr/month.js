@@ -37,7 +37,8 @@ export const month = {
   reopen: 'İşareti kaldır',
   callOneOff: 'Tek seferlik say',
   markedOneOff: '{{name}}, {{period}}: tek seferlik sayıldı, tahminlere katılmayacak.',
-  priceQuestion: '{{name}} faturası normalde {{usual}} geliyor. Yeni fiyat mı, tek seferlik mi?',
+  priceQuestion:
+    '{{name}} bu kez {{amount}} tuttu; normali {{usual}}. Yeni fiyat mı, tek seferlik mi?',
   newPrice: 'Yeni fiyat',
   justOnce: 'Tek seferlik',
   priceAccepted: '{{name}} için tahmin artık {{amount}}.',

@@ -10,7 +10,7 @@ import { HEATING_SHARES, knowsSeasons } from '../seasons';
 import { steadinessOf } from '../steady';
 import { probablyHeats, unusualMonth } from '../unusual';
 
-const LATER_BILLS_READ = 3;
+const NEARBY_BILLS_READ = 3;
 // Past this, even a steady bill is likelier to have had a mishap than a new price.
 const NEW_PRICE_AT_MOST_TIMES = 4;
 const FIRST_BILL_TIMES = 5;
@@ -39,12 +39,12 @@ function expectedInsteadOf(category, month, earlier, later) {
   const standsOut = later.every(
     (minor) => minor > 0 && month.amountMinor > FIRST_BILL_TIMES * minor,
   );
-  return later.length === LATER_BILLS_READ && standsOut ? median(later) : null;
+  return later.length === NEARBY_BILLS_READ && standsOut ? median(later) : null;
 }
 
 function oneOffEvidence(category, months, month) {
   const { period, amountMinor } = month;
-  const later = amountsOf(since(months, addMonths(period, 1)).slice(0, LATER_BILLS_READ));
+  const later = amountsOf(since(months, addMonths(period, 1)).slice(0, NEARBY_BILLS_READ));
   const stayedHigh = later.length > 0 && isAboutAsHigh(median(later), amountMinor);
   const recurs = [-12, 12].some((step) =>
     isAboutAsHigh(actualIn(months, addMonths(period, step))?.amountMinor, amountMinor),
@@ -71,6 +71,12 @@ function oneOffEvidence(category, months, month) {
   return isNewPrice || !isExplained ? null : { period, billedMinor, billMinor, expectedMinor };
 }
 
+/** Prices that climb month after month make a bill unusual without making it a one-off. */
+function followsAsHighBills(months, { period, amountMinor }) {
+  const earlier = amountsOf(before(months, period).slice(-NEARBY_BILLS_READ));
+  return earlier.length > 0 && earlier.every((minor) => isAboutAsHigh(minor, amountMinor));
+}
+
 export function suggestOneOff(category, _, { target }) {
   const months = pastFor(category, target)?.months;
   if (!months) return null;
@@ -82,7 +88,7 @@ export function suggestOneOff(category, _, { target }) {
         key: answerKey('oneOff', month.period),
         evidence,
         options: { oneOff: { oneOffIn: month.period }, keep: {} },
-        answer: 'oneOff',
+        answer: followsAsHighBills(months, month) ? 'keep' : 'oneOff',
       };
     }
   }
