@@ -10,6 +10,7 @@ const NEAR_MONTHS = 2;
 const RECENT_ACTUALS = 5;
 const LATEST_AT_MOST = 2;
 export const LASTING_RISE = { leastPct: 15, mostTimes: 2 };
+export const FIRST_YEAR_RISE = { bills: 3, leastPct: 10, deepestFallPct: 40 };
 
 const growthOf = ({ from, to }) => ratio(to.amountMinor, from.amountMinor);
 
@@ -27,6 +28,24 @@ function lastingRise(past) {
   const isCapped = to.amountMinor > LASTING_RISE.mostTimes * from.amountMinor;
   const [times, over] = isCapped ? [LASTING_RISE.mostTimes, 1] : [to.amountMinor, from.amountMinor];
   return { steps, isCapped, times, over };
+}
+
+/**
+ * With one year of bills, inflation looks like a season that will end. It is taken for a rise if
+ * the last bills are all well above the first, and none has fallen as seasonal bills do.
+ */
+function firstYearRise(past) {
+  const { bills, leastPct, deepestFallPct } = FIRST_YEAR_RISE;
+  // From then on, `lastingRise` has bills a year apart to go by.
+  const isYoung = monthsBetween(past[0].period, past.at(-1).period) < 11 + RECENT_ACTUALS;
+  if (!isYoung || past.length < 2 * bills) return null;
+  const [first, last] = [past.slice(0, bills), past.slice(-bills)];
+  const hasRisen =
+    Math.min(...amountsOf(last)) * 100 > Math.max(...amountsOf(first)) * (100 + leastPct);
+  const hasFallen = amountsOf(past).some(
+    (minor, at, all) => minor * 100 <= Math.max(...all.slice(0, at)) * (100 - deepestFallPct),
+  );
+  return hasRisen && !hasFallen ? { first, last } : null;
 }
 
 function yearLevel(past, shareOf) {
@@ -66,8 +85,8 @@ function levelFor(past, isNear, share, shareOf) {
 }
 
 /**
- * `past` holds at least one month, all before `period`. The working's `kind` is steady, repeat or
- * level, and a level's has the `recent` one, the `year`'s, or both.
+ * `past` holds at least one month, all before `period`. The working's `kind` is steady, rising,
+ * repeat or level, and a level's has the `recent` one, the `year`'s, or both.
  */
 export function adaptiveForecast(past, period, heatsHome) {
   const latest = past.at(-1);
@@ -76,6 +95,9 @@ export function adaptiveForecast(past, period, heatsHome) {
   if (steadiness) return { kind: 'steady', ...steadiness, ...asLatest };
 
   const seasons = seasonsOf(past, heatsHome);
+  const rising = seasons.source === 'own' && firstYearRise(past);
+  if (rising) return { kind: 'rising', ...rising, ...asLatest };
+
   const isNear = monthsBetween(latest.period, period) <= NEAR_MONTHS;
   if (isNear && seasons.source === 'even') return { kind: 'repeat', ...asLatest };
 

@@ -60,6 +60,13 @@ describe('the adaptive method', () => {
     expect(recent.latestMinor).toBe(2 * recent.medianMinor);
   });
 
+  test('a first year of inflation is not taken for a season, but a real one still is', () => {
+    const water = [402, 410, 440, 455, 450, 480, 520, 515, 545, 570, 610, 640];
+    expect(projected(adaptive('2026-01', water), '2027-01')).toEqual(repeated(12, 640));
+    expect(unusualMonth(adaptive('2026-01', [...water, 665]), '2027-01')).toBeNull();
+    expect(amountIn(adaptive('2026-01', water.with(4, 273)), '2027-01')).toBeLessThan(500);
+  });
+
   test('a lasting rise is carried into the year ahead', () => {
     const bill = (at) => Math.round(100_000 * 1.04 ** at);
     const months = (from, count) => Array.from({ length: count }, (_, at) => bill(from + at));

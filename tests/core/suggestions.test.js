@@ -52,7 +52,9 @@ test.each([
 
 test('a bill that only continues a climb has "it may recur" filled in, and a leak does not', () => {
   const inflating = [386, 431, 402, 415, 428, 440, 520, null, 545, 570, 610, 640, 665];
-  expect(questionsOf(ending(inflating))[0]).toMatchObject({ kind: 'oneOff', answer: 'keep' });
+  expect(keysOf(ending(inflating))).toEqual(['adaptive:2026-12']);
+  const afterDip = ending(inflating.with(4, 250));
+  expect(questionsOf(afterDip)[0]).toMatchObject({ kind: 'oneOff', answer: 'keep' });
   expect(questionsOf(ending(water))[0]).toMatchObject({ kind: 'oneOff', answer: 'oneOff' });
 });
 

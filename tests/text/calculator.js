@@ -100,8 +100,16 @@ function readSteady(lines) {
   return bills.at(-1);
 }
 
+function readRising(lines) {
+  const bills = figuresOf(lines).flat();
+  const [first, last] = [bills.slice(0, 3), bills.slice(3, 6)];
+  expect(last.every((later) => first.every((earlier) => later * 10n > earlier * 11n))).toBe(true);
+  return last.at(-1);
+}
+
 function readAdaptive(lines) {
   if (lines.steady) return readSteady(lines.steady);
+  if (lines.rising) return readRising(lines.rising);
   if (lines.repeat) return figuresOf(lines.repeat)[0][0];
   const share = readShare(lines.seasons);
   const recent = lines.recent && readRecent(lines.recent);

@@ -57,7 +57,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
       { numRuns: 600 },
     );
     expect([...seen].sort().join(' ')).toBe(
-      'baseline blend change price recent repeat repricing result rise seasons share steady trend year',
+      'baseline blend change price recent repeat repricing result rise rising seasons share steady trend year',
     );
   });
 

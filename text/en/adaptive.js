@@ -3,6 +3,8 @@ export const adaptive = {
   steady:
     '{{level}} of the last {{moves}} bills came within 1% of the one before. That is at least half, so the forecast is the latest bill.',
   latest: 'Latest bill',
+  rising:
+    'Each of the last three bills is over {{least}} above each of the first three, and no bill has fallen by {{fall}} from an earlier one. With just a year of bills, that is taken for rising prices and not for a season.',
   repeat:
     'The seasons are known once the bills span a year. Until then, the latest bill stands for the two months after it.',
   evenShares: 'The seasons are known once the bills span a year. Until then, every month is 100%.',

@@ -22,6 +22,8 @@ export const summary = {
     none: 'Based on {{period}} ({{baseline}}), the only month billed so far, with no trend yet.',
   },
   steady: 'The same as the latest bill ({{amount}}, {{period}}), because this bill seldom changes.',
+  rising:
+    'The same as the latest bill ({{amount}}, {{period}}), because this bill has risen through the year and not come back down.',
   repeat:
     'The same as the latest bill ({{amount}}, {{period}}), until a year of bills shows the seasons.',
   level: {
@@ -56,6 +58,7 @@ export const working = {
     repricing: 'Earlier bills at the new price',
     price: 'The price that you gave',
     steady: 'A steady bill',
+    rising: 'A rising bill',
     repeat: 'The latest bill',
     seasons: 'Season shares',
     recent: 'Level of the recent bills',

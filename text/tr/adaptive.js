@@ -3,6 +3,8 @@ export const adaptive = {
   steady:
     'Son {{moves}} faturanın {{level}} tanesi bir öncekinden en fazla %1 farklı geldi. En az yarısı böyleyse fatura sabit sayılır ve son tutar aynen alınır.',
   latest: 'Son fatura',
+  rising:
+    'Son üç faturanın her biri, ilk üç faturanın hepsini {{least}} oranından fazla aşıyor ve hiçbir fatura öncekilere göre {{fall}} kadar düşmedi. Elde yalnızca bir yıllık fatura varken bu, mevsim etkisi değil fiyat artışı sayılır.',
   repeat:
     'Mevsim etkisi, faturalar bir yılı kapsayınca belli olur. O zamana kadar son faturanın tutarı, izleyen iki ay için aynen alınır.',
   evenShares:

@@ -24,6 +24,8 @@ export const summary = {
     none: 'Yalnızca {{period}} için fatura olduğundan o ay ({{baseline}}) baz alındı; henüz eğilim yok.',
   },
   steady: 'Bu fatura pek değişmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
+  rising:
+    'Bu fatura yıl boyunca yükselip geri düşmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
   repeat:
     'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik {{period}} tutarı ({{amount}}) aynen alındı.',
   level: {
@@ -58,6 +60,7 @@ export const working = {
     repricing: 'Eski faturaların yeni fiyatla karşılığı',
     price: 'Girdiğiniz fiyat',
     steady: 'Sabit fatura',
+    rising: 'Yükselen fatura',
     repeat: 'Son fatura',
     seasons: 'Mevsim payları',
     recent: 'Son faturaların düzeyi',

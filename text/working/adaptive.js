@@ -1,5 +1,5 @@
 // The adaptive method in words and figures.
-import { LASTING_RISE } from '@/core/forecast/adaptive';
+import { FIRST_YEAR_RISE, LASTING_RISE } from '@/core/forecast/adaptive';
 import { ALL_MONTHS, monthOf } from '@/core/periods';
 import { monthLine, step } from './lines';
 
@@ -29,10 +29,23 @@ const steadyLines = ({ months, levelCount, minor }, text) => [
   sumLine(text, 'latest', minor),
 ];
 
+const risingLines = ({ first, last, minor }, text) => [
+  {
+    text: text.t('adaptive.rising', {
+      least: text.percent(FIRST_YEAR_RISE.leastPct),
+      fall: text.percent(FIRST_YEAR_RISE.deepestFallPct),
+    }),
+  },
+  ...[...first, ...last].map((month) => monthLine(text, month)),
+  sumLine(text, 'latest', minor),
+];
+
 const repeatLines = ({ latest }, text) => [
   { text: text.t('adaptive.repeat') },
   { ...monthLine(text, latest), isSum: true },
 ];
+
+const AS_LATEST_LINES = { steady: steadyLines, rising: risingLines, repeat: repeatLines };
 
 function seasonLines({ source, shares, samples, neighbours }, period, text) {
   if (source === 'even') return [{ text: text.t('adaptive.evenShares') }];
@@ -115,8 +128,7 @@ function blendLines({ recent, year, latestShare, share, levelMinor }, text) {
 
 export function adaptiveSteps({ period, working: { adaptive } }, text) {
   const { kind, seasons, recent, year, share, levelMinor, minor } = adaptive;
-  if (kind === 'steady') return [step(text, kind, steadyLines(adaptive, text))];
-  if (kind === 'repeat') return [step(text, kind, repeatLines(adaptive, text))];
+  if (kind !== 'level') return [step(text, kind, AS_LATEST_LINES[kind](adaptive, text))];
 
   const result = `${text.amount(levelMinor)} × ${text.percent(share)} = ${text.amount(minor)}`;
   return [
