@@ -50,10 +50,6 @@ async function newManualBill(db, profileId, draft) {
   return newBill(db, await categoryFor(db, profileId, draft), draft, 'manual');
 }
 
-export async function addBill(db, profileId, draft) {
-  return insertBill(db, await newManualBill(db, profileId, draft));
-}
-
 /** Takes a bill out of its month and returns it as `draft` has it, for `insertBill`. */
 async function takeOutEdited(db, id, draft) {
   const old = await readBill(db, id);

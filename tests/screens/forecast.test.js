@@ -1,11 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 // First, so that native modules are replaced before anything loads them.
 import { launch, tap, tapButton, wait } from '../support/phone';
+import { addBill } from '../support/household';
 import { ResultsTable } from '@/app/forecast/detail/ResultsTable';
 import { TextProvider } from '@/context/text';
 import * as cards from '@/core/forecast/cards';
 import { periodsFrom } from '@/core/periods';
-import { addBill } from '@/storage/bills';
 
 const NAMES = ['Electricity', 'Water', 'Gas', 'Internet', 'Phone'];
 

@@ -1,16 +1,9 @@
-import {
-  addBill,
-  deleteBill,
-  readMonthOfBill,
-  restoreBill,
-  saveBill,
-  updateBill,
-} from '@/storage/bills';
+import { deleteBill, readMonthOfBill, restoreBill, saveBill, updateBill } from '@/storage/bills';
 import { addCategories, deleteCategory, updateCategory } from '@/storage/categories';
 import { importBills } from '@/storage/imports';
 import { PAGE_SIZE, readRecordsPage } from '@/storage/records';
 import { changeCategorySettings } from '@/storage/settings';
-import { openHousehold } from '../support/household';
+import { addBill, openHousehold } from '../support/household';
 
 let home, write, march;
 

@@ -5,7 +5,7 @@ import { resuming } from '@/core/forecast/schedule';
 import { withAnswers } from '@/core/forecast/suggestions';
 import { MAX_PRICE_CHANGES } from '@/core/limits';
 import { periodsFrom } from '@/core/periods';
-import { addBill, setOneOff, updateBill } from '@/storage/bills';
+import { setOneOff, updateBill } from '@/storage/bills';
 import { addCategories } from '@/storage/categories';
 import { readHistories } from '@/storage/histories';
 import { readHousehold } from '@/storage/household';
@@ -17,7 +17,7 @@ import {
   undoAnswers,
 } from '@/storage/settings';
 import { anyBills } from '../support/categories';
-import { openHousehold } from '../support/household';
+import { addBill, openHousehold } from '../support/household';
 
 const projectionsOf = ({ entries }) => entries.map(({ outlook }) => outlook.projection);
 

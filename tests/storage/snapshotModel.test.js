@@ -4,13 +4,13 @@ import { forecastFor } from '@/core/forecast/forecast';
 import { monthlyActuals, sumsOfBills } from '@/core/forecast/history';
 import { isPartlyBilled } from '@/core/forecast/parts';
 import { addMonths, ALL_MONTHS, monthOf, periodsFrom } from '@/core/periods';
-import { addBill, deleteBill, restoreBill, setOneOff, updateBill } from '@/storage/bills';
+import { deleteBill, restoreBill, setOneOff, updateBill } from '@/storage/bills';
 import { addCategories, deleteCategory } from '@/storage/categories';
 import { importBills } from '@/storage/imports';
 import { changeCategorySettings } from '@/storage/settings';
 import { bills as billsTable } from '@/storage/tables';
 import { anySettings, categoryOf } from '../support/categories';
-import { openHousehold } from '../support/household';
+import { addBill, openHousehold } from '../support/household';
 
 const NAMES = ['Gas', 'Water'];
 const MONTHLY = { billingMonths: ALL_MONTHS };

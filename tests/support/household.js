@@ -1,12 +1,16 @@
 // A household on the real repositories, with a clock that the test moves.
 import { forecastHousehold } from '@/core/forecast/household';
-import { addBill } from '@/storage/bills';
+import { saveBill } from '@/storage/bills';
 import { readHistories } from '@/storage/histories';
 import { prepareStore } from '@/storage/open';
 import { readProfiles } from '@/storage/profiles';
 import { readSnapshots } from '@/storage/snapshots';
 import { createStore } from '@/storage/store';
 import { openConnection } from './sqlite';
+
+/** Saves a new bill as the editor does, even from a copy of a stored one, and returns it. */
+export const addBill = async (db, profileId, { id, ...draft }) =>
+  (await saveBill(db, profileId, draft)).bill;
 
 const TABLES = ['profiles', 'categories', 'bills', 'monthly_totals', 'snapshots', 'budgets'];
 

@@ -7,7 +7,7 @@ import { addMonths, ALL_MONTHS } from '@/core/periods';
 import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { replaceEverything } from '@/storage/backups';
-import { addBill, deleteBill } from '@/storage/bills';
+import { deleteBill } from '@/storage/bills';
 import { setBudget } from '@/storage/budgets';
 import * as categories from '@/storage/categories';
 import { readBillsForExport } from '@/storage/exports';
@@ -15,7 +15,7 @@ import { importBills } from '@/storage/imports';
 import { addProfile, readProfiles } from '@/storage/profiles';
 import { changeCategorySettings } from '@/storage/settings';
 import { readBackup, shareBackup } from '@/transfer/backup';
-import { openHousehold } from '../support/household';
+import { addBill, openHousehold } from '../support/household';
 
 jest.mock('@/device/files', () => ({ shareFile: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { read } from 'xlsx';
 import { MAX_PDF_BILLS } from '@/core/limits';
-import { addBill } from '@/storage/bills';
 import { addProfile, updateProfile } from '@/storage/profiles';
+import { addBill } from '../support/household';
 import { exported, householdWith } from './export.support';
 
 const BILLS = [
