@@ -100,7 +100,7 @@ test('the bill just saved is not warned of until another amount is typed for its
   expect(screen.getByText(/already has a bill of \$630\.00/)).toBeVisible();
 });
 
-test('an editor opened just before a new home has loaded saves into that home', async () => {
+test('no bill can be started until a new home has loaded, and it then goes into that home', async () => {
   const home = await launch();
   await tap(screen.getByTestId('tab-analytics'));
   await tap(screen.getByTestId('pro-buy'));
@@ -111,11 +111,12 @@ test('an editor opened just before a new home has loaded saves into that home', 
   let finishSwitch;
   AsyncStorage.setItem.mockImplementationOnce(() => new Promise((done) => (finishSwitch = done)));
   await tapButton('Save');
-  await tap(screen.getByTestId('tab-forecast'));
-  await tapButton('Add bill');
+  expect(screen.queryByTestId('tab-forecast')).toBeNull();
   finishSwitch();
   await wait();
-  await wait();
+  await wait(500);
+  await tap(screen.getByTestId('tab-forecast'));
+  await tapButton('Add bill');
   await type('12');
   await tapButton('Save');
   const { bills, profiles } = await home.dump();
