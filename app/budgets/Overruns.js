@@ -43,17 +43,17 @@ export function OverrunBanner({ budgets }) {
         <Text variant="label" tone="onFill">
           {text.t('budgets.overTitle', { name: nameOf(first.categoryId) })}
         </Text>
-        {first.overruns.map((overrun) => (
-          <Text key={overrun.basis} variant="caption" tone="onFill">
-            {overrunText(overrun, text)}
+        <View style={layout.ends}>
+          <Text variant="caption" tone="onFill" style={layout.shrink}>
+            {first.overruns.map((overrun) => overrunText(overrun, text)).join('\n')}
           </Text>
-        ))}
+          {others.length > 0 && (
+            <Text variant="caption" tone="onFill">
+              {text.t('forecast.more', { count: others.length })}
+            </Text>
+          )}
+        </View>
       </View>
-      {others.length > 0 && (
-        <Text variant="caption" tone="onFill">
-          {text.t('forecast.more', { count: others.length })}
-        </Text>
-      )}
       <Icon name="chevron-forward" size={16} tone="onFill" />
     </Card>
   );
