@@ -36,6 +36,15 @@ async function readBillsIn(db, profileId, months) {
   return bills.unpack((await db.first(query, profileId, JSON.stringify(months))).packed);
 }
 
+/** A sheet seldom has the marks that were set in the app, so an unchanged bill keeps its own. */
+function keepOneOffs(records, replaced) {
+  const keyOf = ({ categoryId, period, amountMinor }) => `${categoryId} ${period} ${amountMinor}`;
+  const marked = new Set(replaced.filter(({ isOneOff }) => isOneOff).map(keyOf));
+  for (const record of records) {
+    if (marked.size > 0 && marked.delete(keyOf(record))) record.isOneOff = true;
+  }
+}
+
 const forgetLastImport = (db, profileId) =>
   db.run('DELETE FROM last_imports WHERE profile_id = ?', profileId);
 
@@ -70,6 +79,7 @@ export async function importBills(
     return newBill(db, stored.get(category) ?? category, row, 'import');
   });
   const replaced = await readBillsIn(db, profileId, plan.replaced);
+  keepOneOffs(records, replaced);
   await changeBills(db, profileId, null, async () => {
     await db.run(`DELETE FROM bills ${IN_MONTHS}`, profileId, JSON.stringify(plan.replaced));
     await bills.insert(db, records, onProgress);

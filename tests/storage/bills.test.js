@@ -108,6 +108,14 @@ describe('import', () => {
     expect((await importRows('skip', ...twins)).written).toEqual([]);
   });
 
+  test('replace keeps the one-off mark of a bill whose amount has not changed', async () => {
+    await write(updateBill, march.id, { ...march, isOneOff: true });
+    await importRows('replace', ['Gas', '2026-03', 500], ['Gas', '2026-03', 20_000]);
+    expect((await home.category('Gas')).withoutOneOffs).toEqual({ '2026-03': 500 });
+    await importRows('replace', ['Gas', '2026-03', 19_000]);
+    expect((await home.category('Gas')).withoutOneOffs).toEqual({});
+  });
+
   test('a failure on the last row undoes new categories and replaced bills too', async () => {
     await write((db) =>
       db.exec(
