@@ -6,6 +6,8 @@ import { knowledgeNotes, priceSteps, priceSummary, repricingSteps } from './work
 import { step } from './working/lines';
 import { isAtOldPrices, standardSteps, standardSummary } from './working/standard';
 
+const SEASONAL_BACKTEST_SCORE = 80;
+
 // By the part of the working that gave the amount.
 const WORDINGS = {
   standard: { summary: standardSummary, steps: standardSteps },
@@ -13,14 +15,21 @@ const WORDINGS = {
   price: { summary: priceSummary, steps: priceSteps },
 };
 
-function historyPhrase({ forecast, caveats }, text) {
+// Bills that vary a lot, yet come close to the same month a year earlier, are only seasonal.
+const followsSeasons = ({ forecast: { method, working }, backtest }) =>
+  (method === 'seasonal' || working.adaptive?.seasons?.source === 'own') &&
+  backtest?.score >= SEASONAL_BACKTEST_SCORE;
+
+function historyPhrase(outlook, text) {
+  const { forecast, caveats } = outlook;
   const { confidence, latest } = forecast.working;
   const count = confidence.months.length;
   if (caveats.includes('oldBills')) {
     return text.t('summary.history.old', { period: text.period(latest.period) });
   }
   const stability = count < SHORT_HISTORY.months ? 'short' : confidenceLabel(confidence.score);
-  return text.t(`summary.history.${stability}`, { count });
+  const isSeasonal = ['low', 'medium'].includes(stability) && followsSeasons(outlook);
+  return text.t(`summary.history.${isSeasonal ? 'seasonal' : stability}`, { count });
 }
 
 function changeLines({ forecastMinor, changePct, direction, working: { latest } }, text) {

@@ -172,6 +172,14 @@ describe('what else a forecast says', () => {
     expect(explained(categoryWith(year)).notes).toEqual([]);
   });
 
+  test('bills that vary only with the seasons are not called highly variable', () => {
+    const gas = [300, 250, 150, 80, 30, 20, 20, 20, 30, 80, 150, 280];
+    const summaryAfter = (later) =>
+      explained(categoryWith(monthsFrom('2025-01', [...gas, ...later]))).summary;
+    expect(summaryAfter(gas)).toContain('12 months of history that follows the seasons');
+    expect(summaryAfter([...gas.slice(6), ...gas.slice(0, 6)])).toContain('highly variable');
+  });
+
   test('gas that has seen no winter says so', () => {
     const gas = (first) => categoryWith(monthsFrom(first, [190, 200, 185]), { name: 'Doğalgaz' });
     expect(explained(gas('2026-07'), '2026-11').caveats).toEqual([

@@ -40,6 +40,7 @@ export const summary = {
   notDue: 'not due',
   leftOut: 'left out',
   history: {
+    seasonal: '{{count}} months of history that follows the seasons',
     old: 'history that ends in {{period}}',
     short_one: 'only 1 month of history',
     short_other: 'only {{count}} months of history',

@@ -42,6 +42,7 @@ export const summary = {
   notDue: 'beklenmiyor',
   leftOut: 'katılmıyor',
   history: {
+    seasonal: '{{count}} aylık, mevsime göre değişen bir geçmişe',
     old: '{{period}} ile biten bir geçmişe',
     short_one: 'yalnızca 1 aylık geçmişe',
     short_other: 'yalnızca {{count}} aylık geçmişe',
