@@ -30,9 +30,22 @@ function table(name, shape) {
   }
 
   const columns = fields.map((field) => `${columnOf(field)} AS ${field}`).join(', ');
-  // One statement per batch: a call per row is some twenty times slower.
-  const insertBatch = `INSERT INTO ${name} (${fields.map(columnOf)})
-    SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
+
+  // One statement per batch, since a call per row is some twenty times slower. A value that the
+  // whole batch shares is sent once.
+  function insertBatch(db, batch) {
+    const [first] = batch;
+    const shared = fields.filter((field) =>
+      batch.every((record) => record[field] === first[field]),
+    );
+    const own = fields.filter((field) => !shared.includes(field));
+    const values = [...shared.map(() => '?'), ...own.map((_, index) => `value ->> ${index}`)];
+    return db.run(
+      `INSERT INTO ${name} (${[...shared, ...own].map(columnOf)}) SELECT ${values} FROM json_each(?)`,
+      ...shared.map((field) => store(first, field)),
+      JSON.stringify(batch.map((record) => own.map((field) => store(record, field)))),
+    );
+  }
 
   return {
     /** SQL for a row as JSON. Many rows cross from SQLite much faster as one array of these. */
@@ -46,8 +59,7 @@ function table(name, shape) {
     async insert(db, records, onProgress) {
       for (let done = 0; done < records.length; done += ROWS_PER_INSERT) {
         const batch = records.slice(done, done + ROWS_PER_INSERT);
-        const rows = batch.map((record) => fields.map((field) => store(record, field)));
-        await db.run(insertBatch, JSON.stringify(rows));
+        await insertBatch(db, batch);
         onProgress?.((done + batch.length) / records.length);
       }
     },
