@@ -14,7 +14,7 @@ export const suggestion = {
   },
   stopped: {
     alone: 'Diğer faturalar gelmeye devam etti ama bu fatura en son {{period}} için girildi.',
-    withOthers: 'En son {{period}} için girildi; diğer kayıtlarınız da o sıralarda bitiyor.',
+    withOthers: 'En son {{period}} için girildi; bütün kayıtlarınız o sıralarda bitiyor.',
     answers: { stop: 'Sona erdi', keep: 'Hâlâ ödüyorum' },
   },
   oneOff: {
