@@ -7,11 +7,11 @@ const BILLS_PER_READ = 5000;
 const spanOf = (year) =>
   year ? [toPeriod(year, 1), toPeriod(year, 12)] : [FIRST_PERIOD, LAST_PERIOD];
 
-// Packed as JSON, since every row that crosses from SQLite to JavaScript has a price.
-const NEXT_BATCH = `
-  SELECT json_group_array(${bills.asJson} ORDER BY period, id) AS packed
-  FROM (SELECT * FROM bills WHERE profile_id = ? AND (period, id) > (?, ?) AND period <= ?
-    ORDER BY period, id LIMIT ${BILLS_PER_READ})`;
+const NEXT_BATCH = {
+  rows: `SELECT * FROM bills WHERE profile_id = ? AND (period, id) > (?, ?) AND period <= ?
+    ORDER BY period, id LIMIT ${BILLS_PER_READ}`,
+  orderBy: 'period, id',
+};
 
 const TOTALS_IN_SPAN = `FROM monthly_totals
   WHERE category_id IN (SELECT id FROM categories WHERE profile_id = ?) AND period BETWEEN ? AND ?`;
@@ -22,8 +22,7 @@ export async function readBillsForExport(db, profileId, year, onRead) {
   const read = [];
   let after = { period: first, id: '' };
   while (after) {
-    const { packed } = await db.first(NEXT_BATCH, profileId, after.period, after.id, last);
-    const batch = bills.unpack(packed);
+    const batch = await bills.selectMany(db, NEXT_BATCH, profileId, after.period, after.id, last);
     read.push(...batch);
     onRead?.(read.length);
     after = batch[BILLS_PER_READ - 1];

@@ -40,8 +40,10 @@ const SUMS = `
     'parts', json((${PARTS})), 'billCount', (${BILL_COUNT}), 'scored', json((${SCORED}))
   )) AS packed FROM categories WHERE id IN (SELECT value FROM json_each(?))`;
 
-const RECORDS = `SELECT json_group_array(${categories.asJson} ORDER BY sort_order, id) AS packed
-  FROM categories WHERE profile_id = ?`;
+const RECORDS = {
+  rows: 'SELECT * FROM categories WHERE profile_id = ?',
+  orderBy: 'sort_order, id',
+};
 
 /** Call it when the bills of these categories change, or with null for those of any. */
 export function forgetHistories(db, categoryIds) {
@@ -51,7 +53,7 @@ export function forgetHistories(db, categoryIds) {
 
 /** A profile's categories in their order. */
 export async function readHistories(db, profileId) {
-  const records = categories.unpack((await db.first(RECORDS, profileId)).packed);
+  const records = await categories.selectMany(db, RECORDS, profileId);
   const unread = records.map(({ id }) => id).filter((id) => !db.cache.has(id));
   if (unread.length > 0) {
     const { packed } = await db.first(SUMS, JSON.stringify(unread));

@@ -32,8 +32,8 @@ const IN_MONTHS = `WHERE (category_id, profile_id, period) IN
 /** The bills of each `[categoryId, period]`. */
 async function readBillsIn(db, profileId, months) {
   if (months.length === 0) return [];
-  const query = `SELECT json_group_array(${bills.asJson}) AS packed FROM bills ${IN_MONTHS}`;
-  return bills.unpack((await db.first(query, profileId, JSON.stringify(months))).packed);
+  const rows = `SELECT * FROM bills ${IN_MONTHS}`;
+  return bills.selectMany(db, { rows }, profileId, JSON.stringify(months));
 }
 
 /** A sheet seldom has the marks that were set in the app, so an unchanged bill keeps its own. */

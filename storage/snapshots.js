@@ -15,32 +15,24 @@ export async function freezeBilledMonths(db, profileId) {
 }
 
 /** All of a category's snapshots, oldest first. */
-export async function readSnapshots(db, categoryId) {
-  const { packed } = await db.first(
-    `SELECT json_group_array(${snapshots.asJson} ORDER BY period) AS packed
-     FROM snapshots WHERE category_id = ?`,
+export const readSnapshots = (db, categoryId) =>
+  snapshots.selectMany(
+    db,
+    { rows: 'SELECT * FROM snapshots WHERE category_id = ?', orderBy: 'period' },
     categoryId,
   );
-  return snapshots.unpack(packed);
-}
 
-async function readUnsettled(db, profileId) {
-  const { packed } = await db.first(
-    `SELECT json_group_array(${snapshots.asJson}) AS packed FROM (
-       SELECT * FROM snapshots WHERE profile_id = ?1 AND NOT frozen
-       UNION ALL SELECT * FROM snapshots WHERE frozen AND period >= ?2
-         AND category_id IN (SELECT id FROM categories WHERE profile_id = ?1))`,
-    profileId,
-    db.currentPeriod,
-  );
-  return snapshots.unpack(packed);
-}
+const UNSETTLED = {
+  rows: `SELECT * FROM snapshots WHERE profile_id = ?1 AND NOT frozen
+    UNION ALL SELECT * FROM snapshots WHERE frozen AND period >= ?2
+      AND category_id IN (SELECT id FROM categories WHERE profile_id = ?1)`,
+};
 
 /** Brings a profile's open snapshots up to date. One category's bills can change another's months. */
 export async function settleSnapshots(db, profileId, { opensCurrentMonth = false } = {}) {
   const categories = await readHistories(db, profileId);
   const calendar = calendarOf(categories, db.currentPeriod);
-  const unsettled = await readUnsettled(db, profileId);
+  const unsettled = await snapshots.selectMany(db, UNSETTLED, profileId, db.currentPeriod);
 
   const created = [];
   for (const category of categories) {

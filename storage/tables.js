@@ -29,6 +29,7 @@ function table(name, shape) {
     return row;
   }
 
+  const asJson = `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`;
   const columns = fields.map((field) => `${columnOf(field)} AS ${field}`).join(', ');
 
   // One statement per batch, since a call per row is some twenty times slower. A value that the
@@ -48,10 +49,12 @@ function table(name, shape) {
   }
 
   return {
-    /** SQL for a row as JSON. Many rows cross from SQLite much faster as one array of these. */
-    asJson: `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`,
-    /** The records of such an array. */
-    unpack: (packed) => JSON.parse(packed).map(load),
+    /** The records of a query's whole rows. Many cross from SQLite much faster as one JSON array. */
+    async selectMany(db, { rows, orderBy }, ...values) {
+      const inOrder = orderBy ? `ORDER BY ${orderBy}` : '';
+      const query = `SELECT json_group_array(${asJson} ${inOrder}) AS packed FROM (${rows})`;
+      return JSON.parse((await db.first(query, ...values)).packed).map(load);
+    },
 
     select: async (db, clause, ...values) =>
       (await db.all(`SELECT ${columns} FROM ${name} ${clause}`, ...values)).map(load),
