@@ -72,11 +72,11 @@ export function Screen({
   );
 }
 
-export function Section({ title, testID, children }) {
+export function Section({ title, variant = 'heading', style, testID, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.section} testID={testID}>
-      <Text role="heading" aria-level={2} variant="heading">
+    <View style={[styles.section, style]} testID={testID}>
+      <Text role="heading" aria-level={2} variant={variant}>
         {title}
       </Text>
       {children}

@@ -1,8 +1,9 @@
 // The full working of a forecast, and how far to trust it. Neither is drawn until it is opened.
 import { StyleSheet, View } from 'react-native';
 import { Disclosure } from '@/components/Disclosure';
+import { Section } from '@/components/Screen';
 import { Table } from '@/components/Table';
-import { Hint, Text } from '@/components/Text';
+import { Hint } from '@/components/Text';
 import { Figure, Working } from '@/components/Working';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
@@ -11,14 +12,7 @@ import { explainConfidence, explainRange } from '@/text/trust';
 import { Accuracy } from './Accuracy';
 import { ResultsTable } from './ResultsTable';
 
-const Part = ({ title, testID, children }) => (
-  <View style={styles.part} testID={testID}>
-    <Text role="heading" aria-level={2} variant="strong">
-      {title}
-    </Text>
-    {children}
-  </View>
-);
+const Part = (props) => <Section variant="strong" style={styles.part} {...props} />;
 
 export const Steps = ({ steps }) => (
   <View testID="working">
@@ -73,5 +67,5 @@ export function Trust({ category, outlook }) {
 }
 
 const styles = StyleSheet.create({
-  part: { gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  part: { marginTop: 0, paddingHorizontal: space.xs, paddingVertical: space.sm },
 });
