@@ -5,7 +5,7 @@ import { Failure } from '@/components/Failure';
 import { Notice } from '@/components/Notice';
 import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
-import { useRecovery } from '@/hooks/useRecovery';
+import { useRecovery } from './useRecovery';
 import { replaceDamagedStore } from '@/storage/open';
 import { storeOptions } from './startup';
 

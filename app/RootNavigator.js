@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
-import { useMonthTurnover } from '@/hooks/useMonthTurnover';
+import { useMonthTurnover } from './useMonthTurnover';
 import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
 import { CheckScreen } from './forecast/check/CheckScreen';

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { AmountField } from '@/components/fields/AmountField';
 import { Sheet } from '@/components/Sheet';
 import { useText } from '@/context/text';
-import { useBudgetForm } from '@/hooks/useBudgetForm';
+import { useBudgetForm } from './useBudgetForm';
 import { useBudgetName } from './Overruns';
 
 export function BudgetSheet({ route }) {

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { useText } from '@/context/text';
-import { useImport } from '@/hooks/useImport';
+import { useImport } from './useImport';
 import { ImportReview } from './ImportReview';
 import { ImportSummary } from './ImportSummary';
 import { Problem } from './Problem';

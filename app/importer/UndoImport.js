@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { useImportUndo } from '@/hooks/useImportUndo';
+import { useImportUndo } from './useImportUndo';
 
 export function UndoImport({ showsFile, onUndone }) {
   const { t, date } = useText();

@@ -12,7 +12,7 @@ import { amountsOf } from '@/core/forecast/history';
 import { isMonthlyByDefault } from '@/core/month/overview';
 import { ALL_MONTHS } from '@/core/periods';
 import { useMonthActions } from '@/hooks/useMonthActions';
-import { useNotedBills } from '@/hooks/useMonthOverview';
+import { useNotedBills } from './useMonthOverview';
 import { dueDateText } from '@/text/month';
 import { rhythmText } from '@/text/suggestions';
 import { MonthRow } from './MonthRow';

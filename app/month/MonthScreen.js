@@ -10,7 +10,7 @@ import { useText } from '@/context/text';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
 import { useMonthActions } from '@/hooks/useMonthActions';
-import { useMonthOverview, useScoring } from '@/hooks/useMonthOverview';
+import { useMonthOverview, useScoring } from './useMonthOverview';
 import { useWhileInView } from '@/hooks/useWhileInView';
 import { roughMoney } from '@/text/month';
 import { AwaitedRow } from './AwaitedRow';

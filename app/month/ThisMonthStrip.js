@@ -8,7 +8,7 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { countBills } from '@/core/month/overview';
-import { useMonthOverview } from '@/hooks/useMonthOverview';
+import { useMonthOverview } from './useMonthOverview';
 import { MonthProgress } from './MonthProgress';
 
 function statusOf({ toCome, entered }, t) {

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/fields/AmountField';
-import { CategoryField } from '@/components/fields/CategoryField';
+import { CategoryField } from './CategoryField';
 import { CheckField } from '@/components/fields/CheckField';
 import { PeriodField } from '@/components/fields/PeriodField';
 import { RhythmField } from '@/components/fields/RhythmField';
@@ -14,8 +14,8 @@ import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useBillForm } from '@/hooks/useBillForm';
-import { useBillHints } from '@/hooks/useBillHints';
+import { useBillForm } from './useBillForm';
+import { useBillHints } from './useBillHints';
 import { SavedSoFar } from './SavedSoFar';
 
 function BillAmount({ form, bill, ...props }) {

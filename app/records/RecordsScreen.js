@@ -16,9 +16,9 @@ import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { MAX_SEARCH_LENGTH } from '@/core/search';
 import { useAttempt } from '@/hooks/useAction';
-import { useDeleteBill } from '@/hooks/useDeleteBill';
-import { useRecordFilter } from '@/hooks/useRecordFilter';
-import { useRecords } from '@/hooks/useRecords';
+import { useDeleteBill } from './useDeleteBill';
+import { useRecordFilter } from './useRecordFilter';
+import { useRecords } from './useRecords';
 import { RecordRow } from './RecordRow';
 
 // By default the list holds its place, which would hide a bill added at the top.

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { watchNotifications } from '@/device/notifications';
-import { useReminderSync } from '@/hooks/useReminders';
+import { useReminderSync } from './useReminders';
 
 const THIS_MONTH = { screen: 'forecast', params: { screen: 'Month', initial: false, pop: true } };
 

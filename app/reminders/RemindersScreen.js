@@ -12,7 +12,7 @@ import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { canNotify } from '@/device/notifications';
-import { useReminderSwitch } from '@/hooks/useReminders';
+import { useReminderSwitch } from './useReminders';
 
 function ReminderSwitch() {
   const { t } = useText();

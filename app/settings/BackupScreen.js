@@ -6,8 +6,8 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
-import { useBackup } from '@/hooks/useBackup';
-import { useLastBackup } from '@/hooks/useLastBackup';
+import { useBackup } from './useBackup';
+import { useLastBackup } from './useLastBackup';
 
 export function BackupScreen() {
   const { t } = useText();

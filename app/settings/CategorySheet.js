@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { iconOf } from '@/constants/categoryIcons';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { useCategoryForm } from '@/hooks/useCategoryForm';
+import { useCategoryForm } from './useCategoryForm';
 
 export function CategorySheet({ route }) {
   const { categoryId } = route.params;

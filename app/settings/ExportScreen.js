@@ -13,7 +13,7 @@ import { Stage } from '@/components/Stage';
 import { useText } from '@/context/text';
 import { billedYears } from '@/core/analytics';
 import { MAX_PDF_BILLS } from '@/core/limits';
-import { useSharing } from '@/hooks/useSharing';
+import { useSharing } from './useSharing';
 import { countBills } from '@/storage/exports';
 import { EXPORT_FORMATS, exportBills, givesTotalsOnly } from '@/transfer/export';
 import { NoBillsYet } from '../NoBillsYet';

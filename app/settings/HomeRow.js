@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ListRow';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useAttempt } from '@/hooks/useAction';
-import { useSwitchHome } from '@/hooks/useSwitchHome';
+import { useSwitchHome } from './useSwitchHome';
 
 export function HomeRow({ profile, onChosen, style }) {
   const isActive = useHousehold().profile.id === profile.id;

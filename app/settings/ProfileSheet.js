@@ -5,7 +5,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/Sheet';
 import { Hint } from '@/components/Text';
 import { useText } from '@/context/text';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from './useProfileForm';
 
 export function ProfileSheet({ route }) {
   const { profileId } = route.params;

@@ -20,7 +20,7 @@ import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
 import { LANGUAGE, LANGUAGES } from '@/core/languages';
 import { useAttempt } from '@/hooks/useAction';
-import { useLastBackup } from '@/hooks/useLastBackup';
+import { useLastBackup } from './useLastBackup';
 import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
 import { ProBadge } from '../pro/proOnly';

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { themedStyles } from '@/context/theme';
-import { useCheck } from '@/hooks/useCheck';
+import { useCheck } from './useCheck';
 import { Question } from './Question';
 
 const QUESTIONS_DRAWN_AT_ONCE = 6;

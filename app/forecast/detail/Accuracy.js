@@ -5,7 +5,7 @@ import { Figure } from '@/components/Working';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { accuracyOverTime, firstScoredPeriod } from '@/core/accuracy';
-import { useSnapshots } from '@/hooks/useSnapshots';
+import { useSnapshots } from './useSnapshots';
 import { noForecastKey } from '@/text/outlook';
 import { ResultsTable } from './ResultsTable';
 

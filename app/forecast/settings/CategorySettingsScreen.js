@@ -13,7 +13,7 @@ import { useText } from '@/context/text';
 import { METHOD_NAMES } from '@/core/forecast/methods';
 import { scheduleOf } from '@/core/forecast/schedule';
 import { useBudgets } from '@/hooks/useBudgets';
-import { useCategorySettings } from '@/hooks/useCategorySettings';
+import { useCategorySettings } from './useCategorySettings';
 import { scheduleText } from '@/text/outlook';
 import { ProBadge } from '../../pro/proOnly';
 import { ofCategory } from '../ofCategory';

@@ -8,8 +8,8 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
-import { useCategorySettings } from '@/hooks/useCategorySettings';
-import { useOneOffs } from '@/hooks/useOneOffs';
+import { useCategorySettings } from './useCategorySettings';
+import { useOneOffs } from './useOneOffs';
 import { priceChangeFigure } from '@/text/working/knowledge';
 
 const Removable = ({ label, detail, removal, onRemove, testID }) => (

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { Hint, Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { LAST_PERIOD } from '@/core/periods';
-import { PRICE_KINDS, usePriceForm } from '@/hooks/usePriceForm';
+import { PRICE_KINDS, usePriceForm } from './usePriceForm';
 import { effectsText } from '@/text/outlook';
 import { priceChangeFigure } from '@/text/working/knowledge';
 import { ofCategory } from '../ofCategory';

@@ -7,7 +7,7 @@ import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { sameMonths } from '@/core/forecast/rhythm';
 import { choosingMonths, latestBilled, resuming, scheduleOf } from '@/core/forecast/schedule';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useSettingsForm } from './useSettingsForm';
 import { rhythmText } from '@/text/suggestions';
 import { ofCategory } from '../ofCategory';
 

@@ -12,7 +12,7 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useYearAhead } from '@/hooks/useYearAhead';
+import { useYearAhead } from './useYearAhead';
 import { fewNames } from '@/text/outlook';
 import { CheckLine } from '../LeadLine';
 import { MonthRow } from './MonthRow';

@@ -1,7 +1,7 @@
 // A sheet's form over one category's settings. `store(settingsOf, faults)` saves and closes it.
 import { useDatabase } from '@/context/database';
 import { changeCategorySettings } from '@/storage/settings';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/hooks/useSheetForm';
 
 export function useSettingsForm({ id }, initialValues) {
   const { write } = useDatabase();

@@ -5,8 +5,8 @@ import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
 import { setOneOff } from '@/storage/bills';
 import { readOneOffs } from '@/storage/oneOffs';
-import { useAttempt } from './useAction';
-import { useOfferUndo } from './useOfferUndo';
+import { useAttempt } from '@/hooks/useAction';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
 
 const AT_A_TIME = 10;
 

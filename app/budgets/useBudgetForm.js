@@ -5,7 +5,7 @@ import { useText } from '@/context/text';
 import { limitFault } from '@/core/budgets';
 import { parseTypedAmount } from '@/core/money';
 import { deleteBudget, setBudget } from '@/storage/budgets';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/hooks/useSheetForm';
 
 export function useBudgetForm(categoryId) {
   const { profile, budgets } = useHousehold();

@@ -6,7 +6,7 @@ import { useHousehold } from '@/context/household';
 import { monthOverview } from '@/core/month/overview';
 import { readFixedBills, readRecentSnapshots } from '@/storage/month';
 import { openCurrentMonth } from '@/storage/snapshots';
-import { useAttempt } from './useAction';
+import { useAttempt } from '@/hooks/useAction';
 
 /** `monthOverview`, with the `snapshots` that it rests on, which are undefined until read. */
 export function useMonthOverview() {

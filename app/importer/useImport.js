@@ -21,9 +21,9 @@ import {
   suggestMapping,
   tableOf,
 } from '@/transfer/import';
-import { useAction } from './useAction';
+import { useAction } from '@/hooks/useAction';
 import { useImportPreview } from './useImportPreview';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 const CHOOSING = { step: 'choosing' };
 

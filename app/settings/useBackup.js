@@ -2,11 +2,11 @@
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
 import { shareBackup } from '@/transfer/backup';
-import { useAction } from './useAction';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useRestore } from './useRestore';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useRestore } from '@/hooks/useRestore';
 import { useSharing } from './useSharing';
-import { useToasts } from './useToasts';
+import { useToasts } from '@/hooks/useToasts';
 
 export function useBackup() {
   const database = useDatabase();

@@ -6,12 +6,12 @@ import { radius, space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { themedStyles, useTheme } from '@/context/theme';
-import { NEW_CATEGORY } from '@/hooks/useBillForm';
-import { CategoryIcon } from '../CategoryIcon';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { BarePicker } from './SelectField';
+import { NEW_CATEGORY } from './useBillForm';
+import { CategoryIcon } from '@/components/CategoryIcon';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { BarePicker } from '@/components/fields/SelectField';
 
 const MOST_ICONS = 12;
 const ICON = 34;

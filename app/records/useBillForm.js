@@ -12,9 +12,9 @@ import { ALL_MONTHS } from '@/core/periods';
 import { questionText } from '@/text/month';
 import { useBillSaving } from './useBillSaving';
 import { useDeleteBill } from './useDeleteBill';
-import { useMonthActions } from './useMonthActions';
-import { useSheetForm } from './useSheetForm';
-import { useToasts } from './useToasts';
+import { useMonthActions } from '@/hooks/useMonthActions';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import { useToasts } from '@/hooks/useToasts';
 
 export const NEW_CATEGORY = 'new';
 

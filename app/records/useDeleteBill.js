@@ -3,7 +3,7 @@ import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { deleteBill, restoreBill } from '@/storage/bills';
-import { useOfferUndo } from './useOfferUndo';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
 
 export function useDeleteBill() {
   const { write } = useDatabase();

@@ -4,8 +4,8 @@ import { useText } from '@/context/text';
 import { withoutPriceChange, withPriceChange } from '@/core/forecast/knowledge';
 import { choosingHeating, choosingMethod } from '@/core/forecast/suggest/method';
 import { changeCategorySettings } from '@/storage/settings';
-import { useAttempt } from './useAction';
-import { useOfferUndo } from './useOfferUndo';
+import { useAttempt } from '@/hooks/useAction';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
 
 export function useCategorySettings() {
   const { write } = useDatabase();

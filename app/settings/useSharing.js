@@ -1,7 +1,7 @@
 // Making a file and sharing it, with each stage drawn before the work that holds up the thread.
 import { useState } from 'react';
 import { nextPaint } from '@/device/clock';
-import { useAction } from './useAction';
+import { useAction } from '@/hooks/useAction';
 
 /** `share(job)` calls `job(onStage)`, and `stage` is the last that it reported. */
 export function useSharing() {

@@ -7,7 +7,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { holderOfName, nameFault } from '@/core/names';
 import { confirm } from '@/device/confirm';
 import { addCategories, deleteCategory, updateCategory } from '@/storage/categories';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/hooks/useSheetForm';
 
 export function useCategoryForm(categoryId) {
   const { profile, categories, categoriesById, budgets } = useHousehold();

@@ -10,7 +10,7 @@ import { saveBill } from '@/storage/bills';
 import { changeCategorySettings } from '@/storage/settings';
 import { rhythmText } from '@/text/suggestions';
 import { resultSentence } from '@/text/trust';
-import { useAttempt } from './useAction';
+import { useAttempt } from '@/hooks/useAction';
 
 /** `edited` is the bill that the editor opened on. `onCategoryMade(name, id)` follows a queued bill. */
 export function useBillSaving(edited, onCategoryMade) {

@@ -6,7 +6,7 @@ import { useHousehold } from '@/context/household';
 import { forecastHousehold } from '@/core/forecast/household';
 import { homesCountedWith, yearAhead } from '@/core/forecast/yearAhead';
 import { readHistories } from '@/storage/histories';
-import { useWhileInView } from './useWhileInView';
+import { useWhileInView } from '@/hooks/useWhileInView';
 
 async function readHomes(db, ids) {
   const homes = [];

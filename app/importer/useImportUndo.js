@@ -5,8 +5,8 @@ import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { confirm } from '@/device/confirm';
 import { readLastImport, undoLastImport } from '@/storage/imports';
-import { useAction } from './useAction';
-import { useToasts } from './useToasts';
+import { useAction } from '@/hooks/useAction';
+import { useToasts } from '@/hooks/useToasts';
 
 export function useImportUndo(onUndone) {
   const { read, write } = useDatabase();

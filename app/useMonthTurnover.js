@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDatabase } from '@/context/database';
 import { watchCalendar } from '@/device/clock';
 import { refreshEverySnapshot } from '@/storage/snapshots';
-import { useAttempt } from './useAction';
+import { useAttempt } from '@/hooks/useAction';
 
 export function useMonthTurnover() {
   const { write, reread } = useDatabase();

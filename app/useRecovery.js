@@ -2,8 +2,8 @@
 import { useRef } from 'react';
 import { useText } from '@/context/text';
 import { confirm } from '@/device/confirm';
-import { useAction } from './useAction';
-import { useRestore } from './useRestore';
+import { useAction } from '@/hooks/useAction';
+import { useRestore } from '@/hooks/useRestore';
 
 /** `replaceStore` sets the damaged file aside and gives the new store, for `onRecovered`. */
 export function useRecovery(replaceStore, onRecovered) {

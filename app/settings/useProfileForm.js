@@ -6,7 +6,7 @@ import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
 import { holderOfName, nameFault } from '@/core/names';
 import { confirm } from '@/device/confirm';
 import { addProfile, deleteProfile, updateProfile } from '@/storage/profiles';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/hooks/useSheetForm';
 import { useSwitchHome } from './useSwitchHome';
 
 export function useProfileForm(profileId) {

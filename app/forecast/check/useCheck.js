@@ -5,8 +5,8 @@ import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { previewAnswers, weightiestFirst } from '@/core/forecast/effects';
 import { applyAnswers, undoAnswers } from '@/storage/settings';
-import { useAction } from './useAction';
-import { useOfferUndo } from './useOfferUndo';
+import { useAction } from '@/hooks/useAction';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
 
 export function useCheck(onApplied) {
   const { profile, categories, forecast, currentPeriod } = useHousehold();

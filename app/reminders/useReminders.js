@@ -11,7 +11,7 @@ import { askPermission, createScheduler, isAllowed } from '@/device/notification
 import { readState, writeState } from '@/storage/appState';
 import { readRecentSnapshots } from '@/storage/month';
 import { reminderText } from '@/text/reminders';
-import { useAction, useAttempt } from './useAction';
+import { useAction, useAttempt } from '@/hooks/useAction';
 
 const STATE_KEY = 'remindersOn';
 // Long enough for a save's own redraw to go first.
