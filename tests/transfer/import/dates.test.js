@@ -88,3 +88,9 @@ describe('day or month first', () => {
     ]);
   });
 });
+
+test('a bill has a day only when its date has one', async () => {
+  const days = async (...dates) => (await read(withDates(...dates))).bills.map(({ day }) => day);
+  expect(await days('2026-03-04', '31.03.2026', '2026-04', '46082')).toEqual([4, 31, null, 1]);
+  expect(await days('01.01.2026-31.01.2026')).toEqual([null]);
+});

@@ -32,7 +32,7 @@ function isStatement({ columns }, mapping, money) {
 }
 
 function readRows(table, mapping, columns, currentPeriod) {
-  const { rows, periods, money, sources } = columns;
+  const { rows, periods, days, money, sources } = columns;
   const hasCategory = isChosen(mapping.category);
   const readCategory = categoryReader(table, isStatement(table, mapping, money));
   const checkPeriod = periodChecker(mapping, currentPeriod);
@@ -87,7 +87,8 @@ function readRows(table, mapping, columns, currentPeriod) {
         errors.push({ ...where, ...fault, category: isOfOneBill ? category : null });
         if (rowFault) break;
       } else {
-        const bill = { row: number, sheet, period, category, amountMinor: minor, note };
+        const day = days?.[at] ?? null;
+        const bill = { row: number, sheet, period, day, category, amountMinor: minor, note };
         if (hasOneOff && isOneOff(cells[mapping.oneOff])) bill.isOneOff = true;
         bills.push(bill);
       }
@@ -113,8 +114,8 @@ export function readBills(table, mapping, currentPeriod) {
   const sifted = siftRows(table, mapping, sources);
   const { rows } = sifted;
   const money = readMoney(table, rows, sources, mapping);
-  const periods = readPeriods(table, rows, mapping, currentPeriod);
-  const read = readRows(table, mapping, { rows, periods, money, sources }, currentPeriod);
+  const { periods, days } = readPeriods(table, rows, mapping, currentPeriod);
+  const read = readRows(table, mapping, { rows, periods, days, money, sources }, currentPeriod);
 
   const unused = unusedFigures(table, mapping);
   return {

@@ -20,7 +20,7 @@ const LEAST_YEARLESS_SHARE = 1 / 3;
 
 function withYears(periods, entries, job) {
   placeMonths(entries, job).forEach((period, index) => (periods[entries[index].at] = period));
-  return periods;
+  return { periods };
 }
 
 function fromYearAndMonth(rows, mapping, job) {
@@ -62,13 +62,14 @@ function fromDates(rows, mapping, job) {
 
   const readMonth = remembering(looseMonth);
   const yearless = cells.filter((cell, at) => periods[at] === null && readMonth(cell));
-  if (yearless.length < LEAST_YEARLESS_SHARE * rows.length) return periods;
+  const daysOfMonth = cells.map((cell) => days.get(cell) % 100 || null);
+  if (yearless.length < LEAST_YEARLESS_SHARE * rows.length) return { periods, days: daysOfMonth };
   const entries = rows.flatMap((row, at) => {
     const [cell, day] = [cells[at], days.get(cells[at])];
     const written = day ? { month: monthOfDay(day), year: yearOfDay(day) } : readMonth(cell);
     return written ? { at, row, cell, ...written, bill: row.cells[mapping.category] } : [];
   });
-  return withYears(periods, entries, job);
+  return { days: daysOfMonth, ...withYears(periods, entries, job) };
 }
 
 function fromRanges(rows, mapping, job) {
@@ -82,12 +83,14 @@ function fromRanges(rows, mapping, job) {
     rowOf,
     starts: new Set(written.map(([start]) => start)),
   });
-  return periodsOfRanges(
+  const periods = periodsOfRanges(
     written.map((range) => range.map((cell) => days.get(cell))),
     rows.map(({ cells }) => cells[mapping.category]),
   );
+  return { periods };
 }
 
+/** `{ periods, days }`. A plain month or a billing period has no day. */
 export function readPeriods({ date1904 }, rows, mapping, currentPeriod) {
   const job = { order: mapping.order, firstYear: mapping.firstYear, date1904, currentPeriod };
   if (!isChosen(mapping.date)) return fromYearAndMonth(rows, mapping, job);
