@@ -6,7 +6,8 @@ import { readRoom } from './capacity';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
-import { bills, lastImports } from './tables';
+import { bills, idsOf, lastImports } from './tables';
+import { undo, undoably } from './undo';
 
 /** `{ categoryId: { period: billCount } }` for a profile. */
 async function readBillCounts(db, profileId) {
@@ -48,16 +49,23 @@ function keepOneOffs(records, replaced) {
 const forgetLastImport = (db, profileId) =>
   db.run('DELETE FROM last_imports WHERE profile_id = ?', profileId);
 
-// An import's bills share one moment and a run of ids, so no list of them need be kept.
-async function recordImport(db, profileId, records, details) {
-  let [firstId, lastId] = [records[0].id, records[0].id];
-  for (const { id } of records) {
-    if (id < firstId) firstId = id;
-    if (id > lastId) lastId = id;
-  }
-  const written = { count: records.length, createdAt: db.timestamp, firstId, lastId };
-  await forgetLastImport(db, profileId);
-  await lastImports.insert(db, [{ id: newId(), profileId, details: { ...details, ...written } }]);
+async function writePlan(db, profileId, plan, onProgress) {
+  const added = await addCategories(db, profileId, plan.newCategories);
+  const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
+
+  // In month order, each index grows at its end, which SQLite does about a quarter faster.
+  const inOrder = [...plan.written].sort((a, b) => (a.period > b.period) - (a.period < b.period));
+  const records = inOrder.map((row) => {
+    const category = plan.categoryOf(row);
+    return newBill(db, stored.get(category) ?? category, row, 'import');
+  });
+  const replaced = await readBillsIn(db, profileId, plan.replaced);
+  keepOneOffs(records, replaced);
+  await changeBills(db, profileId, null, async () => {
+    await bills.removeAll(db, idsOf(replaced));
+    await bills.insert(db, records, onProgress);
+  });
+  return { count: records.length, replacedCount: replaced.length };
 }
 
 /**
@@ -71,23 +79,10 @@ export async function importBills(
 ) {
   const plan = planImport(rows, await readImportTarget(db, profileId), policy, errors);
   if (plan.written.length === 0) return plan;
-  const added = await addCategories(db, profileId, plan.newCategories);
-  const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
-
-  // In month order, each index grows at its end, which SQLite does about a quarter faster.
-  const inOrder = [...plan.written].sort((a, b) => (a.period > b.period) - (a.period < b.period));
-  const records = inOrder.map((row) => {
-    const category = plan.categoryOf(row);
-    return newBill(db, stored.get(category) ?? category, row, 'import');
-  });
-  const replaced = await readBillsIn(db, profileId, plan.replaced);
-  keepOneOffs(records, replaced);
-  await changeBills(db, profileId, null, async () => {
-    await db.run(`DELETE FROM bills ${IN_MONTHS}`, profileId, JSON.stringify(plan.replaced));
-    await bills.insert(db, records, onProgress);
-  });
-  const categoryIds = added.map(({ id }) => id);
-  await recordImport(db, profileId, records, { fileName, replaced, categoryIds });
+  const { result: counts, steps } = await undoably(db, writePlan, profileId, plan, onProgress);
+  const details = { fileName, ...counts, createdAt: db.timestamp, steps };
+  await forgetLastImport(db, profileId);
+  await lastImports.insert(db, [{ id: newId(), profileId, details }]);
   return plan;
 }
 
@@ -95,37 +90,14 @@ export async function importBills(
 export const readLastImport = (db, profileId) =>
   db.first(
     `SELECT details ->> 'fileName' AS fileName, details ->> 'count' AS count,
-       json_array_length(details, '$.replaced') AS replacedCount,
-       details ->> 'createdAt' AS createdAt
+       details ->> 'replacedCount' AS replacedCount, details ->> 'createdAt' AS createdAt
      FROM last_imports WHERE profile_id = ?`,
     profileId,
   );
 
-// A frozen snapshot is for good, so a category that has one stays.
-const REMOVE_UNUSED_CATEGORIES = `
-  DELETE FROM categories WHERE id IN (SELECT value FROM json_each(?))
-    AND NOT EXISTS (SELECT 1 FROM monthly_totals WHERE category_id = categories.id)
-    AND NOT EXISTS (SELECT 1 FROM budgets WHERE category_id = categories.id)
-    AND NOT EXISTS (SELECT 1 FROM snapshots WHERE category_id = categories.id AND frozen)`;
-
-/** Removes the last import's bills and the categories made only for them, and restores the replaced. */
 export async function undoLastImport(db, profileId) {
   const [last] = await lastImports.select(db, 'WHERE profile_id = ?', profileId);
   if (!last) throw new Refusal('importScreen.undo.gone');
-  const { firstId, lastId, createdAt, replaced, categoryIds } = last.details;
-  const existing = new Set((await readCategories(db, profileId)).map(({ id }) => id));
-
-  await changeBills(db, profileId, null, async () => {
-    await db.run(
-      `DELETE FROM bills
-       WHERE id BETWEEN ? AND ? AND created_at = ? AND source = 'import' AND +profile_id = ?`,
-      ...[firstId, lastId, createdAt, profileId],
-    );
-    await bills.insert(
-      db,
-      replaced.filter(({ categoryId }) => existing.has(categoryId)),
-    );
-    await db.run(REMOVE_UNUSED_CATEGORIES, JSON.stringify(categoryIds));
-  });
+  await undo(db, profileId, last.details.steps);
   await forgetLastImport(db, profileId);
 }

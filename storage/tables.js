@@ -6,11 +6,22 @@ const CONVERSIONS = {
   json: { store: JSON.stringify, load: JSON.parse },
 };
 
-const ROWS_PER_INSERT = 5000;
+const ROWS_PER_STATEMENT = 5000;
+const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-function table(name, shape) {
+export const idsOf = (list) => list.map(({ id }) => id);
+
+async function inBatches(list, write, onProgress) {
+  for (let done = 0; done < list.length; done += ROWS_PER_STATEMENT) {
+    const batch = list.slice(done, done + ROWS_PER_STATEMENT);
+    await write(batch);
+    onProgress?.((done + batch.length) / list.length);
+  }
+}
+
+function table(name, shape, { isUndoable = false } = {}) {
   const fields = Object.keys(shape);
   const converted = fields.filter((field) => shape[field].kind);
 
@@ -48,41 +59,70 @@ function table(name, shape) {
     );
   }
 
+  // One statement per batch here too. Each record gives every field that the first one does.
+  function updateBatch(db, batch) {
+    const changed = fields.filter((field) => field !== 'id' && batch[0][field] !== undefined);
+    if (changed.length === 0) return;
+    const assignments = changed.map((field, at) => `${columnOf(field)} = value ->> ${at + 1}`);
+    return db.run(
+      `UPDATE ${name} SET ${assignments} FROM json_each(?) WHERE ${name}.id = value ->> 0`,
+      JSON.stringify(batch.map((each) => ['id', ...changed].map((field) => store(each, field)))),
+    );
+  }
+
+  /** The records of a query's whole rows. Many cross from SQLite much faster as one JSON array. */
+  async function selectMany(db, { rows, orderBy }, ...values) {
+    const inOrder = orderBy ? `ORDER BY ${orderBy}` : '';
+    const query = `SELECT json_group_array(${asJson} ${inOrder}) AS packed FROM (${rows})`;
+    return JSON.parse((await db.first(query, ...values)).packed).map(load);
+  }
+
+  const withIds = async (db, ids) =>
+    ids.length === 0
+      ? []
+      : selectMany(db, { rows: `SELECT * FROM ${name} WHERE ${HAS_ID}` }, JSON.stringify(ids));
+
+  // Set while a job runs that can be undone: see undo.js.
+  const journalOf = (db) => isUndoable && db.journal;
+
+  async function updateAll(db, patches) {
+    const before = journalOf(db) && (await withIds(db, idsOf(patches)));
+    await inBatches(patches, (batch) => updateBatch(db, batch));
+    if (before) db.journal.push({ table: name, before, after: patches });
+  }
+
+  async function removeAll(db, ids) {
+    if (ids.length === 0) return;
+    if (journalOf(db)) db.journal.push({ table: name, removed: await withIds(db, ids) });
+    await db.run(`DELETE FROM ${name} WHERE ${HAS_ID}`, JSON.stringify(ids));
+  }
+
   return {
-    /** The records of a query's whole rows. Many cross from SQLite much faster as one JSON array. */
-    async selectMany(db, { rows, orderBy }, ...values) {
-      const inOrder = orderBy ? `ORDER BY ${orderBy}` : '';
-      const query = `SELECT json_group_array(${asJson} ${inOrder}) AS packed FROM (${rows})`;
-      return JSON.parse((await db.first(query, ...values)).packed).map(load);
-    },
+    selectMany,
+    withIds,
 
     select: async (db, clause, ...values) =>
       (await db.all(`SELECT ${columns} FROM ${name} ${clause}`, ...values)).map(load),
 
     async insert(db, records, onProgress) {
-      for (let done = 0; done < records.length; done += ROWS_PER_INSERT) {
-        const batch = records.slice(done, done + ROWS_PER_INSERT);
-        await insertBatch(db, batch);
-        onProgress?.((done + batch.length) / records.length);
-      }
+      await inBatches(records, (batch) => insertBatch(db, batch), onProgress);
+      if (journalOf(db)) db.journal.push({ table: name, added: records });
     },
 
     /** Sets the fields that `changes` gives a value, or null. */
-    async update(db, id, changes) {
-      const changed = fields.filter((field) => changes[field] !== undefined);
-      if (changed.length === 0) return;
-      const assignments = changed.map((field) => `${columnOf(field)} = ?`);
-      const values = changed.map((field) => store(changes, field));
-      await db.run(`UPDATE ${name} SET ${assignments} WHERE id = ?`, ...values, id);
-    },
+    update: (db, id, changes) => updateAll(db, [{ ...changes, id }]),
+    updateAll,
 
-    remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, id),
+    remove: (db, id) => removeAll(db, [id]),
+    removeAll,
   };
 }
 
-export const profiles = table('profiles', records.PROFILE);
-export const categories = table('categories', records.CATEGORY);
-export const bills = table('bills', records.BILL);
+const UNDOABLE = { isUndoable: true };
+
+export const profiles = table('profiles', records.PROFILE, UNDOABLE);
+export const categories = table('categories', records.CATEGORY, UNDOABLE);
+export const bills = table('bills', records.BILL, UNDOABLE);
 export const snapshots = table('snapshots', records.SNAPSHOT);
 export const budgets = table('budgets', records.BUDGET);
 export const importMappings = table('import_mappings', records.IMPORT_MAPPING);

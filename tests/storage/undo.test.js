@@ -53,7 +53,7 @@ test('an import of an earlier release, whose bills lack a newer field, can be un
   const rows = [{ category: 'Dues', period: '2026-12', amountMinor: 1 }];
   await write(importBills, home.profileId, { rows, policy: 'replace' });
   await write((db) =>
-    db.run(`UPDATE last_imports SET details = json_remove(details, '$.replaced[0].isOneOff')`),
+    db.run(`UPDATE last_imports SET details = json_remove(details, '$.steps[0].removed[0].isOneOff')`),
   );
   await write(undoLastImport, home.profileId);
   expect((await home.dump()).bills).toEqual(before.bills);
