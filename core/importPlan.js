@@ -1,34 +1,117 @@
 // What an import will do to a profile: the categories it makes, and what it skips or replaces.
+import { sum } from './exact';
 import { MAX_CATEGORIES } from './limits';
 import { nameKey, tidyName } from './names';
 import { Refusal } from './refusal';
 
 export const DUPLICATE_POLICIES = ['skip', 'replace', 'add'];
 
-// Replacing a month with only some of its new bills would lose a good one for a typo.
-function doubtTest(errors, categoryOf) {
-  const namesByPeriod = new Map();
-  for (const { period, category } of errors) {
-    if (!namesByPeriod.has(period)) namesByPeriod.set(period, new Set());
-    namesByPeriod.get(period).add(category ? nameKey(category) : null);
+// From the surest sign that a row is a stored bill to none at all.
+const LIKENESSES = [
+  ({ amountMinor, day, note }) => `${amountMinor} ${day ?? ''} ${note ?? ''}`,
+  ({ amountMinor }) => amountMinor,
+  ({ day }) => day,
+  ({ note }) => note,
+  () => 'any',
+];
+
+const dateOf = ({ period, day }) => day && `${period}-${String(day).padStart(2, '0')}`;
+
+function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
   }
-  return (row) => {
-    const names = namesByPeriod.get(row.period);
-    return Boolean(names && (names.has(null) || names.has(nameKey(categoryOf(row).name))));
+  return groups;
+}
+
+/** Returns the test of whether a stored bill is dated before or after all of the file's rows. */
+function outsideTest(rows) {
+  const dates = rows.map(dateOf).filter(Boolean).sort();
+  const isDated = dates.length === rows.length;
+  return (bill) => isDated && bill.day && (dateOf(bill) < dates[0] || dateOf(bill) > dates.at(-1));
+}
+
+/** One month's rows matched one to one with its `stored` bills, as `[bill, row]` `pairs`. */
+function matchMonth(rows, stored, isOutside) {
+  const pairs = new Map();
+  let added = rows;
+  // A month's only bill is the same bill, even if its date was corrected too.
+  const isOnly = rows.length === 1 && stored.length === 1;
+  const isInside = (bill) => isOnly || !isOutside(bill);
+  for (const likeness of LIKENESSES) {
+    const open = stored.filter((bill) => !pairs.has(bill) && isInside(bill));
+    const groups = groupBy(open.reverse(), likeness);
+    added = added.filter((row) => {
+      const bill = (likeness(row) ?? null) !== null && groups.get(likeness(row))?.pop();
+      return !(bill && pairs.set(bill, row));
+    });
+  }
+  return {
+    pairs: [...pairs],
+    added,
+    removed: stored.filter((bill) => !pairs.has(bill) && isInside(bill)),
   };
 }
 
-/**
- * `rows` are `{ period, category, ... }` with the category's name as written. `billCounts` is
- * `{ categoryId: { period: count } }` from before the import, so rows never duplicate each other.
- * `categoryOf` gives a row's category: an existing one, or one of `newCategories`. `errors` are the
- * rows that could not be read, with their `period` and `category` where those are known.
- */
-export function planImport(rows, { categories, billCounts }, policy, errors = []) {
-  const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
-  const bySpelling = new Map();
-  const newCategories = [];
+/** The fields of a stored bill that a row changes. What was typed or marked in the app stays. */
+function changesTo(bill, row) {
+  const isAsImported = bill.source === 'import' && bill.updatedAt === bill.createdAt;
+  const details = ['day', 'note', 'usageMilli'].filter(
+    (field) =>
+      field in bill && (row[field] ?? null) !== null && (isAsImported || bill[field] === null),
+  );
+  const marks = row.isOneOff && !bill.isOneOff ? ['isOneOff', 'isInPlace'] : [];
+  const fields = ['amountMinor', ...details, ...marks];
+  const differing = fields.filter(
+    (field) => row[field] !== undefined && row[field] !== bill[field],
+  );
+  return Object.fromEntries(differing.map((field) => [field, row[field]]));
+}
 
+/** Returns the function that gives the errors which may be rows of one category and month. */
+function errorFinder(errors) {
+  const groups = groupBy(
+    errors,
+    ({ category, period }) => `${period ?? ''} ${category ? nameKey(category) : ''}`,
+  );
+  return (name, period) =>
+    [period, ''].flatMap((when) =>
+      [nameKey(name), ''].flatMap((what) => groups.get(`${when} ${what}`)?.[0] ?? []),
+    );
+}
+
+/** Gives each month its `added` rows, `changed` and `removed` bills, or says that it `isSkipped`. */
+function planReplacing(months, rows, storedBills, errors) {
+  const stored = groupBy(storedBills, ({ categoryId, period }) => `${categoryId} ${period}`);
+  const [isOutside, errorsIn] = [outsideTest(rows), errorFinder(errors)];
+  const unreadAmounts = new Set(errors.map(({ amountMinor }) => amountMinor));
+  return months.map((month) => {
+    const { category, period } = month;
+    const { pairs, added, removed } = matchMonth(
+      month.rows,
+      stored.get(`${category.id} ${period}`) ?? [],
+      isOutside,
+    );
+    const changed = pairs
+      .map(([bill, row]) => ({ bill, changes: changesTo(bill, row) }))
+      .filter(({ changes }) => Object.keys(changes).length > 0);
+    // A bill that the file seems to drop or to correct may be the row that has a typo.
+    const corrected = changed.filter(({ changes }) => 'amountMinor' in changes);
+    const mayBeLost = (error) =>
+      removed.length > 0 ||
+      corrected.some(({ bill }) => error.period || unreadAmounts.has(bill.amountMinor));
+    const isSkipped = errorsIn(category.name, period).some(mayBeLost);
+    return isSkipped ? { ...month, isSkipped } : { ...month, added, changed, removed };
+  });
+}
+
+/** Returns `categoryOf(row)`: an existing category, or one of the `newCategories`. */
+function categoryFinder(categories) {
+  const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
+  const [bySpelling, newCategories] = [new Map(), []];
   function categoryOf({ category: spelling }) {
     if (bySpelling.has(spelling)) return bySpelling.get(spelling);
     const key = nameKey(spelling);
@@ -40,46 +123,54 @@ export function planImport(rows, { categories, billCounts }, policy, errors = []
     bySpelling.set(spelling, byKey.get(key));
     return byKey.get(key);
   }
+  return { categoryOf, newCategories };
+}
 
-  const isDuplicate = (row) => billCounts[categoryOf(row).id]?.[row.period] > 0;
+/**
+ * `rows` are `{ period, category, ... }` with the category's name as written. `billedMonths` is
+ * `{ categoryId: { period: sumMinor } }` from before the import, so rows never duplicate each other,
+ * and Replace also needs the `storedBills`. `errors` are the rows that could not be read, with
+ * their `period`, `category` and `amountMinor` where those are known.
+ *
+ * Rows are `written` or `skipped`. Of the written, the `added` become bills and the others are
+ * stored bills, which may be `changed`. `months` are those that had a bill already.
+ */
+export function planImport(
+  rows,
+  { categories, billedMonths = {}, storedBills = [] },
+  policy,
+  errors = [],
+) {
+  const { categoryOf, newCategories } = categoryFinder(categories);
+  const isDuplicate = (row) => billedMonths[categoryOf(row).id]?.[row.period] !== undefined;
+  const keyOf = (row) => `${categoryOf(row).id} ${row.period}`;
   const duplicates = rows.filter(isDuplicate);
-  const isInDoubt = doubtTest(errors, categoryOf);
-  const isSkipped = (row) =>
-    policy !== 'add' && isDuplicate(row) && (policy === 'skip' || isInDoubt(row));
-  const skipped = duplicates.filter(isSkipped);
+  let months = [...groupBy(duplicates, keyOf).values()].map((own) => {
+    const [category, { period }] = [categoryOf(own[0]), own[0]];
+    const fileMinor = sum(own.map(({ amountMinor }) => amountMinor));
+    const storedMinor = billedMonths[category.id][period];
+    return { category, period, rows: own, storedMinor, fileMinor, isSkipped: policy === 'skip' };
+  });
+  if (policy === 'replace' && months.length > 0)
+    months = planReplacing(months, rows, storedBills, errors);
 
-  const replacedMonths = new Map();
-  for (const row of policy === 'replace' ? duplicates : []) {
-    if (isSkipped(row)) continue;
-    const categoryId = categoryOf(row).id;
-    replacedMonths.set(`${categoryId} ${row.period}`, [categoryId, row.period]);
-  }
-  const replaced = [...replacedMonths.values()];
-
+  const skippedKeys = new Set(
+    months.flatMap((month) => (month.isSkipped ? keyOf(month.rows[0]) : [])),
+  );
+  const isSkipped = (row) => skippedKeys.size > 0 && skippedKeys.has(keyOf(row));
+  const written = skippedKeys.size > 0 ? rows.filter((row) => !isSkipped(row)) : rows;
+  const all = (part) => months.flatMap((month) => month[part] ?? []);
   return {
     categoryOf,
     isSkipped,
     newCategories,
+    months: months.sort((a, b) => (a.period < b.period) - (a.period > b.period)),
     duplicateCount: duplicates.length,
-    skipped,
-    written: skipped.length > 0 ? rows.filter((row) => !isSkipped(row)) : rows,
-    replaced,
-    removedCount: replaced.reduce((count, [id, period]) => count + billCounts[id][period], 0),
+    skipped: duplicates.filter(isSkipped),
+    written,
+    added:
+      policy === 'replace' ? rows.filter((row) => !isDuplicate(row)).concat(all('added')) : written,
+    changed: all('changed'),
+    removed: all('removed'),
   };
-}
-
-/**
- * The skipped months whose amount in the file is not the stored one, as after a corrected bill.
- * Each is `[categoryId, period, fileMinor]`, the newest first.
- */
-export function differingMonths({ skipped, categoryOf }, categoriesById) {
-  const months = new Map();
-  for (const row of skipped) {
-    const { id } = categoryOf(row);
-    const key = `${id} ${row.period}`;
-    months.set(key, [id, row.period, (months.get(key)?.[2] ?? 0) + row.amountMinor]);
-  }
-  return [...months.values()]
-    .filter(([id, period, fileMinor]) => categoriesById.get(id).actuals[period] !== fileMinor)
-    .sort(([, a], [, b]) => (a < b) - (a > b));
 }

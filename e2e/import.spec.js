@@ -72,32 +72,106 @@ test('an .xls keeps its Turkish letters', async ({ app }) => {
   await expect(app.id('preview-row')).toContainText('Çöp Aidatı, Mar 2026$12.50');
 });
 
-test('a column per bill is mapped on the screen', async ({ app }) => {
+const column = (app, name) => app.id('import-column').filter({ hasText: name });
+
+async function giveJob(app, name, job) {
+  await column(app, name).click();
+  await app
+    .id('import-jobs')
+    .getByText(app.t(`importScreen.jobs.${job}`), { exact: true })
+    .click();
+}
+
+test.describe('pointing at the sheet', () => {
+  test.beforeEach(({ app }) => app.open('2027-01-06'));
+
+  test('the preview opens on the question, and the result follows each tap', async ({ app }) => {
+    const sheet = ['Kuu,Vesi,Mittari,Kaasu', '2026-01,30.10,410,21.50', '2026-02,32.20,388,24.30'];
+    await app.previewImport(lines(...sheet));
+    await expect(app.words('Which of these are bills?')).toBeInViewport();
+    await expect(app.id('import-confirm')).toBeHidden();
+    await expect(app.id('import-so-far')).toContainText('$108.10');
+    await app.id('import-tick').filter({ hasText: 'Vesi' }).click();
+    await expect(app.id('import-so-far')).toContainText('$45.80');
+    await giveJob(app, 'Mittari', 'usage');
+    await app.id('import-settle').dblclick();
+    await expect(app.id('preview-row')).toContainText([/Kaasu, Jan 2026.*410/, /Feb 2026.*388/]);
+    await app.id('import-confirm').click();
+    await app.finishImport();
+
+    await app.previewImport(lines(...sheet, '2026-03,29.90,402,22.10'));
+    await app.id('import-confirm').click();
+    await expect(app.id('import-summary')).toContainText('1 imported, 2 skipped');
+  });
+
+  test('a table in an unknown language comes in within five taps', async ({ app }) => {
+    await app.previewImport(lines('Miesiąc;Prąd', 'Styczeń;81,50', 'Luty;77,25'));
+    await giveJob(app, 'Miesiąc', 'date');
+    await app.named('button', '2026').click();
+    await app.id('import-confirm').click();
+    await app.finishImport();
+    await expect(app.id('record-row')).toHaveText([/Prąd.*\$77\.25/, /Prąd.*\$81\.50/]);
+  });
+
+  test('the first row and the direction are chosen, and a row gets its job', async ({ app }) => {
+    await app.previewImport(
+      lines('Rok;Dom;Kod', 'A;1;2', 'Rachunek;Styczeń;Luty', 'Gaz;61,25;58,90', 'Woda;7,10;9,20'),
+    );
+    await app.button('importScreen.startAt', { row: 3 }).click();
+    await expect(app.words('The table starts in row 3')).toBeVisible();
+    await app.named('radio', 'Across').click();
+    await app.named('button', '2025').click();
+    await app.field('importScreen.firstYear').selectOption('2026');
+    await giveJob(app, 'Woda', 'skip');
+    await expect(app.id('preview-row')).toContainText([
+      'Gas, Jan 2026$61.25',
+      'Gas, Feb 2026$58.90',
+    ]);
+    await app.named('button', 'Include: Row “Woda”').click();
+    await expect(app.id('import-total')).toHaveText('$136.45');
+  });
+
+  test('bare amounts are named by a tap or by typing', async ({ app }) => {
+    await app.previewImport({ ...lines('2026-01,9.50,20.25'), name: 'data.csv' });
+    await app.id('import-settle').click();
+    await app.id('import-answer').filter({ hasText: 'Water' }).click();
+    await app.field('importScreen.newCategoryName').fill('Garage');
+    await app.button('importScreen.useName').click();
+    await expect(app.id('preview-row')).toContainText(['Water, Jan 2026', 'Garage, Jan 2026']);
+  });
+
+  test('only an empty home is offered the file’s currency', async ({ app }) => {
+    await app.previewImport(lines('Month,Gas', '2026-01,£80'));
+    await app.button('importScreen.useCurrency', { currency: 'GBP' }).click();
+    await expect(app.id('import-total')).toHaveText('£80.00');
+    await app.id('import-confirm').click();
+    await app.finishImport();
+    await app.previewImport(lines('Month,Gas', '2026-02,€70'));
+    await expect(app.words('The file is in EUR, and this home uses GBP')).toBeVisible();
+    await expect(app.words('Switch this home')).toBeHidden();
+  });
+});
+
+test('no file can be chosen while an undo runs', async ({ app }) => {
+  const rows = Array.from({ length: 20_000 }, (_, at) => [`20${10 + (at % 16)}-03`, 'Garage', '9']);
   await app.open('2027-01-06');
-  await app.previewImport(lines('a,b,kwh,c,d', '1,26,400,81.10,NA', '2,26,390,77.45,22'));
-  await app.named('radio', 'Year and month columns').click();
-  await app.field('importScreen.roles.year').selectOption('1');
-  await app.field('importScreen.roles.month').selectOption('0');
-  // Trying the other layouts and coming back loses nothing.
-  for (const layout of ['One date column', 'Year and month columns'])
-    await app.named('radio', layout).click();
-  for (const column of ['2', 'none'])
-    await app.field('importScreen.roles.category').selectOption(column);
-  await app.id('import-label').first().getByRole('button').click();
-  await app.field('importScreen.fileUnder').selectOption({ label: 'Electricity' });
-  await expect(app.id('preview-row')).toContainText([
-    'Electricity, Jan 2026$81.10',
-    'Electricity, Feb 2026$77.45',
-    'd, Feb 2026$22.00',
-  ]);
-  await app.id('import-confirm').click();
-  await expect(app.id('import-summary')).toContainText('3 imported');
+  await app.importRows(rows);
+  await app.tab('records');
+  await app.id('import-open').click();
+  await app.id('import-undo').click();
+  await expect(app.id('import-choose')).toBeDisabled();
+  const start = Date.now();
+  await app.answer('importScreen.undo.accept');
+  await expect(app.id('import-undo')).toBeHidden();
+  console.log('UNDO', Date.now() - start);
+  await app.choose(app.id('import-choose'), csvOf(rows.slice(0, 1)));
+  await expect(label(app, 'Garage')).toContainText('New');
 });
 
 test('the preview opens on what will be stored, and an updated copy is read the same way', async ({
   app,
 }) => {
-  const sheet = ['Month,Power,Netflix,kWh,Total', '2026-01,£80,£18,301,£98'];
+  const sheet = ['Month,Power,Netflix,Days,Total', '2026-01,£80,£18,31,£98'];
   await app.open('2027-01-06');
   await app.previewImport(lines(...sheet));
   await expect(app.id('import-total')).toBeInViewport();
@@ -111,7 +185,7 @@ test('the preview opens on what will be stored, and an updated copy is read the 
   await app.id('import-confirm').click();
   await app.finishImport();
 
-  await app.previewImport(lines(...sheet, '2026-02,£70,£18,288,£88'));
+  await app.previewImport(lines(...sheet, '2026-02,£70,£18,28,£88'));
   await expect(app.words(app.t('importScreen.recalled'))).toBeVisible();
   await app.id('import-confirm').click();
   await expect(app.id('import-summary')).toContainText('1 imported, 1 skipped');
@@ -165,7 +239,9 @@ test('replace names what it removes, is not carried over, and can be undone', as
   await app.choose(app.id('import-choose'), newer);
   await expect(app.named('radio', 'Skip')).toBeChecked();
   await app.named('radio', 'Replace').click();
-  await expect(app.words('Removes 2 earlier bills: Phone, May 2026 ($50.00).')).toBeInViewport();
+  await expect(
+    app.words('Replaces 2 earlier bills: Phone, May 2026 ($50.00 here'),
+  ).toBeInViewport();
   await app.id('import-confirm').click();
   await app.finishImport();
   await expect(phoneBills).toHaveText([/\$30\.00/]);

@@ -5,11 +5,9 @@ import { importMappings } from './tables';
 // They are in every backup, so only the latest are kept.
 const KEPT_PER_PROFILE = 20;
 
-/** The choices last saved for these headers, or null. */
-export async function readImportChoices(db, profileId, headers) {
-  const where = 'WHERE profile_id = ? AND headers = ?';
-  return (await importMappings.select(db, where, profileId, headers))[0]?.choices ?? null;
-}
+/** All of a profile's `{ headers, choices }`, the newest first. */
+export const readImportChoices = (db, profileId) =>
+  importMappings.select(db, 'WHERE profile_id = ? ORDER BY id DESC', profileId);
 
 export async function saveImportChoices(db, profileId, headers, choices) {
   await db.run(

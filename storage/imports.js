@@ -9,41 +9,36 @@ import { newId } from './ids';
 import { bills, idsOf, lastImports } from './tables';
 import { undo, undoably } from './undo';
 
-/** `{ categoryId: { period: billCount } }` for a profile. */
-async function readBillCounts(db, profileId) {
+/** `{ categoryId: { period: sumMinor } }` for a profile. */
+async function readBilledMonths(db, profileId) {
   const rows = await db.all(
-    `SELECT id, (SELECT json_group_object(period, bill_count) FROM monthly_totals
-       WHERE category_id = categories.id) AS counts
+    `SELECT id, (SELECT json_group_object(period, total_minor) FROM monthly_totals
+       WHERE category_id = categories.id) AS sums
      FROM categories WHERE profile_id = ?`,
     profileId,
   );
-  return Object.fromEntries(rows.map(({ id, counts }) => [id, JSON.parse(counts)]));
+  return Object.fromEntries(rows.map(({ id, sums }) => [id, JSON.parse(sums)]));
 }
 
-/** What `planImport` needs to know of a profile, and the `room` left for bills. */
-export const readImportTarget = async (db, profileId) => ({
+const ALL_BILLS = { rows: 'SELECT * FROM bills WHERE profile_id = ?', orderBy: 'id' };
+
+/** What `planImport` needs to know of a profile under a policy, and the `room` left for bills. */
+export const readImportTarget = async (db, profileId, policy) => ({
   categories: await readCategories(db, profileId),
-  billCounts: await readBillCounts(db, profileId),
+  billedMonths: await readBilledMonths(db, profileId),
+  storedBills: policy === 'replace' ? await bills.selectMany(db, ALL_BILLS, profileId) : undefined,
   room: await readRoom(db),
 });
 
-const IN_MONTHS = `WHERE (category_id, profile_id, period) IN
-  (SELECT value ->> 0, ?, value ->> 1 FROM json_each(?))`;
-
-/** The bills of each `[categoryId, period]`. */
-async function readBillsIn(db, profileId, months) {
-  if (months.length === 0) return [];
-  const rows = `SELECT * FROM bills ${IN_MONTHS}`;
-  return bills.selectMany(db, { rows }, profileId, JSON.stringify(months));
-}
-
-/** A sheet seldom has the marks that were set in the app, so an unchanged bill keeps its own. */
-function keepOneOffs(records, replaced) {
-  const keyOf = ({ categoryId, period, amountMinor }) => `${categoryId} ${period} ${amountMinor}`;
-  const marked = new Set(replaced.filter(({ isOneOff }) => isOneOff).map(keyOf));
-  for (const record of records) {
-    if (marked.size > 0 && marked.delete(keyOf(record))) record.isOneOff = true;
+// One statement for each set of fields, so that undo takes back only those that changed.
+async function updateBills(db, changed) {
+  const byFields = new Map();
+  for (const { bill, changes } of changed) {
+    const fields = Object.keys(changes).join();
+    if (!byFields.has(fields)) byFields.set(fields, []);
+    byFields.get(fields).push({ id: bill.id, ...changes, updatedAt: db.timestamp });
   }
+  for (const patches of byFields.values()) await bills.updateAll(db, patches);
 }
 
 const forgetLastImport = (db, profileId) =>
@@ -54,18 +49,17 @@ async function writePlan(db, profileId, plan, onProgress) {
   const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
 
   // In month order, each index grows at its end, which SQLite does about a quarter faster.
-  const inOrder = [...plan.written].sort((a, b) => (a.period > b.period) - (a.period < b.period));
+  const inOrder = [...plan.added].sort((a, b) => (a.period > b.period) - (a.period < b.period));
   const records = inOrder.map((row) => {
     const category = plan.categoryOf(row);
     return newBill(db, stored.get(category) ?? category, row, 'import');
   });
-  const replaced = await readBillsIn(db, profileId, plan.replaced);
-  keepOneOffs(records, replaced);
   await changeBills(db, profileId, null, async () => {
-    await bills.removeAll(db, idsOf(replaced));
+    await bills.removeAll(db, idsOf(plan.removed));
+    await updateBills(db, plan.changed);
     await bills.insert(db, records, onProgress);
   });
-  return { count: records.length, replacedCount: replaced.length };
+  return { count: records.length, replacedCount: plan.changed.length + plan.removed.length };
 }
 
 /**
@@ -77,8 +71,8 @@ export async function importBills(
   profileId,
   { rows, errors, policy, fileName = '', onProgress },
 ) {
-  const plan = planImport(rows, await readImportTarget(db, profileId), policy, errors);
-  if (plan.written.length === 0) return plan;
+  const plan = planImport(rows, await readImportTarget(db, profileId, policy), policy, errors);
+  if (plan.added.length + plan.changed.length + plan.removed.length === 0) return plan;
   const { result: counts, steps } = await undoably(db, writePlan, profileId, plan, onProgress);
   const details = { fileName, ...counts, createdAt: db.timestamp, steps };
   await forgetLastImport(db, profileId);

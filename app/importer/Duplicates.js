@@ -1,42 +1,37 @@
-// The duplicate policy, what Replace would remove, and the changed amounts that Skip would miss.
-import { useMemo } from 'react';
+// The duplicate policy, what Replace would change, and the changed amounts that Skip would miss.
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { Notice } from '@/components/Notice';
 import { Hint } from '@/components/Text';
 import { Figure } from '@/components/Working';
-import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { differingMonths, DUPLICATE_POLICIES } from '@/core/importPlan';
+import { DUPLICATE_POLICIES } from '@/core/importPlan';
 import { MoreList } from './MoreList';
 
 const NAMED_BESIDE_CONFIRM = 2;
 const FIRST_LISTED = 5;
 
-/** Returns the function that words a stored `[categoryId, period, fileMinor?]`. */
-function useStoredMonth() {
-  const text = useText();
-  const { categoriesById } = useHousehold();
-  return ([id, period, fileMinor]) => {
-    const category = categoriesById.get(id);
-    const label = `${text.name(category)}, ${text.shortPeriod(period)}`;
-    const stored = text.money(category.actuals[period]);
-    const value =
-      fileMinor === undefined
-        ? stored
-        : text.t('importScreen.storedAndFile', { stored, inFile: text.money(fileMinor) });
-    return { label, value };
-  };
-}
+export const replacedCount = ({ changed, removed }) => changed.length + removed.length;
+
+const replacedMonths = ({ months }) =>
+  months.filter((each) => each.changed && replacedCount(each) > 0);
+
+const describeMonth = ({ category, period, storedMinor, fileMinor }, text) => ({
+  label: `${text.name(category)}, ${text.shortPeriod(period)}`,
+  value: text.t('importScreen.storedAndFile', {
+    stored: text.money(storedMinor),
+    inFile: text.money(fileMinor),
+  }),
+});
 
 function MonthsNotice({ message, count, months }) {
-  const { t } = useText();
-  const describe = useStoredMonth();
+  const text = useText();
+  const { t } = text;
   if (months.length === 0) return null;
   const more = months.length - NAMED_BESIDE_CONFIRM;
   const names = [
     ...months
       .slice(0, NAMED_BESIDE_CONFIRM)
-      .map(describe)
+      .map((month) => describeMonth(month, text))
       .map(({ label, value }) => `${label} (${value})`),
     ...(more > 0 ? [t('importScreen.moreMonths', { count: more })] : []),
   ].join('; ');
@@ -44,22 +39,20 @@ function MonthsNotice({ message, count, months }) {
 }
 
 export const ReplacedBills = ({ plan }) => (
-  <MonthsNotice message="willRemove" count={plan.removedCount} months={plan.replaced} />
+  <MonthsNotice message="willReplace" count={replacedCount(plan)} months={replacedMonths(plan)} />
 );
 
 /** A corrected figure in an updated sheet would otherwise be skipped unseen. */
 export function SkippedChanges({ plan }) {
-  const { categoriesById } = useHousehold();
-  const months = useMemo(() => differingMonths(plan, categoriesById), [plan, categoriesById]);
+  const months = plan.months.filter(({ storedMinor, fileMinor }) => storedMinor !== fileMinor);
   return <MonthsNotice message="skipsChanged" count={months.length} months={months} />;
 }
 
 export function Duplicates({ job }) {
-  const { t } = useText();
-  const describe = useStoredMonth();
-  const { policy } = job.draft;
-  const { plan } = job.preview;
-  const count = policy === 'replace' ? plan.removedCount : plan.duplicateCount;
+  const text = useText();
+  const { t } = text;
+  const { plan, policy } = job.preview;
+  const count = policy === 'replace' ? replacedCount(plan) : plan.duplicateCount;
   return (
     <>
       <ChoiceField
@@ -68,15 +61,15 @@ export function Duplicates({ job }) {
           value,
           label: t(`importScreen.policies.${value}`),
         }))}
-        value={policy}
+        value={job.draft.policy}
         onChange={job.setPolicy}
         hint={t(
           plan.duplicateCount > 0 ? `importScreen.effect.${policy}` : 'importScreen.noDuplicates',
           { count },
         )}
       />
-      <MoreList items={plan.replaced} first={FIRST_LISTED}>
-        {(month) => <Figure key={month.join()} {...describe(month)} />}
+      <MoreList items={replacedMonths(plan)} first={FIRST_LISTED}>
+        {(month, at) => <Figure key={at} {...describeMonth(month, text)} />}
       </MoreList>
       {policy === 'replace' && plan.skipped.length > 0 && (
         <Hint>{t('importScreen.keptForError', { count: plan.skipped.length })}</Hint>

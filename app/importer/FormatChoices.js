@@ -1,76 +1,63 @@
-// Choices about the file as a whole: its sheets, its encoding and how it writes dates and amounts.
-import { CheckField } from '@/components/fields/CheckField';
+// Choices about the file as a whole: its encoding, and how it writes dates and amounts.
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { Field } from '@/components/fields/Field';
-import { useHousehold } from '@/context/household';
+import { SelectField } from '@/components/fields/SelectField';
 import { useText } from '@/context/text';
-import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, recentYears } from '@/transfer/import';
-import { AnswerPicker, answerLabel } from './Problem';
+import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS } from '@/transfer/import';
 
-export function SheetChoices({ job }) {
+const DECIMAL_NAMES = { '.': 'dot', ',': 'comma' };
+const ALWAYS_OFFERED = {
+  order: DATE_ORDERS,
+  decimal: DECIMAL_MARKS,
+  payments: ['positive', 'negative'],
+};
+
+/** An answer to one of the reader's questions, in words. Years and currencies are their own. */
+export function answerLabel(kind, answer, t) {
+  if (kind === 'encoding') return t(`importScreen.encodings.${answer}`);
+  if (kind === 'order') return t(`importScreen.orders.${answer}`);
+  if (kind === 'payments') return t(`importScreen.signs.${answer}`);
+  return kind === 'decimal' ? t(`importScreen.${DECIMAL_NAMES[answer]}`) : String(answer);
+}
+
+export function YearPicker({ label, years, value, onChange }) {
   const { t } = useText();
-  const { sheetNames, sheets } = job.draft.table;
-  if (sheetNames.length < 2) return null;
-
-  function toggle(name, isOn) {
-    const chosen = isOn ? [...sheets, name] : sheets.filter((each) => each !== name);
-    if (chosen.length > 0) job.layOut({ sheets: chosen });
-  }
+  const options = [...years]
+    .sort((a, b) => b - a)
+    .map((year) => ({ value: String(year), label: String(year) }));
   return (
-    <Field label={t('importScreen.sheets')}>
-      {sheetNames.map((name) => (
-        <CheckField
-          key={name}
-          label={name}
-          value={sheets.includes(name)}
-          onChange={(isOn) => toggle(name, isOn)}
-        />
-      ))}
-    </Field>
+    <SelectField
+      label={label}
+      options={value ? options : [{ value: '', label: t('importScreen.pickOne') }, ...options]}
+      value={String(value ?? '')}
+      onChange={(year) => year && onChange(Number(year))}
+    />
   );
 }
 
 export function FormatChoices({ job }) {
   const { t } = useText();
-  const { currentPeriod } = useHousehold();
   const { draft, preview } = job;
-  const { mapping } = preview.isStale ? draft : preview;
-  const currencies = preview.reading?.currencies ?? [];
-  const optionsOf = (choice, answers) =>
-    answers.map((value) => ({ value, label: answerLabel(choice, value, t) }));
-  const propsOf = (choice) => ({
-    label: t(`importScreen.${choice}`),
-    value: mapping[choice],
-    onChange: (value) => job.remap({ [choice]: value }),
-  });
-  const automatic = { value: null, label: t('importScreen.automatic') };
-  const signs = ['positive', 'negative'].map((value) => ({
-    value,
-    label: t(`importScreen.signs.${value}`),
-  }));
+  const { asked } = preview.reading;
+  const optionsOf = (kind, answers) =>
+    answers.map((value) => ({ value, label: answerLabel(kind, value, t) }));
+  const field = (kind, options) => (
+    <ChoiceField
+      key={kind}
+      label={t(`importScreen.${kind}`)}
+      options={options}
+      value={draft.choices[kind] ?? asked[kind]?.answer}
+      onChange={(value) => job.choose({ [kind]: value })}
+    />
+  );
+  const automatic = { value: undefined, label: t('importScreen.automatic') };
 
   return (
     <>
-      <ChoiceField
-        {...propsOf('order')}
-        options={[automatic, ...optionsOf('order', DATE_ORDERS)]}
-      />
-      <ChoiceField
-        {...propsOf('decimal')}
-        options={[automatic, ...optionsOf('decimal', DECIMAL_MARKS)]}
-      />
-      <ChoiceField {...propsOf('payments')} options={[automatic, ...signs]} />
-      {currencies.length > 1 && (
-        <ChoiceField {...propsOf('currency')} options={optionsOf('currency', currencies)} />
+      {Object.entries(ALWAYS_OFFERED).map(([kind, answers]) =>
+        field(kind, [automatic, ...optionsOf(kind, answers)]),
       )}
-      {mapping.firstYear && (
-        <AnswerPicker
-          {...propsOf('firstYear')}
-          choice="firstYear"
-          answers={recentYears(currentPeriod)}
-        />
-      )}
-      {draft.table.kind === 'text' && (
+      {asked.currency && field('currency', optionsOf('currency', asked.currency.answers))}
+      {preview.table.kind !== 'workbook' && (
         <ChoiceField
           label={t('importScreen.encoding')}
           options={optionsOf('encoding', ENCODINGS)}

@@ -1,29 +1,58 @@
-// The preview: what will be stored, what is left out and why, and the first rows.
+// The preview: any question, the user's own cells, what will be stored, and what is left out.
+import { useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { SummaryCard } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
+import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { questionIn } from '@/transfer/import';
-import { ColumnMapping } from './ColumnMapping';
+import { SETTLEABLE } from '@/transfer/import';
 import { Duplicates, ReplacedBills, SkippedChanges } from './Duplicates';
 import { Findings } from './Findings';
-import { FirstRows } from './FirstRows';
-import { FormatChoices, SheetChoices } from './FormatChoices';
+import { FirstBills } from './FirstBills';
+import { FormatChoices } from './FormatChoices';
 import { LabelList, storedText } from './LabelList';
 import { LeftOut } from './LeftOut';
-import { Problem } from './Problem';
+import { Question } from './Question';
+import { SheetChoices, SheetView } from './SheetView';
 
-function Footer({ job }) {
-  const { t } = useText();
-  const { problem, plan, errors } = job.preview;
-  if (questionIn(problem)) return <Problem job={job} problem={problem} />;
+/** One question at a time, except that one look at the cells settles several. */
+function askedNow(doubts) {
+  const asked = doubts.filter(({ kind }) => kind !== 'ticks');
+  const firstOther = asked.findIndex(({ kind }) => !SETTLEABLE.includes(kind));
+  return firstOther < 0 ? asked : asked.slice(0, Math.max(1, firstOther));
+}
+
+function Footer({ job, asked }) {
+  const text = useText();
+  const { t } = text;
+  const { problem, plan, errors, doubts, stored } = job.preview;
+  const kinds = asked.map(({ kind }) => kind);
+  if (asked.length > 0) {
+    return (
+      <>
+        <Text role="status" variant="label" style={layout.centered} testID="import-so-far">
+          {`${text.money(stored.sumMinor)} · ${storedText(stored, text)}`}
+        </Text>
+        {SETTLEABLE.includes(kinds[0]) && (
+          <Button
+            label={t('importScreen.settle')}
+            disabled={job.isBusy}
+            testID="import-settle"
+            onPress={() => job.settle(kinds)}
+          />
+        )}
+      </>
+    );
+  }
   return (
     <>
-      <Problem job={job} problem={problem} />
+      <Notice kind="error" message={problem && text.error(problem)} />
+      <Notice kind="caution" message={doubts[0] && text.error(doubts[0])} />
       {plan && <ReplacedBills plan={plan} />}
-      {plan && errors.length > 0 && (
+      {errors.length > 0 && (
         <Hint tone="danger">{t('importScreen.errorsLeftOut', { count: errors.length })}</Hint>
       )}
       <Button
@@ -37,23 +66,31 @@ function Footer({ job }) {
   );
 }
 
-function Stored({ stored }) {
+function Result({ job }) {
   const text = useText();
+  const { stored, plan, policy } = job.preview;
   return (
-    <SummaryCard
-      caption={text.t('importScreen.willStore')}
-      figure={text.money(stored.sumMinor)}
-      testID="import-total"
-    >
-      <Text variant="small">{storedText(stored, text)}</Text>
-    </SummaryCard>
+    <>
+      <SummaryCard
+        caption={text.t('importScreen.willStore')}
+        figure={text.money(stored.sumMinor)}
+        testID="import-total"
+      >
+        <Text variant="small">{storedText(stored, text)}</Text>
+      </SummaryCard>
+      {plan && policy === 'skip' && <SkippedChanges plan={plan} />}
+      <Findings job={job} />
+    </>
   );
 }
 
+/** A new question, or the last answer, starts the page from its top. */
 export function ImportReview({ job }) {
   const { t } = useText();
   const { draft, preview } = job;
-  const { reading, plan, problem } = preview;
+  const asked = askedNow(preview.doubts);
+  const isAsking = asked.length > 0;
+  const [shownSheet, showSheet] = useState();
   const chooseAnother = (
     <IconButton
       icon="folder-open-outline"
@@ -62,32 +99,30 @@ export function ImportReview({ job }) {
       onPress={job.pick}
     />
   );
+  const sheets = <SheetChoices job={job} onShow={showSheet} />;
+  const isAboutSheets = asked.some(({ kind }) => kind === 'sheets');
 
   return (
     <Screen
+      key={SETTLEABLE.includes(asked[0]?.kind) ? 'look' : asked[0]?.kind}
       title={t('importScreen.title')}
       subtitle={draft.file.name}
       back
       action={chooseAnother}
-      footer={<Footer job={job} />}
+      footer={<Footer job={job} asked={asked} />}
     >
-      {reading && <Stored stored={preview.stored} />}
-      {plan && draft.policy === 'skip' && <SkippedChanges plan={plan} />}
-      <Findings job={job} />
-      <Disclosure
-        icon="options-outline"
-        label={t('importScreen.formats')}
-        startsOpen={!reading && !questionIn(problem)}
-        testID="import-columns"
-      >
-        <SheetChoices job={job} />
-        <ColumnMapping job={job} />
+      {isAsking ? <Question job={job} doubts={asked} /> : <Result job={job} />}
+      {isAboutSheets && sheets}
+      <SheetView job={job} sheetName={shownSheet} />
+      {!isAboutSheets && sheets}
+      {isAsking && <Result job={job} />}
+      <Disclosure icon="options-outline" label={t('importScreen.formats')} testID="import-formats">
         <FormatChoices job={job} />
       </Disclosure>
-      {reading && <LabelList job={job} />}
-      {plan && <Duplicates job={job} />}
-      {reading && <LeftOut job={job} />}
-      <FirstRows preview={preview} />
+      <LabelList job={job} />
+      {preview.plan && preview.bills.length > 0 && <Duplicates job={job} />}
+      <LeftOut job={job} />
+      <FirstBills preview={preview} />
     </Screen>
   );
 }

@@ -2,17 +2,19 @@
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { useText } from '@/context/text';
 import { useImport } from './useImport';
 import { ImportReview } from './ImportReview';
 import { ImportSummary } from './ImportSummary';
-import { Problem } from './Problem';
+import { Answers } from './Question';
 import { UndoImport } from './UndoImport';
 
 function Choosing({ job }) {
-  const { t } = useText();
+  const text = useText();
+  const { t } = text;
   const { problem, file } = job;
   return (
     <Screen title={t('importScreen.title')} subtitle={file?.name} back>
@@ -21,15 +23,20 @@ function Choosing({ job }) {
         title={t('importScreen.intro')}
         hint={t('importScreen.introHint')}
       >
-        <Problem job={job} problem={problem} />
+        <Notice
+          kind={problem?.answers ? 'caution' : 'error'}
+          message={problem && text.error(problem, 'importScreen.readFailed')}
+        />
+        {problem?.answers && <Answers doubt={problem} onAnswer={job.decodeAs} />}
         <Button
           kind={problem ? 'soft' : 'main'}
           icon="document-outline"
           label={t(problem ? 'importScreen.chooseAnother' : 'importScreen.choose')}
+          disabled={job.isUndoing}
           testID="import-choose"
           onPress={job.pick}
         />
-        {!problem && <UndoImport showsFile />}
+        {!problem && <UndoImport job={job} showsFile />}
       </EmptyState>
     </Screen>
   );

@@ -6,19 +6,21 @@ import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { replacedCount } from './Duplicates';
 import { RowProblem } from './LeftOut';
 import { MoreList } from './MoreList';
 import { UndoImport } from './UndoImport';
 
 const FIRST_SHOWN = 50;
 
-export function ImportSummary({ job: { plan, errors, startOver } }) {
+export function ImportSummary({ job }) {
+  const { plan, errors } = job;
   const text = useText();
   const { t } = text;
   const navigation = useNavigation();
   const { forecast } = useHousehold();
   const counts = { imported: plan.written, skipped: plan.skipped, errors };
-  const hasWritten = plan.written.length > 0;
+  const hasWritten = plan.added.length + replacedCount(plan) > 0;
   const goOn = () =>
     forecast.questions.length > 0 ? navigation.replace('Check') : navigation.goBack();
 
@@ -33,8 +35,8 @@ export function ImportSummary({ job: { plan, errors, startOver } }) {
             .map(([key, rows]) => t(`importScreen.${key}`, { count: rows.length }))
             .join(', ')}
         </Text>
-        {plan.removedCount > 0 && (
-          <Text variant="small">{t('importScreen.removed', { count: plan.removedCount })}</Text>
+        {replacedCount(plan) > 0 && (
+          <Text variant="small">{t('importScreen.removed', { count: replacedCount(plan) })}</Text>
         )}
         {plan.newCategories.length > 0 && (
           <Text variant="small">
@@ -45,7 +47,7 @@ export function ImportSummary({ job: { plan, errors, startOver } }) {
         )}
       </Card>
       <Button label={t('common.done')} testID="import-done" onPress={goOn} />
-      {hasWritten && <UndoImport onUndone={startOver} />}
+      {hasWritten && <UndoImport job={job} />}
       <MoreList items={errors} first={FIRST_SHOWN}>
         {(error, at) => <RowProblem key={at} error={error} />}
       </MoreList>

@@ -14,6 +14,7 @@ import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { holderOfName, nameKey, unaccented } from '@/core/names';
 import { monthOf, yearOf } from '@/core/periods';
+import { reasonText } from '@/text/importReport';
 import { FileUnder } from './FileUnder';
 import { MoreList } from './MoreList';
 
@@ -33,13 +34,15 @@ function LabelRow({ group, groups, onFile }) {
   const text = useText();
   const { t } = text;
   const { categories } = useHousehold();
-  const [isOpen, setIsOpen] = useState(group.isVague && group.name === group.label);
+  const [isOpen, setIsOpen] = useState(false);
   // Ticking again brings back the category that was chosen before the tick was removed.
   const [lastName, setLastName] = useState(group.suggestedName);
   const { label, name, stored, count } = group;
   const isTicked = name !== null;
   const existing = isTicked && holderOfName(name, categories);
-  const shownName = existing ? text.name(existing) : (name ?? label);
+  const isUnnamed = group.unnamedColumn >= 0;
+  const ownName = isUnnamed ? t('importScreen.unnamed') : label;
+  const shownName = existing ? text.name(existing) : name && name !== label ? name : ownName;
 
   function toggle() {
     if (isTicked) setLastName(name);
@@ -75,10 +78,13 @@ function LabelRow({ group, groups, onFile }) {
               </Text>
             </View>
             <Hint>{storedText(stored, text)}</Hint>
+            {!isTicked && group.reason && (
+              <Hint>{reasonText({ kind: 'label', ...group }, text)}</Hint>
+            )}
             {stored.count < count && (
               <Hint>{t('importScreen.effect.skip', { count: count - stored.count })}</Hint>
             )}
-            {nameKey(label) !== nameKey(shownName) && (
+            {!isUnnamed && nameKey(label) !== nameKey(shownName) && (
               <Hint numberOfLines={2}>{t('importScreen.writtenAs', { name: label })}</Hint>
             )}
           </View>
@@ -86,7 +92,7 @@ function LabelRow({ group, groups, onFile }) {
         <IconButton
           icon={isOpen ? 'chevron-up' : 'create-outline'}
           tone="link"
-          label={t('importScreen.changeCategory', { name: label })}
+          label={t('importScreen.changeCategory', { name: ownName })}
           aria-expanded={isOpen}
           repeats
           onPress={() => setIsOpen(!isOpen)}

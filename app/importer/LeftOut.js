@@ -7,7 +7,7 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { errorText, placeText, reasonText } from '@/text/importReport';
-import { nameInHeader } from '@/transfer/import';
+import { INCLUDABLE } from '@/transfer/import';
 import { MoreList } from './MoreList';
 
 const FIRST_PARTS = 12;
@@ -24,14 +24,11 @@ export function RowProblem({ error, tone = 'danger' }) {
 }
 
 /** What brings a sheet or a column in after all, or null where nothing can. */
-function inclusionOf({ kind, name, number, reason, isMappable }, job) {
-  const { table, mapping } = job.draft;
-  if (kind === 'sheet') {
-    return reason === 'noBills' ? null : () => job.layOut({ sheets: [...table.sheets, name] });
-  }
-  if (!isMappable || mapping.category !== null || !name) return null;
-  const added = { column: number - 1, category: nameInHeader(name) };
-  return () => job.remap({ amounts: [...mapping.amounts, added] });
+function inclusionOf({ kind, name, column }, job) {
+  if (kind === 'sheet') return () => job.layOut({ sheets: [...job.draft.table.sheets, name] });
+  return column === undefined || job.preview.reading.hasCategory
+    ? null
+    : () => job.giveJob(column, 'bill');
 }
 
 function Part({ part, job }) {
@@ -57,8 +54,10 @@ function Part({ part, job }) {
   );
 }
 
-function Rows({ rows }) {
+function Rows({ rows, job }) {
   const text = useText();
+  const [{ reason }] = rows;
+  const include = () => job.choose({ included: [...(job.draft.choices.included ?? []), reason] });
   const count = text.t('importScreen.rows', { count: rows.length });
   return (
     <Disclosure
@@ -68,6 +67,9 @@ function Rows({ rows }) {
       detail={count}
       testID="left-out"
     >
+      {INCLUDABLE.includes(reason) && (
+        <Button kind="soft" small label={text.t('importScreen.includeRows')} onPress={include} />
+      )}
       <MoreList items={rows} first={FIRST_ROWS}>
         {(row, at) => <Hint key={at}>{`${placeText(row, text)}: ${row.value}`}</Hint>}
       </MoreList>
@@ -93,7 +95,7 @@ export function LeftOut({ job }) {
         {(part, at) => <Part key={at} part={part} job={job} />}
       </MoreList>
       {reasons.map((reason) => (
-        <Rows key={reason} rows={rows.filter((row) => row.reason === reason)} />
+        <Rows key={reason} job={job} rows={rows.filter((row) => row.reason === reason)} />
       ))}
       {unticked.length > 0 && (
         <Hint>{t('importScreen.untickedCount', { count: unticked.length })}</Hint>

@@ -4,20 +4,18 @@ import { Button } from '@/components/Button';
 import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { useImportUndo } from './useImportUndo';
 
-export function UndoImport({ showsFile, onUndone }) {
+export function UndoImport({ job: { lastImport: last, isUndoing, undo }, showsFile }) {
   const { t, date } = useText();
-  const { last, busy, undo } = useImportUndo(onUndone);
   if (!last) return null;
-  const facts = `${t('common.bills', { count: last.count })} · ${date(new Date(last.createdAt))}`;
+  const facts = `${t('common.bills', { count: last.count || last.replacedCount })} · ${date(new Date(last.createdAt))}`;
   return (
     <View>
       <Button
         kind="plain"
         icon="arrow-undo-outline"
         label={t('importScreen.undo.label')}
-        busy={busy}
+        busy={isUndoing}
         testID="import-undo"
         onPress={undo}
       />

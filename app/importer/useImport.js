@@ -9,6 +9,8 @@ import { useHousehold } from '@/context/household';
 import { nextPaint } from '@/device/clock';
 import { pickFile } from '@/device/files';
 import { logError } from '@/device/log';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { readCategories } from '@/storage/categories';
 import { readImportChoices, saveImportChoices } from '@/storage/importMappings';
 import { importBills } from '@/storage/imports';
@@ -18,59 +20,61 @@ import {
   headersKey,
   openBook,
   recallChoices,
-  suggestMapping,
   tableOf,
+  withJob,
 } from '@/transfer/import';
-import { useAction } from '@/hooks/useAction';
 import { useImportPreview } from './useImportPreview';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useImportUndo } from './useImportUndo';
 
 const CHOOSING = { step: 'choosing' };
 
 /** A draft is a file with every choice made about it. Each file starts from Skip. */
-const draftOf = (source, table, recalled) => ({
+const draftOf = (source, table, kept) => ({
+  choices: {},
+  policy: 'skip',
+  isChanged: false,
   ...source,
   table,
-  mapping: recalled?.mapping ?? suggestMapping(table),
-  lastAnswers: recalled?.lastAnswers ?? {},
-  filing: recalled?.filing ?? {},
-  policy: 'skip',
-  isRecalled: Boolean(recalled?.isByHand),
-  isChanged: false,
+  kept,
+  filing: { ...kept.filing, ...source.filing },
 });
 
 async function saveDraft(db, profileId, { draft, preview, onProgress }) {
-  const { file, table, policy, filing } = draft;
-  const { bills: rows, errors, mapping, groups } = preview;
-  const job = { rows, errors, policy, fileName: file.name, onProgress };
+  const { bills: rows, errors, reading, groups } = preview;
+  const job = { rows, errors, policy: draft.policy, fileName: draft.file.name, onProgress };
   const plan = await importBills(db, profileId, job);
-  if (table.hasHeader) {
-    const made = { table, mapping, filing, groups, isByHand: draft.isChanged || draft.isRecalled };
-    const choices = choicesToKeep(made, await readCategories(db, profileId));
-    await saveImportChoices(db, profileId, headersKey(table), choices);
-  }
+  const choices = choicesToKeep({ ...draft, reading, groups }, await readCategories(db, profileId));
+  await saveImportChoices(db, profileId, headersKey(draft.table), choices);
   return plan;
 }
 
 export function useImport() {
   const { read, write } = useDatabase();
-  const { profile, categories } = useHousehold();
+  const { profile, currentPeriod } = useHousehold();
   const [opening, saving] = [useAction('importScreen.readFailed'), useAction()];
   const [state, setState] = useState(CHOOSING);
   const { step, draft } = state;
   const preview = useImportPreview(draft);
+  const undoing = useImportUndo(() => setState(CHOOSING));
   useLeaveGuard({ hasChanges: Boolean(draft?.isChanged), isWriting: step === 'saving' });
 
   const review = (next) => setState({ step: 'reviewing', draft: next });
   const change = (changes) => review({ ...draft, ...changes, isChanged: true });
+  const choose = (changes) => change({ choices: { ...draft.choices, ...changes } });
 
   /** `source` has the `file`, its `encoding` and `layout`, and its `book` if that is already open. */
   async function open(source) {
     try {
       const book = source.book ?? openBook(source.file, source.encoding);
-      const table = tableOf(book, source.layout);
-      const kept = await read(readImportChoices, profile.id, headersKey(table));
-      review(draftOf({ ...source, book }, table, recallChoices(kept, table, categories)));
+      const table = tableOf(book, source.layout, currentPeriod);
+      const kept = await read(async (db) =>
+        recallChoices(
+          await readImportChoices(db, profile.id),
+          table,
+          await readCategories(db, profile.id),
+        ),
+      );
+      review(draftOf({ ...source, book }, table, kept));
     } catch (problem) {
       // A choice that fails leaves the draft as it was, and is told in a toast.
       if (source.file === draft?.file) throw problem;
@@ -93,10 +97,24 @@ export function useImport() {
     if (file) await openAnew(file);
   }
 
+  // Another layout has other columns, so only the answers about the file as a whole are kept.
   async function layOutAgain(changes) {
     await nextPaint();
-    const { file, encoding, book, layout } = draft;
-    await open({ file, encoding, book, layout: { ...layout, ...changes } });
+    const { jobs, settled = [], ...answers } = draft.choices;
+    const choices = { ...answers, settled: settled.filter((kind) => kind === 'sheets') };
+    const layout = { ...draft.layout, sheets: draft.table.sheets, ...changes };
+    await open({ ...draft, layout, choices, isChanged: true });
+  }
+
+  // The other columns keep the jobs that the user sees, until there are both dates and amounts.
+  function giveJob(column, job) {
+    const { jobs: shown, bills } = preview.reading;
+    const given = draft.choices.jobs ?? {};
+    const before = shown.map((own, at) => given[at] ?? own);
+    const entries = [...withJob(before, column, job).entries()];
+    const isSet = ([at, own]) =>
+      bills.length > 0 || at === column || at in given || own !== before[at];
+    choose({ jobs: Object.fromEntries(entries.filter(isSet)) });
   }
 
   async function confirm() {
@@ -119,15 +137,20 @@ export function useImport() {
     step: step === 'reviewing' && !preview ? 'reading' : step,
     preview,
     isBusy,
-    canConfirm: !isBusy && preview?.problem === undefined && preview?.bills.length > 0,
+    canConfirm: !isBusy && !preview?.problem && preview?.doubts.length === 0,
+    lastImport: undoing.last,
+    isUndoing: undoing.busy,
+    undo: undoing.undo,
     pick: () => opening.run(pick),
     decodeAs: (encoding) => opening.run(() => openAnew(draft?.file ?? state.file, encoding)),
     layOut: (changes) => opening.run(() => layOutAgain(changes)),
-    remap: (changes) => change({ mapping: { ...draft.mapping, ...changes } }),
+    choose,
+    giveJob,
+    settle: (kinds) => choose({ settled: [...(draft.choices.settled ?? []), ...kinds] }),
     refile: (changes) => change({ filing: { ...draft.filing, ...changes } }),
     setPolicy: (policy) => review({ ...draft, policy }),
-    forgetChoices: () => review(draftOf(draft, draft.table)),
+    forgetChoices: () =>
+      review({ ...draft, choices: {}, filing: {}, kept: { nowCalled: draft.kept.nowCalled } }),
     confirm: () => saving.run(confirm),
-    startOver: () => setState(CHOOSING),
   };
 }

@@ -1,34 +1,60 @@
 // What Confirm would do with the draft as it stands.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { readImportTarget } from '@/storage/imports';
-import { previewOf, readDraft } from '@/transfer/import';
+import { labelsOf, orProblem, previewOf, readTable } from '@/transfer/import';
+
+// A table can be past a limit by one choice of columns, and within it by another.
+function readDraft({ table, choices, kept }, currentPeriod) {
+  const reading = orProblem(() => readTable(table, choices, currentPeriod, kept));
+  if (!reading.problem) return reading;
+  const withoutBills = readTable(table, { jobs: {}, without: ['bill'] }, currentPeriod);
+  return { ...withoutBills, ...reading, doubts: [] };
+}
 
 /** Null until it is known. While `isStale`, it is still that of the draft before the last change. */
 export function useImportPreview(latest) {
   const { read } = useDatabase();
   const { profile, currentPeriod } = useHousehold();
-  const { data: target } = useQuery({
-    queryKey: ['importTarget', profile.id],
-    queryFn: () => read(readImportTarget, profile.id),
+  const isReplacing = latest?.policy === 'replace';
+  const { data: target, isFetching } = useQuery({
+    queryKey: ['importTarget', profile.id, isReplacing],
+    queryFn: () => read(readImportTarget, profile.id, latest?.policy),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
   });
   // A large file is read again after the changed control has been drawn.
   const draft = useDeferredValue(latest);
-  const { table, mapping, lastAnswers, filing, policy } = (latest && draft) ?? {};
+  const { table, choices, kept, filing } = (latest && draft) ?? {};
+  // Replace is planned once the stored bills are here.
+  const policy = draft?.policy === 'replace' && !target?.storedBills ? 'skip' : draft?.policy;
 
-  const result = useMemo(
-    () =>
-      table &&
-      target &&
-      readDraft({ table, mapping, lastAnswers }, target.categories, currentPeriod),
-    [table, mapping, lastAnswers, target, currentPeriod],
+  const reading = useMemo(
+    () => table && readDraft({ table, choices, kept }, currentPeriod),
+    [table, choices, kept, currentPeriod],
+  );
+  const labels = useMemo(
+    () => reading && target && labelsOf(reading, target.categories),
+    [reading, target],
   );
   const planned = useMemo(
-    () => result?.reading && previewOf(result, { filing, policy }, target),
-    [result, filing, policy, target],
+    () =>
+      labels &&
+      previewOf({ reading, labels }, { filing, policy, nowCalled: kept.nowCalled }, target),
+    [reading, labels, filing, policy, kept, target],
   );
-  if (!result || draft.file !== latest.file) return null;
-  return { ...result, ...planned, table, isStale: draft !== latest };
+  if (!planned || draft.file !== latest.file) return null;
+  return {
+    ...planned,
+    reading,
+    table,
+    policy,
+    problem: reading.problem ?? planned.problem,
+    isHomeEmpty: Object.values(target.billedMonths).every(
+      (months) => Object.keys(months).length === 0,
+    ),
+    isStale: draft !== latest || isFetching,
+  };
 }

@@ -21,7 +21,7 @@ export function useImportUndo(onUndone) {
 
   async function undo() {
     const body = [
-      t('importScreen.undo.removes', { count: last.count, name: last.fileName }),
+      last.count > 0 && t('importScreen.undo.removes', { count: last.count, name: last.fileName }),
       last.replacedCount > 0 && t('importScreen.undo.restores', { count: last.replacedCount }),
     ];
     const isSure = await confirm({
@@ -33,7 +33,7 @@ export function useImportUndo(onUndone) {
     if (!isSure) return;
     await write(undoLastImport, profile.id);
     toasts.tell(t('importScreen.undo.done'));
-    onUndone?.();
+    onUndone();
   }
 
   return { last, busy, undo: () => run(undo) };

@@ -6,14 +6,15 @@ import { planImport } from '@/core/importPlan';
 import { DEFAULT_CATEGORIES } from '@/core/names';
 import { DEFAULT_SETTINGS } from '@/core/records';
 import {
-  checkFiling,
+  allDoubts,
   checkImportSize,
   fileBills,
   labelsOf,
-  openTable,
-  readBills,
+  openBook,
+  readTable,
+  tableOf,
 } from '@/transfer/import';
-import { checkChoices, filingFrom, layoutFrom, mappingFrom } from './choices';
+import { checkChoices, choicesFrom, filingFrom, layoutFrom } from './choices';
 import { UsageError } from './command';
 
 function readBytes(file) {
@@ -28,7 +29,7 @@ function readBytes(file) {
 }
 
 function categoriesOf(bills) {
-  const plan = planImport(bills, { categories: DEFAULT_CATEGORIES, billCounts: {} }, 'add');
+  const plan = planImport(bills, { categories: DEFAULT_CATEGORIES }, 'add');
   const billsOf = new Map([...DEFAULT_CATEGORIES, ...plan.newCategories].map((each) => [each, []]));
   for (const bill of plan.written) billsOf.get(plan.categoryOf(bill)).push(bill);
   return [...billsOf]
@@ -40,17 +41,21 @@ function categoriesOf(bills) {
     }));
 }
 
-async function readFiled(file, values, currentPeriod) {
-  const table = await openTable({ name: file, bytes: readBytes(file) }, layoutFrom(values));
-  const mapping = mappingFrom(table, values);
-  const reading = readBills(table, mapping, currentPeriod);
+function readFiled(file, values, currentPeriod) {
+  const book = openBook({ name: file, bytes: readBytes(file) }, values.encoding);
+  const table = tableOf(book, layoutFrom(values), currentPeriod);
+  const choices = choicesFrom(table, values);
+  const reading = readTable(table, choices, currentPeriod);
+  if (reading.doubts.length > 0) throw reading.doubts[0];
   const labels = labelsOf(reading, DEFAULT_CATEGORIES);
-  const { groups, bills, errors } = fileBills(reading, labels, filingFrom(labels, mapping, values));
-  checkFiling(groups);
+  const filing = filingFrom(labels, table, choices, values);
+  const { groups, bills, errors } = fileBills(reading, labels, filing);
+  const [doubt] = allDoubts(reading, groups);
+  if (doubt) throw doubt;
 
   const unticked = groups
     .filter(({ name }) => name === null)
-    .map(({ label }) => ({ kind: 'label', name: label, reason: 'unticked' }));
+    .map(({ label, reason }) => ({ kind: 'label', name: label, reason: reason ?? 'unticked' }));
   return { ...reading, bills, errors, leftOut: [...reading.leftOut, ...unticked] };
 }
 
@@ -58,7 +63,7 @@ async function readFiled(file, values, currentPeriod) {
 export async function readBillFile(file, values, currentPeriod) {
   checkChoices(values);
   try {
-    const { bills, ...reading } = await readFiled(file, values, currentPeriod);
+    const { bills, ...reading } = readFiled(file, values, currentPeriod);
     return { ...reading, imported: bills.length, categories: categoriesOf(bills) };
   } catch (error) {
     throw Object.assign(error, { file: path.basename(file) });

@@ -15,19 +15,27 @@ const COMMON_OPTIONS = {
   help: { type: 'boolean' },
 };
 
-// The option that answers each of the reader's requests for a choice.
+// The options that answer each of the reader's questions.
 const OPTION_FOR = {
-  'importing.encoding': '--encoding',
-  'importing.askOrder': '--order dmy|mdy|ymd',
-  'importing.askDecimal': '--decimal .|,',
-  'importing.needDate': '--date, --year, --month',
-  'importing.askYear': '--first-year YYYY',
-  'importing.askCurrency': '--currency CODE',
-  'importing.needTicks': '--only LABEL[=CATEGORY]',
+  'importing.ask.encoding': '--encoding',
+  'importing.ask.order': '--order dmy|mdy|ymd',
+  'importing.ask.decimal': '--decimal .|,',
+  'importing.ask.firstYear': '--first-year YYYY',
+  'importing.ask.currency': '--currency CODE',
+  'importing.ask.sheets': '--sheet NAME, or --as-guessed',
+  'importing.ask.noDate': '--date, --year, --month, --months across',
+  'importing.ask.noAmount': '--amount COL',
+  'importing.ask.noBills': '--date COL, --amount COL, --start-row N',
+  'importing.ask.dates': '--date COL, or --as-guessed',
+  'importing.ask.labels': '--category COL, --skip COL, or --as-guessed',
+  'importing.ask.columns': '--amount COL, --skip COL, or --as-guessed',
+  'importing.ask.total': '--amount COL, or --as-guessed',
+  'importing.ask.repeats': '--category COL, or --as-guessed',
+  'importing.ask.unread': '--start-row N, or --as-guessed',
+  'importing.ask.errors': '--date COL, --amount COL, or --as-guessed',
+  'importing.ask.name': '--amount COL=CATEGORY, --category',
+  'importing.ask.ticks': '--only LABEL[=CATEGORY]',
   'refused.importedCategories': '--only LABEL[=CATEGORY]',
-  'importing.needMonth': '--month',
-  'importing.needAmount': '--amount',
-  'importing.needCategory': '--amount COL=CATEGORY, --category',
 };
 
 export function checkChoice(option, value, choices) {

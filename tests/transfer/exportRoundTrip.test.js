@@ -3,13 +3,13 @@ import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { tidyName } from '@/core/names';
 import { addMonths, FIRST_PERIOD } from '@/core/periods';
 import { readBillsForExport } from '@/storage/exports';
-import { openTable, readBills, suggestMapping } from '@/transfer/import';
 import { exported, householdWith } from './export.support';
+import { filed } from './import/files';
 
 const AWKWARD = [
   ...['=1+1', "'=1+1", '-5', '+90 555', '@home', "'", '<b>', '&lt;', '_x0041_', '"', 'a,b', 'a;b'],
   ...['a\tb', 'a\nb', 'a  b', '007', '12,50', '2024-01', 'NA', 'TRUE', 'sep=;', 'Site Aidatı 🔥'],
-  ...['Total', 'Month', 'Gas', 'Su'],
+  ...['Total', 'Month', 'Gas', 'Su', 'Natural gas', 'Electric', 'Salary', '#3'],
 ];
 
 const anyText = fc.oneof(
@@ -47,9 +47,9 @@ test.each([
     fc.asyncProperty(fc.array(anyBill, { minLength: 1, maxLength: 8 }), async (rows) => {
       const home = await householdWith(rows);
       const { name, content } = await exported(home, format, language);
-      const table = await openTable({ name, bytes: Uint8Array.from(Buffer.from(content)) });
-      const { bills, errors } = readBills(table, suggestMapping(table), '2026-03');
-      expect(errors).toEqual([]);
+      const file = { name, bytes: Uint8Array.from(Buffer.from(content)) };
+      const { bills, errors, asks } = await filed(file);
+      expect([errors, asks]).toEqual([[], []]);
       expect(await billsOf(await householdWith(bills))).toEqual(await billsOf(home));
     }),
     { numRuns: 25 },

@@ -16,14 +16,12 @@ export const importing = {
   cellTooLong: 'Row {{row}} has a cell that is over the limit of {{limit, number}} characters.',
   rowTooLong: 'Row {{row}} is far too long. It may have a quote (") that is never closed.',
   notSpreadsheet:
-    'This is not a CSV or Excel file, whatever its name says. Save the bills as .csv or .xlsx from a spreadsheet app.',
+    'This is not a CSV file or a workbook, whatever its name says. Save the bills as .csv or .xlsx from a spreadsheet app.',
   notWorkbook:
-    'This file is named as an Excel workbook, but it is not one. If it is text, rename it to end in .csv.',
+    'This file is named as a workbook, but it is not one. If it is text, rename it to end in .csv.',
   notCsv: 'This file is named .csv, but it is a workbook. Rename it to end in .{{format}}.',
   notText:
     'This file is not text, or its encoding cannot be recognised. Save it again as CSV UTF-8 or .xlsx.',
-  encoding:
-    'The text encoding of this file is not UTF-8, so some letters would be garbled. Choose Turkish (windows-1254) or Western (windows-1252).',
   excel95: 'This file is in the Excel 95 format. Save it as .xlsx or .csv, and import that.',
   password: 'This workbook is protected by a password. Save a copy without one, and import that.',
   damaged: 'This workbook is damaged or cut off. Download or save it again.',
@@ -33,21 +31,27 @@ export const importing = {
     'This file has only one column. Its values must be separated by tabs, semicolons, commas or |.',
   noSheet: 'There is no sheet named “{{value}}”. The sheets are: {{sheets}}.',
 
-  needDate: 'Choose the date column, or a year and a month column.',
-  needMonth: 'Choose the month column as well as the year column.',
-  needAmount: 'Choose an amount column.',
-  needOneAmount: 'With a category column, choose just one amount column.',
-  needCategory: 'Give a category to the amounts in column {{column}}, or choose a category column.',
-  columnTwice: 'Column {{column}} is chosen twice. Give each column one job.',
-  askOrder:
-    'The date “{{value}}” in row {{row}} can be read in more than one order. Choose the date order.',
-  askDecimal:
-    'The amount “{{value}}” in row {{row}} could be in thousands or have decimals. Choose the decimal mark.',
-  askYear:
-    'The file does not say which year “{{value}}” in row {{row}} belongs to. Choose its year.',
-  askCurrency:
-    'The amounts are in more than one currency ({{value}}). Choose the one to import; the others are left out.',
-  needTicks: 'Nothing is ticked yet. Tick the ones that are bills.',
+  ask: {
+    encoding:
+      'The text encoding of this file is not UTF-8, so some letters would be garbled. Choose Turkish (windows-1254) or Western (windows-1252).',
+    order: 'The date “{{value}}” in row {{row}} can be read in more than one order.',
+    decimal: 'The amount “{{value}}” in row {{row}} could be in thousands or have decimals.',
+    firstYear: 'The file does not make clear which year “{{value}}” in row {{row}} belongs to.',
+    currency: 'The amounts are in more than one currency ({{value}}). Only one can be imported.',
+    sheets: 'Other sheets have dated figures too, and may or may not be your bills: {{names}}.',
+    noDate: 'No dates or months were found.',
+    noAmount: 'No amounts of money were found.',
+    noBills: 'No row has both a date and an amount that can be read.',
+    dates: 'These dates put the bills in different months: {{names}}.',
+    labels: 'It is not clear whether “{{names}}” says what each bill is.',
+    columns: 'It is not clear which of these are bills: {{names}}.',
+    total: 'The chosen amounts mostly miss the file’s own total.',
+    repeats: 'Most months have several rows, which would be added up as one kind of bill.',
+    unread: 'Some dated figures are outside the table that was read.',
+    errors: 'Most of the rows have an error ({{errors, number}} of {{all, number}}).',
+    name: 'Nothing in the file says what the amounts in column {{column}} are for.',
+    ticks: 'Nothing is ticked yet. Tick the ones that are bills.',
+  },
 
   row: {
     extraCell:
@@ -76,32 +80,40 @@ export const importing = {
     rowOnSheet: 'Sheet “{{sheet}}”, row {{row}}',
     column: 'Column “{{name}}”',
     namedRow: 'Row “{{name}}”',
+    unnamedRow: 'Row {{number}}',
     unnamedColumn: 'Column {{number}}',
     sheet: 'Sheet “{{name}}”',
     label: '“{{name}}”',
   },
   leftOut: {
-    label: { unticked: 'Not ticked as a bill' },
+    label: {
+      unticked: 'Not ticked as a bill',
+      total: 'The sheet’s own total',
+      income: 'Money coming in',
+    },
     sheet: {
       hidden: 'Hidden in the workbook',
       notChosen: 'May be a summary or another home’s bills',
+      repeats: 'Repeats another sheet’s bills',
       noBills: 'No bills were found on it',
     },
     column: {
       unit: 'A quantity, not money',
+      meter: 'Only climbs, as a meter reading does',
       rate: 'A figure per unit, day or person',
       percent: 'A percentage',
-      running: 'A running total',
+      running: 'A running total or a balance',
+      remainder: 'What is left over',
+      outside: 'Not part of the sheet’s own total',
+      zero: 'Only zeros',
       derived: 'An average, a plan or a comparison',
       total: 'The sum of other amounts',
       twin: 'Another column has this bill’s amount',
       part: 'A part of another amount',
       income: 'Money coming in or put aside',
-      day: 'A day of the month',
-      date: 'A date',
+      date: 'A date, or a part of one',
       id: 'A reference number',
       words: 'Mostly words',
-      noHeader: 'Has no header',
       noMonth: 'Not under a month',
       noYear: 'Not under a year',
       notChosen: 'Not chosen as an amount',
@@ -111,18 +123,18 @@ export const importing = {
       total: 'The sheet’s own total',
       remark: 'A remark with no amount',
       income: 'Money coming in',
+      positive: 'Money coming in',
       transfer: 'A transfer',
       currency: 'In another currency',
       notBilled: 'A 0 in a month not yet billed',
-      noLabel: 'Figures with no name',
       otherTable: 'In a table with no months',
     },
   },
   negativePayments: 'Negative amounts are read as payments, and positive ones are left out.',
-  totalAgrees: 'The chosen amounts add up to “{{name}}” in the file.',
-  totalDiffers_one: 'The chosen amounts do not add up to “{{name}}” ({{place}}).',
+  totalAgrees: 'The chosen amounts add up to the file’s own total.',
+  totalDiffers_one: 'The chosen amounts do not add up to the file’s own total ({{place}}).',
   totalDiffers_other:
-    'The chosen amounts do not add up to “{{name}}” in {{count, number}} places (first: {{place}}).',
+    'The chosen amounts do not add up to the file’s own total in {{count, number}} places (first: {{place}}).',
 
   billsRead: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
 };

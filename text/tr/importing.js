@@ -14,14 +14,12 @@ export const importing = {
   cellTooLong: '{{row}}. satırdaki bir hücre {{limit, number}} karakter sınırını aşıyor.',
   rowTooLong: '{{row}}. satır çok uzun. Kapatılmamış bir tırnak (") içeriyor olabilir.',
   notSpreadsheet:
-    'Uzantısı öyle görünse de bu bir CSV ya da Excel dosyası değil. Faturaları bir tablo uygulamasından .csv ya da .xlsx olarak kaydedin.',
+    'Uzantısı öyle görünse de bu bir CSV dosyası ya da çalışma kitabı değil. Faturaları bir tablo uygulamasından .csv ya da .xlsx olarak kaydedin.',
   notWorkbook:
-    'Bu dosyanın uzantısı Excel ama içeriği Excel değil. Metin dosyasıysa uzantısını .csv yapın.',
+    'Bu dosyanın uzantısı çalışma kitabı ama içeriği öyle değil. Metin dosyasıysa uzantısını .csv yapın.',
   notCsv: 'Bu dosyanın uzantısı .csv ama içeriği bir çalışma kitabı. Uzantısını .{{format}} yapın.',
   notText:
     'Bu dosya metin değil ya da kodlaması tanınmıyor. CSV UTF-8 ya da .xlsx olarak yeniden kaydedin.',
-  encoding:
-    'Bu dosyanın metin kodlaması UTF-8 olmadığı için bazı harfler bozuk çıkar. Türkçe (windows-1254) ya da Batı Avrupa (windows-1252) kodlamasını seçin.',
   excel95: 'Bu dosya Excel 95 biçiminde. .xlsx ya da .csv olarak kaydedip onu içe aktarın.',
   password: 'Bu çalışma kitabı parolayla korunuyor. Parolasız bir kopyasını kaydedip onu aktarın.',
   damaged: 'Bu çalışma kitabı bozuk ya da yarım kalmış. Yeniden indirin ya da kaydedin.',
@@ -31,21 +29,29 @@ export const importing = {
     'Bu dosyada tek sütun var. Değerler sekme, noktalı virgül, virgül ya da | ile ayrılmalı.',
   noSheet: '“{{value}}” adında bir sayfa yok. Sayfalar: {{sheets}}.',
 
-  needDate: 'Tarih sütununu ya da yıl ve ay sütunlarını seçin.',
-  needMonth: 'Yıl sütunuyla birlikte ay sütununu da seçin.',
-  needAmount: 'Bir tutar sütunu seçin.',
-  needOneAmount: 'Kategori sütunu varken yalnızca bir tutar sütunu seçin.',
-  needCategory: '{{column}}. sütundaki tutarlara bir kategori verin ya da kategori sütununu seçin.',
-  columnTwice: '{{column}}. sütun iki kez seçilmiş. Her sütunu tek bir alan için kullanın.',
-  askOrder:
-    '{{row}}. satırdaki “{{value}}” tarihi birden fazla şekilde okunabiliyor. Tarih sırasını seçin.',
-  askDecimal:
-    '{{row}}. satırdaki “{{value}}” tutarında işaret, binlik ayırıcı da ondalık işareti de olabilir. Ondalık işaretini seçin.',
-  askYear:
-    '{{row}}. satırdaki “{{value}}” ayının hangi yıla ait olduğu dosyada yazmıyor. Yılını seçin.',
-  askCurrency:
-    'Tutarlar birden fazla para biriminde ({{value}}). Aktarılacak olanı seçin; diğerleri alınmaz.',
-  needTicks: 'Henüz hiçbiri işaretli değil. Fatura olanları işaretleyin.',
+  ask: {
+    encoding:
+      'Bu dosyanın metin kodlaması UTF-8 olmadığı için bazı harfler bozuk çıkar. Türkçe (windows-1254) ya da Batı Avrupa (windows-1252) kodlamasını seçin.',
+    order: '{{row}}. satırdaki “{{value}}” tarihi birden fazla şekilde okunabiliyor.',
+    decimal:
+      '{{row}}. satırdaki “{{value}}” tutarında işaret, binlik ayırıcı da ondalık işareti de olabilir.',
+    firstYear: '{{row}}. satırdaki “{{value}}” ayının hangi yıla ait olduğu dosyadan anlaşılmıyor.',
+    currency: 'Tutarlar birden fazla para biriminde ({{value}}). Yalnızca biri aktarılabilir.',
+    sheets:
+      'Başka sayfalarda da tarihli rakamlar var; faturalarınız olup olmadıkları belli değil: {{names}}.',
+    noDate: 'Hiç tarih ya da ay bulunamadı.',
+    noAmount: 'Hiç para tutarı bulunamadı.',
+    noBills: 'Hem tarihi hem tutarı okunabilen bir satır yok.',
+    dates: 'Bu tarihler faturaları farklı aylara koyuyor: {{names}}.',
+    labels: 'Faturaların adının “{{names}}” sütununda olup olmadığı belli değil.',
+    columns: 'Bunların hangilerinin fatura olduğu belli değil: {{names}}.',
+    total: 'Seçili tutarlar çoğu yerde dosyanın kendi toplamını tutmuyor.',
+    repeats: 'Çoğu ayda birkaç satır var; bunlar tek bir tür fatura olarak toplanacak.',
+    unread: 'Okunan tablonun dışında da tarihli rakamlar var.',
+    errors: 'Satırların çoğu hatalı ({{errors, number}} / {{all, number}}).',
+    name: '{{column}}. sütundaki tutarların neyin tutarı olduğu dosyada yazmıyor.',
+    ticks: 'Henüz hiçbiri işaretli değil. Fatura olanları işaretleyin.',
+  },
 
   row: {
     extraCell:
@@ -74,32 +80,40 @@ export const importing = {
     rowOnSheet: '“{{sheet}}” sayfası, {{row}}. satır',
     column: '“{{name}}” sütunu',
     namedRow: '“{{name}}” satırı',
+    unnamedRow: '{{number}}. satır',
     unnamedColumn: '{{number}}. sütun',
     sheet: '“{{name}}” sayfası',
     label: '“{{name}}”',
   },
   leftOut: {
-    label: { unticked: 'Fatura olarak işaretlenmedi' },
+    label: {
+      unticked: 'Fatura olarak işaretlenmedi',
+      total: 'Tablonun kendi toplamı',
+      income: 'Gelen para',
+    },
     sheet: {
       hidden: 'Çalışma kitabında gizli',
       notChosen: 'Özet ya da başka bir evin faturaları olabilir',
+      repeats: 'Başka bir sayfadaki faturaların aynısı',
       noBills: 'İçinde fatura bulunamadı',
     },
     column: {
       unit: 'Para değil, miktar',
+      meter: 'Sayaç değeri gibi hep artıyor',
       rate: 'Birim, gün ya da kişi başına değer',
       percent: 'Yüzde',
-      running: 'Birikimli toplam',
+      running: 'Birikimli toplam ya da bakiye',
+      remainder: 'Geriye kalan',
+      outside: 'Tablonun kendi toplamına girmiyor',
+      zero: 'Yalnızca sıfır',
       derived: 'Ortalama, plan ya da karşılaştırma',
       total: 'Diğer tutarların toplamı',
       twin: 'Bu faturanın tutarı başka bir sütunda',
       part: 'Başka bir tutarın parçası',
       income: 'Gelen ya da biriktirilen para',
-      day: 'Ayın günü',
-      date: 'Tarih',
+      date: 'Tarih ya da tarihin bir parçası',
       id: 'Kayıt numarası',
       words: 'Çoğunlukla metin',
-      noHeader: 'Başlığı yok',
       noMonth: 'Bir ayın altında değil',
       noYear: 'Bir yılın altında değil',
       notChosen: 'Tutar olarak seçilmedi',
@@ -109,18 +123,18 @@ export const importing = {
       total: 'Tablonun kendi toplamı',
       remark: 'Tutarı olmayan bir not',
       income: 'Gelen para',
+      positive: 'Gelen para',
       transfer: 'Para transferi',
       currency: 'Başka bir para biriminde',
       notBilled: 'Faturası henüz gelmemiş aydaki 0',
-      noLabel: 'Adı olmayan tutarlar',
       otherTable: 'Ay bilgisi olmayan bir tabloda',
     },
   },
   negativePayments: 'Eksi tutarlar ödeme sayılıyor; artı tutarlar alınmıyor.',
-  totalAgrees: 'Seçili tutarların toplamı, dosyadaki “{{name}}” ile aynı.',
-  totalDiffers_one: 'Seçili tutarların toplamı “{{name}}” ile uyuşmuyor ({{place}}).',
+  totalAgrees: 'Seçili tutarlar dosyanın kendi toplamını tutuyor.',
+  totalDiffers_one: 'Seçili tutarlar dosyanın kendi toplamını tutmuyor ({{place}}).',
   totalDiffers_other:
-    'Seçili tutarların toplamı {{count, number}} yerde “{{name}}” ile uyuşmuyor (ilki: {{place}}).',
+    'Seçili tutarlar {{count, number}} yerde dosyanın kendi toplamını tutmuyor (ilki: {{place}}).',
 
   billsRead: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
 };

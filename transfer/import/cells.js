@@ -1,12 +1,24 @@
 // A cell is text, a workbook's number, or undefined where a row has none.
 import { tidyName } from '@/core/names';
+import { wordsFor } from './words';
 
 const QUOTED_LENGTH = 40;
+const SAMPLED_VALUES = 60;
+const NO_BILL = new RegExp(
+  `^(?:|${wordsFor('nothing').join('|')}|[$€£₺]? *[-–—]+ *(?:[$€£₺]|tl)?)$`,
+  'i',
+);
+
+/** Stands for a formula's result of 0, which a template shows in every month not yet billed. */
+export const FORMULA_ZERO = '=0';
 
 export const isFilled = (cell) =>
   typeof cell === 'string' ? cell.trim() !== '' : cell !== undefined;
 
 export const cellText = (cell) => String(cell ?? '').trim();
+
+/** True for the ways a column-per-bill sheet says that there was no bill. */
+export const isNoBill = (cell) => NO_BILL.test(cellText(cell));
 
 /** A cell as a message quotes it: short, and on one line. */
 export function excerpt(cell) {
@@ -14,12 +26,12 @@ export function excerpt(cell) {
   return letters.slice(0, QUOTED_LENGTH).join('') + (letters.length > QUOTED_LENGTH ? '…' : '');
 }
 
-/** Bill files repeat their dates, names and amounts, so each distinct cell is read once. */
-export function remembering(read) {
+/** Bill files repeat their dates, names and amounts, so each distinct one is read once. */
+export function oncePerValue(read) {
   const results = new Map();
-  return (cell) => {
-    let result = results.get(cell);
-    if (result === undefined) results.set(cell, (result = read(cell)));
+  return (value) => {
+    let result = results.get(value);
+    if (result === undefined) results.set(value, (result = read(value)));
     return result;
   };
 }
@@ -35,16 +47,12 @@ export function usualWidth(rows) {
   return usual;
 }
 
-/** Stands for a formula's result of 0, which a template shows in every month not yet billed. */
-export const FORMULA_ZERO = '=0';
+/** True if there are values, and at least `share` of them pass. */
+export const mostly = (values, test, share = 0.5) =>
+  values.length > 0 && values.filter(test).length >= share * values.length;
 
-export const isChosen = (column) => Number.isInteger(column);
-
-/** True if there are values, and at least half of them pass. */
-export const mostly = (values, test) =>
-  values.length > 0 && 2 * values.filter(test).length >= values.length;
-
-const SAMPLED_VALUES = 60;
+/** The indexes of the values that pass. */
+export const placesOf = (values, test) => values.flatMap((each, at) => (test(each, at) ? at : []));
 
 /** A column can begin years into the file, so its values are counted and not the rows. */
 export function firstValues(rows, column) {
@@ -55,7 +63,3 @@ export function firstValues(rows, column) {
   }
   return values;
 }
-
-/** True for the ways a column-per-bill sheet says that there was no bill. */
-export const isNoBill = (cell) =>
-  /^(?:|#?n\/?a|null|none|yok|[$€£₺]? *[-–—]+ *(?:[$€£₺]|tl)?)$/i.test(cellText(cell));

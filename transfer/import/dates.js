@@ -1,11 +1,12 @@
 // Reads the day that a date names, as it is written, whatever time or zone follows it.
 // A day is a number such as 20260315, and 20260300 where only the month is written.
-import { LANGUAGES } from '@/core/languages';
 import { unaccented } from '@/core/names';
 import { ALL_MONTHS, daysInMonth, toPeriod } from '@/core/periods';
-import { monthFormats } from '@/text/months';
+import { withoutCurrency } from './amounts';
 import { cellText } from './cells';
 import { dateOfSerial } from './serials';
+import { wordsFor } from './words';
+import calendar from './words/calendar.json';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
@@ -13,24 +14,26 @@ const LONGEST_DATE = 64;
 const FIRST_SHORT_YEAR = 70;
 const NO_DATE = [null, null, null];
 
-const MONTHS_BY_NAME = new Map([
-  ['sept', 9],
-  ...LANGUAGES.map(monthFormats).flatMap(({ monthName, shortMonthName }) =>
-    ALL_MONTHS.flatMap((month) =>
-      [monthName(month), shortMonthName(month)].map((name) => [unaccented(name), month]),
-    ),
+const namesIn = (list) =>
+  Object.values(calendar).map((names) => unaccented(names[list]).replaceAll('.', '').split(' '));
+
+// "Sept" and "Febr" are the first four letters of their months.
+const MONTHS_BY_NAME = new Map(
+  [...namesIn('months'), ...namesIn('shortMonths')].flatMap((names) =>
+    names.flatMap((name, at) => [name, name.slice(0, 4)].map((each) => [each, at + 1])),
   ),
-]);
+);
+const IDLE_WORDS = new Set(
+  [...namesIn('weekdays'), ...namesIn('shortWeekdays'), wordsFor('inDate')].flat(),
+);
 
 const TIME =
   /(?:t|,? |-)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|gmt)?(?:[+-]\d\d(?::?\d\d)?)?$/;
-const WEEKDAY =
-  /\b(?:(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?|pazar(?:tesi)?|sali|carsamba|persembe|cuma(?:rtesi)?)\b,?/;
 
 const YEAR = '((?:19|20)\\d\\d)';
 const SHORT_YEAR = '(\\d\\d)';
 const NUMBER = '(\\d\\d?)';
-const DAY = `${NUMBER}(?:st|nd|rd|th)?`;
+const DAY = `${NUMBER}(?:st|nd|rd|th|er)?`;
 const NAME = '([a-z]+)';
 const MARK = ' ?[-/.] ?';
 const GAP = "[-/., '’]*";
@@ -52,30 +55,42 @@ const FORMS = [
   [`${YEAR}${GAP}${NAME}(?:${GAP}${NUMBER})?`, 'ymd'],
 ].map(([pattern, parts]) => ({ pattern: whole(pattern), parts }));
 
-const NAME_AND_NUMBER = whole(`${NAME}${GAP}(?:${DAY}|ayi)?`);
+const NAME_AND_NUMBER = whole(`${NAME}${GAP}(?:${DAY})?`);
 const NUMBER_AND_NAME = whole(`${DAY}${GAP}${NAME}\\.?`);
 const TWO_NUMBERS = whole(`${NUMBER}[-/]${SHORT_YEAR}`);
 
+const withoutIdle = (word, name) => (IDLE_WORDS.has(name) && !monthNamed(name) ? '' : word);
+
 // A month that heads a column may say its currency, as in "Jan (£)".
-const dateText = (text) => unaccented(text).replace(/ ?\((?:[$€£₺]|tl)\)$/, '');
+const dateText = (text) =>
+  unaccented(
+    text
+      .replace(/\(.{1,4}\)$/, (part) => withoutCurrency(part).replace('( )', ''))
+      .replace(/[年月년월] ?/g, '-'),
+  )
+    .replace(/([a-z]+(?:-feira)?)[.,]?/g, withoutIdle)
+    .replace(/ +/g, ' ')
+    .replace(/^ |[-. 日일]+$/g, '');
 
 export const monthNamed = (word) => MONTHS_BY_NAME.get(word) ?? null;
 
 /**
- * `{ month, shortYear }` for a month with no sure year: "Mart", "15 Mar", or "Mar 26", whose
- * number may be a day or the `shortYear`. Null for anything else.
+ * `{ month, day, shortYear }` for a month with no sure year: "Mart", "15 Mar", or "Mar 26", whose
+ * number may be the `day` or the `shortYear`. Null for anything else.
  */
 export function looseMonth(cell) {
   if (typeof cell !== 'string' || cell.length > LONGEST_DATE) return null;
   const text = dateText(cell);
   const [, first, number] = NAME_AND_NUMBER.exec(text) ?? TWO_NUMBERS.exec(text) ?? [];
-  const name = first ?? NUMBER_AND_NAME.exec(text)?.[2];
+  const [, day = number, name = first] = NUMBER_AND_NAME.exec(text) ?? [];
   const month = ALL_MONTHS.includes(Number(name)) ? Number(name) : monthNamed(name);
   const mayBeYear = number?.length === 2 && text.endsWith(number);
-  return month && { month, shortYear: mayBeYear ? fullYear(number) : null };
+  return (
+    month && { month, day: Number(day) || null, shortYear: mayBeYear ? fullYear(number) : null }
+  );
 }
 
-/** 1 to 12 for a month's number or its English or Turkish name, or else null. */
+/** 1 to 12 for a month's number or its name, or else null. */
 export function monthNumber(cell) {
   const text = cellText(cell);
   if (/^(?:0?[1-9]|1[0-2])(?:[.,]0*)?$/.test(text)) return parseInt(text, 10);
@@ -85,7 +100,8 @@ export function monthNumber(cell) {
 /** The year in a cell that holds nothing else, or null. */
 export function yearNumber(cell) {
   const text = cellText(cell);
-  return /^(?:19|20)\d\d(?:[.,]0+| y[ıi]l[ıi])?$/i.test(text) ? parseInt(text, 10) : null;
+  const isYear = /^(?:19|20)\d\d/.test(text) && /^\d{4}(?:[.,]0+)?$/.test(dateText(text));
+  return isYear ? parseInt(text, 10) : null;
 }
 
 export function fullYear(digits) {
@@ -123,9 +139,9 @@ export function dateReadings(cell, date1904 = false) {
   if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
     return readingsOfWritten(dateOfSerial(Number(text.replace(',', '.')), date1904));
   }
-  if (/^[\d./-]*$/.test(text)) return readingsOfWritten(text);
+  if (/^[\d./-]*\d$/.test(text)) return readingsOfWritten(text);
   if (!/\d/.test(text)) return NO_DATE;
-  return readingsOfWritten(dateText(text).replace(WEEKDAY, '').trim().replace(TIME, ''));
+  return readingsOfWritten(dateText(text).replace(TIME, ''));
 }
 
 export const isDate = (cell) => dateReadings(cell).some(Boolean);
@@ -134,7 +150,8 @@ export const yearOfDay = (day) => Math.floor(day / 10_000);
 export const monthOfDay = (day) => Math.floor(day / 100) % 100;
 export const periodOfDay = (day) => day && toPeriod(yearOfDay(day), monthOfDay(day));
 
-const RANGE = /^(.+?)(?: (?:-|to|through|ile) | ?[–—~] ?|-(?=\d+[./]\d+[./]|[A-ZŞ]))(.+)$/;
+const UNTIL = wordsFor('until').join('|');
+const RANGE = new RegExp(`^(.+?)(?: (?:-|${UNTIL}) | ?[–—~] ?|-(?=\\d+[./]\\d+[./]|[A-ZŞ]))(.+)$`);
 
 /** The start and the end of a billing period written in one cell, or null. */
 export function rangeIn(cell) {
@@ -145,4 +162,27 @@ export function rangeIn(cell) {
   // "Dec 15 - Jan 14, 2026" writes its year once.
   const [month, last] = [looseMonth(start)?.month, dateReadings(end).find(Boolean)];
   return month ? [`${start} ${yearOfDay(last) - (month > monthOfDay(last) ? 1 : 0)}`, end] : null;
+}
+
+/**
+ * A map to its month from each unknown word that stands where a month must: between known months,
+ * or, if the words are `allMonths` and none is known, in their order from January.
+ */
+export function monthsByOrder(cells, allMonths) {
+  const words = cells.filter((cell, at) => /^\D+$/.test(cell ?? '') && cell !== cells[at - 1]);
+  const known = words.map(monthNumber);
+  if (allMonths && new Set(known).size <= 2 && known.includes(null)) {
+    return new Map([...new Set(words)].slice(0, 12).map((word, at) => [word, at + 1]));
+  }
+  const months = new Map();
+  let last = -1;
+  known.forEach((month, at) => {
+    if (!month) return;
+    const fits = last >= 0 && month - known[last] + (month > known[last] ? 0 : 12) === at - last;
+    for (let each = last + 1; fits && each < at; each += 1) {
+      months.set(words[each], ((known[last] + each - last - 1) % 12) + 1);
+    }
+    last = at;
+  });
+  return months;
 }

@@ -1,37 +1,24 @@
 // Files the labels of a file's bills under categories. `filing` holds the user's own choices, as
 // `{ key: name }`, with null for a label that is left out.
+import { sum } from '@/core/exact';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameKey, tidyName } from '@/core/names';
-import { Refusal } from '@/core/refusal';
-import { remembering } from './cells';
-import { defaultInHeader, defaultMentionedIn, defaultNamedBy, isGeneric } from './names';
-import { meaningsOf, namesIncome, wordsOf } from './words';
+import { mostly, oncePerValue } from './cells';
+import { defaultInHeader, defaultNamedBy } from './names';
+import { isClose, isLabelOf } from './rows/sift';
+import { tickPayees } from './statement';
 
-// A statement with more payees than this is mostly shopping, so the user ticks the bills.
-const FEW_PAYEES = 12;
-const FEWEST_MONTHS = 4;
 const LONGEST_KEY = 100;
 
 /** The key of a label in `filing`. The colon keeps a label such as "constructor" a plain key. */
 export const labelKey = (label) => `:${nameKey(label.slice(0, LONGEST_KEY))}`;
 
-/** The label of a column that has no header. The user must say what its bills are. */
+/** The label of a column that nothing names. The user must say what its bills are. */
 export const unnamedLabel = (column) => `#${column + 1}`;
-
-const isUnnamed = (label) => /^#\d+$/.test(label);
-
-/** Throws what stands in the way of importing these groups. */
-export function checkFiling(groups) {
-  const unnamed = groups.find(({ label, name, needsName }) => needsName && name === label);
-  if (unnamed) throw new Refusal('importing.needCategory', { column: unnamed.label.slice(1) });
-  if (groups.length > 0 && groups.every(({ name }) => name === null)) {
-    throw new Refusal('importing.needTicks');
-  }
-}
 
 function groupByLabel(bills) {
   const byKey = new Map();
-  const groupOf = remembering((label) => {
+  const groupOf = oncePerValue((label) => {
     const key = labelKey(label);
     if (!byKey.has(key)) byKey.set(key, { key, label, count: 0, months: new Map() });
     return byKey.get(key);
@@ -48,53 +35,85 @@ function groupByLabel(bills) {
   return [...byKey.values()];
 }
 
-const shortened = (label) =>
-  [...tidyName(label)].slice(0, MAX_CATEGORY_NAME_LENGTH).join('').trim();
-
-/** Each label with its bills' `count` and `months`, and where it would be filed. */
-export function labelsOf({ bills, hasCategoryColumn, isStatement, isOwnExport }, categories) {
-  const existing = new Set(categories.map(({ name }) => labelKey(name)));
-  const groups = groupByLabel(bills);
-  const defaultOf = hasCategoryColumn ? defaultNamedBy : defaultInHeader;
-  const needsTicks = isStatement && groups.length > FEW_PAYEES;
-  // Bills come once a month, month after month, which says more than a word in a shop's name.
-  const monthCount = new Set(groups.flatMap(({ months }) => [...months.keys()])).size;
-  const isMonthly = ({ months, count }) =>
-    monthCount >= FEWEST_MONTHS && count <= months.size + 1 && months.size >= 0.75 * monthCount;
-
-  const labels = groups.map((group) => {
-    const { key, label, months } = group;
-    const says = meaningsOf(label);
-    const known = existing.has(key) ? label : defaultOf(label);
-    const isBill = needsTicks
-      ? known || (says.bill && wordsOf(label).length === 1)
-      : !namesIncome(label);
-    return {
-      ...group,
-      isVague: !hasCategoryColumn && (isUnnamed(label) || isGeneric(label)),
-      needsName: !hasCategoryColumn && isUnnamed(label),
-      suggestedName:
-        known ?? (needsTicks && says.bill ? defaultMentionedIn(label) : null) ?? shortened(label),
-      isSuggested: Boolean(isBill || isOwnExport || existing.has(key)),
-      likeness:
-        (isMonthly(group) ? 2000 : 0) + (says.bill ? 1000 : 0) + months.size ** 2 / group.count,
-    };
-  });
-  if (needsTicks) labels.sort((a, b) => b.isSuggested - a.isSuggested || b.likeness - a.likeness);
-  return labels;
+/** Returns the function that says why a label of a sheet starts unticked, if it does. */
+function reasonReader(groups, { isOwnExport, jobs }) {
+  const months = new Map();
+  for (const month of groups.flatMap((group) => [...group.months.values()])) {
+    if (!months.has(month.period)) months.set(month.period, []);
+    months.get(month.period).push(month.sumMinor);
+  }
+  const isSumOfRest = ({ period, sumMinor }) =>
+    months.get(period).length > 2 && isClose(sum(months.get(period)), 2 * sumMinor);
+  return ({ label, months: own }) => {
+    const saysTotal = isLabelOf(label, 'total');
+    const amounts = new Set([...own.values()].map(({ sumMinor }) => sumMinor));
+    const isSum = (saysTotal || amounts.size > 1) && mostly([...own.values()], isSumOfRest, 0.75);
+    // Anyone's sheet may have the headers of the first release's exports, but not the later ones.
+    if (isOwnExport) return isSum && saysTotal && !jobs.includes('oneOff') ? 'total' : null;
+    if (isSum || saysTotal || isLabelOf(label, 'statistic')) return 'total';
+    return isLabelOf(label, 'wages') ? 'income' : null;
+  };
 }
 
-/** Gives each label its `name`, or null, and returns the ticked labels' bills and errors. */
-export function fileBills({ bills, errors }, labels, filing) {
+const shortened = (label, length = MAX_CATEGORY_NAME_LENGTH) =>
+  [...tidyName(label)].slice(0, length).join('').trim();
+
+// Two labels never fall into one category unasked: each keeps its own words, or gets a number.
+function keepApart(labels) {
+  const counts = new Map();
+  const count = (name) => counts.get(labelKey(name)) ?? 0;
+  const take = (name) => counts.set(labelKey(name), count(name) + 1);
+  for (const { suggestedName } of labels) take(suggestedName);
+  return labels.map((each, at) => {
+    if (count(each.suggestedName) === 1 || labelKey(each.suggestedName) === each.key) return each;
+    const own = shortened(each.label);
+    const isFree = labelKey(own) === each.key || count(own) === 0;
+    take(own);
+    const numbered = `${shortened(own, MAX_CATEGORY_NAME_LENGTH - String(at + 1).length - 1)} ${at + 1}`;
+    return { ...each, suggestedName: isFree ? own : numbered };
+  });
+}
+
+/** Each label with its bills' `count` and `months`, and where it would be filed. */
+export function labelsOf(reading, categories) {
+  const { bills, hasCategory, isStatement, isOwnExport } = reading;
+  const existing = new Set(categories.map(({ name }) => labelKey(name)));
+  const groups = groupByLabel(bills);
+  const defaultOf = hasCategory ? defaultNamedBy : defaultInHeader;
+  const reasonFor = hasCategory && !isStatement ? reasonReader(groups, reading) : () => null;
+  const labels = groups.map((group) => {
+    const { key, label } = group;
+    const known = existing.has(key) || isOwnExport ? label : defaultOf(label);
+    const reason = reasonFor(group);
+    const unnamed = !hasCategory && /^#(\d+)$/.exec(label);
+    return {
+      ...group,
+      reason,
+      unnamedColumn: unnamed ? unnamed[1] - 1 : undefined,
+      isKnown: Boolean(known),
+      suggestedName: known ?? shortened(label),
+      isSuggested: !reason,
+    };
+  });
+  return isStatement ? tickPayees(keepApart(labels)) : keepApart(labels);
+}
+
+/**
+ * Gives each label its `name`, or null, and returns the ticked labels' bills and errors.
+ * `nowCalled` gives the present name of a category that an earlier import filed under.
+ */
+export function fileBills({ bills, errors }, labels, filing, nowCalled = (name) => name) {
   const groups = labels.map((label) => {
     const suggested = label.isSuggested ? label.suggestedName : null;
-    return { ...label, name: label.key in filing ? filing[label.key] : suggested };
+    const filedAs = label.key in filing ? filing[label.key] : suggested;
+    return { ...label, filedAs, name: filedAs && nowCalled(filedAs) };
   });
   const names = new Map(groups.map(({ key, name }) => [key, name]));
-  const nameOf = remembering((label) => {
+  const nameOf = oncePerValue((label) => {
     const key = labelKey(label);
     if (names.has(key)) return names.get(key);
-    return key in filing ? filing[key] : (defaultInHeader(label) ?? label);
+    const name = key in filing ? filing[key] : (defaultInHeader(label) ?? label);
+    return name && nowCalled(name);
   });
 
   function refile(entries) {

@@ -1,13 +1,13 @@
-// From a table and the user's choices to what Confirm would do. A refusal becomes the `problem`.
+// From a reading and the user's filing to what Confirm would do. A refusal becomes the `problem`.
 import { roomFault } from '@/core/capacity';
 import { sum } from '@/core/exact';
 import { planImport } from '@/core/importPlan';
 import { Refusal } from '@/core/refusal';
-import { checkFiling, fileBills, labelsOf } from './filing';
-import { questionIn } from './questions';
-import { readBills } from './rows/bills';
+import { Doubt } from './doubts';
+import { fileBills } from './filing';
 
-function orProblem(work) {
+/** The result of `work`, or `{ problem }` if it is refused. */
+export function orProblem(work) {
   try {
     return work();
   } catch (problem) {
@@ -16,18 +16,19 @@ function orProblem(work) {
   }
 }
 
-/**
- * Returns the `reading`, its `labels`, and the `mapping` with any of `lastAnswers` that were needed.
- * Those settle only a question that comes up again: another file may show a different order.
- */
-export function readDraft({ table, mapping, lastAnswers }, categories, currentPeriod) {
-  const { problem, ...reading } = orProblem(() => readBills(table, mapping, currentPeriod));
-  if (!problem) return { mapping, reading, labels: labelsOf(reading, categories) };
-
-  const { choice, answers } = questionIn(problem) ?? {};
-  if (!answers?.includes(lastAnswers[choice])) return { mapping, problem };
-  const answered = { ...mapping, [choice]: lastAnswers[choice] };
-  return readDraft({ table, mapping: answered, lastAnswers }, categories, currentPeriod);
+/** The reading's doubts, and then those about its filed `groups`. */
+export function allDoubts({ doubts }, groups) {
+  const unnamed = groups.filter(
+    ({ label, name, unnamedColumn }) => unnamedColumn >= 0 && name === label,
+  );
+  const isNoneTicked = groups.length > 0 && groups.every(({ name }) => name === null);
+  return [
+    ...doubts,
+    ...unnamed.map(
+      ({ key, unnamedColumn }) => new Doubt('name', { key, column: unnamedColumn + 1 }),
+    ),
+    ...(isNoneTicked ? [new Doubt('ticks')] : []),
+  ];
 }
 
 /** The `count`, `sumMinor`, `first` and `last` period of some `{ period, count, sumMinor }`. */
@@ -41,13 +42,9 @@ function totalOf(months) {
   };
 }
 
-// The notes of replaced bills are not counted as freed, which errs on the side of refusing.
-const roomProblem = ({ written, removedCount }, { room }) =>
-  roomFault({ ...room, bills: room.bills + removedCount }, written) ?? undefined;
-
 /** Adds the `plan`, what it has `stored` in all, and the same for each label in `groups`. */
-export function previewOf({ reading, labels }, { filing, policy }, target) {
-  const { groups, bills, errors } = fileBills(reading, labels, filing);
+export function previewOf({ reading, labels }, { filing, nowCalled, policy }, target) {
+  const { groups, bills, errors } = fileBills(reading, labels, filing, nowCalled);
   const { plan, problem } = orProblem(() => ({ plan: planImport(bills, target, policy, errors) }));
 
   const storedMonths = groups.map(({ name, months }) =>
@@ -59,7 +56,8 @@ export function previewOf({ reading, labels }, { filing, policy }, target) {
     bills,
     errors,
     plan,
-    problem: problem ?? orProblem(() => checkFiling(groups))?.problem ?? roomProblem(plan, target),
+    doubts: allDoubts(reading, groups),
+    problem: problem ?? roomFault(target.room, plan.added, plan.removed) ?? undefined,
     groups: groups.map((group, at) => ({ ...group, stored: totalOf(storedMonths[at]) })),
     stored: totalOf(storedMonths.filter((_, at) => groups[at].name !== null).flat()),
   };

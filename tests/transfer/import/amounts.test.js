@@ -50,16 +50,16 @@ test.each([[['40', '3.250', '4.500']], [['12,50', '3.250', '12.50']]])(
   'the user is asked about %j',
   async (amounts) => {
     await expect(read(withAmounts(...amounts))).rejects.toMatchObject(
-      refusal('askDecimal', { row: 3, value: '3.250' }),
+      refusal('ask.decimal', { row: 3, value: '3.250' }),
     );
   },
 );
 
 test('one odd amount neither decides against like amounts, nor spoils a clear column', async () => {
   const odd = withAmounts('1.250', '1.310', '980.5');
-  await expect(read(odd)).rejects.toMatchObject(refusal('askDecimal', { row: 2 }));
+  await expect(read(odd)).rejects.toMatchObject(refusal('ask.decimal', { row: 2 }));
   expect(await minors(withAmounts('1.250', '1.310', '980,5'))).toEqual([125000, 131000, 98050]);
-  await expect(read(withAmounts('980.50', '1.250'))).rejects.toMatchObject(refusal('askDecimal'));
+  await expect(read(withAmounts('980.50', '1.250'))).rejects.toMatchObject(refusal('ask.decimal'));
   const clear = withAmounts(...Array(5).fill('980,50'), '1.250', '9.5');
   expect((await outcome(clear)).slice(-2)).toEqual(['2026-03 Gas 125000', 'row 8 amount.invalid']);
 });

@@ -48,7 +48,7 @@ describe('day or month first', () => {
     ['only a dotted date has a high day', ['23.10.2026', '04/09/2026']],
   ])('the user is asked when %s', async (_, dates) => {
     await expect(read(withDates(...dates))).rejects.toMatchObject(
-      refusal('askOrder', { row: 3, value: '04/09/2026' }),
+      refusal('ask.order', { row: 3, value: '04/09/2026' }),
     );
   });
 
@@ -76,7 +76,9 @@ describe('day or month first', () => {
       ['dmy', 'mdy'],
     ],
   ])('%j raises a question with the answers %j', async (dates, answers) => {
-    await expect(read(withDates(...dates))).rejects.toMatchObject(refusal('askOrder', { answers }));
+    await expect(read(withDates(...dates))).rejects.toMatchObject(
+      refusal('ask.order', { answers }),
+    );
   });
 
   test('a chosen order leaves dotted dates among slashed ones day first', async () => {

@@ -2,12 +2,15 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
 import { DEFAULT_CATEGORIES, displayName, nameKey } from '@/core/names';
-import { fileBills, labelsOf, openTable, readBills, suggestMapping } from '@/transfer/import';
+import { allDoubts, fileBills, labelsOf, openBook, readTable, tableOf } from '@/transfer/import';
 
 const CURRENT_PERIOD = '2027-01';
 export const HEADER = ['Date', 'Category', 'Amount'];
 
 export const csv = (...lines) => ({ name: 'bills.csv', bytes: strToU8(lines.join('\n')) });
+
+/** Rows are parted by " / ", to keep a file on one line. */
+export const text = (rows, name = 'bills.csv') => ({ ...csv(...rows.split(' / ')), name });
 
 export const dateCell = (serial) => ({ t: 'n', v: serial, z: 'm/d/yy' });
 
@@ -35,15 +38,26 @@ export function withSheetXml({ name, bytes }, rewrite) {
   return { name, bytes: zipSync(parts) };
 }
 
-/** Reads a file with the prefilled mapping, changed by `choices`. */
-export async function read(file, { encoding, sheets, hasHeader, ...choices } = {}) {
-  const table = await openTable(file, { encoding, sheets, hasHeader });
-  return readBills(table, { ...suggestMapping(table), ...choices }, CURRENT_PERIOD);
+export const openTable = async (file, { encoding, sheets, startRow, isAcross, hasHeader } = {}) =>
+  tableOf(openBook(file, encoding), { sheets, startRow, isAcross, hasHeader }, CURRENT_PERIOD);
+
+/** A file's reading with its doubts. `choices` are those of the layout and of the table. */
+export const guess = async (file, choices = {}) =>
+  readTable(await openTable(file, choices), choices, CURRENT_PERIOD);
+
+/** A reading that is sure. It rejects with the first doubt, as the command does. */
+export async function read(file, choices) {
+  const reading = await guess(file, choices);
+  if (reading.doubts.length > 0) throw reading.doubts[0];
+  return reading;
 }
 
 /** One short line for each bill, then one for each error. */
 export async function outcome(file, choices) {
-  const { bills, errors } = await read(file, choices);
+  const { bills, errors } = await read(file, {
+    settled: ['errors', 'noBills', 'sheets'],
+    ...choices,
+  });
   return [
     ...bills.map(({ period, category, amountMinor }) => `${period} ${category} ${amountMinor}`),
     ...errors.map(({ row, code }) => `row ${row} ${code.replace('importing.row.', '')}`),
@@ -55,24 +69,29 @@ function englishName(name) {
   return known ? displayName(known, 'en') : name;
 }
 
-/** The reading, with its bills filed as in a new home and summed as `{ name: { period: minor } }`. */
+/**
+ * The reading with the kinds of doubt that it `asks`, and its bills filed as in a new home and
+ * summed as `{ name: { period: minor } }`.
+ */
 export async function filed(file, { filing = {}, ...choices } = {}) {
-  const reading = await read(file, choices);
+  const reading = await guess(file, choices);
   const result = fileBills(reading, labelsOf(reading, DEFAULT_CATEGORIES), filing);
   const actuals = {};
   for (const { category, period, amountMinor } of result.bills) {
     const months = (actuals[englishName(category)] ??= {});
     months[period] = (months[period] ?? 0) + amountMinor;
   }
-  return { ...reading, ...result, actuals };
+  const asks = allDoubts(reading, result.groups).map(({ kind }) => kind);
+  return { ...reading, ...result, actuals, asks };
 }
 
 /** One short line for each sheet, column and row that is left out. */
 export const leftOutOf = ({ leftOut }) =>
   leftOut.map(({ kind, name, row, reason }) => `${kind} ${row ?? name}: ${reason}`);
 
-export const refusal = (key, details = {}) => ({
+export const refusal = (key, { answers, ...details } = {}) => ({
   name: 'Refusal',
   code: `importing.${key}`,
   details,
+  ...(answers && { answers }),
 });

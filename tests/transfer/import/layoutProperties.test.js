@@ -6,7 +6,7 @@ import { LANGUAGES } from '@/core/languages';
 import { DEFAULT_CATEGORY_NAMES } from '@/core/names';
 import { addMonths, monthOf, periodsFrom, yearOf } from '@/core/periods';
 import { textFor } from '@/text';
-import { questionIn } from '@/transfer/import';
+import { SETTLEABLE } from '@/transfer/import';
 import { csv, filed, workbook } from './files';
 
 const BILLS = [
@@ -215,15 +215,16 @@ function fileOf(sheets, { separator, language }) {
   return csv(Papa.unparse(written(Object.values(sheets).flat(), amount), { delimiter: separator }));
 }
 
-async function readAnswering(file, truths, choices = {}) {
-  try {
-    return await filed(file, choices);
-  } catch (problem) {
-    const { choice, answers } = questionIn(problem) ?? {};
-    if (!choice) throw problem;
-    expect(answers).toContain(truths[choice]);
-    return readAnswering(file, truths, { ...choices, [choice]: truths[choice] });
+// The columns are always guessed rightly here, so saying so answers a question about them.
+async function readAnswering(file, truths, choices = { settled: ['columns'] }) {
+  const reading = await filed(file, choices);
+  const [doubt] = reading.doubts;
+  if (!doubt) return reading;
+  if (doubt.kind === 'sheets') {
+    return readAnswering(file, truths, { ...choices, sheets: truths.sheets, settled: SETTLEABLE });
   }
+  expect(doubt.answers).toContain(truths[doubt.kind]);
+  return readAnswering(file, truths, { ...choices, [doubt.kind]: truths[doubt.kind] });
 }
 
 const NAMES = Object.keys(layoutsOf(homeOf(fc.sample(anyHome, 1)[0])));
@@ -232,11 +233,13 @@ test.each(NAMES)('%s', (layout) =>
   fc.assert(
     fc.asyncProperty(anyHome, async (drawn) => {
       const home = homeOf(drawn);
-      const truths = { order: drawn.order, firstYear: yearOf(home.periods[0]) };
-      const { actuals, errors } = await readAnswering(
-        fileOf(layoutsOf(home)[layout], drawn),
-        truths,
-      );
+      const sheets = layoutsOf(home)[layout];
+      const truths = {
+        sheets: Object.keys(sheets),
+        order: drawn.order,
+        firstYear: yearOf(home.periods[0]),
+      };
+      const { actuals, errors } = await readAnswering(fileOf(sheets, drawn), truths);
       expect({ actuals, errors }).toEqual({ actuals: home.actuals, errors: [] });
     }),
     { numRuns: 25, endOnFailure: true },

@@ -11,8 +11,8 @@ import {
 } from '@/core/limits';
 import { LANGUAGES } from '@/core/languages';
 import { i18n } from '@/text';
-import { checkImportSize, openTable } from '@/transfer/import';
-import { csv, HEADER, read, refusal, withSheetXml, workbook } from './files';
+import { checkImportSize } from '@/transfer/import';
+import { csv, guess, HEADER, openTable, read, refusal, withSheetXml, workbook } from './files';
 
 const BILLS = { Bills: [HEADER, ['2026-03', 'Gas', 5]] };
 const named = (name, { bytes }) => ({ name, bytes });
@@ -97,7 +97,7 @@ describe('limits', () => {
     ['tooManyColumns', MAX_IMPORT_COLUMNS, (columns) => wide(columns, 1)],
     ['cellTooLong', MAX_CELL_LENGTH, withLongCell],
   ])('%s: the limit is read, and one more is refused', async (key, limit, fileOf) => {
-    expect((await read(fileOf(limit))).bills.length).toBeGreaterThan(0);
+    expect((await guess(fileOf(limit))).bills.length).toBeGreaterThan(0);
     await expect(read(fileOf(limit + 1))).rejects.toMatchObject(refusal(key));
   });
 

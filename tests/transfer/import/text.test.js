@@ -4,7 +4,7 @@ import { textFor } from '@/text';
 import { billsAsCsv } from '@/transfer/export/csv';
 import { billsAsXlsx } from '@/transfer/export/xlsx';
 import { guardText, unguardText } from '@/transfer/textGuard';
-import { csv, outcome, read, refusal } from './files';
+import { csv, guess, outcome, read, refusal } from './files';
 
 const encoded = (text, encoding) => ({ name: 'bills.csv', bytes: Buffer.from(text, encoding) });
 
@@ -18,7 +18,7 @@ test('a byte-order mark decides the encoding', async () => {
 
 test('Windows text is refused until its encoding is chosen', async () => {
   const file = encoded('2026-03;Do\xf0algaz;5', 'latin1');
-  await expect(read(file)).rejects.toMatchObject(refusal('encoding'));
+  await expect(read(file)).rejects.toMatchObject(refusal('ask.encoding'));
   expect(await outcome(file, { encoding: 'windows-1254' })).toEqual(['2026-03 Doğalgaz 500']);
 });
 
@@ -62,7 +62,7 @@ test.each(LANGUAGES)('each row error names its value in %s', async (language) =>
     ...values.slice(3, 6).map((amount) => `2026-03,Gas,${amount}`),
     '2026-03,Gas,5,spare',
   );
-  const { errors } = await read(file);
+  const { errors } = await guess(file);
   expect(errors.map(({ code, details }) => textFor(language).t(code, details))).toEqual(
     values.map((value) => expect.stringContaining(`“${value}”`)),
   );

@@ -1,6 +1,14 @@
 import { unzipSync, zipSync } from 'fflate';
-import { openTable } from '@/transfer/import';
-import { dateCell, HEADER, outcome, read, refusal, withSheetXml, workbook } from './files';
+import {
+  dateCell,
+  HEADER,
+  openTable,
+  outcome,
+  read,
+  refusal,
+  withSheetXml,
+  workbook,
+} from './files';
 
 const MARCH = [dateCell(46082), 'Doğalgaz', 212.4];
 
@@ -23,7 +31,7 @@ describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
     ]);
   });
 
-  test('the first sheet with bills is opened, and any other can be chosen', async () => {
+  test('a sheet that may be another home’s is asked about, and any can be chosen', async () => {
     const file = book({
       About: [['Flat 2'], ['Year', 2026]],
       Bills: [HEADER, MARCH],
@@ -39,6 +47,7 @@ describe.each(['xlsx', 'xls'])('.%s', (bookType) => {
         { kind: 'sheet', name: 'Cottage', reason: 'notChosen' },
       ],
     });
+    await expect(read(file)).rejects.toMatchObject(refusal('ask.sheets', { names: 'Cottage' }));
     expect(await outcome(file, { sheets: ['Cottage'] })).toEqual(['2026-04 Su 500']);
     await expect(read(file, { sheets: ['Blank'] })).rejects.toMatchObject(refusal('noRows'));
     await expect(read(file, { sheets: ['Shed'] })).rejects.toMatchObject(refusal('noSheet'));

@@ -1,12 +1,12 @@
-// An .xlsx file is a zip. It is unpacked here, because xlsx's own inflater has no size limit and
+// An .xlsx or .ods file is a zip. It is unpacked here, because xlsx's own inflater has no size limit and
 // can run for ever on damaged data.
 import { strFromU8, strToU8, unzipSync } from 'fflate';
-import { sum } from '@/core/exact';
 import { MAX_UNZIPPED_BYTES, MEGABYTE } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
-import { checkCellCount, checkColumnCount, checkSheetLength } from './grid';
+import { checkCellCount } from './grid';
+import { checkOpenDocument, roomInSheet } from './room';
 
-const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$/i;
+const WORKBOOK_PART = /(?:^|\/)workbook\.(?:xml|bin)$|^content\.xml$/i;
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
 // One character for each byte, which is quick, and enough to find tags by.
 const AS_BYTES = true;
@@ -40,24 +40,6 @@ function checksumTest(bytes) {
   return (content) => listed.has(crc32(content) >>> 0);
 }
 
-const CELL_WITH_VALUE = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
-// Past column Z or row 59,999. A sheet with none is small enough to parse first.
-const FAR_CELL = /r=["'][A-Z](?:[A-Z]|\d{6}|[6-9]\d{4})/;
-const columnNumber = (letters) =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-
-// xlsx gives a row room for every column up to its last, so that room is counted beforehand.
-function roomNeeded(xml) {
-  if (!FAR_CELL.test(xml)) return 0;
-  const widths = new Map();
-  for (const [, letters, row] of xml.matchAll(CELL_WITH_VALUE)) {
-    widths.set(row, Math.max(widths.get(row) ?? 0, columnNumber(letters)));
-    checkColumnCount(widths.get(row));
-    checkSheetLength(widths.size);
-  }
-  return sum([...widths.values()]);
-}
-
 /** The workbook's `parts` as `[name, bytes]`, once their size is known to be allowed. */
 export function unpackWorkbook(bytes) {
   checkContents(bytes);
@@ -65,13 +47,23 @@ export function unpackWorkbook(bytes) {
   let [room, hasFormulas] = [0, false];
   const parts = Object.entries(unzipSync(bytes)).map(([name, content]) => {
     if (!isIntact(content)) throw new Refusal('importing.damaged');
+    if (name === 'content.xml') {
+      const xml = strFromU8(content, AS_BYTES);
+      if (!xml.includes(':spreadsheet')) throw new Refusal('importing.notSpreadsheet');
+      checkOpenDocument(xml);
+      hasFormulas = true;
+    }
     if (!SHEET_PART.test(name)) return [name, content];
     const xml = strFromU8(content, AS_BYTES);
-    checkCellCount((room += roomNeeded(xml)));
+    checkCellCount((room += roomInSheet(xml)));
     hasFormulas ||= xml.includes('f>');
     // xlsx makes a cell for each one in a hyperlink's whole range. Links come after all the cells.
     const links = xml.includes('hyperlink') ? xml.search(/<(?:\w+:)?hyperlink/) : -1;
     return [name, links < 0 ? content : strToU8(xml.slice(0, links), AS_BYTES)];
   });
+  // An OpenDocument file need not have styles, but xlsx insists on them.
+  const lacks = (wanted) => !parts.some(([name]) => name === wanted);
+  if (!lacks('content.xml') && lacks('styles.xml'))
+    parts.push(['styles.xml', strToU8('<styles/>')]);
   return { parts, hasFormulas };
 }

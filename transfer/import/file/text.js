@@ -1,7 +1,7 @@
 // Reads a CSV or other separated text file into one sheet.
 import Papa from 'papaparse';
 import { Refusal } from '@/core/refusal';
-import { question } from '../questions';
+import { Doubt } from '../doubts';
 import { createGrid } from './grid';
 import { findSeparator } from './separator';
 
@@ -10,12 +10,12 @@ export const ENCODINGS = ['utf-8', 'windows-1254', 'windows-1252'];
 // Parsed in pieces, so that a file of far too many rows is refused before they are all in memory.
 const CHUNK_CHARACTERS = 512 * 1024;
 
-function decode(bytes, encoding) {
+export function decode(bytes, encoding) {
   // Required on first use, to keep its code pages out of start-up.
   const { legacyHookDecode } = require('@exodus/bytes/encoding-lite.js');
   const text = legacyHookDecode(bytes, encoding);
   if (text.includes('\0')) throw new Refusal('importing.notText');
-  if (text.includes('\ufffd')) throw question('encoding', ENCODINGS.slice(1));
+  if (text.includes('\ufffd')) throw new Doubt('encoding', {}, ENCODINGS.slice(1));
   return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
 }
 

@@ -1,11 +1,13 @@
-// Reads the sheets of an Excel workbook.
+// Reads the sheets of an Excel or OpenDocument workbook, or the tables of a web page.
 import { Refusal } from '@/core/refusal';
-import { currencyIn, isAmount, minorOfNumber } from '../amounts';
-import { FORMULA_ZERO, remembering } from '../cells';
+import { currencyIn, isAmount, unitsOfNumber } from '../amounts';
+import { FORMULA_ZERO, oncePerValue } from '../cells';
 import { dateOfSerial } from '../serials';
 import { meaningsOf } from '../words';
 import { unpackWorkbook } from './archive';
 import { checkCellCount, createGrid } from './grid';
+import { checkWebPage } from './room';
+import { decode } from './text';
 
 // Values and number formats only: making each cell's display text is half of xlsx's work.
 const READ_OPTIONS = { dense: true, cellNF: true, cellText: false, cellHTML: false };
@@ -31,9 +33,9 @@ function parseXlsx(bytes) {
   return parseParts(container, { ...READ_OPTIONS, cellFormula: hasFormulas });
 }
 
-function parse(bytes, format) {
+function parse(read) {
   try {
-    return format === 'xls' ? parseXls(bytes) : parseXlsx(bytes);
+    return read();
   } catch (error) {
     if (error instanceof Refusal) throw error;
     const isLocked = /password|encrypt/i.test(error?.message);
@@ -44,18 +46,18 @@ function parse(bytes, format) {
 // What a number's format says of it becomes text, as in a CSV: a date in an amount column is then
 // an error and not 46,082.00, and a percent, a unit or a currency stays with its figure.
 function numberReader(format, date1904) {
-  if (xlsx().SSF.is_date(format)) return remembering((serial) => dateOfSerial(serial, date1904));
-  if (format.includes('%')) return (value) => `${minorOfNumber(value * 100) / 100}%`;
+  if (xlsx().SSF.is_date(format)) return oncePerValue((serial) => dateOfSerial(serial, date1904));
+  if (format.includes('%')) return (value) => `${unitsOfNumber(value * 100) / 100}%`;
   const shown = format.replace(/_.|\[\$([^\]-]*)[^\]]*\]|\[[^\]]*\]/g, '$1').replaceAll('\\', '');
   const unit = /"([^"]+)"/.exec(shown)?.[1];
   if (meaningsOf(unit).unit) return (value) => `${value} ${unit.trim()}`;
   const currency = currencyIn(shown);
   if (!currency) return (value) => value;
-  return (value) => `${(minorOfNumber(value) / 100).toFixed(2)} ${currency}`;
+  return (value) => `${(unitsOfNumber(value) / 100).toFixed(2)} ${currency}`;
 }
 
 function valueReader(date1904) {
-  const readerFor = remembering((format) => numberReader(format ?? '', date1904));
+  const readerFor = oncePerValue((format) => numberReader(format ?? '', date1904));
   return (cell) => {
     if (!cell || cell.t === 's' || cell.t === 'z') return cell?.v;
     if (cell.t !== 'n') return xlsx().utils.format_cell(cell);
@@ -88,8 +90,7 @@ function rowsOf(sheet, valueOf) {
   return grid.rows;
 }
 
-export function openWorkbook(bytes, format) {
-  const { SheetNames, Sheets, Workbook } = parse(bytes, format);
+function bookOf({ SheetNames, Sheets, Workbook }, kind) {
   if (SheetNames.length === 0 || SheetNames.some((name) => !Sheets[name])) {
     throw new Refusal('importing.damaged');
   }
@@ -100,5 +101,24 @@ export function openWorkbook(bytes, format) {
     isHidden: Boolean(Workbook?.Sheets?.[at]?.Hidden),
     rows: rowsOf(Sheets[name], valueOf),
   }));
-  return { kind: 'workbook', date1904, sheets };
+  return { kind, date1904, sheets };
+}
+
+export const openWorkbook = (bytes, format) =>
+  bookOf(
+    parse(() => (format === 'xls' ? parseXls(bytes) : parseXlsx(bytes))),
+    'workbook',
+  );
+
+export function openWebPage(bytes, encoding) {
+  const page = decode(bytes, encoding);
+  if (!/<table[\s>]/i.test(page) || !/<td[\s>]/i.test(page))
+    throw new Refusal('importing.notSpreadsheet');
+  checkWebPage(page);
+  // xlsx knows a web page by how it starts. With `raw`, it leaves 40,50 and 01.02.2026 as written.
+  const tables = `<html>${page.slice(page.search(/<table[\s>]/i))}`;
+  return bookOf(
+    parse(() => xlsx().read(tables, { type: 'string', raw: true, dense: true })),
+    'page',
+  );
 }

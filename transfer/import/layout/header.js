@@ -1,126 +1,120 @@
 // Finds where a table starts under any title, and which rows make its header.
-import { currencyIn, isAmount } from '../amounts';
-import { cellText, isFilled } from '../cells';
-import { isName } from '../names';
-import { meaningsOf } from '../words';
+import { isAmount } from '../amounts';
+import { cellText, isFilled, isNoBill, mostly, placesOf } from '../cells';
 import {
   filledCells,
   isBareYear,
   isFigure,
+  isWord,
   isWording,
   looksLikeBill,
   monthColumns,
   namesMonth,
-  placesOf,
 } from './kinds';
 
 const ROWS_BESIDE_HEADER = 2;
+const SAMPLED_ROWS = 20;
+const LEAST_WORDS = 0.85;
+const SURE_MONTHS = 3;
 
-const namesTime = ({ date, month, year, start }) => date || month || year || start;
 const isTitle = (row) => filledCells(row).length === 1 && isFilled(row.cells[0]);
-
-// A header names the month's column. Of several such rows, it is the one with most known words.
-function namedHeaderScore(row) {
-  const cells = filledCells(row);
-  if (cells.length < 2 || !isWording(row)) return 0;
-  const meanings = cells.map(meaningsOf);
-  if (!meanings.some(namesTime)) return 0;
-  return meanings.filter((each) => Object.keys(each).length > 0).length + cells.length;
-}
-
-// Any row of labels will do otherwise.
-const labelScore = (row) => (isTitle(row) || !isWording(row) ? 0 : filledCells(row).length);
-
-function bestRow(rows, scoreOf) {
-  const scores = rows.map(scoreOf);
-  const best = Math.max(0, ...scores);
-  return best > 0 ? scores.lastIndexOf(best) : null;
-}
-
-// One line of a title can pass for a bill, as "Printed, 2026-04-01, page, 1" does.
-function firstBillAt(rows) {
-  const isSure = (at) =>
-    at === rows.length - 1 ||
-    looksLikeBill(rows[at + 1]) ||
-    (at > 0 && namedHeaderScore(rows[at - 1]) > 0);
-  const sure = rows.findIndex((row, at) => looksLikeBill(row) && isSure(at));
-  return sure >= 0 ? sure : rows.findIndex(looksLikeBill);
-}
+const hasFigure = (row) => row.cells.some(isFigure);
+const only = ({ cells }, columns) => ({ cells: columns.map((at) => cells[at]) });
 
 /** True where `rows[at]` has months across, with figures and no more months beneath them. */
-export function headsMonths(rows, at, fewest = 1) {
+export function headsMonths(rows, at) {
   const columns = monthColumns(rows[at]);
-  if (columns.length < fewest) return false;
-  const below = rows.slice(at + 1, at + 5);
-  const under = (row) => ({ cells: columns.map((column) => row.cells[column]) });
-  const first = below.find((row) => !isWording(under(row)) || under(row).cells.some(isAmount));
-  if (!first || !under(first).cells.some(isAmount)) return false;
-  const runsDown = (row) =>
-    namedHeaderScore(row) || (row.cells.some(namesMonth) && row.cells.some(isFigure));
-  return columns.length >= 3 || !below.some(runsDown);
+  if (columns.length === 0 || isTitle(rows[at])) return false;
+  const below = rows.slice(at + 1, at + SAMPLED_ROWS);
+  const under = below.map((row) => filledCells(only(row, columns))).filter(({ length }) => length);
+  const first = under.findIndex((cells) => cells.some(isAmount));
+  if (first < 0 || first > ROWS_BESIDE_HEADER) return false;
+  return columns.length >= SURE_MONTHS || !below.slice(0, 4).some(isDatedFigure);
 }
 
-const isUnit = (cell) => meaningsOf(cell).unit || currencyIn(cellText(cell));
+const isDatedFigure = (row) => row.cells.some(namesMonth) && hasFigure(row);
 
-// A row above or below belongs to the header unless it says something else over the month's column.
-function extendsHeader(row, main, isAbove) {
-  if (!row || !isWording(row)) return false;
-  const labels = filledCells(main).map(cellText);
-  if (isTitle(row)) return false;
-  const lead = placesOf(main.cells, (cell) => namesTime(meaningsOf(cell)))[0] ?? 0;
-  const own = cellText(row.cells[lead]);
-  if (own === '' || own === cellText(main.cells[lead]) || namesTime(meaningsOf(own))) return true;
-  if (isAbove) return new Set(labels).size < labels.length;
-  return filledCells(row).some(isUnit);
+// One line of a title can pass for a bill, as "Printed, 2026-04-01, page, 1" does.
+function firstDataAt(rows) {
+  const isHeaded = (at) =>
+    at > 0 &&
+    isWording(rows[at - 1]) &&
+    rows[at].cells.every((cell, column) => !isFilled(cell) || isFilled(rows[at - 1].cells[column]));
+  const isSure = (at) => at === rows.length - 1 || looksLikeBill(rows[at + 1]) || isHeaded(at);
+  const tests = [
+    (row, at) => looksLikeBill(row) && isSure(at),
+    (row, at) => hasFigure(row) && isHeaded(at),
+    looksLikeBill,
+    hasFigure,
+  ];
+  return tests.map((test) => rows.findIndex(test)).find((at) => at >= 0) ?? rows.length;
 }
 
-const isYearHeading = (row) => filledCells(row).length === 1 && filledCells(row).some(isBareYear);
+/** The row above the data that has words over most of its columns. Or -1. */
+function labelRowAt(rows, firstData) {
+  const data = firstData < rows.length ? rows.slice(firstData, firstData + SAMPLED_ROWS) : rows;
+  const columns = [...new Set(data.flatMap(({ cells }) => placesOf(cells, isFilled)))];
+  const scores = rows.slice(0, firstData).map((row) => {
+    const over = only(row, columns);
+    const labels = filledCells(over).filter((cell) => !isNoBill(cell));
+    const isLabels = mostly(labels, (cell) => isWord(cell) || isBareYear(cell), LEAST_WORDS);
+    return isLabels && !isTitle(row) ? labels.length : 0;
+  });
+  const best = Math.max(0, ...scores);
+  return best > 0 ? scores.lastIndexOf(best) : -1;
+}
 
-function withNeighbours(rows, at, isAcross) {
-  let [top, bottom] = [at, at + 1];
-  const touches = (above) => rows[above]?.number === rows[above + 1].number - 1;
+// A row beside the header belongs to it, unless it says something else over the first column.
+function withNeighbours(rows, main, isAcross) {
+  const labels = filledCells(rows[main]).map(cellText);
+  const lead = rows[main].cells.findIndex(isFilled);
+  const isLabels = (row) => row && isWording(row) && !isTitle(row);
+  const sharesLead = ({ cells }) => !isFilled(cells[lead]) || cellText(cells[lead]) === labels[0];
   const fitsAbove = (row) =>
     isAcross
-      ? !isTitle(row) && filledCells(row).filter(isBareYear).length > 0 && isWording(row)
-      : extendsHeader(row, rows[at], true);
+      ? row.cells.some(isBareYear)
+      : sharesLead(row) || lead > 0 || new Set(labels).size < labels.length;
   const fitsBelow = (row) =>
     isAcross
-      ? row && isWording(row) && monthColumns(rows[at]).some((each) => isLabel(row.cells[each]))
-      : extendsHeader(row, rows[at], false) && !isYearHeading(row);
-  while (at - top < ROWS_BESIDE_HEADER && touches(top - 1) && fitsAbove(rows[top - 1])) top -= 1;
-  while (bottom - at <= ROWS_BESIDE_HEADER && fitsBelow(rows[bottom])) bottom += 1;
-  return { top, main: at, bottom, isAcross };
+      ? only(row, monthColumns(rows[main])).cells.some((cell) => isWord(cell) && !isNoBill(cell))
+      : sharesLead(row) && !(filledCells(row).length === 1 && row.cells.some(isBareYear));
+
+  let [top, bottom] = [main, main + 1];
+  const touches = (at) => isLabels(rows[at]) && rows[at].number === rows[at + 1].number - 1;
+  while (main - top < ROWS_BESIDE_HEADER && touches(top - 1) && fitsAbove(rows[top - 1])) top -= 1;
+  while (bottom - main <= ROWS_BESIDE_HEADER && isLabels(rows[bottom]) && fitsBelow(rows[bottom])) {
+    bottom += 1;
+  }
+  return { top, main, bottom, isAcross };
 }
 
-const isLabel = (cell) =>
-  isFilled(cell) && !isAmount(cell) && !isName(cell) && /\w|[$€£₺]/.test(cell);
+// Under each month stands a table of its own, with names beside its amounts.
+function headsTables(rows, at) {
+  const columns = monthColumns(rows[at]);
+  const cells = rows.slice(at + 2, at + SAMPLED_ROWS).flatMap((row) => only(row, columns).cells);
+  return mostly(
+    cells.filter((cell) => !isNoBill(cell)),
+    isWord,
+    0.75,
+  );
+}
 
 /**
  * The header is `rows` from `top` up to `bottom`, around the `main` one, and the title is what
- * comes before. `hasHeader` overrules what is found.
+ * comes before. `isAcross` and `hasHeader` overrule what is found. With `startsHere`, the first row
+ * is the header, or else the first bill.
  */
-export function findHeader(rows, hasHeader) {
-  const firstBill = firstBillAt(rows);
+export function findHeader(rows, { isAcross, hasHeader, startsHere }) {
+  const firstData = firstDataAt(rows);
+  const last = startsHere ? 0 : rows.findIndex((row, at) => at >= firstData && looksLikeBill(row));
   const across = rows.findIndex(
-    (_, at) => (firstBill < 0 || at <= firstBill) && headsMonths(rows, at),
+    (_, at) => (last < 0 || at <= last) && headsMonths(rows, at) && !headsTables(rows, at),
   );
-  if (across >= 0 && hasHeader !== false) return withNeighbours(rows, across, true);
+  if (across >= 0 && (isAcross ?? hasHeader ?? true)) return withNeighbours(rows, across, true);
 
-  const firstData =
-    firstBill >= 0 ? firstBill : rows.findIndex((row) => filledCells(row).some(isFigure));
-  const before = firstData < 0 ? rows : rows.slice(0, firstData);
-  const found =
-    bestRow(before, namedHeaderScore) ??
-    (firstBill < 0 ? bestRow(rows, namedHeaderScore) : null) ??
-    bestRow(before, labelScore);
-  const start =
-    found ??
-    Math.max(
-      0,
-      rows.findIndex((row) => filledCells(row).length > 1),
-    );
-  if (!(hasHeader ?? found !== null)) {
-    return { top: start, main: null, bottom: start, isAcross: false };
-  }
-  return withNeighbours(rows, start, false);
+  const found = startsHere ? (looksLikeBill(rows[0]) ? -1 : 0) : labelRowAt(rows, firstData);
+  const firstFull = startsHere ? 0 : rows.findIndex((row) => filledCells(row).length > 1);
+  const start = found >= 0 ? found : Math.max(0, firstFull);
+  if (isAcross || (hasHeader ?? found >= 0)) return withNeighbours(rows, start, Boolean(isAcross));
+  return { top: start, main: null, bottom: start, isAcross: false };
 }

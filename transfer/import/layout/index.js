@@ -1,69 +1,85 @@
 // Turns any layout into one plain table: a header for each column, and months running down.
+import { sum } from '@/core/exact';
 import { excerpt, isFilled } from '../cells';
 import { checkRowCount } from '../file/grid';
+import { meaningsOf } from '../words';
 import { turnMonthsDown } from './across';
 import { splitSheet } from './blocks';
-import { chooseSheets } from './sheets';
+import { isFigure, looksLikeBill } from './kinds';
 import { splitSideBySide, splitYearColumns } from './splits';
 import { stack } from './stack';
-import { addTitleMonth, fillWrittenOnce, nameAmounts } from './writtenOnce';
+import { readTitle } from './titles';
+import { addTitleMonth, fillWrittenOnce } from './writtenOnce';
 
-function layOutSheet(sheet, hasHeader) {
+// A bank's opening and closing balance are dated figures too.
+const FEWEST_TABLE_ROWS = 3;
+
+/** A sheet's plain `blocks`, what is `leftOut` of them, and the first `unread` dated figures. */
+export function layOutSheet(sheet, choices) {
+  const { blocks: all, titleRows } = splitSheet(sheet, choices);
   const leftOut = [];
-  const leaveOut = {
-    row: ({ number, cells }, reason) =>
-      leftOut.push({ kind: 'row', row: number, value: excerpt(cells.find(isFilled)), reason }),
-    column: (name, at, reason) => leftOut.push({ kind: 'column', name, number: at + 1, reason }),
-  };
-  const { blocks: found, titleRows } = splitSheet(sheet, hasHeader);
-  for (const row of titleRows) leaveOut.row(row, 'title');
+  let unread;
+  function leaveOutColumn({ headers, places }, at, reason) {
+    const entry = { kind: 'column', name: headers[at], number: places[at] + 1, reason };
+    const { subject, statistic, derived } = meaningsOf(entry.name);
+    leftOut.push(entry);
+    if (reason !== 'total' && subject && !statistic && !derived) unread ??= entry;
+  }
+  function leaveOutRows(rows, reason) {
+    const withFigures = rows.filter(({ cells }) => cells.some(isFigure));
+    for (const { number, cells } of withFigures) {
+      leftOut.push({ kind: 'row', row: number, value: excerpt(cells.find(isFilled)), reason });
+    }
+    const dated = withFigures.filter(looksLikeBill);
+    if (dated.length >= (reason === 'title' ? FEWEST_TABLE_ROWS : 1))
+      unread ??= { kind: 'row', row: dated[0].number };
+  }
+
+  const [first] = all;
+  const isPreamble = !first?.main && all.at(-1)?.main && first.rows.length < FEWEST_TABLE_ROWS;
+  const found = isPreamble && !choices.startRow ? all.slice(1) : all;
+  leaveOutRows(found === all ? titleRows : titleRows.concat(first.rows), 'title');
 
   const plain = found
-    .flatMap((block) => (block.isAcross ? turnMonthsDown(block, leaveOut) : splitSideBySide(block)))
-    .flatMap((block) => splitYearColumns(block, leaveOut))
-    .map((block) => nameAmounts(fillWrittenOnce(addTitleMonth(block))));
+    .flatMap((block) =>
+      block.isAcross ? turnMonthsDown(block, leaveOutColumn) : splitSideBySide(block),
+    )
+    .flatMap((block) => splitYearColumns(block, leaveOutColumn))
+    .map((block) => fillWrittenOnce(addTitleMonth(block)));
   // Beside tables of bills, one that has no months is a summary of them.
-  const hasMonths = plain.some(({ timeColumn }) => timeColumn >= 0);
-  const blocks = plain.filter(({ timeColumn, rows }) => {
-    if (timeColumn >= 0 || !hasMonths) return true;
-    for (const row of rows) leaveOut.row(row, 'otherTable');
-    return false;
-  });
-  return { ...sheet, found, blocks, leftOut };
-}
-
-// A row may run past its header, and a column of figures there must not go unseen.
-function withEveryColumn(headers, rows) {
-  let width = headers.findLastIndex(isFilled) + 1;
-  for (let at = 0; at < rows.length; at += 1) {
-    const { cells } = rows[at];
-    if (cells.length > width) width = Math.max(width, cells.findLastIndex(isFilled) + 1);
+  const dated = plain.filter(({ timeColumn }) => timeColumn >= 0);
+  const blocks = dated.length > 0 ? dated : plain;
+  const startRow = (found[0]?.main ?? found[0]?.rows[0])?.number;
+  for (const { rows } of plain.filter((each) => !blocks.includes(each))) {
+    leaveOutRows(rows, 'otherTable');
   }
-  return Array.from({ length: width }, (_, at) => headers[at] ?? '');
+  return {
+    ...sheet,
+    found,
+    blocks: blocks.map((block) => ({ ...block, startRow })),
+    leftOut,
+    unread,
+  };
 }
 
-/** A `Table`, but for its `columns`. */
-export function layOut({ kind, date1904, sheets }, { sheets: names, hasHeader } = {}) {
-  const all = sheets.map((sheet) => layOutSheet(sheet, hasHeader));
-  const { chosen, others } = chooseSheets(all, names);
-  const found = chosen.flatMap((sheet) => sheet.found);
-  checkRowCount(found.reduce((count, { rows }) => count + rows.length, 0));
-
+/** One table of a book's laid-out `sheets`: see the `Table` in ../index.js. */
+export function joinSheets({ kind, date1904, name }, sheets) {
+  const found = sheets.flatMap((sheet) => sheet.found);
+  checkRowCount(sum(found.map(({ rows }) => rows.length)));
   const onSheet = (part) =>
-    chosen.flatMap((sheet) =>
-      sheet[part].map((each) => (chosen.length > 1 ? { ...each, sheet: sheet.name } : each)),
+    sheets.flatMap((sheet) =>
+      [sheet[part] ?? []]
+        .flat()
+        .map((each) => (sheets.length > 1 ? { ...each, sheet: sheet.name } : each)),
     );
-  const blocks = onSheet('blocks');
-  const { headers, rows } = stack(blocks);
   return {
+    ...stack(onSheet('blocks')),
     kind,
     date1904,
-    sheetNames: all.filter((sheet) => sheet.rows.length > 0).map(({ name }) => name),
-    sheets: chosen.map(({ name }) => name),
+    fileTitle: readTitle([name.replace(/^.*[/\\]|\.\w+$/g, '').replace(/[-.]+/g, ' ')]),
     isAcross: found.length > 0 && found.every(({ isAcross }) => isAcross),
-    hasHeader: found.some(({ headerRows }) => headerRows.length > 0),
-    headers: withEveryColumn(headers, rows),
-    rows,
-    leftOut: [...others, ...onSheet('leftOut')],
+    hasHeader: found.some(({ main }) => main),
+    leftOut: onSheet('leftOut'),
+    unread: onSheet('unread')[0],
   };
 }

@@ -1,14 +1,13 @@
-// What kind of thing a cell or a row is, before anything is known of its table.
+// What kind of thing a cell, a row or a column is, before anything is known of its table.
 import { MAX_IMPORT_COLUMNS } from '@/core/limits';
 import { isAmount } from '../amounts';
-import { cellText, firstValues, isFilled, mostly } from '../cells';
+import { cellText, firstValues, isFilled, mostly, placesOf } from '../cells';
 import { isDate, looseMonth, monthNumber, rangeIn, yearNumber } from '../dates';
 import { meaningsOf } from '../words';
 
-export const filledCells = ({ cells }) => cells.slice(0, MAX_IMPORT_COLUMNS).filter(isFilled);
+const SAMPLED_ROWS = 30;
 
-/** The indexes of the cells that pass. */
-export const placesOf = (cells, test) => cells.flatMap((cell, at) => (test(cell, at) ? at : []));
+export const filledCells = ({ cells }) => cells.slice(0, MAX_IMPORT_COLUMNS).filter(isFilled);
 
 export const isBareYear = (cell) => /^(?:19|20)\d\d$/.test(cellText(cell));
 
@@ -23,9 +22,9 @@ export const startsAsDate = (cell) => /^\d+[-./]\d+[-./]\d|^\d{4}-(?:0\d|1[0-2])
 
 export const isFigure = (cell) => isAmount(cell) && !isBareYear(cell) && !namesMonth(cell);
 
-export const isWord = (cell) => !isAmount(cell) && !namesMonth(cell);
+export const isWord = (cell) => isFilled(cell) && !isAmount(cell) && !namesMonth(cell);
 
-export const holdsAmounts = ({ rows }, column) => mostly(firstValues(rows, column), isAmount);
+export const holds = (rows, column, test) => mostly(firstValues(rows, column), test);
 
 /** True for a row of words and years, as a header or a title is. */
 export const isWording = (row) =>
@@ -53,14 +52,14 @@ export function monthColumns({ cells }) {
   return countsMonths(figures.map((at) => cells[at])) ? figures : [];
 }
 
-const SAMPLED_ROWS = 30;
-
-/** The first column that says when each row is, or -1. */
+/** The first column that says when each row is, or -1. A figure does so only under such a header. */
 export function findTimeColumn(headers, rows) {
-  const sample = rows.slice(0, SAMPLED_ROWS);
+  // The rows may run on into the next table's title and header.
+  const filled = rows.slice(0, 2 * SAMPLED_ROWS).filter(({ cells }) => cells.some(isAmount));
+  const sample = (filled.length > 0 ? filled : rows).slice(0, SAMPLED_ROWS);
   const columns = headers.map((header, at) => [meaningsOf(header), firstValues(sample, at)]);
   const tests = [
-    ([, values]) => mostly(values, namesMonth),
+    ([says, values]) => !says.note && mostly(values, namesMonth),
     ([says, values]) => says.month && mostly(values, monthNumber),
     ([says, values]) => (says.date || says.month) && mostly(values, isDate),
   ];

@@ -2,15 +2,13 @@
 import { currencyIn } from '../amounts';
 import { isFilled, usualWidth } from '../cells';
 import { checkCellCount, checkColumnCount } from '../file/grid';
-import { isGeneric } from '../names';
-import { meaningsOf, wordsOf } from '../words';
+import { meaningsOf, onlySays, wordsOf } from '../words';
 
 // One year's sheet may say "Cost" where the next says "Amount".
 function keyOf(header) {
   const says = meaningsOf(header);
-  const isPlainAmount =
-    (says.amount || says.cost) && isGeneric(header) && !says.total && !says.deadline;
-  const name = says.category ? 'category' : isPlainAmount ? 'amount' : wordsOf(header).join(' ');
+  const isPlain = wordsOf(header).length === 1 && onlySays(header, 'amount');
+  const name = says.category ? 'category' : isPlain ? 'amount' : wordsOf(header).join(' ');
   return `${name} ${currencyIn(header)}`;
 }
 
@@ -29,10 +27,13 @@ const writtenWidth = ({ headerRows, rows }) =>
     ? Math.max(0, ...headerRows.map(({ cells }) => cells.length)) || usualWidth(rows)
     : Infinity;
 
-/** Each row gets its block's `context`: its `sheet`, what its title says, and its proper `width`. */
+/**
+ * Each row gets its block's `context`: what its title says, its `sheet` and that sheet's `startRow`, its proper `width`, and
+ * each column's place in the sheet, which is a row's number where the months run across.
+ */
 export function stack(blocks) {
   const [headers, keys, rows] = [[], [], []];
-  const places = blocks.map((block) =>
+  const columnsOf = blocks.map((block) =>
     keysOf(block).map((key, at) => {
       if (keys.includes(key)) return keys.indexOf(key);
       checkColumnCount(keys.length);
@@ -41,25 +42,29 @@ export function stack(blocks) {
     }),
   );
 
-  let cellCount = 0;
-  blocks.forEach((block, index) => {
-    const isInPlace = places[index].every((place, at) => place === at);
-    const width = isInPlace ? writtenWidth(block) : headers.length;
-    const { years, month } = block.title;
-    const context = { sheet: block.sheet, years, isOneMonth: Boolean(month), width };
-    const move = (values) => {
+  let [cellCount, width] = [0, headers.findLastIndex(isFilled) + 1];
+  const contexts = blocks.map((block, index) => {
+    const columns = columnsOf[index];
+    const isInPlace = columns.every((column, at) => column === at);
+    function move(values) {
       const moved = [];
       values.forEach((value, at) => {
-        if (isFilled(value)) moved[places[index][at] ?? headers.length + at] = value;
+        if (isFilled(value)) moved[columns[at] ?? headers.length + at] = value;
       });
       checkCellCount((cellCount += moved.length));
       return moved;
-    };
-    for (let at = 0; at < block.rows.length; at += 1) {
-      const { number, cells, numbers } = block.rows[at];
-      if (isInPlace) rows.push({ number, cells, numbers, context });
-      else rows.push({ number, cells: move(cells), numbers: numbers && move(numbers), context });
     }
+    const { title, sheet, startRow, isAcross, places } = block;
+    const context = { ...title, sheet, startRow, isAcross, places: move(places) };
+    context.width = isInPlace ? writtenWidth(block) : headers.length;
+    for (let at = 0; at < block.rows.length; at += 1) {
+      const row = block.rows[at];
+      const cells = isInPlace ? row.cells : move(row.cells);
+      // A row may run past its header, and a column of figures there must not go unseen.
+      if (cells.length > width) width = Math.max(width, cells.findLastIndex(isFilled) + 1);
+      rows.push({ number: row.number, cells, context });
+    }
+    return context;
   });
-  return { headers, rows };
+  return { headers: Array.from({ length: width }, (_, at) => headers[at] ?? ''), rows, contexts };
 }

@@ -1,16 +1,15 @@
-// What a title, a heading or a sheet's name says of the rows under it.
+// What a title, a heading, or the name of a sheet or a file says of the rows under it.
 import { unaccented } from '@/core/names';
 import { cellText, isFilled } from '../cells';
 import { dateReadings, fullYear, monthNamed } from '../dates';
-import { billInTitle } from '../names';
-import { anyOf, meaningsOf, wordsOf } from '../words';
+import { billInTitle, isKnownBill } from '../names';
+import { meaningsOf, onlySays, termsOf, wordsOf } from '../words';
 
 const LONGEST_TITLE = 200;
 const WHOLE_DATE =
   /\b\d{1,4}[-./]\d\d?[-./]\d{1,4}\b|\b\d\d? [a-z]+ \d{4}\b|\b[a-z]+ \d\d?, \d{4}\b/g;
 const YEARS = /(?:^|[^\d])((?:19|20)\d\d)(?: ?[-–/] ?(\d{4}|\d\d))?(?!\d)/g;
-const ABOUT_THE_FILE = anyOf(`printed exported generated downloaded updated created page no number
-  yazdirma olusturma guncelleme guncellendi numarasi`);
+const STREET_NAME_WORDS = 4;
 
 const isWholeDate = (text) => dateReadings(text).some((day) => day % 100 > 0);
 
@@ -30,19 +29,35 @@ function monthIn(text) {
   return names.length === 1 ? names[0] : undefined;
 }
 
-/** `{ years, month, bill }`, each only if the title has it. */
-export function readTitle(cells) {
-  const text = cells.map(cellText).filter(Boolean).join(' ').slice(0, LONGEST_TITLE);
-  if (ABOUT_THE_FILE.test(wordsOf(text).join(' '))) return {};
-  const month = monthIn(text);
-  const bill = month ? null : billInTitle(text);
-  // A line of several cells is a detail such as "Name, A. Smith", and no name for the bills.
-  const namesBill = isKnownBill(bill) || cells.filter(isFilled).length === 1;
-  const facts = { years: yearsIn(text), month, bill: namesBill && bill };
-  return Object.fromEntries(Object.entries(facts).filter(([, fact]) => fact));
+/** Where the year stands: before a `street`'s name, among `unknown` words, or among known `words`. */
+function settingOf(year, text) {
+  const terms = termsOf(text);
+  const after = terms.slice(terms.findIndex(({ word }) => word === String(year)) + 1);
+  if (after.slice(0, STREET_NAME_WORDS).some(({ is }) => is.street)) return 'street';
+  const isStrange = ({ word, is, isUnknown }) =>
+    is.street || (isUnknown && !monthNamed(word) && !/^\d+$/.test(word));
+  return terms.some(isStrange) ? 'unknown' : 'words';
 }
 
-export const isKnownBill = (name) => Boolean(meaningsOf(name).bill);
+/** `{ years, yearSetting, month, bill, isIncome, isUsage }`, each only if the title has it. */
+export function readTitle(cells) {
+  const text = cells.map(cellText).filter(Boolean).join(' ').slice(0, LONGEST_TITLE);
+  const says = meaningsOf(text);
+  if (says.printing || (says.id && cells.filter(isFilled).length > 1)) return {};
+  const [years, month] = [yearsIn(text), monthIn(text)];
+  const saysMoney = says.amount || says.charge || says.price || says.money;
+  const isIncome = onlySays(text, 'wages') && !saysMoney;
+  const bill = billInTitle(text);
+  // A line of several cells is a detail such as "Name, A. Smith", and no name for the bills.
+  const namesBill = isKnownBill(bill) || (cells.filter(isFilled).length === 1 && !month);
+  const facts = {
+    ...(years && { years, yearSetting: settingOf(years[0], text) }),
+    ...(month && { month }),
+    ...(bill && namesBill && { bill }),
+    ...((says.usage || says.meter || says.unit) && !saysMoney && { isUsage: true }),
+  };
+  return isIncome || saysMoney || facts.bill ? { ...facts, isIncome } : facts;
+}
 
 /** Later titles overrule earlier ones, except that a known bill is not given up for other words. */
 export const combineTitles = (titles) =>

@@ -1,133 +1,129 @@
-// Turns a plain table's rows into bills by a mapping, and accounts for everything else.
+// Turns a plain table's rows into bills by its columns' jobs, and accounts for every other row.
+import { periodFault } from '@/core/bills';
 import { amountFault } from '@/core/money';
-import { Refusal } from '@/core/refusal';
-import { FORMULA_ZERO, isChosen, isFilled, isNoBill, remembering } from '../cells';
-import { unnamedLabel } from '../filing';
-import { checkMapping } from '../mapping/check';
-import { unusedFigures } from '../mapping/unused';
-import { categoryReader, isOwnExport, isYes, periodChecker, readNote, RowFault } from './fields';
-import { readMoney } from './money';
+import { FORMULA_ZERO, isFilled, isNoBill, oncePerValue } from '../cells';
+import { isStatement } from '../statement';
+import { isOneOf } from '../words';
+import { categoryReader, dateFault, readNote, RowFault, shiftFault } from './fields';
+import { readMoney, rowNumber } from './money';
 import { readPeriods } from './periods';
-import { shiftIn } from './shifted';
 import { leftOutRow, siftRows } from './sift';
-import { checkTotal } from './totals';
+import { usageReader } from './usage';
+
+const isYes = isOneOf('yes');
 
 // A template shows 0 in the months to come. Saved as text, nothing marks it as a formula's.
-function unbilledZeroTest({ periods, money, sources }, hasCategory, currentPeriod) {
+function unbilledZeroTest({ periods, money }, hasCategory, currentPeriod) {
   if (hasCategory) return (period) => period > currentPeriod;
   const billed = periods.filter(
-    (period, at) => period && sources.some((_, source) => money.minorAt(source, at)),
+    (period, at) => period && money.minorsOf.some((minors) => minors[at]),
   );
   const latest = billed.reduce((a, b) => (a > b ? a : b), '');
   return (period) => period >= currentPeriod || (latest !== '' && period > latest);
 }
 
-function isStatement({ columns }, mapping, money) {
-  const { payee, description } = columns[mapping.category]?.says ?? {};
-  const hasMarks = isChosen(mapping.direction) || isChosen(mapping.moneyIn);
-  return (
-    isChosen(mapping.category) &&
-    Boolean(payee || description || hasMarks || money.isMostlyNegative)
-  );
+function amountFaultIn(cell, minor) {
+  const fault = minor === null ? (isFilled(cell) ? 'invalid' : 'empty') : amountFault(minor);
+  return fault && new RowFault(`amount.${fault}`, cell);
 }
 
-function readRows(table, mapping, columns, currentPeriod) {
-  const { rows, periods, days, money, sources } = columns;
-  const hasCategory = isChosen(mapping.category);
-  const readCategory = categoryReader(table, isStatement(table, mapping, money));
-  const checkPeriod = periodChecker(mapping, currentPeriod);
-  const isUnbilledZero = unbilledZeroTest(columns, hasCategory, currentPeriod);
-  const [isUnbilled, isOneOff] = [isNoBill, isYes].map(remembering);
-  const [hasNote, hasOneOff] = [mapping.note, mapping.oneOff].map(isChosen);
-  const [isText, hasCurrencies] = [table.kind === 'text', money.currencies.length > 1];
+function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
+  const { rows, periods, days, money } = read;
+  const hasCategory = at.category !== undefined;
+  const readCategory = categoryReader(table, read.isStatement);
+  const faultOf = oncePerValue((period) => periodFault(period, currentPeriod));
+  const isUnbilledZero = unbilledZeroTest(read, hasCategory, currentPeriod);
+  const [isUnbilled, isOneOff] = [isNoBill, isYes].map(oncePerValue);
+  const mayBeEmpty = !hasCategory || sources.length > 1;
+  const usageReaders = sources.map(({ usage }, source) => {
+    const setting = { periods, unitColumn: at.unit, amountSide: money.sides[source].side };
+    return usage && usageReader(table, rows, usage, setting);
+  });
   const [bills, errors, leftOut] = [[], [], []];
 
   /** Why a cell is no bill and no error, or null. */
-  function reasonToLeave(cell, minor, source, at) {
-    if (minor === 0 && (cell === FORMULA_ZERO || isUnbilledZero(periods[at]))) return 'notBilled';
-    if (minor < 0 && money.payments === 'negative') return 'income';
-    return hasCurrencies && money.foreignCurrency(source, at) ? 'currency' : null;
+  function reasonToLeave(cell, minor, source, place) {
+    if (minor === 0 && (cell === FORMULA_ZERO || isUnbilledZero(periods[place])))
+      return 'notBilled';
+    if (minor < 0 && money.payments === 'negative') return 'positive';
+    return money.isForeign?.(source, place) ? 'currency' : null;
   }
 
-  function amountFaultIn(cell, minor) {
-    const fault = minor === null ? (isFilled(cell) ? 'invalid' : 'empty') : amountFault(minor);
-    return fault && new RowFault(`amount.${fault}`, cell);
-  }
-
-  for (let at = 0; at < rows.length; at += 1) {
-    const row = rows[at];
+  for (let place = 0; place < rows.length; place += 1) {
+    const row = rows[place];
     const { cells, context } = row;
-    const period = checkPeriod(periods[at], cells);
-    const named = hasCategory ? readCategory(cells[mapping.category]) : null;
-    const note = hasNote ? readNote(table, cells[mapping.note]) : null;
+    const period = periods[place];
+    const named = hasCategory ? readCategory(cells[at.category]) : null;
+    const note = cells[at.note] ? readNote(table, cells[at.note]) : null;
+    const badPeriod = faultOf(period);
     const rowFault =
-      (isText && cells.length > context.width && shiftIn(row, sources)) ||
-      (period instanceof RowFault && period) ||
+      (cells.length > context.width && table.kind === 'text' && shiftFault(row, sources)) ||
+      (badPeriod && dateFault(badPeriod, cells, at)) ||
       (named instanceof RowFault && named) ||
       (note instanceof RowFault && note);
 
     for (let source = 0; source < sources.length; source += 1) {
-      const { column } = sources[source];
-      const cell = cells[column];
-      const minor = money.minorAt(source, at);
-      if (minor === null && !hasCategory && isUnbilled(cell)) continue;
-      const number = row.numbers?.[column] ?? row.number;
-      const reason = reasonToLeave(cell, minor, source, at);
-      if (reason) {
-        leftOut.push(leftOutRow({ number, context }, reason, minor === 0 ? 0 : cell));
+      const { index, labelIn } = sources[source];
+      const cell = cells[index];
+      const amountMinor = money.minorsOf[source][place];
+      if (amountMinor === null && mayBeEmpty && isUnbilled(cell)) continue;
+      const number = context.isAcross ? rowNumber(row, index) : row.number;
+      const reason =
+        (amountMinor <= 0 || money.isForeign) && reasonToLeave(cell, amountMinor, source, place);
+      if (reason && !included.includes(reason)) {
+        leftOut.push(leftOutRow(number, context, reason, amountMinor === 0 ? 0 : cell));
         continue;
       }
-      const category = named ?? (sources[source].category || unnamedLabel(column));
-      const fault = rowFault || amountFaultIn(cell, minor);
+      const category = named ?? labelIn(context);
+      const fault = rowFault || amountFaultIn(cell, amountMinor);
       const { sheet } = context;
       if (fault) {
         // A fault of the whole row is reported once, and holds for each of its bills.
-        const isOfOneBill = (hasCategory || !rowFault) && !(category instanceof RowFault);
-        const where = { row: rowFault ? row.number : number, sheet, period: periods[at] };
-        errors.push({ ...where, ...fault, category: isOfOneBill ? category : null });
+        const isOfOneBill =
+          (!rowFault || hasCategory || sources.length === 1) && !(category instanceof RowFault);
+        const known = {
+          period: badPeriod ? null : period,
+          category: isOfOneBill ? category : null,
+        };
+        errors.push({
+          row: rowFault ? row.number : number,
+          sheet,
+          ...known,
+          amountMinor,
+          ...fault,
+        });
         if (rowFault) break;
-      } else {
-        const day = days?.[at] ?? null;
-        const bill = { row: number, sheet, period, day, category, amountMinor: minor, note };
-        if (hasOneOff && isOneOff(cells[mapping.oneOff])) bill.isOneOff = true;
-        bills.push(bill);
+        continue;
       }
+      const day = days[place];
+      const bill = {
+        row: number,
+        sheet,
+        period,
+        day,
+        category,
+        amountMinor,
+        note,
+        usageMilli: null,
+        usageUnit: null,
+      };
+      if (usageReaders[source]) Object.assign(bill, usageReaders[source](place));
+      if (at.oneOff !== undefined && isOneOff(cells[at.oneOff])) bill.isOneOff = true;
+      bills.push(bill);
     }
   }
   return { bills, errors, leftOut };
 }
 
-// One row of a sheet can come by for each month or year, and one column for each sheet.
-function listedOnce(entries) {
-  const keyOf = ({ kind, row, sheet, name, number, reason }) =>
-    kind === 'row' ? `${row} ${sheet} ${reason}` : `${kind} ${name || number} ${reason}`;
-  return [...new Map(entries.map((entry) => [keyOf(entry), entry])).values()];
-}
-
 /**
- * Returns `bills`, `errors`, and what is `leftOut` with its reason, beside what was found of the
- * file as a whole. A bill's `category` is its label as written: `fileBills` finds its place.
+ * `sources` are the columns of bills, each with its `usage` and its `labelIn` a row's context.
+ * A bill's `category` is its label as written: filing.js finds its place.
  */
-export function readBills(table, mapping, currentPeriod) {
-  if (table.rows.length === 0) throw new Refusal('importing.noRows');
-  const sources = checkMapping(mapping);
-  const sifted = siftRows(table, mapping, sources);
-  const { rows } = sifted;
-  const money = readMoney(table, rows, sources, mapping);
-  const { periods, days } = readPeriods(table, rows, mapping, currentPeriod);
-  const read = readRows(table, mapping, { rows, periods, days, money, sources }, currentPeriod);
-
-  const unused = unusedFigures(table, mapping);
-  return {
-    bills: read.bills,
-    errors: read.errors,
-    leftOut: listedOnce(table.leftOut.concat(unused, sifted.leftOut, read.leftOut)),
-    total: checkTotal({ ...sifted, periods }, sources, unused),
-    payments: money.payments,
-    currency: money.currency,
-    currencies: money.currencies,
-    hasCategoryColumn: isChosen(mapping.category),
-    isStatement: isStatement(table, mapping, money),
-    isOwnExport: isOwnExport(table),
-  };
+export function readRows(table, jobs, sources, job) {
+  const sifted = siftRows(table, job.at, sources, job.included);
+  const money = readMoney(sifted.rows, sources, job);
+  const read = { ...sifted, ...readPeriods(sifted.rows, job.at, job), money };
+  read.isStatement = isStatement(table, jobs, money);
+  const { bills, errors, leftOut } = billsIn(table, sources, read, job);
+  return { ...read, bills, errors, leftOut: sifted.leftOut.concat(leftOut) };
 }

@@ -1,7 +1,6 @@
 // Amounts such as 3.250 read two ways. The rest of their column decides, or the user does.
 import { lowerMedian } from '@/core/exact';
 import { DECIMAL_MARKS } from '../amounts';
-import { question } from '../questions';
 
 const SIDES = ['dot', 'comma'];
 const CLEAR_MAJORITY = 5;
@@ -53,19 +52,22 @@ function provenSide(evidence, all) {
   return isInDoubt ? null : side;
 }
 
+/** The side, 'dot' or 'comma', that most of some readings need, or null if none does. */
+export function neededSide(readings) {
+  const { dot, comma } = evidenceIn(readings);
+  return dot === comma ? null : dot > comma ? 'dot' : 'comma';
+}
+
 /**
- * For each column's readings, the function that gives a reading's minor units, or null. `placeOf`
- * gives the row and cell of a column's nth reading, for the question.
+ * For each column's readings, the `side` that it is read by, and any `other` for the cells that
+ * cannot be. `ask(column, row)` gives the decimal mark where a reading is in doubt.
  */
-export function decimalReaders(columns, chosen, placeOf) {
-  if (chosen) return columns.map(() => (reading) => reading[SIDES[DECIMAL_MARKS.indexOf(chosen)]]);
+export function decimalSides(columns, chosen, ask) {
+  const sideOf = (mark) => SIDES[DECIMAL_MARKS.indexOf(mark)];
+  if (chosen) return columns.map(() => ({ side: sideOf(chosen) }));
   return columns.map(evidenceIn).map((evidence, column, all) => {
-    const side = provenSide(evidence, all);
-    if (!side) throw question('decimal', DECIMAL_MARKS, placeOf(column, evidence.doubtful[0]));
-    const other = otherThan(side);
+    const side = provenSide(evidence, all) ?? sideOf(ask(column, evidence.doubtful[0]));
     // With no cell in doubt, each is read the one way that it can be.
-    return evidence.doubtful.length === 0
-      ? (reading) => reading[side] ?? reading[other]
-      : (reading) => reading[side];
+    return { side, other: evidence.doubtful.length === 0 ? otherThan(side) : undefined };
   });
 }

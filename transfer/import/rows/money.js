@@ -1,51 +1,44 @@
 // What the amount columns say as a whole: which sign is a payment, and in which currency.
-import { amountReadings, currencyIn } from '../amounts';
-import { cellText, excerpt, isChosen, isNoBill, remembering } from '../cells';
+import { amountReadings, currencyIn, DECIMAL_MARKS } from '../amounts';
+import { cellText, excerpt, isNoBill, oncePerValue } from '../cells';
 import { checkBillCount } from '../file/grid';
-import { question } from '../questions';
-import { decimalReaders } from './decimals';
+import { decimalSides } from './decimals';
 
 const MOST_CURRENCIES = 12;
 
+/** The row that a spreadsheet shows a cell in. */
+export const rowNumber = ({ number, context }, column) =>
+  (context.isAcross && context.places[column]) || number;
+
 function readColumns(rows, sources) {
-  const isUnbilled = remembering(isNoBill);
-  let count = 0;
-  return sources.map(({ column }) => {
-    const readings = rows.map(({ cells }) => amountReadings(cells[column]));
-    // Cells in error count too, since each becomes a line of the report.
-    for (let at = 0; at < rows.length; at += 1)
-      if (readings[at] !== null || !isUnbilled(rows[at].cells[column])) count += 1;
+  const isUnbilled = oncePerValue(isNoBill);
+  let [count, balance, hasCurrency] = [0, 0, false];
+  const columns = sources.map(({ index }) => {
+    const readings = [];
+    for (let at = 0; at < rows.length; at += 1) {
+      const cell = rows[at].cells[index];
+      const reading = amountReadings(cell);
+      readings.push(reading);
+      // Cells in error count too, since each becomes a line of the report.
+      if (reading !== null || !isUnbilled(cell)) count += 1;
+      if (reading === null) continue;
+      const minor = reading.dot ?? reading.comma;
+      if (minor !== 0) balance += minor > 0 ? 1 : -1;
+      if (reading.currency) hasCurrency = true;
+    }
     checkBillCount(count);
     return readings;
   });
+  return { columns, isMostlyNegative: balance < 0, hasCurrency };
 }
 
-function survey(columns) {
-  let [negative, positive, hasCurrency] = [0, 0, false];
-  for (const readings of columns) {
-    for (let at = 0; at < readings.length; at += 1) {
-      const reading = readings[at];
-      if (reading === null) continue;
-      const minor = reading.dot ?? reading.comma;
-      if (minor < 0) negative += 1;
-      else if (minor > 0) positive += 1;
-      if (reading.currency) hasCurrency = true;
-    }
-  }
-  return { isMostlyNegative: negative > positive, hasCurrency };
-}
-
-/** Returns the file's `currency` if it shows one, and `foreignCurrency(source, row)`. */
-function judgeCurrency({ headers }, rows, { sources, columns, hasCurrency }, mapping) {
-  const inHeaders = sources.map(({ column }) => currencyIn(headers[column]));
-  if (!hasCurrency && !isChosen(mapping.currencyColumn) && !inHeaders.some(Boolean)) {
-    return { currencies: [], currency: null, foreignCurrency: () => null };
-  }
-  const named = remembering((cell) => currencyIn(cellText(cell)) ?? excerpt(cell).toUpperCase());
+/** Returns the file's `currency` if it shows one, and of several, `isForeign(source, row)`. */
+function judgeCurrency(rows, sources, { columns, hasCurrency }, { at: jobAt, ask }) {
+  const inHeaders = sources.map(({ header }) => currencyIn(header));
+  if (!hasCurrency && jobAt.currency === undefined && !inHeaders.some(Boolean)) return {};
+  const named = oncePerValue((cell) => currencyIn(cellText(cell)) ?? excerpt(cell).toUpperCase());
   const currencyAt = (source, at) =>
-    columns[source][at]?.currency ||
-    named(rows[at].cells[mapping.currencyColumn]) ||
-    inHeaders[source];
+    named(rows[at].cells[jobAt.currency]) || columns[source][at]?.currency || inHeaders[source];
 
   const counts = new Map();
   columns.forEach((readings, source) =>
@@ -54,35 +47,35 @@ function judgeCurrency({ headers }, rows, { sources, columns, hasCurrency }, map
       if (currency) counts.set(currency, (counts.get(currency) ?? 0) + 1);
     }),
   );
-  const currencies = [...counts.keys()]
+  const all = [...counts.keys()]
     .sort((a, b) => counts.get(b) - counts.get(a))
     .slice(0, MOST_CURRENCIES);
-  if (currencies.length > 1 && !currencies.includes(mapping.currency)) {
-    throw question('currency', currencies, { cell: currencies.join(', ') });
-  }
-  const currency = currencies.length > 1 ? mapping.currency : (currencies[0] ?? null);
-  function foreignCurrency(source, at) {
-    const own = currencyAt(source, at);
-    return own && own !== currency ? own : null;
-  }
-  return { currencies, currency, foreignCurrency };
+  if (all.length < 2) return { currency: all[0] };
+  const currency = ask('currency', all, { cell: all.join(', ') });
+  return { currency, isForeign: (source, at) => (currencyAt(source, at) || currency) !== currency };
 }
 
-/** `minorAt(source, row)` gives an amount with payments positive, or null if it cannot be read. */
-export function readMoney(table, rows, sources, mapping) {
-  const columns = readColumns(rows, sources);
-  const { isMostlyNegative, hasCurrency } = survey(columns);
-  const payments = mapping.payments ?? (isMostlyNegative ? 'negative' : 'positive');
-  const currencies = judgeCurrency(table, rows, { sources, columns, hasCurrency }, mapping);
-  const readers = decimalReaders(columns, mapping.decimal, (source, at) => ({
-    row: { number: rows[at].numbers?.[sources[source].column] ?? rows[at].number },
-    cell: rows[at].cells[sources[source].column],
-  }));
-
-  function minorAt(source, at) {
-    const reading = columns[source][at];
-    const minor = reading && readers[source](reading);
-    return minor && payments === 'negative' ? -minor : minor;
-  }
-  return { ...currencies, payments, isMostlyNegative, minorAt };
+/** `minorsOf[source][row]` is an amount with payments positive, or null if it cannot be read. */
+export function readMoney(rows, sources, job) {
+  const read = readColumns(rows, sources);
+  const { columns, isMostlyNegative } = read;
+  const payments = job.payments ?? (isMostlyNegative ? 'negative' : 'positive');
+  const sides = decimalSides(columns, job.decimal, (source, at) => {
+    const { index } = sources[source];
+    const place = { row: rowNumber(rows[at], index), cell: rows[at].cells[index] };
+    return job.ask('decimal', DECIMAL_MARKS, place);
+  });
+  const minorsOf = sides.map(({ side, other }, source) =>
+    columns[source].map((reading) => {
+      const minor = reading && (reading[side] ?? reading[other] ?? null);
+      return minor && payments === 'negative' ? -minor : minor;
+    }),
+  );
+  return {
+    ...judgeCurrency(rows, sources, read, job),
+    payments,
+    isMostlyNegative,
+    sides,
+    minorsOf,
+  };
 }

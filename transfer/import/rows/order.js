@@ -2,7 +2,6 @@
 import { addMonths, monthsBetween } from '@/core/periods';
 import { cellText } from '../cells';
 import { DATE_ORDERS, dateReadings, periodOfDay } from '../dates';
-import { question } from '../questions';
 
 const [DMY, MDY, YMD] = [0, 1, 2];
 // An order stands against the cells that contradict it if this many times more need it.
@@ -13,10 +12,17 @@ const isDoubtful = ({ days }) => days[DMY] && days[MDY] && days[DMY] !== days[MD
 const periodsIn = (dates, order) =>
   [...new Set(dates.map(({ days }) => periodOfDay(days[order])))].filter(Boolean).sort();
 
+const links = (periods) =>
+  periods.filter((each, at) => periods[at + 1] === addMonths(each, 1)).length;
+
+// Within one year, the first of each month reads as well as the first days of January.
+function runsOverAYear(dates, order) {
+  const [own, other] = [order, 1 - order].map((each) => links(periodsIn(dates, each)));
+  return own >= 12 && own > 2 * other;
+}
+
 function fitsBetter(dates, order, than) {
   const [own, other] = [order, than].map((each) => periodsIn(dates, each));
-  const links = (periods) =>
-    periods.filter((each, at) => periods[at + 1] === addMonths(each, 1)).length;
   return links(own) > links(other) || (other.length === 1 && own.length > 2);
 }
 
@@ -28,7 +34,10 @@ function dayOrMonthFirst(dates) {
   );
   const [order, other] = proofs[MDY] > proofs[DMY] ? [MDY, DMY] : [DMY, MDY];
   if (doubtful.length === 0) return order;
-  if (proofs[order] === 0) return doubtful.every(isDotted) ? DMY : null;
+  if (proofs[order] === 0) {
+    const running = [DMY, MDY].find((each) => runsOverAYear(dates, each));
+    return running ?? (doubtful.every(isDotted) ? DMY : null);
+  }
   if (proofs[order] < CLEAR_MAJORITY * proofs[other]) return null;
   const isOddCell = proofs[order] === 1 && doubtful.length > 1;
   return isOddCell && fitsBetter(doubtful, other, order) ? null : order;
@@ -69,14 +78,15 @@ function orderOf(dates, currentPeriod, ask) {
 
   const orders = order === null ? [DMY, MDY] : [order];
   const answers = [...orders, ...(yearFirst === 'no' ? [] : [YMD])].map((at) => DATE_ORDERS[at]);
-  throw ask(answers, (slashed.find(isDoubtful) ?? dates.find(isDoubtful) ?? dates[0]).cell);
+  const { cell } = slashed.find(isDoubtful) ?? dates.find(isDoubtful) ?? dates[0];
+  return DATE_ORDERS.indexOf(ask(answers, cell));
 }
 
 /**
  * A map from each distinct one of `cells` to its day, or to null. `rowOf` finds a cell's row.
  * Of billing periods, only the `starts` make a run of months.
  */
-export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf, starts }) {
+export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf, starts, ask }) {
   const daysByCell = new Map();
   const open = [];
   for (const cell of new Set(cells)) {
@@ -87,8 +97,8 @@ export function readDays(cells, { order: chosen, date1904, currentPeriod, rowOf,
   }
   if (open.length === 0) return daysByCell;
 
-  const ask = (answers, cell) => question('order', answers, { row: rowOf(cell), cell });
-  const order = chosen ? DATE_ORDERS.indexOf(chosen) : orderOf(open, currentPeriod, ask);
+  const askOrder = (answers, cell) => ask('order', answers, { row: rowOf(cell).number, cell });
+  const order = chosen ? DATE_ORDERS.indexOf(chosen) : orderOf(open, currentPeriod, askOrder);
   const isAllDotted = open.every(isDotted);
   // With no cell in doubt, each is read the one way that it can be.
   const isEachClear = !chosen && order !== YMD && !open.some(({ days }) => days[DMY] && days[MDY]);

@@ -1,14 +1,14 @@
-// The month of every row, or null. A column is read as a whole, since its cells explain each other.
-import { cellText, isChosen, isFilled, remembering } from '../cells';
+// The month and day of every row. A column is read as a whole, since its cells explain each other.
+import { daysInMonth, monthOf, yearOf } from '@/core/periods';
+import { cellText, isFilled, oncePerValue } from '../cells';
 import {
   fullYear,
   looseMonth,
   monthNumber,
-  monthOfDay,
+  monthsByOrder,
   periodOfDay,
   rangeIn,
   yearNumber,
-  yearOfDay,
 } from '../dates';
 import { readDays } from './order';
 import { periodsOfRanges } from './ranges';
@@ -18,84 +18,77 @@ const SAMPLED_ROWS = 30;
 // A stray "March" among full dates is a slip, not a layout.
 const LEAST_YEARLESS_SHARE = 1 / 3;
 
-function withYears(periods, entries, job) {
-  placeMonths(entries, job).forEach((period, index) => (periods[entries[index].at] = period));
-  return { periods };
-}
+const billOf = ({ cells, context }, at) => cells[at.category] ?? context.bill;
 
-function fromYearAndMonth(rows, mapping, job) {
-  const readMonth = remembering((cell) => looseMonth(cell) ?? { month: monthNumber(cell) });
-  const readYear = remembering((cell) =>
-    /^\d\d$/.test(cellText(cell)) ? fullYear(cellText(cell)) : yearNumber(cell),
+const yearIn = (cell) =>
+  /^\d\d$/.test(cellText(cell)) ? fullYear(cellText(cell)) : yearNumber(cell);
+
+/** Fills in the `periods` and `days` of the rows whose month is written without its year. */
+function addYears({ periods, days }, rows, at, job) {
+  const cells = rows.map((row) => row.cells[at.date]);
+  const byOrder = monthsByOrder(cells, job.isDateChosen);
+  const readMonth = oncePerValue(
+    (cell) => looseMonth(cell) ?? { month: monthNumber(cell) ?? byOrder.get(cell) },
   );
+  const yearless = cells.filter((cell, place) => !periods[place] && readMonth(cell).month);
+  if (yearless.length < LEAST_YEARLESS_SHARE * rows.length) return;
+
   const entries = [];
-  let pending;
-  rows.forEach((row, at) => {
-    const [cell, yearCell] = [row.cells[mapping.month], row.cells[mapping.year]];
-    const { month, shortYear } = readMonth(cell);
+  let year;
+  rows.forEach((row, place) => {
+    const [cell, period, yearCell] = [cells[place], periods[place], row.cells[at.year]];
+    const written = period ? { month: monthOf(period), year: yearOf(period) } : readMonth(cell);
     // A year that cannot be read spoils the rows that rely on it too.
-    if (isFilled(yearCell)) pending = readYear(yearCell) ?? (month ? null : pending);
-    if (!month || pending === null) return;
-    entries.push({
-      at,
-      row,
-      cell,
-      month,
-      shortYear,
-      year: pending,
-      bill: row.cells[mapping.category],
-    });
-    pending = undefined;
+    if (isFilled(yearCell)) year = yearIn(yearCell) ?? (written.month ? null : year);
+    if (!written.month || year === null) return;
+    entries.push({ place, row, cell, year, ...written, bill: billOf(row, at) });
+    year = undefined;
   });
-  return withYears(
-    rows.map(() => null),
-    entries,
-    job,
-  );
+  placeMonths(entries, job).forEach((period, index) => {
+    const { place, day, shortYear } = entries[index];
+    periods[place] = period;
+    if (day && shortYear !== yearOf(period)) days[place] = day;
+  });
 }
 
-function fromDates(rows, mapping, job) {
-  const cells = rows.map((row) => row.cells[mapping.date]);
-  const days = readDays(cells, { ...job, rowOf: (cell) => rows[cells.indexOf(cell)] });
-  const periodOf = remembering(periodOfDay);
-  const periods = cells.map((cell) => periodOf(days.get(cell)));
-
-  const readMonth = remembering(looseMonth);
-  const yearless = cells.filter((cell, at) => periods[at] === null && readMonth(cell));
-  const daysOfMonth = cells.map((cell) => days.get(cell) % 100 || null);
-  if (yearless.length < LEAST_YEARLESS_SHARE * rows.length) return { periods, days: daysOfMonth };
-  const entries = rows.flatMap((row, at) => {
-    const [cell, day] = [cells[at], days.get(cells[at])];
-    const written = day ? { month: monthOfDay(day), year: yearOfDay(day) } : readMonth(cell);
-    return written ? { at, row, cell, ...written, bill: row.cells[mapping.category] } : [];
-  });
-  return { days: daysOfMonth, ...withYears(periods, entries, job) };
+function fromDates(rows, at, job) {
+  const cells = rows.map((row) => row.cells[at.date]);
+  const dayOf = readDays(cells, { ...job, rowOf: (cell) => rows[cells.indexOf(cell)] });
+  const periodOf = oncePerValue(periodOfDay);
+  const [periods, days] = [[], []];
+  for (let place = 0; place < cells.length; place += 1) {
+    const day = dayOf.get(cells[place]);
+    periods.push(day && periodOf(day - (day % 100)));
+    days.push(day % 100 || null);
+  }
+  if (periods.includes(null)) addYears({ periods, days }, rows, at, job);
+  if (at.day === undefined) return { periods, days };
+  const ownDay = (period, place) => {
+    const day = Number(rows[place].cells[at.day]);
+    const isReal =
+      period && Number.isInteger(day) && day <= daysInMonth(yearOf(period), monthOf(period));
+    return isReal && day > 0 ? day : days[place];
+  };
+  return { periods, days: periods.map(ownDay) };
 }
 
-function fromRanges(rows, mapping, job) {
+function fromRanges(rows, at, job) {
   const written = rows.map(({ cells }) => {
-    const [start, end] = [cells[mapping.date], cells[mapping.end]];
-    return isChosen(mapping.end) ? [start, end] : (rangeIn(start) ?? [start, start]);
+    const [start, end] = [cells[at.date], cells[at.end]];
+    return at.end === undefined ? (rangeIn(start) ?? [start, start]) : [start, end];
   });
   const rowOf = (cell) => rows[written.findIndex((range) => range.includes(cell))];
-  const days = readDays(written.flat(), {
-    ...job,
-    rowOf,
-    starts: new Set(written.map(([start]) => start)),
-  });
-  const periods = periodsOfRanges(
-    written.map((range) => range.map((cell) => days.get(cell))),
-    rows.map(({ cells }) => cells[mapping.category]),
-  );
-  return { periods };
+  const starts = new Set(written.map(([start]) => start));
+  const dayOf = readDays(written.flat(), { ...job, rowOf, starts });
+  const ranges = written.map((range) => range.map((cell) => dayOf.get(cell)));
+  const bills = rows.map((row) => billOf(row, at));
+  return { periods: periodsOfRanges(ranges, bills), days: rows.map(() => null) };
 }
 
-/** `{ periods, days }`. A plain month or a billing period has no day. */
-export function readPeriods({ date1904 }, rows, mapping, currentPeriod) {
-  const job = { order: mapping.order, firstYear: mapping.firstYear, date1904, currentPeriod };
-  if (!isChosen(mapping.date)) return fromYearAndMonth(rows, mapping, job);
+/** `{ periods, days }`, with null for what a row lacks. `at` has the column of each job. */
+export function readPeriods(rows, at, job) {
   const hasRanges =
-    isChosen(mapping.end) ||
-    rows.slice(0, SAMPLED_ROWS).some(({ cells }) => rangeIn(cells[mapping.date]));
-  return (hasRanges ? fromRanges : fromDates)(rows, mapping, job);
+    at.end !== undefined ||
+    rows.slice(0, SAMPLED_ROWS).some(({ cells }) => rangeIn(cells[at.date]));
+  return (hasRanges ? fromRanges : fromDates)(rows, at, job);
 }

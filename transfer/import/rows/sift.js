@@ -1,21 +1,41 @@
 // Sets apart the rows that are no bills and no errors: totals, remarks, income and transfers.
 import { sum } from '@/core/exact';
 import { isAmount, roughAmount } from '../amounts';
-import { excerpt, isChosen, isFilled, isNoBill, remembering } from '../cells';
-import { monthNamed } from '../dates';
+import { excerpt, isFilled, isNoBill, oncePerValue } from '../cells';
+import { monthNamed, monthNumber } from '../dates';
 import { namesMonth, startsAsDate } from '../layout/kinds';
-import { isClose } from '../mapping/sums';
-import { directionOf, isTotalLabel } from '../words';
-import { isOwnExport } from './fields';
+import { directionOf } from '../statement';
+import { onlySays, wordsOf } from '../words';
+
+/** The reasons for leaving a row out that the user can overrule. */
+export const INCLUDABLE = ['total', 'income', 'transfer', 'currency', 'notBilled'];
+
+// Each part may have been rounded on its own.
+const TOLERANCE_MINOR = 2;
+
+export const isClose = (a, b) => Math.abs(a - b) <= TOLERANCE_MINOR;
+
+export const amountIn = ({ cells }, columns) =>
+  Math.abs(sum(columns.map(({ index, side }) => roughAmount(cells[index], side) ?? 0)));
 
 /** What the report says of a row that is left out. */
-export const leftOutRow = ({ number, context }, reason, cell) => ({
+export const leftOutRow = (number, { sheet }, reason, cell) => ({
   kind: 'row',
   row: number,
-  sheet: context.sheet,
+  sheet,
   reason,
   value: excerpt(cell),
 });
+
+/** True for "Total 2026" and "March total:", but not for a supplier such as "Total Energies". */
+export const isLabelOf = (cell, ...meanings) =>
+  typeof cell === 'string' &&
+  onlySays(
+    wordsOf(cell)
+      .filter((word) => !monthNamed(word))
+      .join(' '),
+    ...meanings,
+  );
 
 const hasValue = (cell) => isFilled(cell) && roughAmount(cell) !== 0;
 
@@ -25,60 +45,66 @@ function isRemark(cells, when) {
   return !isAmount(filled[0]) && !namesMonth(filled[0]) && !/^\d[\d./-]*$/.test(when);
 }
 
-/** True for a row of nothing but figures that are the sums of the rows `above`. */
-function sumsUp(cells, above, sources) {
-  const amountsIn = (row) => sum(sources.map(({ column }) => roughAmount(row[column]) ?? 0));
-  return (
-    above.length > 1 &&
-    cells.every((cell) => isNoBill(cell) || isAmount(cell)) &&
-    isClose(amountsIn(cells), sum(above.map((row) => amountsIn(row.cells))))
+/**
+ * Returns the `rows` that may be bills, those `leftOut` unless their reason is `included`, and for
+ * each of the sheet's own `totals`, whether the rows above `addUp` to it.
+ */
+export function siftRows(table, at, sources, included = []) {
+  const isMonth = oncePerValue(
+    (cell) => startsAsDate(cell) || namesMonth(cell) || Boolean(monthNumber(cell)),
   );
-}
-
-/** Returns the `rows` that may be bills, the sheet's own `totals`, and all that are `leftOut`. */
-export function siftRows(table, mapping, sources) {
-  const timeColumn = mapping.date ?? mapping.month;
-  const isTotal = remembering((cell) => isTotalLabel(cell, monthNamed));
-  const direction = remembering(directionOf);
-  const labelColumn = isOwnExport(table) ? null : mapping.category;
-  const [hasDirection, hasMoneyIn] = [mapping.direction, mapping.moneyIn].map(isChosen);
+  const isSummary = oncePerValue((cell) =>
+    isLabelOf(cell, 'total', 'statistic', 'extreme', 'running'),
+  );
+  const direction = oncePerValue(directionOf);
   const [rows, totals, leftOut] = [[], [], []];
-  let partStart = 0;
+  // The sums since the last total and of all the rows, brought up to date only when needed.
+  const sums = { counted: 0, part: 0, partCount: 0, whole: 0 };
 
-  function reasonWithoutDate(cells, when) {
-    const total = (isFilled(when) ? [when] : cells).find(isTotal);
-    if (total) return ['total', total];
-    if (isRemark(cells, when)) return ['remark', cells.find(isFilled)];
-    if (isFilled(when)) return null;
-    const above = rows.slice(partStart);
-    partStart = rows.length + 1;
-    return sumsUp(cells, above, sources) ? ['total', cells.find(isFilled)] : null;
+  function sumsUp(row) {
+    for (; sums.counted < rows.length; sums.counted += 1) {
+      const amount = amountIn(rows[sums.counted], sources);
+      Object.assign(sums, {
+        part: sums.part + amount,
+        partCount: sums.partCount + 1,
+        whole: sums.whole + amount,
+      });
+    }
+    const amount = amountIn(row, sources);
+    return isClose(amount, sums.part) || isClose(amount, sums.whole);
   }
 
-  function reasonFor(cells) {
-    if (labelColumn !== null && isTotal(cells[labelColumn])) return ['total', cells[labelColumn]];
-    const reason = !startsAsDate(cells[timeColumn]) && reasonWithoutDate(cells, cells[timeColumn]);
+  function reasonWithoutDate(row) {
+    const { cells } = row;
+    const when = cells[at.date];
+    const label = (isFilled(when) ? [when] : cells).find(isSummary);
+    if (!label && isRemark(cells, when)) return ['remark', cells.find(isFilled)];
+    const addsUp = sumsUp(row);
+    if (!label && !(addsUp && sums.partCount > 1 && sums.part > 0)) return null;
+    if ((!label || isLabelOf(label, 'total')) && amountIn(row, sources) > 0) {
+      totals.push({ row: row.number, addsUp });
+      Object.assign(sums, { part: 0, partCount: 0 });
+    }
+    return ['total', label ?? cells.find(isFilled)];
+  }
+
+  function reasonFor(row) {
+    const { cells, context } = row;
+    const reason = !isMonth(cells[at.date]) && reasonWithoutDate(row);
     if (reason) return reason;
-    const type = hasDirection ? direction(cells[mapping.direction]) : null;
-    if (type === 'income' || type === 'transfer') return [type, cells[mapping.direction]];
-    if (hasMoneyIn && hasValue(cells[mapping.moneyIn]) && !hasValue(cells[sources[0].column])) {
-      return ['income', cells[mapping.moneyIn]];
-    }
-    return null;
+    if (context.isIncome) return ['income', cells[sources[0].index]];
+    const type = at.direction === undefined ? null : direction(cells[at.direction]);
+    if (type === 'income' || type === 'transfer') return [type, cells[at.direction]];
+    const isMoneyIn =
+      at.moneyIn !== undefined && hasValue(cells[at.moneyIn]) && !hasValue(cells[sources[0].index]);
+    return isMoneyIn ? ['income', cells[at.moneyIn]] : null;
   }
 
-  for (let at = 0; at < table.rows.length; at += 1) {
-    const row = table.rows[at];
-    const reason = reasonFor(row.cells);
-    if (reason === null) {
-      rows.push(row);
-      continue;
-    }
-    leftOut.push(leftOutRow(row, ...reason));
-    if (reason[0] === 'total') {
-      totals.push({ row, label: reason[1] });
-      partStart = rows.length;
-    }
+  for (let place = 0; place < table.rows.length; place += 1) {
+    const row = table.rows[place];
+    const reason = reasonFor(row);
+    if (reason === null || included.includes(reason[0])) rows.push(row);
+    else leftOut.push(leftOutRow(row.number, row.context, ...reason));
   }
   return { rows, totals, leftOut };
 }

@@ -1,44 +1,22 @@
 // Whether the chosen columns add up to the sheet's own total.
-import { sum } from '@/core/exact';
-import { roughAmount } from '../amounts';
-import { isClose } from '../mapping/sums';
-import { meaningsOf } from '../words';
+import { amountIn, isClose } from './sift';
 
-const sumIn = ({ cells }, sources) =>
-  Math.abs(sum(sources.map(({ column }) => roughAmount(cells[column]) ?? 0)));
+const summaryOf = (checks) => {
+  const missed = checks.filter(({ addsUp }) => !addsUp);
+  return { checked: checks.length, differing: missed.length, ...missed[0] };
+};
 
-function checkColumn({ rows, periods }, sources, { name, number }) {
-  const differing = rows.filter((row) => {
-    const total = roughAmount(row.cells[number - 1]);
-    return total !== null && !isClose(Math.abs(total), sumIn(row, sources));
-  });
-  const [first] = differing;
-  return {
-    name,
-    differing: differing.length,
-    row: first?.number,
-    period: periods[rows.indexOf(first)],
-  };
-}
-
-// The total rows are either each a part's sum, or end with the sum of everything.
-function checkRows(rows, sources, totals) {
-  const sums = totals.filter(({ label }) => meaningsOf(label).total);
-  const amounts = sums.map(({ row }) => sumIn(row, sources));
-  if (!amounts.some(Boolean)) return null;
-  const whole = sum(rows.map((row) => sumIn(row, sources)));
-  const addsUp = [sum(amounts), ...amounts].some((total) => isClose(total, whole));
-  const { label, row } = sums.at(-1);
-  return { name: label, differing: addsUp ? 0 : 1, row: row.number };
-}
-
-/** `{ name, differing, row, period }`: how many rows do not add up, and the first. Or null. */
-export function checkTotal({ rows, periods, totals }, sources, unusedColumns) {
-  const columns = unusedColumns.filter(({ reason }) => reason === 'total');
-  const checks = columns.map((column) => checkColumn({ rows, periods }, sources, column));
-  return (
-    checks.find(({ differing }) => differing === 0) ??
-    checks.at(-1) ??
-    checkRows(rows, sources, totals)
-  );
+/** `{ checked, differing, row, period }`: how many totals are missed, and the first. Or null. */
+export function checkTotal({ rows, periods, totals }, sources, totalColumns) {
+  if (totalColumns.length === 0) return totals.length > 0 ? summaryOf(totals) : null;
+  const checksOf = (columns) =>
+    rows.flatMap((row, at) => {
+      const total = amountIn(row, columns);
+      const addsUp = isClose(total, amountIn(row, sources));
+      return total > 0 ? { row: row.number, period: periods[at], addsUp } : [];
+    });
+  // Each group of bills may have its own.
+  return [...totalColumns.map((column) => [column]), totalColumns]
+    .map((columns) => summaryOf(checksOf(columns)))
+    .reduce((best, check) => (check.differing < best.differing ? check : best));
 }

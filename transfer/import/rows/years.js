@@ -1,12 +1,13 @@
 // Gives a year to months that are written without one. Each entry is
 // `{ row, cell, month, year, shortYear, bill }`, where `year` is the one that its own row states.
 import { toPeriod, yearOf } from '@/core/periods';
-import { question } from '../questions';
 
 const OFFERED_YEARS = 30;
 const RECENT_YEARS = 2;
+// Among words that are not known, a year further back than this may be a house number.
+const LIKELY_YEARS = 8;
 
-export const recentYears = (currentPeriod) =>
+const recentYears = (currentPeriod) =>
   Array.from({ length: OFFERED_YEARS }, (_, back) => yearOf(currentPeriod) - back);
 
 const crossesNewYear = (from, to) => from >= 10 && to <= 3;
@@ -45,7 +46,9 @@ function offsetsOf(entries) {
 }
 
 /** The year of a run's first row, where its title leaves no doubt. */
-function yearByTitle(years = [], offsets) {
+function yearByTitle({ years = [], yearSetting }, offsets, currentYear) {
+  const isUnlikely = Math.abs(currentYear - years[0]) > LIKELY_YEARS;
+  if (yearSetting === 'street' || (yearSetting === 'unknown' && isUnlikely)) return undefined;
   const [earliest, count] = [offsets.reduce((a, b) => Math.min(a, b)), new Set(offsets).size];
   return count === years.length ? years[0] - earliest : undefined;
 }
@@ -64,10 +67,10 @@ function shortYearsFit(entries, currentYear) {
 
 // Tables of one month each run on as one, unless their titles give them different years.
 const isSameTable = ({ context: a }, { context: b }) =>
-  a === b || (a.isOneMonth && b.isOneMonth && String(a.years) === String(b.years));
+  a === b || (a.month && b.month && String(a.years) === String(b.years));
 
-/** A period for each entry. `firstYear` is the user's answer for the first row that has none. */
-export function placeMonths(entries, { firstYear, currentPeriod }) {
+/** A period for each entry. The user is asked for the year of the first row that has none. */
+export function placeMonths(entries, { ask, firstYear: chosen, fileYears = [], currentPeriod }) {
   const currentYear = yearOf(currentPeriod);
   if (entries.length === 0) return [];
   if (!entries.some(({ year }) => year) && shortYearsFit(entries, currentYear)) {
@@ -78,9 +81,21 @@ export function placeMonths(entries, { firstYear, currentPeriod }) {
     entries,
     (entry, last) => entry.year || !isSameTable(entry.row, last.row),
   );
-  let answered;
-  function askedYear({ row, cell }) {
-    if (!firstYear) throw question('firstYear', recentYears(currentPeriod), { row, cell });
+  let [firstYear, answered] = [];
+  function askedYear(run, offsets) {
+    const [{ row, cell }] = run;
+    // The likeliest year is the last in which all these months have begun.
+    const span = Math.max(...new Set(offsets));
+    const last = run.findLast((_, at) => offsets[at] === span);
+    const latest = currentYear - span - (toPeriod(currentYear, last.month) > currentPeriod ? 1 : 0);
+    const likely = [
+      ...fileYears,
+      latest,
+      ...recentYears(currentPeriod),
+      ...(row.context.years ?? []),
+      chosen ?? latest,
+    ];
+    firstYear ??= ask('firstYear', [...new Set(likely)], { row: row.number, cell });
     // Sheets that each span New Year keep the distance between their titles.
     const title = row.context.years?.[0];
     answered ??= title;
@@ -90,7 +105,8 @@ export function placeMonths(entries, { firstYear, currentPeriod }) {
   return runs.flatMap((run) => {
     const offsets = run.length > 1 ? offsetsOf(run) : [0];
     const [first] = run;
-    const year = first.year ?? yearByTitle(first.row.context.years, offsets) ?? askedYear(first);
+    const year =
+      first.year ?? yearByTitle(first.row.context, offsets, currentYear) ?? askedYear(run, offsets);
     return run.map(({ month }, at) => toPeriod(year + offsets[at], month));
   });
 }

@@ -1,0 +1,22 @@
+// Italian.
+export const it = {
+  month: 'mese',
+  year: 'anno',
+  start: 'dal inizio',
+  due: 'scadenza',
+  payee: 'fornitore',
+  description: 'descrizione causale',
+  amount: 'importo spesa',
+  charge: 'bolletta bollette spese uscite',
+  price: 'prezzo',
+  wages: 'entrate stipendio',
+  total: 'totale somma',
+  remainder: 'differenza',
+  usage: 'consumi',
+  meter: 'lettura contatore',
+  measure: 'giorni',
+  document: 'foglio',
+  electricity: 'elettricita luce',
+  water: 'acqua',
+  bill: 'affitto mutuo condominio riscaldamento rifiuti assicurazione',
+};
