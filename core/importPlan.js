@@ -12,6 +12,7 @@ const LIKENESSES = [
   ({ amountMinor }) => amountMinor,
   ({ day }) => day,
   ({ note }) => note,
+  ({ isOneOff }) => Boolean(isOneOff),
   () => 'any',
 ];
 

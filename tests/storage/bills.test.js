@@ -100,9 +100,9 @@ describe('import', () => {
     ['skip', 20_000, 2, 0],
     ['replace', 600, 0, 1],
     ['add', 20_600, 0, 0],
-  ])('%s treats only earlier bills as duplicates', async (policy, gas, skipped, removed) => {
+  ])('%s treats only earlier bills as duplicates', async (policy, gas, skipped, changed) => {
     const plan = await importRows(policy, ...twins);
-    expect([plan.skipped.length, plan.removedCount]).toEqual([skipped, removed]);
+    expect([plan.skipped.length, plan.changed.length]).toEqual([skipped, changed]);
     expect((await home.category('Gas')).actuals).toEqual({ '2026-03': gas });
     expect((await home.category('Rent')).actuals).toEqual({ '2026-03': 14 });
     expect((await importRows('skip', ...twins)).written).toEqual([]);
