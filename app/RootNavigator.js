@@ -4,15 +4,15 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
-import { useMonthTurnover } from './useMonthTurnover';
 import { BudgetSheet } from './budgets/BudgetSheet';
 import { BudgetsScreen } from './budgets/BudgetsScreen';
 import { CheckScreen } from './forecast/check/CheckScreen';
-import { CategoryFreshStartSheet } from './forecast/settings/FreshStartForm';
-import { PriceSheet } from './forecast/settings/PriceSheet';
-import { RhythmSheet } from './forecast/settings/RhythmSheet';
 import { ImportScreen } from './importer/ImportScreen';
 import { ownHomeOnly } from './ownHomeOnly';
+import { CategoryFreshStartSheet } from './plan/FreshStartForm';
+import { LineSheet } from './plan/LineSheet';
+import { PriceSheet } from './plan/PriceSheet';
+import { RhythmSheet } from './plan/RhythmSheet';
 import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
 import { BillSheet } from './records/BillSheet';
@@ -21,10 +21,12 @@ import { RemindersScreen } from './reminders/RemindersScreen';
 import { CategorySheet } from './settings/CategorySheet';
 import { FreshStartSheet } from './settings/FreshStartSheet';
 import { HomeSheet } from './settings/HomeSheet';
+import { InflationSheet } from './settings/InflationSheet';
 import { MethodSheet } from './settings/MethodSheet';
 import { ProfileSheet } from './settings/ProfileSheet';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
+import { useMonthTurnover } from './useMonthTurnover';
 
 const navigatorTheme = ({ colors, isDark }) => ({
   ...DefaultTheme,
@@ -53,6 +55,8 @@ const RootStack = stackOf(
     FreshStartSheet,
     MethodSheet,
     CategoryFreshStartSheet,
+    InflationSheet,
+    LineSheet,
     PriceSheet,
     RhythmSheet,
     CategorySheet,

@@ -8,9 +8,9 @@ import { useTheme } from '@/context/theme';
 import { AnalyticsScreen } from './analytics/AnalyticsScreen';
 import { CategoryScreen } from './forecast/detail/CategoryScreen';
 import { ForecastScreen } from './forecast/ForecastScreen';
-import { CategorySettingsScreen } from './forecast/settings/CategorySettingsScreen';
 import { YearAheadScreen } from './forecast/year/YearAheadScreen';
 import { MonthScreen } from './month/MonthScreen';
+import { AboutScreen } from './plan/AboutScreen';
 import { proOnly } from './pro/proOnly';
 import { RecordsScreen } from './records/RecordsScreen';
 import { BackupScreen } from './settings/BackupScreen';
@@ -27,7 +27,7 @@ const TABS = {
       Forecast: ForecastScreen,
       Month: MonthScreen,
       Category: CategoryScreen,
-      CategorySettings: CategorySettingsScreen,
+      About: AboutScreen,
       YearAhead: proOnly(YearAheadScreen),
     }),
   },

@@ -1,4 +1,4 @@
-// What sets a bill apart, in words: that it is a one-off, or that its month is unusual.
+// What sets a bill apart, in words: that it is a one-off or a new price, or that its month is unusual.
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
@@ -9,15 +9,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** What `Mark` takes, or null for an ordinary bill. */
-export function markOf({ category, period, isOneOff }, text) {
-  if (isOneOff)
-    return {
-      icon: 'bookmark',
-      tone: 'link',
-      label: text.t('marks.oneOff'),
-      testID: 'one-off-mark',
-    };
-  const unusual = unusualMonth(category, period);
+export function markOf({ plan, period, role }, text) {
+  if (role !== 'usual') {
+    const icon = role === 'newPrice' ? 'pricetag' : 'bookmark';
+    const testID = role === 'newPrice' ? 'new-price-mark' : 'one-off-mark';
+    return { icon, tone: 'link', label: text.t(`marks.${role}`), testID };
+  }
+  const unusual = unusualMonth(plan, period);
   if (!unusual) return null;
   const label = text.t('marks.unusual', { how: unusualText(unusual, text) });
   return { icon: 'alert-circle', tone: 'caution', label, testID: 'unusual-mark' };

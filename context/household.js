@@ -34,7 +34,7 @@ export function HouseholdProvider({ children }) {
 
   const household = useMemo(() => {
     if (!data) return null;
-    const forecast = forecastHousehold(data.categories, data.currentPeriod);
+    const forecast = forecastHousehold(data.categories, data.currentPeriod, data.profile);
     const categoriesById = new Map(data.categories.map((category) => [category.id, category]));
     return { ...data, forecast, categoriesById };
   }, [data]);

@@ -1,7 +1,7 @@
 // Accuracy: how close frozen forecasts came to the bills that followed them.
 import { addRatios, ONE, ratio, scale, subtractRatios } from './exact';
-import { isPartlyBilled } from './forecast/parts';
 import { missOf } from './forecast/replay';
+import { isScorable } from './plan/due';
 
 export const SCORED_MONTHS = 6;
 
@@ -17,32 +17,27 @@ export function scoreOf(months) {
   return { score: scale(100, subtractRatios(ONE, meanMiss)), count: scored.length };
 }
 
-/** Pairs a snapshot with its month's present actual, or null. */
-const withActual = ({ period, forecastMinor }, actuals) => ({
+/** Pairs a snapshot with its month's present actual, or with null if that cannot be scored. */
+const withActual = (plan, { period, forecastMinor }) => ({
   period,
   forecastMinor,
-  actualMinor: actuals[period] ?? null,
+  actualMinor: isScorable(plan, period) ? plan.category.actuals[period] : null,
 });
-
-const awaitedPeriod = (category, currentPeriod) =>
-  isPartlyBilled(category, currentPeriod) ? currentPeriod : null;
 
 /**
  * Every forecast whose month has been billed or is over, oldest first. A scored month has the
  * score as of then, and any other has `leftOut`: noBill or zeroBill. The month in progress is
  * not listed until all of its bills are in.
  */
-export function accuracyOverTime(snapshots, category, currentPeriod) {
-  const awaited = awaitedPeriod(category, currentPeriod);
+export function accuracyOverTime(snapshots, plan) {
   const scored = [];
   return snapshots
-    .filter(({ period, frozen, dormant }) =>
-      period in category.actuals
-        ? period !== awaited
-        : period < currentPeriod && (frozen || !dormant),
+    .filter(
+      ({ period, frozen, dormant }) =>
+        isScorable(plan, period) || (period < plan.currentPeriod && (frozen || !dormant)),
     )
     .map((snapshot) => {
-      const month = withActual(snapshot, category.actuals);
+      const month = withActual(plan, snapshot);
       if (month.actualMinor === null) return { ...month, leftOut: 'noBill' };
       if (month.actualMinor === 0) return { ...month, leftOut: 'zeroBill' };
       scored.push(month);
@@ -51,13 +46,11 @@ export function accuracyOverTime(snapshots, category, currentPeriod) {
 }
 
 /** The score of a category's frozen forecasts, as `scoreOf` gives it. */
-export function accuracyOf(category, currentPeriod) {
-  const awaited = awaitedPeriod(category, currentPeriod);
-  const scored = category.scored.filter(({ period }) => period !== awaited);
-  return scoreOf(scored.map((snapshot) => withActual(snapshot, category.actuals)));
-}
+export const accuracyOf = (plan) =>
+  scoreOf(plan.category.frozen.map((snapshot) => withActual(plan, snapshot)));
 
-/** The month whose bill will give the first score: the next open forecast from now on. */
-export const firstScoredPeriod = (snapshots, currentPeriod) =>
-  snapshots.find(({ frozen, dormant, period }) => !frozen && !dormant && period >= currentPeriod)
-    ?.period;
+/** The month whose bill will give the first score: the next forecast from now on that awaits one. */
+export const firstScoredPeriod = (snapshots, plan) =>
+  snapshots.find(
+    ({ dormant, period }) => !dormant && period >= plan.currentPeriod && !isScorable(plan, period),
+  )?.period;

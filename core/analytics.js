@@ -1,7 +1,9 @@
 // A year's figures. Averages, minimums and maximums use only months that have bills.
 import { divide, sum } from './exact';
 import { amountsOf, monthlyActuals, toHistory } from './forecast/history';
+import { missingIn } from './month/overview';
 import { addMonths, periodsFrom, toPeriod, yearOf } from './periods';
+import { isScorable } from './plan/due';
 
 /** The years that have bills, newest first. */
 export function billedYears(categories) {
@@ -75,28 +77,47 @@ function changeBetween(earlierMinor, amountMinor) {
 }
 
 /**
- * A year against the one before, over the months that have bills in both, or null if none has.
- * In the current month a category counts only once its bill is in. `changes` are largest first.
+ * A year against the one before, over the months that have bills in both, or null if none has. In
+ * the current month a category counts only once all of its bills are in. `changes` are largest
+ * first, and `missing` has a `{ category, period }` for each compared month that lacks a bill.
  */
-export function compareYears(categories, year, currentPeriod) {
-  const hasBills = (period) => categories.some(({ actuals }) => period in actuals);
+export function compareYears({ entries, calendar }, year) {
+  const { currentPeriod, hasBills } = calendar;
+  const categories = entries.map(({ category }) => category);
+  const counts = (plan, period) => period !== currentPeriod || isScorable(plan, period);
   const periods = periodsFrom(toPeriod(year, 1), 12).filter(
-    (period) => hasBills(period) && hasBills(addMonths(period, -12)),
+    (period) =>
+      hasBills(period) &&
+      hasBills(addMonths(period, -12)) &&
+      entries.some(({ plan }) => counts(plan, period)),
   );
   if (periods.length === 0) return null;
 
-  const totals = categories.map(({ actuals }) => {
-    const counted = periods.filter((period) => period !== currentPeriod || period in actuals);
-    return [-12, 0].map((shift) =>
-      sum(counted.map((each) => actuals[addMonths(each, shift)] ?? 0)),
+  const sides = entries.map(({ category, plan }) => {
+    const counted = periods.filter((period) => counts(plan, period));
+    const [earlierMinor, amountMinor] = [-12, 0].map((shift) =>
+      sum(counted.map((period) => category.actuals[addMonths(period, shift)] ?? 0)),
     );
+    const missing = counted
+      .filter((period) => missingIn(plan, period, calendar).length > 0)
+      .map((period) => ({ category, period }));
+    return { category, earlierMinor, amountMinor, missing };
   });
+  const [earlierMinor, amountMinor] = ['earlierMinor', 'amountMinor'].map((side) =>
+    sum(sides.map((each) => each[side])),
+  );
   return {
     monthCount: periods.length,
-    total: changeBetween(...[0, 1].map((side) => sum(totals.map((pair) => pair[side])))),
-    changes: categories
-      .map((category, at) => ({ category, ...changeBetween(...totals[at]) }))
+    total: { earlierMinor, amountMinor, ...changeBetween(earlierMinor, amountMinor) },
+    changes: sides
+      .map((each) => ({
+        category: each.category,
+        ...changeBetween(each.earlierMinor, each.amountMinor),
+      }))
       .filter(({ kind }) => kind !== 'same')
       .sort((a, b) => b.byMinor - a.byMinor),
+    leavesSomeOut:
+      earlierMinor !== sum(periods.map((period) => totalIn(categories, addMonths(period, -12)))),
+    missing: sides.flatMap(({ missing }) => missing),
   };
 }

@@ -30,6 +30,8 @@ export const prorate = (amount, times, over) =>
 
 export const scale = (amount, factor) => divide(BigInt(amount) * factor.top, factor.bottom);
 
+export const BASIS_POINTS_IN_WHOLE = 10_000;
+
 /** How far a factor is from 1, in percent, to six decimals. Nothing is computed from it. */
 export const percentChange = ({ top, bottom }) =>
   Math.round(Number(100_000_000n * (top - bottom)) / Number(bottom)) / 1e6 || 0;

@@ -1,11 +1,12 @@
 // Where the settings that each category carries stand for a home as a whole.
+import { methodOf } from './plan/plan';
 
 /** `method` is null when the categories differ. */
 export function homeMethod({ profile, categories }) {
-  const methods = new Set(categories.map(({ method }) => method));
+  const methods = categories.map(methodOf);
   return {
-    method: methods.size > 1 ? null : (categories[0] ?? profile).method,
-    adaptiveCount: categories.filter(({ method }) => method === 'adaptive').length,
+    method: new Set(methods).size > 1 ? null : (methods[0] ?? profile.method),
+    adaptiveCount: methods.filter((method) => method === 'adaptive').length,
   };
 }
 

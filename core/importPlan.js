@@ -2,21 +2,21 @@
 import { sum } from './exact';
 import { MAX_CATEGORIES } from './limits';
 import { nameKey, tidyName } from './names';
+import { billDetailsFor } from './plan/imported';
+import { isOneOff } from './plan/ledger';
 import { Refusal } from './refusal';
 
 export const DUPLICATE_POLICIES = ['skip', 'replace', 'add'];
 
 // From the surest sign that a row is a stored bill to none at all.
 const LIKENESSES = [
-  ({ amountMinor, day, note }) => `${amountMinor} ${day ?? ''} ${note ?? ''}`,
+  ({ amountMinor, date, note }) => `${amountMinor} ${date ?? ''} ${note ?? ''}`,
   ({ amountMinor }) => amountMinor,
-  ({ day }) => day,
+  ({ date }) => date,
   ({ note }) => note,
-  ({ isOneOff }) => Boolean(isOneOff),
+  isOneOff,
   () => 'any',
 ];
-
-const dateOf = ({ period, day }) => day && `${period}-${String(day).padStart(2, '0')}`;
 
 function groupBy(items, keyOf) {
   const groups = new Map();
@@ -30,9 +30,9 @@ function groupBy(items, keyOf) {
 
 /** Returns the test of whether a stored bill is dated before or after all of the file's rows. */
 function outsideTest(rows) {
-  const dates = rows.map(dateOf).filter(Boolean).sort();
+  const dates = rows.flatMap(({ date }) => date ?? []).sort();
   const isDated = dates.length === rows.length;
-  return (bill) => isDated && bill.day && (dateOf(bill) < dates[0] || dateOf(bill) > dates.at(-1));
+  return ({ date }) => isDated && date && (date < dates[0] || date > dates.at(-1));
 }
 
 /** One month's rows matched one to one with its `stored` bills, as `[bill, row]` `pairs`. */
@@ -60,11 +60,11 @@ function matchMonth(rows, stored, isOutside) {
 /** The fields of a stored bill that a row changes. What was typed or marked in the app stays. */
 function changesTo(bill, row) {
   const isAsImported = bill.source === 'import' && bill.updatedAt === bill.createdAt;
-  const details = ['day', 'note', 'usageMilli'].filter(
+  const details = ['date', 'note', 'usageMilli'].filter(
     (field) =>
       field in bill && (row[field] ?? null) !== null && (isAsImported || bill[field] === null),
   );
-  const marks = row.isOneOff && !bill.isOneOff ? ['isOneOff', 'isInPlace'] : [];
+  const marks = row.role !== 'usual' && bill.role === 'usual' ? ['role'] : [];
   const fields = ['amountMinor', ...details, ...marks];
   const differing = fields.filter(
     (field) => row[field] !== undefined && row[field] !== bill[field],
@@ -85,14 +85,14 @@ function errorFinder(errors) {
 }
 
 /** Gives each month its `added` rows, `changed` and `removed` bills, or says that it `isSkipped`. */
-function planReplacing(months, rows, storedBills, errors) {
+function planReplacing(months, rows, storedBills, errors, detailsOf) {
   const stored = groupBy(storedBills, ({ categoryId, period }) => `${categoryId} ${period}`);
-  const [isOutside, errorsIn] = [outsideTest(rows), errorFinder(errors)];
+  const [isOutside, errorsIn] = [outsideTest(rows.map(detailsOf)), errorFinder(errors)];
   const unreadAmounts = new Set(errors.map(({ amountMinor }) => amountMinor));
   return months.map((month) => {
     const { category, period } = month;
     const { pairs, added, removed } = matchMonth(
-      month.rows,
+      month.rows.map(detailsOf),
       stored.get(`${category.id} ${period}`) ?? [],
       isOutside,
     );
@@ -133,18 +133,21 @@ function categoryFinder(categories) {
  * and Replace also needs the `storedBills`. `errors` are the rows that could not be read, with
  * their `period`, `category` and `amountMinor` where those are known.
  *
- * Rows are `written` or `skipped`. Of the written, the `added` become bills and the others are
- * stored bills, which may be `changed`. `months` are those that had a bill already.
+ * Rows are `written` or `skipped`. Of the written, the `added` become bills through
+ * `detailsOf`, and the others are stored bills, which may be `changed`. `months` are those that had
+ * a bill already.
  */
 export function planImport(
   rows,
-  { categories, billedMonths = {}, storedBills = [] },
+  { categories, billedMonths = {}, storedBills = [], currentPeriod },
   policy,
   errors = [],
 ) {
   const { categoryOf, newCategories } = categoryFinder(categories);
   const isDuplicate = (row) => billedMonths[categoryOf(row).id]?.[row.period] !== undefined;
   const keyOf = (row) => `${categoryOf(row).id} ${row.period}`;
+  const keepsBills = (row) => policy !== 'replace' && isDuplicate(row);
+  const detailsOf = billDetailsFor(rows, currentPeriod, keepsBills);
   const duplicates = rows.filter(isDuplicate);
   let months = [...groupBy(duplicates, keyOf).values()].map((own) => {
     const [category, { period }] = [categoryOf(own[0]), own[0]];
@@ -153,7 +156,7 @@ export function planImport(
     return { category, period, rows: own, storedMinor, fileMinor, isSkipped: policy === 'skip' };
   });
   if (policy === 'replace' && months.length > 0)
-    months = planReplacing(months, rows, storedBills, errors);
+    months = planReplacing(months, rows, storedBills, errors, detailsOf);
 
   const skippedKeys = new Set(
     months.flatMap((month) => (month.isSkipped ? keyOf(month.rows[0]) : [])),
@@ -163,6 +166,8 @@ export function planImport(
   const all = (part) => months.flatMap((month) => month[part] ?? []);
   return {
     categoryOf,
+    detailsOf,
+    isDuplicate,
     isSkipped,
     newCategories,
     months: months.sort((a, b) => (a.period < b.period) - (a.period > b.period)),

@@ -35,3 +35,66 @@ export function categoryTo2({ billingMonths, followsRecent, dismissed, ...catego
     dismissed: [...new Set(dismissed)].map((kind) => (kind === 'recent' ? 'adaptive' : kind)),
   };
 }
+
+// "For good", as a month that no bill comes after.
+const FOR_GOOD_IN_3 = '2999-12';
+
+/** Version 2 kept a list of `kind:evidence` keys, where a bare kind was answered for good. */
+function answersTo3({ dismissed, billingMonths, isStopped }, latest) {
+  const answers = latest && (billingMonths || isStopped) ? { timing: latest } : {};
+  const settle = (topic, period) => {
+    if (period && !(answers[topic] >= period)) answers[topic] = period;
+  };
+  for (const [kind, evidence] of dismissed.map((key) => key.split(':'))) {
+    const period =
+      /^2\d{3}-(0[1-9]|1[0-2])$|^19[7-9]\d-(0[1-9]|1[0-2])$/.test(evidence) && evidence;
+    if (kind === 'schedule') settle('timing', latest);
+    if (kind === 'stopped') settle('stopped', period || FOR_GOOD_IN_3);
+    if (kind === 'adaptive') settle('method', period || FOR_GOOD_IN_3);
+    if (kind === 'oneOff' && period) settle(`odd:${period}`, period);
+    if (kind === 'yearlyRise') settle('rise', latest);
+  }
+  return answers;
+}
+
+function heatingTo3({ name, heatsHome, dismissed }) {
+  if (heatsHome) return 'yes';
+  if (dismissed.includes('heating')) return 'no';
+  const plain = name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ı/g, 'i');
+  return /\bgas\b|dogal ?gaz|heating|isinma|kombi/.test(plain) ? 'maybe' : null;
+}
+
+/** `latest` is its last month with a bill, and `latestUsual` the last with one that is no one-off. */
+export function categoryTo3(old, { latest, latestUsual }) {
+  const { isStopped, heatsHome, dismissed, ...category } = old;
+  const priceChanges = old.priceChanges.map((change) => {
+    if ('basisPoints' in change) return { ...change, kind: 'percent' };
+    return { ...change, kind: latestUsual >= change.period ? 'lapsed' : 'amount' };
+  });
+  return {
+    ...category,
+    usageUnit: null,
+    kind: isStopped ? 'stopped' : null,
+    lines: [],
+    // In version 3, a heating bill with no method of its own is adaptive.
+    method: old.method === 'standard' && !heatsHome ? null : old.method,
+    heating: heatingTo3(old),
+    priceChanges,
+    paysItself: false,
+    answers: answersTo3(old, latest),
+    answeredAt: null,
+  };
+}
+
+export const billTo3 = ({ isOneOff, ...bill }, isAloneInFinishedMonth) => ({
+  ...bill,
+  date: null,
+  role: isOneOff ? (isAloneInFinishedMonth ? 'inPlace' : 'extra') : 'usual',
+  lineId: null,
+  isUnpaid: false,
+  usageMilli: null,
+});

@@ -3,10 +3,10 @@ import { sum } from '@/core/exact';
 import { readState, writeState } from './appState';
 import { inheritUsage } from './capacity';
 import { countBills, readBillsForExport } from './exports';
-import { forgetHistories } from './histories';
+import { forgetLedgers } from './ledgers';
 import { readProfiles } from './profiles';
 import { settleSnapshots } from './snapshots';
-import { bills, budgets, categories, importMappings, profiles, snapshots } from './tables';
+import { bills, budgets, categories, importMappings, payees, profiles, snapshots } from './tables';
 
 const OF_REAL_HOMES =
   'WHERE profile_id NOT IN (SELECT id FROM profiles WHERE is_sample) ORDER BY id';
@@ -35,6 +35,7 @@ export async function readEverything(db, onProgress) {
     snapshots: await snapshots.select(db, OF_REAL_HOMES),
     budgets: await budgets.select(db, OF_REAL_HOMES),
     importMappings: await importMappings.select(db, OF_REAL_HOMES),
+    payees: await payees.select(db, OF_REAL_HOMES),
   };
 }
 
@@ -66,8 +67,9 @@ export async function replaceEverything(db, data, onProgress) {
   await snapshots.insert(db, data.snapshots);
   await budgets.insert(db, data.budgets);
   await importMappings.insert(db, data.importMappings);
+  await payees.insert(db, data.payees);
   await inheritUsage(db);
-  forgetHistories(db, null);
+  forgetLedgers(db, null);
   for (const { id } of data.profiles) await settleSnapshots(db, id);
 }
 

@@ -1,12 +1,16 @@
 // Writing single bills.
 import { checkBill, tidyNote } from '@/core/bills';
-import { answering, answerKey } from '@/core/forecast/answers';
-import { isAwaited } from '@/core/month/usual';
-import { BILL_DETAILS, recordOf } from '@/core/records';
+import { dayOf, toDate } from '@/core/days';
+import { recordOf } from '@/core/fields';
+import { isComplete, isScorable } from '@/core/plan/due';
+import { isOneOff } from '@/core/plan/ledger';
+import { patchForUsual } from '@/core/plan/patches';
+import { BILL_DETAILS } from '@/core/records';
 import { Refusal } from '@/core/refusal';
-import { addCategories, readCategory, readWithHistory } from './categories';
+import { addCategories, readCategory } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
+import { readPlan } from './plans';
 import { bills, categories } from './tables';
 
 function checkedDetails(draft, latestPeriod) {
@@ -38,90 +42,74 @@ async function categoryFor(db, profileId, { categoryId, newCategoryName, billing
   return (await addCategories(db, profileId, [{ name: newCategoryName, billingMonths }]))[0];
 }
 
-async function insertBill(db, bill) {
-  await changeBills(db, bill.profileId, [bill.categoryId], () => bills.insert(db, [bill]));
-  return bill;
-}
-
 const removeBill = (db, bill) =>
   changeBills(db, bill.profileId, [bill.categoryId], () => bills.remove(db, bill.id));
 
-async function newManualBill(db, profileId, draft) {
-  return newBill(db, await categoryFor(db, profileId, draft), draft, 'manual');
+/** A bill keeps its day in another month. In another category, it pays no line and teaches no price. */
+function carriedOver(old, { period, categoryId }) {
+  const date = old.date && period !== old.period ? toDate(period, dayOf(old.date)) : old.date;
+  if (categoryId === old.categoryId) return { ...old, date };
+  return { ...old, date, lineId: null, role: old.role === 'newPrice' ? 'usual' : old.role };
 }
 
-/** Takes a bill out of its month and returns it as `draft` has it, for `insertBill`. */
-async function takeOutEdited(db, id, draft) {
-  const old = await readBill(db, id);
+/** Takes a bill out of its month, and returns it as `draft` has it. */
+async function takeOutEdited(db, old, draft) {
+  const category = await categoryFor(db, old.profileId, draft);
   // With the clock set back, a bill may stay in the month that it already has.
   const latestPeriod = draft.period === old.period ? old.period : db.currentPeriod;
-  const details = checkedDetails({ ...old, ...draft }, latestPeriod);
-  const category = await categoryFor(db, old.profileId, draft);
-  if (old.isOneOff && !details.isOneOff) {
-    await categories.update(
-      db,
-      category.id,
-      answering(category, answerKey('oneOff', details.period)),
-    );
+  const kept = carriedOver(old, { period: draft.period, categoryId: category.id });
+  const given = Object.entries(draft).filter(([, value]) => value !== undefined);
+  const details = checkedDetails({ ...kept, ...Object.fromEntries(given) }, latestPeriod);
+  if (isOneOff(old) && !isOneOff(details)) {
+    await categories.update(db, category.id, { answers: patchForUsual(category, details).answers });
   }
 
   const edited = { ...old, ...details, categoryId: category.id, updatedAt: db.timestamp };
   // A moved bill first leaves its old month, or it would be scored against a forecast made from it.
-  const isMoved = edited.period !== old.period || edited.categoryId !== old.categoryId;
-  await (isMoved ? removeBill(db, old) : bills.remove(db, id));
+  await (isMoved(old, edited) ? removeBill(db, old) : bills.remove(db, old.id));
   return edited;
 }
 
-export const updateBill = async (db, id, draft) =>
-  insertBill(db, await takeOutEdited(db, id, draft));
+const isMoved = (old, bill) => bill.period !== old.period || bill.categoryId !== old.categoryId;
 
-/** Marks a bill as a one-off, or takes the mark off. */
-export const setOneOff = async (db, id, isOneOff) =>
-  updateBill(db, id, { ...(await readBill(db, id)), isOneOff });
-
-/** A month's bills other than `exceptId`, and its forecast if that is frozen. */
-export const readMonthOfBill = (db, categoryId, period, exceptId = '') =>
-  db.first(
-    `SELECT coalesce(bill_count, 0) - (bills.id IS NOT NULL) AS billCount,
-       coalesce(total_minor, 0) - coalesce(amount_minor, 0) AS totalMinor,
-       forecast_minor AS frozenMinor
-     FROM (SELECT ?1 AS category_id, ?2 AS period) AS month
-     LEFT JOIN monthly_totals USING (category_id, period)
-     LEFT JOIN bills ON bills.id = ?3 AND bills.category_id = ?1 AND bills.period = ?2
-     LEFT JOIN snapshots ON snapshots.category_id = ?1 AND snapshots.period = ?2 AND frozen`,
+/** A month's forecast if that no longer changes, or null. */
+export async function readSavedForecast(db, categoryId, period) {
+  const snapshot = await db.first(
+    `SELECT forecast_minor AS minor FROM snapshots
+     WHERE category_id = ? AND period = ? AND (frozen OR sealed)`,
     categoryId,
     period,
-    exceptId,
   );
+  return snapshot?.minor ?? null;
+}
 
 /**
- * Adds or, given an `id`, edits. Returns the `bill`, and its `category` as it now stands. The bill
- * that makes its month whole also has the `result` of that month's forecast.
+ * Adds or, given an `id`, edits, keeping whatever the draft leaves out. Returns the `bill`, with its
+ * category's `plan` and its home's `calendar` as they now stand. The bill that makes its month whole
+ * also has the `result` of that month's forecast.
  */
 export async function saveBill(db, profileId, draft) {
   const old = draft.id && (await readBill(db, draft.id));
-  const bill = await (old ? takeOutEdited(db, old.id, draft) : newManualBill(db, profileId, draft));
+  const bill = old
+    ? await takeOutEdited(db, old, draft)
+    : newBill(db, await categoryFor(db, profileId, draft), draft, 'manual');
   const { categoryId, period } = bill;
-  const isCorrection = old?.categoryId === categoryId && old.period === period;
-  const isOpen = (each) => !(period in each.actuals) || isAwaited(each, period);
-  const wasOpen = !isCorrection && isOpen(await readWithHistory(db, categoryId));
-  await insertBill(db, bill);
+  const isWhole = ({ plan }) => isScorable(plan, period) && isComplete(plan, period);
+  const isCorrection = old && !isMoved(old, bill);
+  const wasWhole = isCorrection || isWhole(await readPlan(db, categoryId));
+  const cause = isCorrection && old.role !== bill.role ? 'setting' : 'bills';
+  await changeBills(db, bill.profileId, [categoryId], () => bills.insert(db, [bill]), cause);
 
-  const category = await readWithHistory(db, categoryId);
-  const { frozenMinor, totalMinor } = await readMonthOfBill(db, categoryId, period);
-  const isScored = wasOpen && !isOpen(category) && frozenMinor !== null;
-  const result = isScored ? { forecastMinor: frozenMinor, actualMinor: totalMinor } : null;
-  return { bill, category, result };
+  const now = await readPlan(db, categoryId);
+  const forecastMinor =
+    !wasWhole && isWhole(now) ? await readSavedForecast(db, categoryId, period) : null;
+  const actualMinor = now.plan.category.actuals[period];
+  return { bill, ...now, result: forecastMinor === null ? null : { forecastMinor, actualMinor } };
 }
 
-/** Returns the bill, which `restoreBill` puts back exactly as it was. */
+/** Returns the bill. */
 export async function deleteBill(db, id) {
   const bill = await readBill(db, id);
   await removeBill(db, bill);
   return bill;
-}
-
-export async function restoreBill(db, bill) {
-  await readCategory(db, bill.categoryId);
-  return insertBill(db, bill);
 }

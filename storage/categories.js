@@ -1,11 +1,13 @@
-// Categories: their names and looks. Their forecast settings are in settings.js.
+// Categories: their names and looks. Their plans are in plans.js.
 import { colorAt } from '@/constants/categoryColors';
+import { recordOf } from '@/core/fields';
+import { DEFAULT_METHOD } from '@/core/forecast/methods';
 import { MAX_CATEGORIES, MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameFault, tidyName } from '@/core/names';
-import { CATEGORY, recordOf } from '@/core/records';
+import { firstPlan } from '@/core/plan/fields';
+import { CATEGORY } from '@/core/records';
 import { Refusal, refuseFault } from '@/core/refusal';
 import { changeBills } from './changes';
-import { readHistories } from './histories';
 import { newId } from './ids';
 import { categories, profiles } from './tables';
 
@@ -16,12 +18,6 @@ export async function readCategory(db, id) {
   const [category] = await categories.select(db, 'WHERE id = ?', id);
   if (!category) throw new Refusal('refused.categoryGone');
   return category;
-}
-
-/** As the engine reads it: see histories.js. */
-export async function readWithHistory(db, id) {
-  const { profileId } = await readCategory(db, id);
-  return (await readHistories(db, profileId)).find((category) => category.id === id);
 }
 
 function checkedName(name, others) {
@@ -42,7 +38,8 @@ export async function addCategories(db, profileId, drafts) {
     const sortOrder = (all.at(-1)?.sortOrder ?? -1) + 1;
     all.push(
       recordOf(CATEGORY, {
-        method: profile.method,
+        ...firstPlan(draft.name),
+        method: profile.method === DEFAULT_METHOD ? null : profile.method,
         ...draft,
         id: newId(),
         profileId,

@@ -1,6 +1,6 @@
 // The household, which is the active profile with all that the screens share about it.
 import { readBudgets } from './budgets';
-import { readHistories } from './histories';
+import { readWithLedgers } from './ledgers';
 import { readProfiles } from './profiles';
 import { bills } from './tables';
 
@@ -18,7 +18,7 @@ export async function readHousehold(db, activeProfileId) {
   return {
     profiles,
     profile,
-    categories: await readHistories(db, profile.id),
+    categories: await readWithLedgers(db, profile.id),
     budgets: await readBudgets(db, profile.id),
     futureBill,
     currentPeriod: db.currentPeriod,

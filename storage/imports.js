@@ -28,6 +28,7 @@ export const readImportTarget = async (db, profileId, policy) => ({
   billedMonths: await readBilledMonths(db, profileId),
   storedBills: policy === 'replace' ? await bills.selectMany(db, ALL_BILLS, profileId) : undefined,
   room: await readRoom(db),
+  currentPeriod: db.currentPeriod,
 });
 
 // One statement for each set of fields, so that undo takes back only those that changed.
@@ -52,7 +53,7 @@ async function writePlan(db, profileId, plan, onProgress) {
   const inOrder = [...plan.added].sort((a, b) => (a.period > b.period) - (a.period < b.period));
   const records = inOrder.map((row) => {
     const category = plan.categoryOf(row);
-    return newBill(db, stored.get(category) ?? category, row, 'import');
+    return newBill(db, stored.get(category) ?? category, plan.detailsOf(row), 'import');
   });
   await changeBills(db, profileId, null, async () => {
     await bills.removeAll(db, idsOf(plan.removed));

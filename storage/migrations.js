@@ -2,9 +2,10 @@
 import { Refusal } from '@/core/refusal';
 import { VERSION_1 } from './schema/version1';
 import { toVersion2 } from './schema/version2';
+import { toVersion3 } from './schema/version3';
 import { inTransaction } from './store';
 
-export const MIGRATIONS = [VERSION_1, toVersion2];
+export const MIGRATIONS = [VERSION_1, toVersion2, toVersion3];
 
 // With foreign keys on, dropping a table to rebuild it would delete its children. Without the
 // legacy setting, a trigger that names the dropped table would stop the new one being renamed.

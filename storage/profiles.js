@@ -1,7 +1,8 @@
 // Profiles: one for each home, with its own currency, categories, bills and budgets.
+import { recordOf } from '@/core/fields';
 import { MAX_PROFILE_NAME_LENGTH } from '@/core/limits';
 import { BUILT_IN_NAMES, DEFAULT_CATEGORIES, nameFault, tidyName } from '@/core/names';
-import { PROFILE, recordOf } from '@/core/records';
+import { PROFILE } from '@/core/records';
 import { Refusal, refuseFault } from '@/core/refusal';
 import { addCategories } from './categories';
 import { newId } from './ids';

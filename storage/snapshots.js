@@ -1,8 +1,8 @@
 // The snapshot life cycle. Every write that can move a forecast ends in `settleSnapshots`.
-import { calendarOf } from '@/core/forecast/schedule';
-import { planSnapshots } from '@/core/snapshots';
-import { readHistories } from './histories';
+import { planOf } from '@/core/plan/plan';
+import { snapshotChanges } from '@/core/snapshots';
 import { newId } from './ids';
+import { readHome } from './ledgers';
 import { profiles, snapshots } from './tables';
 
 const OPEN_BUT_BILLED = `NOT frozen AND profile_id = ? AND EXISTS (SELECT 1 FROM monthly_totals AS total
@@ -29,26 +29,29 @@ const UNSETTLED = {
 };
 
 /** Brings a profile's open snapshots up to date. One category's bills can change another's months. */
-export async function settleSnapshots(db, profileId, { opensCurrentMonth = false } = {}) {
-  const categories = await readHistories(db, profileId);
-  const calendar = calendarOf(categories, db.currentPeriod);
+export async function settleSnapshots(db, profileId, cause = 'bills') {
+  const { categories, calendar } = await readHome(db, profileId);
   const unsettled = await snapshots.selectMany(db, UNSETTLED, profileId, db.currentPeriod);
 
   const created = [];
   for (const category of categories) {
     const own = unsettled.filter(({ categoryId }) => categoryId === category.id);
-    const { create, update, remove } = planSnapshots(category, own, calendar, opensCurrentMonth);
-    for (const id of remove) await snapshots.remove(db, id);
+    const { create, update, remove } = snapshotChanges(
+      planOf(category, calendar),
+      own,
+      calendar,
+      cause,
+    );
+    await snapshots.removeAll(db, remove);
     for (const { id, ...figures } of update) await snapshots.update(db, id, figures);
-    const owner = { profileId, categoryId: category.id, frozen: false, createdAt: db.timestamp };
+    const owner = { profileId, categoryId: category.id, createdAt: db.timestamp };
     created.push(...create.map((figures) => ({ id: newId(), ...figures, ...owner })));
   }
   await snapshots.insert(db, created);
 }
 
 /** For when this month's expected amounts are about to be shown, so that they will be scored. */
-export const openCurrentMonth = (db, profileId) =>
-  settleSnapshots(db, profileId, { opensCurrentMonth: true });
+export const openCurrentMonth = (db, profileId) => settleSnapshots(db, profileId, 'showing');
 
 /** For a start, a return to the foreground and the turn of the month. */
 export async function refreshEverySnapshot(db) {

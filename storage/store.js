@@ -9,7 +9,7 @@ const CONNECTION_SETTINGS = `
   -- Up to 32 MB. With the default 2 MB, a large import keeps writing out and rereading its indexes.
   PRAGMA cache_size = -32000;`;
 
-// What was read stays good until a write says otherwise: see histories.js.
+// What was read stays good until a write says otherwise: see ledgers.js.
 const caches = new WeakMap();
 
 /** What a repository function gets as `db`: the connection, and one moment for the whole job. */

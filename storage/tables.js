@@ -11,6 +11,10 @@ const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
 
 const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** The SQL that makes a JSON object of a row's `fields`. */
+export const jsonOf = (fields) =>
+  `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`;
+
 export const idsOf = (list) => list.map(({ id }) => id);
 
 async function inBatches(list, write, onProgress) {
@@ -25,10 +29,12 @@ function table(name, shape, { isUndoable = false } = {}) {
   const fields = Object.keys(shape);
   const converted = fields.filter((field) => shape[field].kind);
 
-  // A field that is left out gets its initial value. With none it is NULL, which most columns refuse.
+  // A field that is left out gets its initial value. Every write passes through here, so nothing is
+  // stored that a backup would refuse.
   function store(record, field) {
-    const { kind, initial = null } = shape[field];
+    const { kind, initial, holds } = shape[field];
     const value = record[field] === undefined ? initial : record[field];
+    if (!holds(value)) throw new Error(`Not a valid ${field} for ${name}`);
     return kind && value !== null ? CONVERSIONS[kind].store(value) : value;
   }
 
@@ -40,7 +46,7 @@ function table(name, shape, { isUndoable = false } = {}) {
     return row;
   }
 
-  const asJson = `json_object(${fields.map((field) => `'${field}', ${columnOf(field)}`)})`;
+  const asJson = jsonOf(fields);
   const columns = fields.map((field) => `${columnOf(field)} AS ${field}`).join(', ');
 
   // One statement per batch, since a call per row is some twenty times slower. A value that the
@@ -126,4 +132,5 @@ export const bills = table('bills', records.BILL, UNDOABLE);
 export const snapshots = table('snapshots', records.SNAPSHOT);
 export const budgets = table('budgets', records.BUDGET);
 export const importMappings = table('import_mappings', records.IMPORT_MAPPING);
+export const payees = table('payees', records.PAYEE);
 export const lastImports = table('last_imports', records.LAST_IMPORT);

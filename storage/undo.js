@@ -61,7 +61,8 @@ async function putBackBills(db, removed) {
 
 /** Refuses if all that it had to do was to put back bills whose category has gone. */
 export async function undo(db, profileId, steps) {
-  await changeBills(db, profileId, null, async () => {
+  const cause = steps.some(({ addedIds, removed }) => addedIds || removed) ? 'bills' : 'setting';
+  const takeBack = async () => {
     for (const step of [...steps].reverse()) {
       if (step.addedIds) await bills.removeAll(db, step.addedIds);
       else if (step.added) await removeUntouchedCategories(db, step.added);
@@ -70,5 +71,6 @@ export async function undo(db, profileId, steps) {
         throw new Refusal('refused.categoryGone');
       }
     }
-  });
+  };
+  await changeBills(db, profileId, null, takeBack, cause);
 }

@@ -1,10 +1,10 @@
 // Writes a forecast as a sentence, and its working as steps that a calculator can follow.
 import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
-import { probablyHeats } from '@/core/forecast/unusual';
 import { adaptiveSteps, adaptiveSummary } from './working/adaptive';
-import { knowledgeNotes, priceSteps, priceSummary, repricingSteps } from './working/knowledge';
+import { linesSteps, linesSummary, priceSteps, priceSummary } from './working/given';
 import { step } from './working/lines';
 import { isAtOldPrices, standardSteps, standardSummary } from './working/standard';
+import { repricingSteps, toldNotes } from './working/told';
 
 const SEASONAL_BACKTEST_SCORE = 80;
 
@@ -13,6 +13,7 @@ const WORDINGS = {
   standard: { summary: standardSummary, steps: standardSteps },
   adaptive: { summary: adaptiveSummary, steps: adaptiveSteps },
   price: { summary: priceSummary, steps: priceSteps },
+  charges: { summary: linesSummary, steps: linesSteps },
 };
 
 // Bills that vary a lot, yet come close to the same month a year earlier, are only seasonal.
@@ -45,27 +46,29 @@ function changeLines({ forecastMinor, changePct, direction, working: { latest } 
 /** Why a forecast may be far off, as a `short` label for a card or as a `full` sentence. */
 export const caveatTexts = ({ forecast, caveats }, text, length) =>
   caveats.map((caveat) =>
-    text.t(`caveat.${caveat}.${length}`, { period: text.period(forecast.working.latest.period) }),
+    text.t(`caveat.${caveat}.${length}`, {
+      period: caveat === 'oldBills' && text.period(forecast.working.latest.period),
+    }),
   );
 
 /**
  * For an entry that has a forecast. `notes` say what the user's own knowledge changed or could
  * change, and `caveats` why the figure may be far off.
  */
-export function explainForecast({ category, outlook }, text, currentPeriod) {
+export function explainForecast({ plan, outlook }, text) {
   const { forecast } = outlook;
   const wording = WORDINGS[Object.keys(WORDINGS).find((part) => forecast.working[part])];
   return {
-    summary: wording.summary(forecast, text, historyPhrase(outlook, text), currentPeriod),
+    summary: wording.summary(forecast, text, historyPhrase(outlook, text), plan.currentPeriod),
     notes: [
-      ...(isAtOldPrices(forecast) && !probablyHeats(category) ? [text.t('summary.oldPrices')] : []),
-      ...knowledgeNotes(category, forecast, text),
+      ...(isAtOldPrices(forecast) && !plan.mayHeatHome ? [text.t('summary.oldPrices')] : []),
+      ...toldNotes(plan, forecast, text),
     ],
     caveats: caveatTexts(outlook, text, 'full'),
     steps: [
-      ...repricingSteps(forecast, text),
+      ...repricingSteps(plan, forecast, text),
       ...wording.steps(forecast, text),
-      step(text, 'change', changeLines(forecast, text)),
+      ...(forecast.working.latest ? [step(text, 'change', changeLines(forecast, text))] : []),
     ],
   };
 }

@@ -14,6 +14,7 @@ export function monthFormats(language) {
     periodMonth,
     monthName,
     shortMonthName,
+    weekdayName: (weekday) => localize.day(weekday, { width: 'wide' }),
     period: (period) => `${periodMonth(period)} ${yearOf(period)}`,
     date: (date) => `${date.getDate()} ${monthName(date.getMonth() + 1)} ${date.getFullYear()}`,
     shortPeriod: (period) => `${shortMonthName(monthOf(period))} ${yearOf(period)}`,

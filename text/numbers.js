@@ -34,5 +34,7 @@ export function numberFormats(language, currency) {
 
   const symbol = CURRENCY_SYMBOLS[currency];
   const money = (minor) => symbol + amount(minor);
-  return { number, amount, money, symbol, percent, signedPercent };
+  // For an estimate, whose cents would claim more than is known.
+  const roughMoney = (minor) => symbol + number(minor / 100);
+  return { number, amount, money, roughMoney, symbol, percent, signedPercent };
 }

@@ -1,7 +1,8 @@
-// The short facts that go with a forecast: its change, its rhythm, its marks, a setting's effect.
+// The short facts that go with a forecast: its change, its marks, a setting's effect.
+import { allowanceOf } from '@/core/forecast/yearAhead';
 import { monthsBetween } from '@/core/periods';
-import { rhythmText } from './suggestions';
-import { priceChangeFigure } from './working/knowledge';
+import { fullHistory, usualHistory } from '@/core/plan/ledger';
+import { priceChangeText } from './plan';
 
 /** `{ percent, month }` of the change. The year is named once the month alone could mislead. */
 export function changeFigures({ period, direction, changePct, working: { latest } }, text) {
@@ -12,24 +13,31 @@ export function changeFigures({ period, direction, changePct, working: { latest 
   };
 }
 
-/** "Every 3 months" or "Stopped", and whether the app went by the bills. */
-export function scheduleText({ months, isStopped, isApplied }, text) {
-  const rhythm = isStopped ? text.t('forecast.stopped') : rhythmText(months, text);
-  return isApplied ? text.t('forecast.applied', { rhythm }) : rhythm;
+/** Why a category has no forecast. */
+export function noForecastKey({ kind, category, lines }) {
+  if (kind === 'occasional') return 'summary.occasional';
+  if (kind === 'fixed' && lines.length === 0) return 'summary.noLines';
+  const hasUsualBill = usualHistory(category).length > 0;
+  return kind === 'varies' && !hasUsualBill ? 'summary.onlyOneOffs' : 'summary.stopped';
 }
 
-/** Why a category that has bills has no forecast. */
-export const noForecastKey = ({ schedule }) =>
-  schedule.isStopped ? 'summary.stopped' : 'summary.onlyOneOffs';
+/** What a category that has no forecast says in its place. */
+export function restingText(plan, text) {
+  const allowanceMinor = allowanceOf(plan);
+  if (allowanceMinor > 0)
+    return text.t('forecast.lastYear', { amount: text.money(allowanceMinor) });
+  const latest = fullHistory(plan.category).at(-1);
+  if (!latest) return text.t('forecast.noBillYet');
+  const hasOnlyOneOffs = noForecastKey(plan) === 'summary.onlyOneOffs';
+  const key = hasOnlyOneOffs ? 'forecast.onlyOneOffs' : 'forecast.lastBill';
+  return text.t(key, { period: text.period(latest.period) });
+}
 
 /** What the user has said of a month that `withMarks` gave. */
-export const markTexts = ({ oneOffMinor, priceChange, isFreshStart, isBeforeFreshStart }, text) =>
+export const markTexts = ({ oneOffMinor, priceChanges, isFreshStart, isBeforeFreshStart }, text) =>
   [
     oneOffMinor > 0 && text.t('detail.marks.oneOff', { amount: text.money(oneOffMinor) }),
-    priceChange &&
-      text.t('detail.marks.priceChange', {
-        change: priceChangeFigure(priceChange, text, text.money),
-      }),
+    ...priceChanges.map((change) => priceChangeText(change, text)),
     isFreshStart && text.t('detail.marks.freshStart'),
     isBeforeFreshStart && text.t('detail.marks.beforeFreshStart'),
   ].filter(Boolean);
@@ -64,7 +72,7 @@ function baselineLines({ method, baselineMinor, trendPct, working }, text) {
     const trend = text.t(`detail.trend.${status}`, { trend: text.signedPercent(trendPct) });
     return [line(`working.titles.${method}`, baseline), line('working.titles.trend', trend)];
   }
-  if (!adaptive) return [line('working.titles.price', baseline)];
+  if (!adaptive) return [line(`working.titles.${method}`, baseline)];
   if (adaptive.kind !== 'level') return [line('detail.latestBaseline', baseline)];
   return [
     line('detail.levelBaseline', baseline),

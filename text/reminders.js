@@ -1,20 +1,19 @@
 // A reminder as the title and body of a notification.
-import { sum } from '@/core/exact';
-import { amountsOf } from '@/core/forecast/history';
-import { dueDateText, roughMoney } from './month';
+import { dayText } from './month';
+import { partName } from './plan';
 
-function amountText({ fixed, restMinor }, text) {
-  if (fixed.length > 0) return text.money(sum(amountsOf(fixed)));
-  return text.t('month.about', { amount: roughMoney(restMinor, text) });
+function billText({ category, line, expectedMinor }, text) {
+  return {
+    name: partName(category, line, text),
+    amount: line
+      ? text.money(expectedMinor)
+      : text.t('month.about', { amount: text.roughMoney(expectedMinor) }),
+  };
 }
 
-function dueText({ bills }, text) {
-  const [{ category, period }] = bills;
-  const date = dueDateText(category, period, text);
-  const each = bills.map((bill) => ({
-    name: text.name(bill.category),
-    amount: amountText(bill, text),
-  }));
+function dueText({ period, day, bills }, text) {
+  const date = dayText(period, day, text);
+  const each = bills.map((bill) => billText(bill, text));
   if (each.length === 1) {
     return {
       title: text.t('reminders.dueOne', { name: each[0].name, date }),

@@ -6,6 +6,7 @@ import {
   LOSS_PER_MONTH_AHEAD,
   SHORT_HISTORY,
 } from '@/core/forecast/confidence';
+import { isGiven } from '@/core/forecast/range';
 
 export const confidenceText = (score, text) =>
   `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
@@ -25,7 +26,7 @@ export function rangeSentence(range, text) {
   );
 }
 
-export function explainConfidence(confidence, text) {
+export function explainConfidence({ confidence, charges }, text) {
   const { months, meanMinor, spreadMinor, unlimited, score, monthsAhead } = confidence;
   const shown = confidenceAhead(score, monthsAhead);
   const [mean, spread] = [meanMinor, spreadMinor].map(text.amount);
@@ -38,7 +39,7 @@ export function explainConfidence(confidence, text) {
       ? { text: text.t('confidence.floored') }
       : { formula: `100 × (1 − ${spread} ÷ ${mean}) ≈ ${unlimited}` };
   return [
-    { text: text.t('confidence.meaning') },
+    { text: text.t(charges ? 'confidence.meaningFixed' : 'confidence.meaning') },
     { label: text.t('confidence.months'), value: `${months.length} (${span.join(' – ')})` },
     { label: text.t('confidence.mean'), value: mean },
     { label: text.t('confidence.spread'), value: spread },
@@ -56,7 +57,7 @@ export function explainConfidence(confidence, text) {
 }
 
 export function explainRange({ range, forecast }, text) {
-  if (forecast.working.price) return [{ text: text.t('range.givenPrice') }];
+  if (isGiven(forecast)) return [{ text: text.t('range.givenPrice') }];
   if (!range) return [{ text: text.t('range.tooFew') }];
   if (range.lowMinor === range.highMinor) return [{ text: text.t('range.noWidth') }];
 
@@ -71,6 +72,7 @@ export function explainRange({ range, forecast }, text) {
   const factor = text.number(range.largerMinor / range.smallerMinor, 2);
   return [
     { text: text.t('range.replayed', { count, factor }) },
+    ...(range.isNarrowed ? [{ text: text.t('range.narrowed') }] : []),
     { text: text.t('range.deciding', { rank, count, period: text.period(month.period) }) },
     { label: text.t('accuracy.forecast'), value: text.amount(month.forecastMinor) },
     { label: text.t('accuracy.actual'), value: text.amount(month.actualMinor) },

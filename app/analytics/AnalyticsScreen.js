@@ -33,11 +33,11 @@ const Figure = ({ label, figure, remark, testID }) => (
   </Tile>
 );
 
-function Year({ year, categories, currentPeriod }) {
+function Year({ year, categories, forecast }) {
   const text = useText();
   const { t } = text;
   const figures = analyseYear(categories, year);
-  const comparison = compareYears(categories, year, currentPeriod);
+  const comparison = compareYears(forecast, year);
   return (
     <>
       <SummaryCard
@@ -46,11 +46,7 @@ function Year({ year, categories, currentPeriod }) {
         testID="analytics-total"
       >
         {comparison && (
-          <TotalChange
-            comparison={comparison}
-            billedMonthCount={figures.billedMonthCount}
-            year={year}
-          />
+          <TotalChange comparison={comparison} totalMinor={figures.totalMinor} year={year} />
         )}
       </SummaryCard>
       <View style={layout.tiles}>
@@ -86,7 +82,7 @@ function Year({ year, categories, currentPeriod }) {
   );
 }
 
-function HomeAnalytics({ categories, currentPeriod }) {
+function HomeAnalytics({ categories, forecast }) {
   const text = useText();
   const [chosenYear, setChosenYear] = useState(null);
   const years = billedYears(categories);
@@ -108,7 +104,7 @@ function HomeAnalytics({ categories, currentPeriod }) {
       }
     >
       {year ? (
-        <Year {...{ year, categories, currentPeriod }} />
+        <Year {...{ year, categories, forecast }} />
       ) : (
         <>
           <SummaryCard
@@ -126,10 +122,10 @@ function HomeAnalytics({ categories, currentPeriod }) {
 export function AnalyticsScreen() {
   const household = useHousehold();
   const { profile } = household;
-  const { categories, currentPeriod } = useWhileInView(household);
+  const { categories, forecast } = useWhileInView(household);
   // The key starts each home at its newest year.
   return useMemo(
-    () => <HomeAnalytics key={profile.id} {...{ categories, currentPeriod }} />,
-    [profile.id, categories, currentPeriod],
+    () => <HomeAnalytics key={profile.id} {...{ categories, forecast }} />,
+    [profile.id, categories, forecast],
   );
 }

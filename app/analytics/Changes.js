@@ -7,15 +7,18 @@ import { Section } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
+import { fewNames } from '@/text/outlook';
 
 const MOST_CHANGES = 3;
 const ARROWS = { more: 'arrow-up', less: 'arrow-down', same: 'arrow-forward' };
 
-/** It says so when fewer months are compared than the year's `billedMonthCount`. */
-export function TotalChange({ comparison: { total, monthCount }, billedMonthCount, year }) {
+/** It gives the compared sums where they are not the year's `totalMinor`, and names missing bills. */
+export function TotalChange({ comparison: { total, missing, leavesSomeOut }, totalMinor, year }) {
   const text = useText();
   if (total.percent === null) return null;
   const kind = total.percent < 0.5 ? 'same' : total.kind === 'more' ? 'more' : 'less';
+  const isWholeYear = total.amountMinor === totalMinor && !leavesSomeOut;
+  const billName = ({ category, period }) => `${text.name(category)} (${text.periodMonth(period)})`;
   return (
     <View style={layout.row}>
       <Icon name={ARROWS[kind]} size={16} />
@@ -26,9 +29,17 @@ export function TotalChange({ comparison: { total, monthCount }, billedMonthCoun
             year: year - 1,
           })}
         </Text>
-        {monthCount < billedMonthCount && (
+        {!isWholeYear && (
           <Text variant="caption" testID="analytics-compared">
-            {text.t('analytics.onlyCompared', { count: monthCount })}
+            {text.t('analytics.comparedSums', {
+              amount: text.money(total.amountMinor),
+              earlier: text.money(total.earlierMinor),
+            })}
+          </Text>
+        )}
+        {missing.length > 0 && (
+          <Text variant="caption" testID="analytics-missing">
+            {text.t('analytics.missing', { bills: fewNames(missing.map(billName), text) })}
           </Text>
         )}
       </View>

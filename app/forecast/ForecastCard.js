@@ -15,7 +15,7 @@ import { themedStyles, useTheme } from '@/context/theme';
 import { recentAmounts } from '@/core/forecast/cards';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { caveatTexts } from '@/text/explanation';
-import { changeFigures } from '@/text/outlook';
+import { changeFigures, restingText } from '@/text/outlook';
 import { confidenceText } from '@/text/trust';
 import { OverrunBadges } from '../budgets/Overruns';
 import { Change } from './Change';
@@ -26,8 +26,9 @@ const BILLS_DRAWN = { narrow: 6, wide: 11 };
 const Fact = (props) => <Text variant="caption" tone="muted" style={layout.shrink} {...props} />;
 
 /** The change of a bill that is due, and otherwise why it is not in the total. */
-function Standing({ outlook: { forecast, isDue, schedule, history } }) {
+function Standing({ plan, outlook: { forecast, isDue } }) {
   const text = useText();
+  if (isDue && !forecast.working.latest) return <Fact>{text.t('forecast.noEarlierBill')}</Fact>;
   if (isDue) {
     return (
       <Change direction={forecast.direction}>
@@ -38,16 +39,15 @@ function Standing({ outlook: { forecast, isDue, schedule, history } }) {
   if (forecast) {
     return <Fact>{text.t('forecast.nextDue', { period: text.period(forecast.period) })}</Fact>;
   }
-  const key = schedule.isStopped ? 'forecast.lastBill' : 'forecast.onlyOneOffs';
-  return <Fact>{text.t(key, { period: text.period(history.at(-1).period) })}</Fact>;
+  return <Fact>{restingText(plan, text)}</Fact>;
 }
 
-function CategoryCard({ category, outlook, budget }) {
+function CategoryCard({ category, plan, outlook, budget }) {
   const styles = useStyles();
   const { tintOf } = useTheme();
   const { navigate } = useNavigation();
   const text = useText();
-  const { forecast, isDue, accuracy, schedule } = outlook;
+  const { forecast, isDue, accuracy } = outlook;
   const barCount = useIsNarrow() ? BILLS_DRAWN.narrow : BILLS_DRAWN.wide;
 
   return (
@@ -70,10 +70,10 @@ function CategoryCard({ category, outlook, budget }) {
               )}
             </View>
             <View style={styles.middle}>
-              <Standing outlook={outlook} />
+              <Standing plan={plan} outlook={outlook} />
               <View style={styles.chart}>
                 <Sparkline
-                  amounts={recentAmounts(category, barCount)}
+                  amounts={recentAmounts(plan, barCount)}
                   next={forecast?.forecastMinor}
                   color={category.color}
                   height={18}
@@ -104,7 +104,7 @@ function CategoryCard({ category, outlook, budget }) {
           </View>
         )}
       </Touchable>
-      <RhythmLine category={category} schedule={schedule} style={styles.rhythm} />
+      <RhythmLine plan={plan} style={styles.rhythm} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
-import { useQuestionCount } from './useQuestionCount';
+import { useQuestionCount } from './useAfterDrawing';
 
 export function LeadLine({ icon, tone, ground, label, ...props }) {
   return (

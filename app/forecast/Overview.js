@@ -7,15 +7,17 @@ import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { confidenceText } from '@/text/trust';
+import { confidenceText, rangeSentence } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
 import { ThisMonthStrip } from '../month/ThisMonthStrip';
 import { CheckLine, LeadLine } from './LeadLine';
+import { useTotalRange } from './useAfterDrawing';
 
 const SHARES_READ_OUT = 5;
 
 function Total({ total, due }) {
   const text = useText();
+  const usually = rangeSentence(useTotalRange(), text);
   const shares = due.map(({ category, outlook }) => ({
     key: category.id,
     color: category.color,
@@ -39,11 +41,9 @@ function Total({ total, due }) {
         label={shares.slice(0, SHARES_READ_OUT).map(shareText).join(', ')}
       />
       <View style={layout.ends}>
-        {shares.length > 1 && total.forecastMinor > 0 && (
-          <Text variant="caption" style={layout.shrink}>
-            {text.t('forecast.largest', { share: shareText(shares[0]) })}
-          </Text>
-        )}
+        <Text variant="caption" style={layout.shrink} testID="total-range">
+          {usually}
+        </Text>
         <Text variant="caption">{standing}</Text>
       </View>
     </SummaryCard>

@@ -1,47 +1,50 @@
-// A bill that is still to enter, with the figure that it will be scored against.
+// A category's bills that are still to enter in one month.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
-import { sum } from '@/core/exact';
-import { amountsOf } from '@/core/forecast/history';
-import { isMonthlyByDefault } from '@/core/month/overview';
+import { isMonthlyByDefault } from '@/core/forecast/caveats';
 import { ALL_MONTHS } from '@/core/periods';
-import { useMonthActions } from '@/hooks/useMonthActions';
-import { useNotedBills } from './useMonthOverview';
-import { dueDateText } from '@/text/month';
-import { rhythmText } from '@/text/suggestions';
+import { plannedIn } from '@/core/plan/plan';
+import { dayText } from '@/text/month';
+import { namedFigure, rhythmText } from '@/text/plan';
 import { MonthRow } from './MonthRow';
+import { useMonthActions } from './useMonthActions';
 
-function detailOf({ category, schedule, period, enteredMinor, expectedMinor, fixed }, text) {
-  if (enteredMinor !== undefined) {
-    const [entered, expected] = [enteredMinor, expectedMinor].map(text.money);
-    return text.t('month.partlyIn', { entered, expected });
+function detailOf({ plan, period, enteredMinor, charges, fixed }, text) {
+  if (enteredMinor !== undefined)
+    return text.t('month.partlyIn', { entered: text.money(enteredMinor) });
+  const [{ day, line }] = charges;
+  if (day && charges.every((charge) => charge.day === day)) {
+    return text.t('month.due', { date: dayText(period, day, text) });
   }
-  if (category.dueDay) return text.t('month.due', { date: dueDateText(category, period, text) });
-  if (schedule.months.length < ALL_MONTHS.length) return rhythmText(schedule.months, text);
-  return sum(amountsOf(fixed)) === expectedMinor && text.t('month.sameEachTime');
+  if (charges.length === 1 && line?.name) return line.name;
+  if (plan.months.length < ALL_MONTHS.length) return rhythmText(plan.months, text);
+  return fixed.length === charges.length && text.t('month.sameEachTime');
 }
 
-function FixedChips({ row, tapFor }) {
+function FixedChips({ row: { period, fixed }, tapFor }) {
   const text = useText();
   return (
     <View style={[layout.wrap, styles.chips]}>
-      {useNotedBills(row).map((bill, at) => {
-        const amount = text.money(bill.amountMinor);
-        const note = bill.note && text.isolate(bill.note.split('\n')[0].slice(0, 30));
-        const shown = note ? `${amount} · ${note}` : amount;
-        const tap = tapFor(bill, shown);
+      {fixed.map((charge, at) => {
+        const { line, day, amountMinor } = charge;
+        const amount = text.money(amountMinor);
+        const figure = namedFigure(line, amount, text);
+        const shown =
+          day && fixed.length > 1 ? `${figure} · ${dayText(period, day, text)}` : figure;
+        const tap = tapFor(charge, shown);
         return (
           <Chip
             key={at}
             icon="checkmark"
             ground="goodTint"
-            label={note ? shown : text.t('month.enterJust', { amount })}
+            label={shown === amount ? text.t('month.enterJust', { amount }) : shown}
             aria-label={tap.label}
             onPress={tap.onPress}
           />
@@ -51,21 +54,42 @@ function FixedChips({ row, tapFor }) {
   );
 }
 
+const Link = (props) => <Button kind="plain" small style={styles.link} {...props} />;
+
+/** The forecast, where it differs from the lines that the bills show, and a way to go by those. */
+function FormulaDiffers({ row: { category, plan, period, expectedMinor } }) {
+  const text = useText();
+  const { makeFixed } = useMonthActions();
+  return (
+    <View testID="formula-differs">
+      <Hint variant="caption">
+        {text.t('month.formulaSays', { amount: text.money(expectedMinor) })}
+      </Hint>
+      <Link
+        label={text.t('month.makePlan', { amount: text.money(plannedIn(plan, period)) })}
+        onPress={() => makeFixed(category)}
+      />
+    </View>
+  );
+}
+
 /** Why a missing bill may not be missing: it never came, or it does not come every month. */
-function Excuses({ row: { category, period, enteredMinor } }) {
+function Excuses({ row: { category, plan, period, enteredMinor } }) {
   const { navigate } = useNavigation();
   const { t } = useText();
   const { markNoBill } = useMonthActions();
-  const link = (key, onPress) => (
-    <Button kind="plain" small label={t(key)} onPress={onPress} style={styles.link} />
-  );
   return (
     <View style={styles.links}>
-      {link(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill', () =>
-        markNoBill(category, period),
+      <Link
+        label={t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
+        onPress={() => markNoBill(category, period)}
+      />
+      {isMonthlyByDefault(plan) && (
+        <Link
+          label={t('month.notMonthly')}
+          onPress={() => navigate('About', { categoryId: category.id })}
+        />
       )}
-      {isMonthlyByDefault(category) &&
-        link('month.notMonthly', () => navigate('RhythmSheet', { categoryId: category.id }))}
     </View>
   );
 }
@@ -76,17 +100,17 @@ export function AwaitedRow({ row, isMissing }) {
   const { colors } = useTheme();
   const text = useText();
   const actions = useMonthActions();
-  const { category, period, restMinor, enteredMinor, fixed } = row;
+  const { category, period, restMinor, charges, fixed } = row;
   const about = { name: text.name(category), period: text.period(period) };
 
   const openEditor = () => navigation.navigate('BillSheet', { categoryId: category.id, period });
-  const tapFor = (bill, amount = text.money(bill.amountMinor)) => ({
+  const tapFor = (charge, amount = text.money(charge.amountMinor)) => ({
     label: text.t('month.enterAmount', { ...about, amount }),
-    onPress: () => actions.enterFixed(period, [{ category, ...bill }]),
+    onPress: () => actions.enterFixed(period, [{ category, charge }]),
   });
-  // A tick enters the very figure beside it. Any other amount is spelled out on a chip.
-  const isExact = fixed.length > 0 && sum(amountsOf(fixed)) === restMinor;
-  const hasTick = isExact && fixed.length === 1 && enteredMinor === undefined;
+  const isExact = fixed.length === charges.length;
+  // A tick enters the very figure beside it. Several bills are spelled out on chips.
+  const hasTick = isExact && fixed.length === 1;
   const button = hasTick
     ? { icon: 'checkmark', ...tapFor(fixed[0]) }
     : { icon: 'add', label: text.t('month.enter', about), onPress: openEditor };
@@ -96,7 +120,7 @@ export function AwaitedRow({ row, isMissing }) {
       testID={isMissing ? 'month-missing' : 'month-to-come'}
       category={category}
       detail={detailOf(row, text)}
-      qualifier={!isExact && text.t(fixed.length > 0 ? 'month.forecast' : 'month.roughly')}
+      qualifier={!isExact && text.t('month.roughly')}
       figure={text.money(restMinor)}
       onPress={openEditor}
       end={
@@ -108,6 +132,7 @@ export function AwaitedRow({ row, isMissing }) {
       }
     >
       {fixed.length > 0 && !hasTick && <FixedChips row={row} tapFor={tapFor} />}
+      {row.linesDiffer && !isMissing && <FormulaDiffers row={row} />}
       {isMissing && <Excuses row={row} />}
     </MonthRow>
   );

@@ -1,13 +1,15 @@
 // A category's bills of this month, with what was expected and any question that they raise.
 import { useNavigation } from '@react-navigation/native';
 import { BillMarks } from '@/components/BillMarks';
+import { BillQuestion } from '@/components/BillQuestion';
 import { useDatabase } from '@/context/database';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { questionAbout } from '@/core/month/questions';
-import { isAwaited } from '@/core/month/usual';
+import { isComplete } from '@/core/plan/due';
+import { isOneOff } from '@/core/plan/ledger';
+import { isAboutBill, questionFor } from '@/core/questions';
 import { useAttempt } from '@/hooks/useAction';
 import { readOnlyBill } from '@/storage/month';
-import { BillQuestion } from './BillQuestion';
 import { MonthRow } from './MonthRow';
 
 function comparison(amountMinor, frozenMinor, text) {
@@ -16,11 +18,12 @@ function comparison(amountMinor, frozenMinor, text) {
   return text.t('month.expected', { amount: text.money(frozenMinor) });
 }
 
-export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
+export function EnteredRow({ category, plan, amountMinor, period, frozenMinor }) {
   const navigation = useNavigation();
   const { read } = useDatabase();
   const attempt = useAttempt();
   const text = useText();
+  const { calendar } = useHousehold().forecast;
   const categoryId = category.id;
 
   const open = () =>
@@ -30,8 +33,11 @@ export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
       else navigation.navigate('records', { screen: 'Records', params: { categoryId } });
     });
 
-  const isWhole = !isAwaited(category, period);
-  const question = questionAbout(category, period, period);
+  const isWhole = isComplete(plan, period);
+  const bills = category.bills.filter((bill) => bill.period === period);
+  const asked = questionFor(plan, calendar);
+  const question = bills.some((bill) => isAboutBill(asked, bill)) && asked;
+  const role = bills.find(isOneOff)?.role ?? 'usual';
   return (
     <MonthRow
       testID="month-entered"
@@ -40,14 +46,11 @@ export function EnteredRow({ category, amountMinor, period, frozenMinor }) {
       figure={text.money(amountMinor)}
       onPress={open}
     >
-      {isWhole && (
-        <BillMarks
-          category={category}
-          period={period}
-          isOneOff={period in category.withoutOneOffs}
-        />
+      {question ? (
+        <BillQuestion question={question} isQuiet />
+      ) : (
+        <BillMarks {...{ plan, period, role }} />
       )}
-      {question && <BillQuestion question={question} isMarked />}
     </MonthRow>
   );
 }

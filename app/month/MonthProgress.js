@@ -4,7 +4,6 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { roughMoney } from '@/text/month';
 
 export function MonthProgress({ overview: { enteredMinor, toComeMinor, toCome }, variant, tone }) {
   const text = useText();
@@ -18,7 +17,7 @@ export function MonthProgress({ overview: { enteredMinor, toComeMinor, toCome },
         </Text>
         {toCome.length > 0 && (
           <Text variant={variant} tone={tone}>
-            {text.t('month.toComeSum', { amount: roughMoney(toComeMinor, text) })}
+            {text.t('month.toComeSum', { amount: text.roughMoney(toComeMinor) })}
           </Text>
         )}
       </View>

@@ -8,15 +8,13 @@ import { Hint } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { sum } from '@/core/exact';
-import { amountsOf } from '@/core/forecast/history';
-import { useMonthActions } from '@/hooks/useMonthActions';
-import { useMonthOverview, useScoring } from './useMonthOverview';
 import { useWhileInView } from '@/hooks/useWhileInView';
-import { roughMoney } from '@/text/month';
 import { AwaitedRow } from './AwaitedRow';
 import { EnteredRow } from './EnteredRow';
 import { MonthProgress } from './MonthProgress';
 import { MonthRow } from './MonthRow';
+import { useMonthActions } from './useMonthActions';
+import { useMonthOverview, useScoring } from './useMonthOverview';
 
 // Most homes have fewer lines than this; the rest are drawn as they scroll near.
 const LINES_DRAWN_AT_ONCE = 24;
@@ -25,7 +23,7 @@ function Total({ overview }) {
   const text = useText();
   const { enteredMinor, toComeMinor, toCome, entered } = overview;
   const isOpen = toCome.length > 0;
-  const estimate = text.t('month.about', { amount: roughMoney(enteredMinor + toComeMinor, text) });
+  const estimate = text.t('month.about', { amount: text.roughMoney(enteredMinor + toComeMinor) });
   return (
     <SummaryCard
       caption={text.t(isOpen ? 'month.expectedInAll' : 'month.total')}
@@ -44,9 +42,11 @@ function Total({ overview }) {
 function EnterFixed({ period, rows, least, ...props }) {
   const text = useText();
   const { enterFixed } = useMonthActions();
-  const picks = rows.flatMap(({ category, fixed }) => fixed.map((bill) => ({ category, ...bill })));
+  const picks = rows.flatMap(({ category, fixed }) =>
+    fixed.map((charge) => ({ category, charge })),
+  );
   if (picks.length < least) return null;
-  const amount = text.money(sum(amountsOf(picks)));
+  const amount = text.money(sum(picks.map(({ charge }) => charge.amountMinor)));
   return (
     <Button
       label={text.t('month.enterFixed', { count: picks.length, amount })}

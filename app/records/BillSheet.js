@@ -3,8 +3,6 @@ import { useRef } from 'react';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/fields/AmountField';
-import { CategoryField } from './CategoryField';
-import { CheckField } from '@/components/fields/CheckField';
 import { PeriodField } from '@/components/fields/PeriodField';
 import { RhythmField } from '@/components/fields/RhythmField';
 import { TextField } from '@/components/fields/TextField';
@@ -14,14 +12,16 @@ import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { OneOff, PaidLine } from './BillRole';
+import { CategoryField } from './CategoryField';
+import { SavedSoFar } from './SavedSoFar';
 import { useBillForm } from './useBillForm';
 import { useBillHints } from './useBillHints';
-import { SavedSoFar } from './SavedSoFar';
 
 function BillAmount({ form, bill, ...props }) {
   const text = useText();
   const { values, category } = form;
-  const { expected, repeatMinor, unusual, sameMonth, awaitsAnother } = useBillHints(form, bill);
+  const { expected, repeatMinor, unusual, sameMonth, awaitsAnother } = useBillHints(form);
   const period = text.period(values.period);
   const label = text.t('editor.amountFor', { period });
   return (
@@ -129,6 +129,7 @@ export function BillSheet({ route }) {
           />
         </>
       )}
+      <PaidLine form={form} />
       <PeriodField value={values.period} latest={currentPeriod} onChange={form.setPeriod} />
       <TextField
         key={`note ${saving.queued.length}`}
@@ -139,12 +140,7 @@ export function BillSheet({ route }) {
         onChange={form.set('note')}
         multiline
       />
-      <CheckField
-        label={t('editor.oneOff')}
-        hint={t('editor.oneOffHint')}
-        value={values.isOneOff}
-        onChange={form.set('isOneOff')}
-      />
+      <OneOff form={form} />
     </Sheet>
   );
 }

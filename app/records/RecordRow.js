@@ -9,10 +9,12 @@ import { Text } from '@/components/Text';
 import { iconOf } from '@/constants/categoryIcons';
 import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { changeSinceLastTime } from '@/core/lastTime';
 import { monthsBetween } from '@/core/periods';
+import { planOf } from '@/core/plan/plan';
 
 const SMALLEST_SHOWN_PCT = 0.05;
 // Past this the largest amount would break in two.
@@ -79,13 +81,14 @@ function Row({ bill, look, change, mark, onEdit, onDelete }) {
 const RowIfChanged = memo(Row, (shown, next) => replaceEqualDeep(shown, next) === shown);
 
 export function RecordRow({ bill, category, ...actions }) {
+  const { calendar } = useHousehold().forecast;
   const text = useText();
   return (
     <RowIfChanged
       bill={bill}
       look={{ name: text.name(category), color: category.color, icon: iconOf(category) }}
       change={changeOf(bill, category, text)}
-      mark={markOf({ ...bill, category }, text)}
+      mark={markOf({ ...bill, plan: planOf(category, calendar) }, text)}
       {...actions}
     />
   );

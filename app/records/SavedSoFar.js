@@ -1,6 +1,7 @@
 // What became of the bills before this one, while "Save and add another" keeps the editor open.
 import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/Announced';
+import { BillQuestion } from '@/components/BillQuestion';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -8,8 +9,8 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { questionAbout } from '@/core/month/questions';
-import { BillQuestion } from '../month/BillQuestion';
+import { planOf } from '@/core/plan/plan';
+import { isAboutBill, questionFor } from '@/core/questions';
 
 const Line = ({ icon, tone, message, children }) => (
   <View style={layout.row} testID="bill-receipt">
@@ -23,10 +24,11 @@ const Line = ({ icon, tone, message, children }) => (
 
 export function SavedSoFar({ saving: { queued, describe, retry } }) {
   const { t } = useText();
-  const { categoriesById, currentPeriod } = useHousehold();
+  const { categoriesById, forecast } = useHousehold();
   const last = queued.at(-1);
-  const asked = last?.question && categoriesById.get(last.bill.categoryId);
-  const question = asked && questionAbout(asked, last.question.period, currentPeriod);
+  const category = last?.question && categoriesById.get(last.bill.categoryId);
+  const asked = category && questionFor(planOf(category, forecast.calendar), forecast.calendar);
+  const question = asked && isAboutBill(asked, last.bill) ? asked : null;
   // A card keeps the question with the saved bill, and apart from the one being typed.
   const Frame = question ? Card : View;
   return (

@@ -1,30 +1,43 @@
 // The bill editor's form, for adding and for editing.
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { noteFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { parseTypedAmount } from '@/core/money';
 import { nextPlace, placeAfter } from '@/core/month/nextBill';
-import { isToCome } from '@/core/month/overview';
+import { typedOneOffRole } from '@/core/month/typedBill';
 import { holderOfName, nameFault } from '@/core/names';
-import { ALL_MONTHS } from '@/core/periods';
-import { questionText } from '@/text/month';
-import { useBillSaving } from './useBillSaving';
-import { useDeleteBill } from './useDeleteBill';
-import { useMonthActions } from '@/hooks/useMonthActions';
+import { isComplete } from '@/core/plan/due';
+import { isOneOff, withoutBill } from '@/core/plan/ledger';
+import { planOf } from '@/core/plan/plan';
+import { useAnswers } from '@/hooks/useAnswers';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import { useToasts } from '@/hooks/useToasts';
+import { questionText } from '@/text/questions';
+import { useBillSaving } from './useBillSaving';
+import { useDeleteBill } from './useDeleteBill';
 
 export const NEW_CATEGORY = 'new';
 
-const BLANK = { newCategoryName: '', billingMonths: null, amount: '', note: '', isOneOff: false };
+const BLANK = {
+  newCategoryName: '',
+  billingMonths: null,
+  amount: '',
+  note: '',
+  lineId: null,
+  isOneOff: false,
+  oneOffRole: null,
+};
 
 function initialValues({ bill, categoryId, period }, household, text) {
-  if (bill)
-    return { ...BLANK, ...bill, amount: text.amount(bill.amountMinor), note: bill.note ?? '' };
+  if (bill) {
+    const typed = { amount: text.amount(bill.amountMinor), note: bill.note ?? '' };
+    const oneOff = isOneOff(bill) && { isOneOff: true, oneOffRole: bill.role };
+    return { ...BLANK, ...bill, ...typed, ...oneOff };
+  }
   const { categories, categoriesById, forecast, currentPeriod } = household;
-  const due = forecast.entries.find((entry) => isToCome(entry, currentPeriod));
+  const due = forecast.entries.find(({ plan }) => !isComplete(plan, currentPeriod));
   return {
     ...BLANK,
     categoryId:
@@ -33,13 +46,19 @@ function initialValues({ bill, categoryId, period }, household, text) {
   };
 }
 
-function draftOf(values, amountMinor) {
-  const { id, categoryId, newCategoryName, billingMonths, period, note, isOneOff } = values;
-  const draft = { id, categoryId, period, amountMinor, note, isOneOff };
-  if (categoryId !== NEW_CATEGORY) return draft;
-  // "Monthly" is what was filled in, and the bills may yet show otherwise.
-  const isMonthly = billingMonths?.length === ALL_MONTHS.length;
-  return { ...draft, newCategoryName, billingMonths: isMonthly ? null : billingMonths };
+/** `plan` is that of the chosen category without the `edited` bill. A new category has none. */
+function roleOf(values, plan, edited, currentPeriod) {
+  if (values.isOneOff)
+    return values.oneOffRole ?? typedOneOffRole(plan?.category, values.period, currentPeriod);
+  return edited?.role === 'newPrice' && edited.categoryId === values.categoryId
+    ? 'newPrice'
+    : 'usual';
+}
+
+function draftOf(values, amountMinor, role) {
+  const { id, categoryId, newCategoryName, billingMonths, period, note, lineId } = values;
+  const draft = { id, categoryId, period, amountMinor, note, role, lineId };
+  return categoryId === NEW_CATEGORY ? { ...draft, newCategoryName, billingMonths } : draft;
 }
 
 /** `opening` is `{ bill }` to edit one, or else an optional `categoryId` and `period`. */
@@ -49,7 +68,7 @@ export function useBillForm(opening) {
   const text = useText();
   const toasts = useToasts();
   const deleteBill = useDeleteBill();
-  const { answersTo } = useMonthActions();
+  const answersTo = useAnswers();
   const saving = useBillSaving(opening.bill, adoptCategory);
   const { queued } = saving;
   const isWriting = queued.some(({ state }) => state === 'saving');
@@ -59,6 +78,12 @@ export function useBillForm(opening) {
   const handedOver = useRef(null);
 
   const { values } = form;
+  const category = categoriesById.get(values.categoryId);
+  const plan = useMemo(() => {
+    const others = category && opening.bill ? withoutBill(category, opening.bill) : category;
+    return category && planOf(others, forecast.calendar);
+  }, [category, opening.bill, forecast.calendar]);
+  const role = roleOf(values, plan, opening.bill, currentPeriod);
   const isNewCategory = values.categoryId === NEW_CATEGORY;
   const { minor: amountMinor, fault: amountFault } = parseTypedAmount(values.amount, text.language);
   // Once written, a new category would be taken for its own duplicate.
@@ -93,7 +118,7 @@ export function useBillForm(opening) {
   function saveAndAddAnother() {
     if (handedOver.current === values || form.busy || !form.validate(Object.values(faults))) return;
     handedOver.current = values;
-    const draft = draftOf(values, amountMinor);
+    const draft = draftOf(values, amountMinor, role);
     const next = nextPlace([...savedBills, draft], forecast.entries, currentPeriod);
     const { newCategoryName } = values;
     form.restart({ ...BLANK, newCategoryName, ...next });
@@ -113,9 +138,10 @@ export function useBillForm(opening) {
   async function saveAndClose() {
     // Closing would lose an earlier bill that could not be stored.
     if (!(await saving.settled())) return saveAndAddAnother();
-    const { receipt, question } = await saving.store(draftOf(values, amountMinor));
+    const { receipt, question, calendar } = await saving.store(draftOf(values, amountMinor, role));
     form.finish();
-    if (question) toasts.ask(`${receipt}\n${questionText(question, text)}`, answersTo(question));
+    if (question)
+      toasts.ask(`${receipt}\n${questionText(question, text)}`, answersTo(question, calendar));
     else toasts.tell(receipt);
   }
 
@@ -133,12 +159,17 @@ export function useBillForm(opening) {
   return {
     ...form,
     saving,
-    category: categoriesById.get(values.categoryId),
+    category,
+    plan,
+    role,
     isNewCategory,
     amountMinor,
     errors,
     faultyField: Object.keys(faults).find((field) => faults[field]),
-    setCategory: (categoryId) => choose({ categoryId }),
+    setCategory(categoryId) {
+      choose({ categoryId });
+      form.set('lineId')(categoryId === opening.bill?.categoryId ? opening.bill.lineId : null);
+    },
     setPeriod: (period) => choose({ period }),
     save,
     saveAndAddAnother,

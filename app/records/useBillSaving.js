@@ -3,18 +3,19 @@ import { useRef, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { latestBilled, resuming, scheduleOf } from '@/core/forecast/schedule';
-import { questionAbout } from '@/core/month/questions';
+import { latestBilled } from '@/core/plan/ledger';
+import { patchToResume } from '@/core/plan/patches';
+import { isAboutBill, questionFor } from '@/core/questions';
 import { confirm } from '@/device/confirm';
-import { saveBill } from '@/storage/bills';
-import { changeCategorySettings } from '@/storage/settings';
-import { rhythmText } from '@/text/suggestions';
-import { resultSentence } from '@/text/trust';
 import { useAttempt } from '@/hooks/useAction';
+import { saveBill } from '@/storage/bills';
+import { changePlan } from '@/storage/plans';
+import { rhythmText } from '@/text/plan';
+import { resultSentence } from '@/text/trust';
 
 /** `edited` is the bill that the editor opened on. `onCategoryMade(name, id)` follows a queued bill. */
 export function useBillSaving(edited, onCategoryMade) {
-  const { profile, categoriesById, currentPeriod, forecast } = useHousehold();
+  const { profile, categoriesById } = useHousehold();
   const { write } = useDatabase();
   const attempt = useAttempt();
   const text = useText();
@@ -32,11 +33,11 @@ export function useBillSaving(edited, onCategoryMade) {
     period: text.period(period),
   });
 
-  async function offerToResume(category, period) {
+  async function offerToResume({ category, months }, period) {
     const isNewest = period === latestBilled(category) && category.id !== edited?.categoryId;
-    if (!category.isStopped || !isNewest || offeredIds.current.has(category.id)) return;
+    if (category.kind !== 'stopped' || !isNewest || offeredIds.current.has(category.id)) return;
     offeredIds.current.add(category.id);
-    const rhythm = rhythmText(scheduleOf(category, forecast.calendar).months, text);
+    const rhythm = rhythmText(months, text);
     const accepted = await confirm({
       title: text.t('editor.resumeTitle', { name: text.name(category) }),
       body: text.t('editor.resumeBody', { rhythm }),
@@ -44,26 +45,28 @@ export function useBillSaving(edited, onCategoryMade) {
       decline: text.t('editor.keepStopped'),
       destructive: false,
     });
-    const resume = (stored) => resuming(stored, currentPeriod);
-    if (accepted) await attempt(() => write(changeCategorySettings, category.id, resume));
+    if (accepted) await attempt(() => write(changePlan, category.id, patchToResume));
   }
 
   /** Returns the stored `bill`, its `receipt`, and any `question` that it raises. */
   async function store(draft) {
     const madeId = madeIds.current.get(draft.newCategoryName);
     const owner = madeId && { categoryId: madeId, newCategoryName: undefined };
-    const { bill, category, result } = await write(saveBill, profile.id, { ...draft, ...owner });
-    if (draft.newCategoryName) madeIds.current.set(draft.newCategoryName, category.id);
-    await offerToResume(category, bill.period);
+    const { bill, plan, calendar, result } = await write(saveBill, profile.id, {
+      ...draft,
+      ...owner,
+    });
+    if (draft.newCategoryName) madeIds.current.set(draft.newCategoryName, bill.categoryId);
+    await offerToResume(plan, bill.period);
     const saved = text.t('editor.saved', describe(draft));
     const isNews = ['categoryId', 'period', 'amountMinor'].some(
       (key) => bill[key] !== edited?.[key],
     );
-    const question =
-      isNews && !bill.isOneOff && questionAbout(category, bill.period, currentPeriod);
+    const asked = isNews && questionFor(plan, calendar);
+    const question = isAboutBill(asked, bill) && asked;
     // A question compares the amounts itself, and must not be buried.
     const receipt = result && !question ? `${saved} ${resultSentence(result, text)}` : saved;
-    return { bill, receipt, question };
+    return { bill, receipt, question, calendar };
   }
 
   /** Stores a bill while the next one is typed. One that fails is kept, and can be queued again. */

@@ -11,7 +11,11 @@ import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { patchForDueDay } from '@/core/plan/patches';
+import { datedParts } from '@/core/plan/summary';
 import { canNotify } from '@/device/notifications';
+import { usePlanChange } from '@/hooks/usePlanChange';
+import { hasRhythm, partName } from '@/text/plan';
 import { useReminderSwitch } from './useReminders';
 
 function ReminderSwitch() {
@@ -46,9 +50,8 @@ function ReminderSwitch() {
 export function RemindersScreen() {
   const text = useText();
   const { t } = text;
-  const running = useHousehold().forecast.entries.filter(
-    ({ outlook }) => !outlook.schedule.isStopped,
-  );
+  const change = usePlanChange();
+  const running = useHousehold().forecast.entries.filter(({ plan }) => hasRhythm(plan));
   return (
     <Screen back title={t('reminders.title')}>
       {canNotify ? (
@@ -58,14 +61,25 @@ export function RemindersScreen() {
       )}
       <Section title={t('reminders.dueDays')}>
         <Hint>{t(running.length > 0 ? 'reminders.dueDaysHint' : 'reminders.noBills')}</Hint>
-        {running.map(({ category }) => (
-          <View key={category.id} style={[layout.row, { alignItems: 'flex-end' }]}>
-            <CategoryIcon category={category} size={48} />
-            <View style={layout.fill}>
-              <DueDayField category={category} label={text.name(category)} />
+        {running.flatMap(({ category, plan }) =>
+          datedParts(plan).map(({ line, dueDay }) => (
+            <View
+              key={`${category.id} ${line?.id}`}
+              style={[layout.row, { alignItems: 'flex-end' }]}
+            >
+              <CategoryIcon category={category} size={48} />
+              <View style={layout.fill}>
+                <DueDayField
+                  label={partName(category, line, text)}
+                  value={dueDay}
+                  onChange={(day) =>
+                    change(category, (stored) => patchForDueDay(stored, line?.id, day))
+                  }
+                />
+              </View>
             </View>
-          </View>
-        ))}
+          )),
+        )}
       </Section>
     </Screen>
   );

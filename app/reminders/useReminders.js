@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { planReminders } from '@/core/month/reminders';
+import { remindersFor } from '@/core/month/reminders';
 import { periodOfDate } from '@/core/periods';
 import { now, watchCalendar } from '@/device/clock';
 import { askPermission, createScheduler, isAllowed } from '@/device/notifications';
@@ -65,7 +65,7 @@ export function useReminderSync() {
     const date = now();
     const moment = { period: periodOfDate(date), day: date.getDate(), hour: date.getHours() };
     const home = profiles.filter(({ isSample }) => !isSample).length > 1 ? profile : null;
-    return planReminders(forecast.entries, moment, snapshots).map((reminder) => ({
+    return remindersFor(forecast, moment, snapshots).map((reminder) => ({
       at: reminder.at,
       ...reminderText(reminder, text, home),
     }));

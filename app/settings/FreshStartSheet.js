@@ -2,8 +2,8 @@
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { homeFreshStart } from '@/core/homeSettings';
-import { changeHomeSettings } from '@/storage/settings';
-import { FreshStartForm } from '../forecast/settings/FreshStartForm';
+import { changePlans } from '@/storage/plans';
+import { FreshStartForm } from '../plan/FreshStartForm';
 
 export function FreshStartSheet() {
   const household = useHousehold();
@@ -12,7 +12,7 @@ export function FreshStartSheet() {
     <FreshStartForm
       present={homeFreshStart(household)?.period}
       hint={t('homeSettings.freshStartHint')}
-      job={changeHomeSettings}
+      job={changePlans}
       id={household.profile.id}
     />
   );

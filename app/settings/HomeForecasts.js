@@ -13,8 +13,19 @@ export function HomeForecasts() {
   const { t } = text;
   const { method, adaptiveCount } = homeMethod(household);
   const freshStart = homeFreshStart(household);
+  const inflation = household.profile.inflationBasisPoints;
   return (
     <Section title={t('homeSettings.title')}>
+      <ListRow
+        icon="trending-up"
+        label={t('inflation.title')}
+        detail={
+          inflation
+            ? t('inflation.rate', { percent: text.percent(inflation / 100, 2) })
+            : t('inflation.none')
+        }
+        onPress={() => navigate('InflationSheet')}
+      />
       <ListRow
         icon="calculator-outline"
         label={t('homeSettings.method')}

@@ -10,7 +10,7 @@ import { useText } from '@/context/text';
 import { METHOD_NAMES } from '@/core/forecast/methods';
 import { homeMethod } from '@/core/homeSettings';
 import { useSheetForm } from '@/hooks/useSheetForm';
-import { setHomeMethod } from '@/storage/settings';
+import { setHomeMethod } from '@/storage/plans';
 
 export function MethodSheet() {
   const household = useHousehold();

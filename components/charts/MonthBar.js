@@ -95,7 +95,7 @@ export function MonthBar({ month, column, color, isTapped, range, caption }) {
           {caption}
         </Caption>
       )}
-      {month.priceChange && <PriceMark x={middle} y={bottom + 5} />}
+      {month.priceChanges.length > 0 && <PriceMark x={middle} y={bottom + 5} />}
       {month.isFreshStart && <FreshStartMark x={x - 1.5} top={ceiling} bottom={bottom} />}
     </G>
   );

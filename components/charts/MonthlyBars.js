@@ -23,7 +23,9 @@ function legendSamples(months, color, hasRange) {
     projected: has(({ kind }) => kind === 'projected') && bar('projected'),
     range: hasRange && <Whisker x={middle} {...span} />,
     leftOut: has((month) => month.oneOffMinor > 0 || month.isBeforeFreshStart) && bar('leftOut'),
-    priceChange: has((month) => month.priceChange) && <PriceMark x={middle} y={middle} />,
+    priceChange: has((month) => month.priceChanges.length > 0) && (
+      <PriceMark x={middle} y={middle} />
+    ),
     freshStart: has((month) => month.isFreshStart) && (
       <FreshStartMark x={middle} top={3} bottom={LEGEND_SIZE} />
     ),

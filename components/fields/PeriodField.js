@@ -7,8 +7,9 @@ import { Text } from '../Text';
 import { MonthGrid } from './MonthGrid';
 import { YearStepper } from './YearStepper';
 
-export function PeriodField({ value, latest, onChange }) {
+export function PeriodField({ label, value, latest, onChange }) {
   const text = useText();
+  const title = label ?? text.t('common.month');
   const year = yearOf(value);
 
   function moveToYear(target) {
@@ -30,7 +31,7 @@ export function PeriodField({ value, latest, onChange }) {
   return (
     <View>
       <View style={layout.ends}>
-        <Text variant="label">{text.t('common.month')}</Text>
+        <Text variant="label">{title}</Text>
         <YearStepper
           year={year}
           previous={year > yearOf(FIRST_PERIOD) ? year - 1 : undefined}
@@ -38,7 +39,7 @@ export function PeriodField({ value, latest, onChange }) {
           onChange={moveToYear}
         />
       </View>
-      <MonthGrid role="radiogroup" aria-label={text.t('common.month')} chipFor={chipFor} />
+      <MonthGrid role="radiogroup" aria-label={title} chipFor={chipFor} />
     </View>
   );
 }

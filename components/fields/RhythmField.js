@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { everyNthMonth, intervalOf } from '@/core/forecast/rhythm';
+import { everyNthMonth, intervalOf } from '@/core/plan/rhythm';
 import { ALL_MONTHS, monthOf } from '@/core/periods';
 import { Hint } from '../Text';
 import { ChoiceField } from './ChoiceField';
@@ -13,19 +13,27 @@ import { MonthGrid } from './MonthGrid';
 const INTERVALS = [1, 2, 3, 6, 12];
 const CHOSEN = 'chosen';
 
-/** A newly chosen interval falls in the month of `period`, which is this month unless given. */
-export function RhythmField({ value, period, onChange }) {
+const WEEKS = { weekly: 1, fortnightly: 2 };
+
+/**
+ * A newly chosen interval falls in the month of `period`, which is this month unless given. With
+ * `onWeeks` it also offers every week or two, and `weeks` is the one chosen.
+ */
+export function RhythmField({ value, period, onChange, weeks, onWeeks }) {
   const text = useText();
   const { currentPeriod } = useHousehold();
   // Months ticked one by one may pass through an even rhythm on the way.
   const [isChoosing, setChoosing] = useState(false);
   const months = value ?? ALL_MONTHS;
   const interval = intervalOf(months);
-  const choice = isChoosing || !INTERVALS.includes(interval) ? CHOSEN : interval;
+  const inMonths = isChoosing || !INTERVALS.includes(interval) ? CHOSEN : interval;
+  const choice = Object.keys(WEEKS).find((name) => WEEKS[name] === weeks) ?? inMonths;
+  const showsMonths = !weeks && choice !== 1;
 
   function choose(next) {
     setChoosing(next === CHOSEN);
-    if (next === CHOSEN || next === interval) return;
+    onWeeks?.(WEEKS[next] ?? null);
+    if (next === CHOSEN || next === interval || next in WEEKS) return;
     onChange(everyNthMonth(next, monthOf(period ?? currentPeriod)));
   }
 
@@ -38,10 +46,13 @@ export function RhythmField({ value, period, onChange }) {
     if (next.length > 0) onChange(next);
   }
 
-  const options = [...INTERVALS, CHOSEN].map((each) => ({
-    value: each,
-    label: text.t(`howOften.${each}`),
-  }));
+  const options = [
+    ...Object.entries(onWeeks ? WEEKS : {}).map(([name, count]) => ({
+      value: name,
+      label: text.t('rhythm.weeks', { count }),
+    })),
+    ...[...INTERVALS, CHOSEN].map((each) => ({ value: each, label: text.t(`howOften.${each}`) })),
+  ];
   const hint = text.t(choice === CHOSEN ? 'howOften.tickMonths' : 'howOften.pickMonth');
   const chipFor = (month) => ({
     role: 'checkbox',
@@ -57,8 +68,8 @@ export function RhythmField({ value, period, onChange }) {
         value={choice}
         onChange={choose}
       />
-      {choice !== 1 && <Hint>{hint}</Hint>}
-      {choice !== 1 && <MonthGrid role="group" aria-label={hint} chipFor={chipFor} />}
+      {showsMonths && <Hint>{hint}</Hint>}
+      {showsMonths && <MonthGrid role="group" aria-label={hint} chipFor={chipFor} />}
     </View>
   );
 }

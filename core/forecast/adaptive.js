@@ -1,6 +1,6 @@
 // The adaptive method: the latest price of a steady bill, and otherwise a level × a season share.
 // Every figure is rounded before the next step uses it, so that a calculator can follow.
-import { compareRatios, divide, median, prorate, ratio, sum } from '../exact';
+import { divide, median, prorate, sum } from '../exact';
 import { addMonths, monthOf, monthsBetween } from '../periods';
 import { actualIn, amountsOf } from './history';
 import { lastYearOf, seasonsOf } from './seasons';
@@ -9,53 +9,12 @@ import { steadinessOf } from './steady';
 const NEAR_MONTHS = 2;
 const RECENT_ACTUALS = 5;
 const LATEST_AT_MOST = 2;
-export const LASTING_RISE = { leastPct: 15, mostTimes: 2 };
-export const FIRST_YEAR_RISE = { bills: 3, leastPct: 10, deepestFallPct: 40 };
-
-const growthOf = ({ from, to }) => ratio(to.amountMinor, from.amountMinor);
-
-/** Under inflation: the smallest rise on a year earlier, if every recent actual has a clear one. */
-function lastingRise(past) {
-  const steps = past
-    .slice(-RECENT_ACTUALS)
-    .map((to) => ({ from: actualIn(past, addMonths(to.period, -12)), to }));
-  const isClear = ({ from, to }) =>
-    from?.amountMinor > 0 &&
-    to.amountMinor * 100 > from.amountMinor * (100 + LASTING_RISE.leastPct);
-  if (steps.length < RECENT_ACTUALS || !steps.every(isClear)) return null;
-
-  const [{ from, to }] = [...steps].sort((a, b) => compareRatios(growthOf(a), growthOf(b)));
-  const isCapped = to.amountMinor > LASTING_RISE.mostTimes * from.amountMinor;
-  const [times, over] = isCapped ? [LASTING_RISE.mostTimes, 1] : [to.amountMinor, from.amountMinor];
-  return { steps, isCapped, times, over };
-}
-
-/**
- * With one year of bills, inflation looks like a season that will end. It is taken for a rise if
- * the last bills are all well above the first, and none has fallen as seasonal bills do.
- */
-function firstYearRise(past) {
-  const { bills, leastPct, deepestFallPct } = FIRST_YEAR_RISE;
-  // From then on, `lastingRise` has bills a year apart to go by.
-  const isYoung = monthsBetween(past[0].period, past.at(-1).period) < 11 + RECENT_ACTUALS;
-  if (!isYoung || past.length < 2 * bills) return null;
-  const [first, last] = [past.slice(0, bills), past.slice(-bills)];
-  const hasRisen =
-    Math.min(...amountsOf(last)) * 100 > Math.max(...amountsOf(first)) * (100 + leastPct);
-  const hasFallen = amountsOf(past).some(
-    (minor, at, all) => minor * 100 <= Math.max(...all.slice(0, at)) * (100 - deepestFallPct),
-  );
-  return hasRisen && !hasFallen ? { first, last } : null;
-}
 
 function yearLevel(past, shareOf) {
   const months = lastYearOf(past).map((month) => ({ ...month, share: shareOf(month.period) }));
   const totalMinor = sum(amountsOf(months));
   const shareSum = sum(months.map(({ share }) => share));
-  const averageMinor = prorate(totalMinor, 100, shareSum);
-  const rise = lastingRise(past);
-  const minor = rise ? prorate(averageMinor, rise.times, rise.over) : averageMinor;
-  return { months, totalMinor, shareSum, averageMinor, rise, minor };
+  return { months, totalMinor, shareSum, minor: prorate(totalMinor, 100, shareSum) };
 }
 
 function recentLevel(past, shareOf) {
@@ -84,22 +43,23 @@ function levelFor(past, isNear, share, shareOf) {
   return { recent, year, latestShare, levelMinor: divide(weighted, share) };
 }
 
+const sameAs = (month) => ({ month, levelMinor: month.amountMinor, minor: month.amountMinor });
+
 /**
- * `past` holds at least one month, all before `period`. The working's `kind` is steady, rising,
- * repeat or level, and a level's has the `recent` one, the `year`'s, or both.
+ * `past` holds at least one month, all before `period`. The working's `kind` is steady, seen or
+ * repeat, each with the `month` that it repeats, or level, with the `recent` one, the `year`'s or both.
  */
 export function adaptiveForecast(past, period, heatsHome) {
   const latest = past.at(-1);
-  const asLatest = { latest, levelMinor: latest.amountMinor, minor: latest.amountMinor };
   const steadiness = steadinessOf(past, heatsHome);
-  if (steadiness) return { kind: 'steady', ...steadiness, ...asLatest };
+  if (steadiness) return { kind: 'steady', ...steadiness, ...sameAs(latest) };
 
   const seasons = seasonsOf(past, heatsHome);
-  const rising = seasons.source === 'own' && firstYearRise(past);
-  if (rising) return { kind: 'rising', ...rising, ...asLatest };
+  const seen = seasons.source !== 'own' && actualIn(past, addMonths(period, -12));
+  if (seen) return { kind: 'seen', ...sameAs(seen) };
 
   const isNear = monthsBetween(latest.period, period) <= NEAR_MONTHS;
-  if (isNear && seasons.source === 'even') return { kind: 'repeat', ...asLatest };
+  if (isNear && seasons.source === 'even') return { kind: 'repeat', ...sameAs(latest) };
 
   const shareOf = (each) => seasons.shares[monthOf(each) - 1];
   const share = shareOf(period);

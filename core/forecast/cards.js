@@ -1,5 +1,6 @@
 // The order of the Forecast tab's cards, and the months in a card's small chart.
-import { amountsOf, regularHistory } from './history';
+import { amountsOf } from './history';
+import { historyOf } from './past';
 
 const amountOf = ({ outlook }) => outlook.forecast?.forecastMinor ?? 0;
 
@@ -17,4 +18,4 @@ export function cardOrder(entries) {
 }
 
 /** The last billed months without their one-offs, which would flatten the rest. */
-export const recentAmounts = (category, count) => amountsOf(regularHistory(category).slice(-count));
+export const recentAmounts = (plan, count) => amountsOf(historyOf(plan).slice(-count));

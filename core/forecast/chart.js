@@ -1,6 +1,11 @@
 // The months that a category's chart shows.
+import { sum } from '../exact';
 import { addMonths, monthsBetween, periodsFrom } from '../periods';
-import { actualIn, regularHistory } from './history';
+import { oneOffsIn } from '../plan/ledger';
+import { stepsUpTo } from '../plan/lines';
+import { changesOf } from '../plan/plan';
+import { actualIn, amountsOf } from './history';
+import { historyOf } from './past';
 
 const PAST_MONTHS = 24;
 const GAP_MONTHS = 3;
@@ -10,6 +15,11 @@ const GAP_MONTHS = 3;
  * for a month with no bill. `olderBaseline` lists the baseline's months that fall before them.
  */
 export function chartMonths({ history, forecast }) {
+  const projected = forecast
+    ? [{ period: forecast.period, amountMinor: forecast.forecastMinor, kind: 'projected' }]
+    : [];
+  if (history.length === 0) return { months: projected, olderBaseline: [], skipsMonths: false };
+
   // Bills that ended long ago are still shown, with a short gap in place of the years since.
   const latest = history.at(-1).period;
   const skipsMonths = forecast !== null && monthsBetween(latest, forecast.period) > PAST_MONTHS;
@@ -26,26 +36,32 @@ export function chartMonths({ history, forecast }) {
     kind: baseline.includes(period) ? 'baseline' : 'billed',
   }));
   const olderBaseline = baseline.filter((period) => period < months[0].period);
-  if (forecast) {
-    months.push({
-      period: forecast.period,
-      amountMinor: forecast.forecastMinor,
-      kind: 'projected',
-    });
-  }
-  return { months, olderBaseline, skipsMonths };
+  return { months: months.concat(projected), olderBaseline, skipsMonths };
 }
 
-/** Adds to each month what the user has said of it: its one-offs, a price change, a fresh start. */
-export function withMarks(months, category) {
-  const { actuals, withoutOneOffs, priceChanges, freshStart } = category;
-  const hasStarted = freshStart !== null && regularHistory(category).at(-1)?.period >= freshStart;
+/** The price changes that begin in `period`. Those of a fixed bill have their `line`. */
+export function priceChangesIn(plan, period) {
+  const changes =
+    plan.kind === 'fixed'
+      ? plan.lines.flatMap((line) =>
+          stepsUpTo(line, period)
+            .slice(1)
+            .map((step) => ({ ...step, line })),
+        )
+      : changesOf(plan, period);
+  return changes.filter((change) => change.period === period);
+}
+
+/** Adds to each month what the user has said of it: its one-offs, price changes, a fresh start. */
+export function withMarks(months, plan) {
+  const { freshStart } = plan.category;
+  const hasStarted = freshStart !== null && historyOf(plan).at(-1)?.period >= freshStart;
   return months.map((month) => {
     const { period } = month;
     return {
       ...month,
-      oneOffMinor: period in withoutOneOffs ? actuals[period] - (withoutOneOffs[period] ?? 0) : 0,
-      priceChange: priceChanges.find((change) => change.period === period),
+      oneOffMinor: sum(amountsOf(oneOffsIn(plan.category, period))),
+      priceChanges: priceChangesIn(plan, period),
       isFreshStart: period === freshStart,
       isBeforeFreshStart: hasStarted && period < freshStart,
     };

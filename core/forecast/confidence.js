@@ -2,7 +2,7 @@
 import { divide, sum } from '../exact';
 import { amountsOf } from './history';
 
-const WINDOW = 12;
+export const CONFIDENCE_MONTHS = 12;
 export const SHORT_HISTORY = { months: 3, limit: 40 };
 export const LOSS_PER_MONTH_AHEAD = 5;
 const LABEL_FLOORS = { high: 70, medium: 40 };
@@ -21,7 +21,7 @@ function roundedScore(scatter, total) {
 }
 
 export function confidenceOf(past) {
-  const months = past.slice(-WINDOW);
+  const months = past.slice(-CONFIDENCE_MONTHS);
   const amounts = amountsOf(months);
   const total = BigInt(sum(amounts));
   const squares = amounts.reduce((all, amount) => all + BigInt(amount) ** 2n, 0n);

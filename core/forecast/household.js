@@ -1,10 +1,12 @@
 // The forecast of a household, which is one profile's categories taken together.
 import { sum } from '../exact';
-import { withLazy } from '../remember';
+import { withLazy } from '../memo';
+import { calendarOf } from '../plan/calendar';
+import { planOf } from '../plan/plan';
+import { questionFor } from '../questions';
 import { combinedConfidence } from './confidence';
 import { outlookFor } from './outlook';
-import { calendarOf, scheduleOf } from './schedule';
-import { suggestionsFor } from './suggestions';
+import { rangeOfTotal } from './range';
 
 export const sumOfForecasts = (forecasts) => sum(forecasts.map((each) => each.forecastMinor));
 
@@ -14,21 +16,29 @@ const totalOf = (period, forecasts) => ({
   confidence: forecasts.length > 0 ? combinedConfidence(forecasts) : null,
 });
 
+const isInUse = ({ billCount, kind, lines }) =>
+  billCount > 0 || (kind === 'fixed' && lines.length > 0);
+
 /**
- * `entries` has a `{ category, outlook }` for each category that has bills, and `questions` every
- * open suggestion, worked out when first read.
+ * `entries` has a `{ category, plan, outlook }` for each category that has bills or lines. The
+ * total's `range` and the open `questions` are worked out when first read.
  */
-export function forecastHousehold(categories, currentPeriod) {
-  const calendar = calendarOf(categories, currentPeriod);
-  const entries = categories
-    .filter(({ billCount }) => billCount > 0)
-    .map((category) => ({
-      category,
-      outlook: outlookFor(category, scheduleOf(category, calendar), calendar),
-    }));
-  const due = entries.filter(({ outlook }) => outlook.isDue).map(({ outlook }) => outlook.forecast);
+export function forecastHousehold(categories, currentPeriod, profile) {
+  const calendar = calendarOf(categories, currentPeriod, profile);
+  const entries = categories.filter(isInUse).map((category) => {
+    const plan = planOf(category, calendar);
+    return { category, plan, outlook: outlookFor(plan, calendar.target) };
+  });
+  const due = entries.map(({ outlook }) => outlook).filter(({ isDue }) => isDue);
+  const total = totalOf(
+    calendar.target,
+    due.map(({ forecast }) => forecast),
+  );
   return withLazy(
-    { entries, calendar, total: totalOf(calendar.target, due) },
-    { questions: () => entries.flatMap(({ category }) => suggestionsFor(category, calendar)) },
+    { entries, calendar, total },
+    {
+      range: () => rangeOfTotal(due),
+      questions: () => entries.flatMap(({ plan }) => questionFor(plan, calendar) ?? []),
+    },
   );
 }

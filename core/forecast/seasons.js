@@ -1,8 +1,6 @@
 // Season shares: what each calendar month costs, as a whole percent of an average month.
 import { median, prorate } from '../exact';
-import { unaccented } from '../names';
 import { addMonths, ALL_MONTHS, monthOf, monthsBetween, ordinal } from '../periods';
-import { rememberedPer } from '../remember';
 import { since } from './history';
 
 export const HEATING_SHARES = [180, 175, 135, 85, 65, 45, 45, 40, 45, 65, 115, 175];
@@ -15,11 +13,6 @@ const LEAST_IN_YEAR = 3;
 const WINTER = [12, 1, 2];
 
 export const isWinter = ({ period }) => WINTER.includes(monthOf(period));
-
-/** Whether the name says that the bill may heat the home. */
-export const mayHeatHome = rememberedPer(({ name }) =>
-  /^(?:natural )?gas(?: bill)?$|dogal ?gaz|heating|isinma|kombi/.test(unaccented(name)),
-);
 
 /** The actuals of the twelve months that end with the latest one. */
 export const lastYearOf = (past) => since(past, addMonths(past.at(-1).period, -11));

@@ -1,59 +1,65 @@
 // An unusual month is far from what the adaptive method expected, whichever method is switched on.
-import { rememberedPer } from '../remember';
-import { wasAnswered } from './answers';
-import { amountBy } from './forecast';
-import { actualIn, regularHistory } from './history';
-import { pastFor } from './knowledge';
-import { isPartlyBilled } from './parts';
-import { likelyRange, replay } from './replay';
-import { knowsSeasons, mayHeatHome } from './seasons';
+import { memoizedPer } from '../memo';
+import { plannedIn } from '../plan/plan';
+import { figureBy } from './forecast';
+import { actualIn } from './history';
+import { historyOf, monthsBefore } from './past';
+import { likelyRange } from './range';
+import { replay } from './replay';
+import { knowsSeasons } from './seasons';
 
-// In tenths, to stay in whole numbers.
-const TIMES_FORECAST = 15;
-const TIMES_RANGE = 12;
-const TIMES_WITHOUT_RANGE = 50;
+// The larger amount, as a percent of the smaller, past which it is unusual.
+const PCT_OF_FORECAST = 150;
+const PCT_OF_RANGE = 120;
+const PCT_WITH_NO_RANGE = 500;
 
-/** Whether the bill heats the home, or is gas and the user has yet to say. */
-export const probablyHeats = (category) =>
-  category.heatsHome || (mayHeatHome(category) && !wasAnswered(category, 'heating'));
-
-const asJudged = rememberedPer((category) =>
-  probablyHeats(category) && !category.heatsHome ? { ...category, heatsHome: true } : category,
+const asJudged = memoizedPer((plan) =>
+  plan.mayHeatHome && !plan.heatsHome ? { ...plan, heatsHome: true } : plan,
 );
 
-const exceeds = (larger, tenths, smaller) => larger * 10 > smaller * tenths;
+const isBeyond = (amountMinor, pct, reference) =>
+  Math.max(amountMinor, reference) * 100 > Math.min(amountMinor, reference) * pct;
 
-/**
- * `{ direction, expectedMinor, amountMinor }` if a month's bills coming to `amountMinor` would be
- * unusually high or low, or else null. It reads only the months before `period`.
- */
-export function judgeAmount(category, period, amountMinor) {
-  const judged = asJudged(category);
-  const expectedMinor = amountBy(judged, 'adaptive', period);
-  if (!expectedMinor) return null;
+/** `{ direction, expectedMinor, amountMinor }` if an amount is far from a known price, or null. */
+export function judgeAgainst(expectedMinor, amountMinor) {
+  if (!expectedMinor || !isBeyond(amountMinor, PCT_OF_FORECAST, expectedMinor)) return null;
+  return { direction: amountMinor > expectedMinor ? 'high' : 'low', expectedMinor, amountMinor };
+}
 
-  const isHigh = amountMinor > expectedMinor;
-  const isBeyond = (tenths, reference) =>
-    isHigh ? exceeds(amountMinor, tenths, reference) : exceeds(reference, tenths, amountMinor);
-  if (!isBeyond(TIMES_FORECAST, expectedMinor)) return null;
+/** As `judgeAgainst`, for a month's bills coming to `amountMinor`. It reads only the months before. */
+export function judgeAmount(plan, period, amountMinor) {
+  const judged = asJudged(plan);
+  const expected = figureBy(judged, 'adaptive', period);
+  const unusual = judgeAgainst(expected?.minor, amountMinor);
+  if (!unusual || plan.kind === 'fixed') return unusual;
 
   // Until a heating bill has had a whole year, its range says nothing of the next season.
-  const hasRange = !judged.heatsHome || knowsSeasons(pastFor(judged, period).months);
-  const range = hasRange && likelyRange(expectedMinor, replay(judged, 'adaptive', period));
-  const isUnusual = range
-    ? isBeyond(TIMES_RANGE, isHigh ? range.highMinor : range.lowMinor)
-    : isBeyond(TIMES_WITHOUT_RANGE, expectedMinor);
-  return isUnusual ? { direction: isHigh ? 'high' : 'low', expectedMinor, amountMinor } : null;
+  const hasRange = !judged.heatsHome || knowsSeasons(monthsBefore(judged, period));
+  const range = hasRange && likelyRange(expected, replay(judged, 'adaptive', period));
+  if (!range) return isBeyond(amountMinor, PCT_WITH_NO_RANGE, expected.minor) ? unusual : null;
+  const isOutside = amountMinor > range.highMinor || amountMinor < range.lowMinor;
+  const end = unusual.direction === 'high' ? range.highMinor : range.lowMinor;
+  return isOutside && isBeyond(amountMinor, PCT_OF_RANGE, end) ? unusual : null;
 }
 
 /** `judgeAmount` for the bills that a month has, one-offs aside, once all of them are in. */
-export const unusualMonth = rememberedPer((category, period) => {
-  const month = actualIn(regularHistory(category), period);
-  // The first bill of a new home is no surprise.
+export const unusualMonth = memoizedPer((plan, period) => {
+  const month = plan.kind !== 'occasional' && actualIn(historyOf(plan), period);
+  const { freshStart } = plan.category;
+  // The first bill of a new home is no surprise, and nor is one at a price that the user knows.
   const isFirstAfterMove =
-    category.freshStart !== null &&
-    period >= category.freshStart &&
-    pastFor(category, period)?.latest.period < category.freshStart;
-  if (!month || isFirstAfterMove || isPartlyBilled(category, period)) return null;
-  return judgeAmount(category, period, month.amountMinor);
+    freshStart !== null &&
+    period >= freshStart &&
+    monthsBefore(plan, period).at(-1)?.period < freshStart;
+  const isKnown =
+    plan.learnt.some((change) => change.period === period) ||
+    (plan.looksFixed && plannedIn(plan, period) === month?.amountMinor);
+  if (!month || isFirstAfterMove || isKnown) return null;
+  return judgeAmount(plan, period, month.amountMinor);
 });
+
+/** Whether `amountMinor` is odd only beside the last month, which was the odd one itself. */
+export function isBackToNormal(plan, period, amountMinor) {
+  const last = plan.kind === 'varies' && monthsBefore(plan, period).at(-1)?.period;
+  return Boolean(last && unusualMonth(plan, last) && !judgeAmount(plan, last, amountMinor));
+}

@@ -1,72 +1,81 @@
 // The next twelve months of one home or several, beside the last twelve.
 import { percentChange, ratio, sum } from '../exact';
 import { addMonths, monthOf, periodsFrom } from '../periods';
+import { isComplete } from '../plan/due';
+import { usualHistory } from '../plan/ledger';
 import { combinedConfidence } from './confidence';
 import { amountsOf, before, since } from './history';
 import { sumOfForecasts } from './household';
 import { outlookFor } from './outlook';
-import { isPartlyBilled } from './parts';
-import { isDue } from './schedule';
 
 const MINOR_IN_UNIT = 100;
 
 const largestFirst = (a, b) => b.forecastMinor - a.forecastMinor;
 
-/** The month in progress counts as one of the last twelve once all of its bills are in. */
-function lastWholeMonth(entries, currentPeriod) {
-  const isWhole = entries.every(({ category, outlook }) =>
-    currentPeriod in category.actuals
-      ? !isPartlyBilled(category, currentPeriod)
-      : !isDue(outlook.schedule, currentPeriod),
-  );
-  return isWhole ? currentPeriod : addMonths(currentPeriod, -1);
-}
+const yearUpTo = (history, last) =>
+  since(before(history, addMonths(last, 1)), addMonths(last, -11));
+
+/** What a bill that comes now and then is expected to cost in a year: its last twelve months, once. */
+export const allowanceOf = ({ kind, category, currentPeriod }) =>
+  kind === 'occasional' ? sum(amountsOf(yearUpTo(usualHistory(category), currentPeriod))) : 0;
 
 /** A category with fewer bills behind it than ahead is compared only in the months that it has. */
-function likeForLike({ history, projection }, last) {
-  const billed = since(before(history, addMonths(last, 1)), addMonths(last, -11));
+function likeForLike({ plan, outlook: { history, projection } }, last) {
+  const billed = yearUpTo(history, last);
   const isWhole = billed.length >= projection.length;
   const alsoIn = (others) => (month) =>
     isWhole || others.some(({ period }) => monthOf(period) === monthOf(month.period));
   return {
     isWhole,
-    aheadMinor: sumOfForecasts(projection.filter(alsoIn(billed))),
+    aheadMinor: sumOfForecasts(projection.filter(alsoIn(billed))) + allowanceOf(plan),
     billedMinor: sum(amountsOf(billed.filter(alsoIn(projection)))),
   };
 }
 
 function comparisonOf(entries, currentPeriod) {
-  const last = lastWholeMonth(entries, currentPeriod);
-  const pairs = entries.map(({ outlook }) => likeForLike(outlook, last));
-  const billedMinor = sum(pairs.map((pair) => pair.billedMinor));
+  // The month in progress counts as one of the last twelve once all of its bills are in.
+  const isOver = entries.every(({ plan }) => isComplete(plan, currentPeriod));
+  const pairs = entries.map((entry) =>
+    likeForLike(entry, addMonths(currentPeriod, isOver ? 0 : -1)),
+  );
+  const [aheadMinor, billedMinor] = ['aheadMinor', 'billedMinor'].map((side) =>
+    sum(pairs.map((pair) => pair[side])),
+  );
   if (billedMinor === 0) return null;
   return {
+    aheadMinor,
     billedMinor,
-    changePct: percentChange(ratio(sum(pairs.map((pair) => pair.aheadMinor)), billedMinor)),
+    changePct: percentChange(ratio(aheadMinor, billedMinor)),
     isWhole: pairs.every((pair) => pair.isWhole),
   };
 }
 
 /**
- * `entries` may come from several homes. `shares` are the categories and each month's `bills` its
- * due ones, both largest first. `setAsideMinor` is rounded up to a whole unit, to cover the year.
+ * `entries` may come from several homes. `shares` are the categories, each month's `bills` its due
+ * ones, and `occasional` the bills that belong to no month, all largest first. `setAsideMinor` is
+ * rounded up to a whole unit, to cover the year.
  */
-export function yearAhead(homeEntries, calendar) {
-  const entries = homeEntries.map(({ category, outlook }) => ({
-    category,
-    outlook: outlookFor(category, outlook.schedule, calendar),
+export function yearAhead(homeEntries, { target, currentPeriod }) {
+  const entries = homeEntries.map((entry) => ({
+    ...entry,
+    outlook: outlookFor(entry.plan, target),
   }));
-  const due = entries.flatMap(({ category, outlook }) =>
-    outlook.projection.map((month) => ({ ...month, category })),
+  const due = entries.flatMap(({ category, plan, outlook }) =>
+    outlook.projection.map((month) => ({ ...month, category, plan })),
   );
-  const months = periodsFrom(calendar.target, 12).map((period) => {
+  const months = periodsFrom(target, 12).map((period) => {
     const bills = due.filter((bill) => bill.period === period).sort(largestFirst);
     const confidence = bills.length > 0 ? combinedConfidence(bills) : null;
     return { period, bills, forecastMinor: sumOfForecasts(bills), confidence };
   });
-  const totalMinor = sumOfForecasts(months);
+  const occasional = entries
+    .map(({ category, plan }) => ({ category, forecastMinor: allowanceOf(plan) }))
+    .filter(({ forecastMinor }) => forecastMinor > 0)
+    .sort(largestFirst);
+  const totalMinor = sumOfForecasts(months) + sumOfForecasts(occasional);
   return {
     months,
+    occasional,
     totalMinor,
     setAsideMinor: Math.ceil(totalMinor / (12 * MINOR_IN_UNIT)) * MINOR_IN_UNIT,
     shares: entries
@@ -77,7 +86,7 @@ export function yearAhead(homeEntries, calendar) {
         caveats: outlook.caveats,
       }))
       .sort(largestFirst),
-    comparison: comparisonOf(entries, calendar.currentPeriod),
+    comparison: comparisonOf(entries, currentPeriod),
   };
 }
 

@@ -1,17 +1,16 @@
 // Where "Save and add another" goes next. It follows what the user is doing, and where that is not
 // clear yet it stays put, since a month that moves unasked is how bills land in the wrong one.
-import { partsIn } from '../forecast/parts';
-import { isDue, nextDuePeriod } from '../forecast/schedule';
-import { addMonths, ALL_MONTHS, FIRST_PERIOD } from '../periods';
-import { isToCome, recentPeriods } from './overview';
-import { fallsShort, usualBills } from './usual';
+import { addMonths, ALL_MONTHS, FIRST_PERIOD, monthOf, periodsFrom } from '../periods';
+import { awaitedIn, isComplete } from '../plan/due';
+import { isBilled as hasBill } from '../plan/ledger';
+import { recentPeriods } from './overview';
 
 /** @typedef {{ categoryId: string, period: string }} Place */
 
 /** Whether a place has a bill: a stored one, or one of `saved`, which may still be on its way. */
 const billedIn = (entries, saved) => (categoryId, period) =>
   saved.some((bill) => bill.categoryId === categoryId && bill.period === period) ||
-  entries.some(({ category }) => category.id === categoryId && period in category.actuals);
+  entries.some(({ category }) => category.id === categoryId && hasBill(category, period));
 
 /**
  * The `Place` of the next bill. `saved` are the editor's bills so far, and the last of them is not
@@ -25,23 +24,21 @@ export function nextPlace(saved, entries, currentPeriod) {
   const own = entries[at];
   const here = { categoryId, period };
 
-  const usual = own && usualBills(own.category, period);
-  if (usual?.isFixed) {
-    const entered = [...partsIn(own.category, period), last.amountMinor];
-    if (fallsShort(entered, usual.amounts)) return here;
-  }
+  const paysOne = last.role !== 'extra';
+  if (own && awaitedIn(own.plan, period).length > Number(paysOne)) return here;
 
   function nextDueIn(month, from = at + 1) {
     const wasSaved = billedIn([], saved);
     const due = [...entries.slice(from), ...entries.slice(0, from)].find(
-      (entry) => isToCome(entry, month) && !wasSaved(entry.category.id, month),
+      ({ category, plan }) => !isComplete(plan, month) && !wasSaved(category.id, month),
     );
     return due && { categoryId: due.category.id, period: month };
   }
 
   const isBilled = (month) => billedIn(entries, saved)(categoryId, month);
-  const rhythm = own?.outlook.schedule.months ?? last.billingMonths;
+  const rhythm = own?.plan.months ?? last.billingMonths;
   const months = rhythm?.length > 0 ? rhythm : ALL_MONTHS;
+  const isDue = (month) => months.includes(monthOf(month));
   const freeIn = (month) =>
     month >= FIRST_PERIOD &&
     month <= currentPeriod &&
@@ -50,7 +47,7 @@ export function nextPlace(saved, entries, currentPeriod) {
   if (previous?.categoryId === categoryId && previous.period !== period) {
     const step = period > previous.period ? 1 : -1;
     let month = addMonths(period, step);
-    while (isBilled(month) || !isDue({ months }, month)) month = addMonths(month, step);
+    while (isBilled(month) || !isDue(month)) month = addMonths(month, step);
     return freeIn(month) || nextDueIn(period) || here;
   }
   if (previous?.period === period) {
@@ -60,7 +57,7 @@ export function nextPlace(saved, entries, currentPeriod) {
     return nextDueIn(period) || onward || here;
   }
   const isRecent = period >= recentPeriods(currentPeriod)[0];
-  const following = nextDuePeriod({ months }, addMonths(period, 1));
+  const following = periodsFrom(addMonths(period, 1), 12).find(isDue);
   return (isRecent && nextDueIn(period)) || freeIn(following) || here;
 }
 

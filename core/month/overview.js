@@ -1,11 +1,13 @@
 // This month at a glance: what is entered, what is to come, and what recent months still lack.
 import { sum } from '../exact';
+import { isMonthlyByDefault } from '../forecast/caveats';
 import { forecastFor } from '../forecast/forecast';
-import { amountsOf, fullHistory } from '../forecast/history';
-import { partsIn } from '../forecast/parts';
-import { isDue, isLongSilent, latestBilled } from '../forecast/schedule';
+import { amountsOf } from '../forecast/history';
 import { addMonths, periodsFrom } from '../periods';
-import { fixedBillsToCome, isAwaited, isClosed, usualBills } from './usual';
+import { awaitedIn, isClosed, paidIn, unpaidIn } from '../plan/due';
+import { latestBilled } from '../plan/ledger';
+import { isDue, plannedIn } from '../plan/plan';
+import { isLongSilent } from '../plan/timing';
 
 const MONTHS_LOOKED_BACK = 3;
 
@@ -13,105 +15,120 @@ const MONTHS_LOOKED_BACK = 3;
 export const recentPeriods = (currentPeriod) =>
   periodsFrom(addMonths(currentPeriod, -MONTHS_LOOKED_BACK), MONTHS_LOOKED_BACK);
 
-const isExpected = ({ category, outlook }, period) =>
-  isDue(outlook.schedule, period) && usualBills(category, period) !== null;
+/** A category's only bill may be a yearly one, so while others keep coming it is missed just once. */
+const wasMissedOnce = (plan, period, { hasBills }) =>
+  isMonthlyByDefault(plan) &&
+  period > addMonths(latestBilled(plan.category), 1) &&
+  hasBills(period);
 
-/** Whether a household entry's bill is due in `period`, after its first bill, and not in yet. */
-export const isToCome = (entry, period) =>
-  isExpected(entry, period) && isAwaited(entry.category, period);
-
-/** A quarterly bill that came a month early or late is not missing. */
-function cameBeside({ category, outlook: { schedule } }, period) {
-  const isBilled = (step) => partsIn(category, addMonths(period, step)).length > 0;
-  const isStray = (step) => isBilled(step) && !isDue(schedule, addMonths(period, step));
-  const wasLateForEarlier = isDue(schedule, addMonths(period, -2)) && !isBilled(-2);
-  return isStray(1) || (isStray(-1) && !wasLateForEarlier);
+/** The charges that a month still lacks once it is over. A bill given up long ago is not missed. */
+export function missingIn(plan, period, calendar) {
+  const awaited = awaitedIn(plan, period);
+  const isExcused =
+    awaited.length > 0 &&
+    plan.kind === 'varies' &&
+    (wasMissedOnce(plan, period, calendar) || isLongSilent(plan.category, calendar));
+  return isExcused ? [] : awaited;
 }
 
-/** Whether a category counts as monthly only because it has had one bill, and no rhythm was chosen. */
-export const isMonthlyByDefault = (category) =>
-  category.billingMonths === null && fullHistory(category).length === 1;
+/**
+ * The figure that a month is scored against, or null. `saved` is `{ period: minor | null }`, with an
+ * amount for each snapshot that no longer follows the forecast.
+ */
+export const expectedIn = (plan, period, saved) =>
+  saved?.[period] ??
+  (isDue(plan, period) ? forecastFor(plan, period)?.forecastMinor : null) ??
+  null;
 
-/** Such a bill may be yearly, so while the others keep coming it is missed only once. */
-const wasMissedOnce = ({ category }, period, entries) =>
-  isMonthlyByDefault(category) &&
-  period > addMonths(latestBilled(category), 1) &&
-  entries.some((other) => period in other.category.actuals);
-
-/** As `isToCome`, for a month that is over. A bill that was given up long ago is not missed. */
-export const isMissing = (entry, period, currentPeriod, entries) =>
-  isToCome(entry, period) &&
-  !cameBeside(entry, period) &&
-  !wasMissedOnce(entry, period, entries) &&
-  !isLongSilent(entry.category, { currentPeriod });
-
-/** The figure that a month is scored against. `snapshots` is `{ period: frozenMinor | null }`. */
-export const expectedIn = (category, period, snapshots) =>
-  snapshots?.[period] ?? forecastFor(category, period)?.forecastMinor ?? null;
+/** What each awaited bill that varies is expected to cost: its part of what the forecast leaves. */
+function varyingShare(plan, period, expectedMinor, count) {
+  const paid = [...paidIn(plan, period)].filter(([charge]) => !charge.line).map(([, bill]) => bill);
+  return Math.round(
+    Math.max(0, expectedMinor - plannedIn(plan, period) - sum(amountsOf(paid))) / count,
+  );
+}
 
 /**
  * @typedef {object} Awaited One category's month that lacks a bill.
  * @property {object} category
- * @property {import('../forecast/schedule').Schedule} schedule
+ * @property {import('../plan/plan').Plan} plan
  * @property {string} period
- * @property {number} expectedMinor The whole month's forecast.
- * @property {number | undefined} enteredMinor Set once the first of several bills is in.
- * @property {number} restMinor What is expected still.
- * @property {{ amountMinor: number }[]} fixed The bills that one tap can enter.
+ * @property {object[]} charges Each awaited `Charge`, with its `expectedMinor`.
+ * @property {object[]} fixed Those of them that are a line's, which one tap can enter.
+ * @property {number} restMinor What they come to.
+ * @property {number | null} expectedMinor The whole month's forecast, which is what gets scored.
+ * @property {boolean} linesDiffer Whether the bill's observed lines come to something else.
+ * @property {number | undefined} enteredMinor Set once the month has any bill.
  * @property {boolean} isScored Whether the forecast has a snapshot.
  */
 
 /** @returns {Awaited} */
-export function awaitedIn({ category, outlook }, period, snapshots = {}) {
-  const expectedMinor = expectedIn(category, period, snapshots);
-  const enteredMinor = category.actuals[period];
-  const fixed = fixedBillsToCome(category, period);
-  const restMinor =
-    enteredMinor !== undefined && fixed.length > 0
-      ? sum(amountsOf(fixed))
-      : Math.max(0, expectedMinor - sum(partsIn(category, period)));
-  const { schedule } = outlook;
-  const isScored = period in snapshots;
-  return { category, schedule, period, expectedMinor, enteredMinor, restMinor, fixed, isScored };
+export function awaitedRow(plan, period, awaited, saved = {}) {
+  const { category } = plan;
+  const expectedMinor = expectedIn(plan, period, saved);
+  const fixed = awaited.filter(({ line }) => line);
+  const varyingCount = awaited.length - fixed.length;
+  const shareMinor = varyingCount > 0 && varyingShare(plan, period, expectedMinor, varyingCount);
+  const charges = awaited.map((each) => ({
+    ...each,
+    expectedMinor: each.amountMinor ?? shareMinor,
+  }));
+  return {
+    category,
+    plan,
+    period,
+    charges,
+    fixed,
+    restMinor: sum(charges.map((charge) => charge.expectedMinor)),
+    expectedMinor,
+    linesDiffer:
+      plan.linesExplainAll &&
+      varyingCount === 0 &&
+      !saved[period] &&
+      expectedMinor !== null &&
+      expectedMinor !== plannedIn(plan, period),
+    enteredMinor: category.actuals[period],
+    isScored: period in saved,
+  };
 }
 
-export const countBills = (rows) => sum(rows.map(({ fixed }) => Math.max(1, fixed.length)));
+export const countBills = (rows) => sum(rows.map(({ charges }) => charges.length));
 
-const byDueDay = (a, b) => (a.category.dueDay ?? 32) - (b.category.dueDay ?? 32);
+const firstDayOf = ({ charges }) => Math.min(...charges.map(({ day }) => day ?? Infinity), 32);
 
-/** `entries` are the household forecast's, and `snapshots` holds `expectedIn`'s by category id. */
-export function monthOverview(entries, currentPeriod, snapshots = {}) {
-  const rowsOf = (period, isListed) =>
+/** `saved` holds `expectedIn`'s by category id. */
+export function monthOverview({ entries, calendar }, saved = {}) {
+  const { currentPeriod } = calendar;
+  const rowsOf = (period, chargesOf) =>
     entries
-      .filter((entry) => isListed(entry, period, currentPeriod, entries))
-      .map((entry) => awaitedIn(entry, period, snapshots[entry.category.id]))
-      .sort(byDueDay);
+      .flatMap(({ category, plan }) => {
+        const awaited = chargesOf(plan, period, calendar);
+        return awaited.length > 0 ? awaitedRow(plan, period, awaited, saved[category.id]) : [];
+      })
+      .sort((a, b) => firstDayOf(a) - firstDayOf(b));
 
   const recent = recentPeriods(currentPeriod);
-  const toCome = rowsOf(currentPeriod, isToCome);
+  const toCome = rowsOf(currentPeriod, awaitedIn);
   const entered = entries
     .filter(({ category }) => currentPeriod in category.actuals)
-    .map(({ category }) => ({ category, amountMinor: category.actuals[currentPeriod] }));
+    .map(({ category, plan }) => ({
+      category,
+      plan,
+      amountMinor: category.actuals[currentPeriod],
+    }));
   return {
     period: currentPeriod,
     missing: recent
-      .map((period) => ({ period, rows: rowsOf(period, isMissing) }))
+      .map((period) => ({ period, rows: rowsOf(period, missingIn) }))
       .filter(({ rows }) => rows.length > 0),
     toCome,
     entered,
-    closed: recent.flatMap((period) =>
+    closed: [...recent, currentPeriod].flatMap((period) =>
       entries
-        .filter(({ category }) => isClosed(category, period))
-        .filter(({ category }) => isAwaited({ ...category, noBillMonths: [] }, period))
+        .filter(({ plan }) => isClosed(plan, period) && unpaidIn(plan, period).length > 0)
         .map(({ category }) => ({ category, period })),
     ),
     enteredMinor: sum(amountsOf(entered)),
     toComeMinor: sum(toCome.map(({ restMinor }) => restMinor)),
   };
-}
-
-/** The settings with a month marked as having had no bill, or with that mark taken off. */
-export function closingMonth({ noBillMonths }, period, isMarked) {
-  const others = noBillMonths.filter((each) => each !== period);
-  return { noBillMonths: isMarked ? [...others, period].sort() : others };
 }

@@ -1,10 +1,10 @@
 // Reads a bill file into the categories that a fresh profile would have after importing it.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { sumsOfBills } from '@/core/forecast/history';
 import { planImport } from '@/core/importPlan';
 import { DEFAULT_CATEGORIES } from '@/core/names';
-import { DEFAULT_SETTINGS } from '@/core/records';
+import { firstPlan } from '@/core/plan/fields';
+import { ledgerOf } from '@/core/plan/ledger';
 import {
   allDoubts,
   checkImportSize,
@@ -28,16 +28,17 @@ function readBytes(file) {
   }
 }
 
-function categoriesOf(bills) {
-  const plan = planImport(bills, { categories: DEFAULT_CATEGORIES }, 'add');
+function categoriesOf(bills, currentPeriod) {
+  const plan = planImport(bills, { categories: DEFAULT_CATEGORIES, currentPeriod }, 'add');
   const billsOf = new Map([...DEFAULT_CATEGORIES, ...plan.newCategories].map((each) => [each, []]));
-  for (const bill of plan.written) billsOf.get(plan.categoryOf(bill)).push(bill);
+  for (const bill of plan.written) billsOf.get(plan.categoryOf(bill)).push(plan.detailsOf(bill));
   return [...billsOf]
     .filter(([, own]) => own.length > 0)
     .map(([category, own]) => ({
       ...category,
-      ...DEFAULT_SETTINGS,
-      ...sumsOfBills(own),
+      isDefault: Boolean(category.builtInName),
+      ...firstPlan(category.name),
+      ...ledgerOf(own),
     }));
 }
 
@@ -64,7 +65,7 @@ export async function readBillFile(file, values, currentPeriod) {
   checkChoices(values);
   try {
     const { bills, ...reading } = readFiled(file, values, currentPeriod);
-    return { ...reading, imported: bills.length, categories: categoriesOf(bills) };
+    return { ...reading, imported: bills.length, categories: categoriesOf(bills, currentPeriod) };
   } catch (error) {
     throw Object.assign(error, { file: path.basename(file) });
   }

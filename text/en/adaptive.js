@@ -1,12 +1,10 @@
 // The adaptive method's working, and what the user's own knowledge changed.
 export const adaptive = {
   steady:
-    '{{level}} of the last {{moves}} bills came within 1% of the one before. That is at least half, so the forecast is the latest bill.',
-  latest: 'Latest bill',
-  rising:
-    'Each of the last three bills is over {{least}} above each of the first three, and no bill has fallen by {{fall}} from an earlier one. With just a year of bills, that is taken for rising prices and not for a season.',
+    '{{level}} of the last {{moves}} months came within 1% of the one before. That is at least half, so the forecast is the latest month.',
+  latest: 'Latest month',
   repeat:
-    'The seasons are known once the bills span a year. Until then, the latest bill stands for the two months after it.',
+    'The seasons are known once the bills span a year. Until then, the latest month stands for the two after it.',
   evenShares: 'The seasons are known once the bills span a year. Until then, every month is 100%.',
   heatingShares:
     'The seasons are known once the bills span a year. Until then, this bill follows a typical heating year, as a percent of an average month.',
@@ -19,9 +17,9 @@ export const adaptive = {
   recentMean:
     'The level is the mean of that median and the latest figure, which counts as at most twice the median.',
   year: 'The bills of the last twelve months are added up, and divided by the sum of their shares.',
-  rise: 'Each of the last five bills was over {{least}} above the same month a year earlier. The smallest of those rises is carried forward, up to a doubling.',
   blend:
     'The season rises from {{from}} to {{to}}. The recent level counts for the part that the last bill already had, and the year’s level for the rest.',
+  seen: 'There are too few bills to show the seasons, so the same month a year earlier is repeated.',
 };
 
 export const knowledge = {
@@ -31,13 +29,23 @@ export const knowledge = {
   freshStartWaits: 'Your fresh start takes effect with the first bill from {{period}} on.',
   awaited: '{{period}} is left out until all of its usual bills are in.',
   repriced:
-    'From {{period}} the price differs by {{change}}, so earlier bills count at the new price.',
-  laterChange: 'A later price change is set for {{period}}: {{change}}.',
+    'From {{period}} the price differs by {{change}}, so earlier months count at the new price.',
+  laterChange: 'Still to come: {{change}}.',
   repricing:
-    'Every bill from before a price change is scaled by it, and rounded. The steps below use the scaled amounts; your records do not change.',
+    'Each earlier month is written in the prices of the month that is forecast, and rounded. The steps below use these amounts. Your records do not change.',
+  rescaled:
+    'From {{period}} the price is {{amount}} in place of the {{expected}} that was expected, so earlier months count at {{factor}} times what they cost.',
+  levelled:
+    'From {{period}} the price is {{amount}}. Earlier months showed no seasons, so each counts as that.',
+  levelledBy:
+    'From {{period}} the price goes from {{from}} to {{amount}} ({{change}}), so each earlier month counts as that.',
+  lastYearsRise:
+    'The bills show a rise a year before that one. Months before {{period}} count at {{factor}} times what they cost, so that the trend does not add it again.',
+  inflation:
+    'Prices rise by {{percent}} a year, so earlier months count in the prices of {{period}}.',
+  inflationFactor:
+    'For rising prices, the factor is {{rate}} to the power of the months between ÷ 12. Where the bill’s own rises are larger, they are used instead.',
+  countsAs: '{{period}}: {{billed}}, counted as {{level}}',
 };
 
-export const method = {
-  standard: 'Standard',
-  adaptive: 'Adaptive',
-};
+export const method = { standard: 'Standard', adaptive: 'Adaptive' };

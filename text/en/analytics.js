@@ -14,8 +14,6 @@ export const analytics = {
     less: '{{percent}} less than the same months of {{year}}',
     same: 'About the same as those months of {{year}}',
   },
-  onlyCompared_one: 'Only 1 month has bills in both years.',
-  onlyCompared_other: 'Only {{count}} months have bills in both years.',
   changes: 'What changed most',
   comparedOver_one: 'Against {{year}}, in the one month with bills in both years.',
   comparedOver_other: 'Against {{year}}, in the {{count}} months with bills in both years.',
@@ -33,4 +31,6 @@ export const analytics = {
   max: 'Max',
   mean: 'Average',
   empty: 'Add or import bills to see your yearly figures',
+  comparedSums: '{{amount}} against {{earlier}}, in the months and bills that both years have.',
+  missing: 'Not entered, and so counted as nothing: {{bills}}.',
 };

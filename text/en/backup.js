@@ -9,6 +9,7 @@ export const backup = {
     snapshots: 'saved forecast',
     budgets: 'budget',
     importMappings: 'saved import mapping',
+    payees: 'payee',
   },
   tooLarge: 'This file is larger than {{limit}} MB, the most that a backup can be.',
   unreadable: 'This file is not a backup, or it is incomplete. Choose the .json file of a backup.',

@@ -28,4 +28,11 @@ export const editor = {
     'Your bill is saved, but this category is stopped, so it has no forecast. Resuming brings back its rhythm: {{rhythm}}.',
   resume: 'Resume',
   keepStopped: 'Keep stopped',
+  roles: {
+    extra: 'Extra, beside the usual bill',
+    inPlace: 'In place of the usual bill',
+  },
+  oneOffKind: 'What kind of one-off?',
+  pays: 'It pays for',
+  isNewPrice: 'This bill set a new price, which follows any change to it.',
 };

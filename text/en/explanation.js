@@ -21,18 +21,15 @@ export const summary = {
   single: {
     none: 'Based on {{period}} ({{baseline}}), the only month billed so far, with no trend yet.',
   },
-  steady: 'The same as the latest bill ({{amount}}, {{period}}), because this bill seldom changes.',
-  rising:
-    'The same as the latest bill ({{amount}}, {{period}}), because this bill has risen through the year and not come back down.',
-  repeat:
-    'The same as the latest bill ({{amount}}, {{period}}), until a year of bills shows the seasons.',
+  steady: 'The same as {{period}} ({{amount}}), because this bill seldom changes.',
+  repeat: 'The same as {{period}} ({{amount}}), until a year of bills shows the seasons.',
   level: {
     own: 'An average month now costs about {{level}}, and your bills put {{month}} at {{share}} of that, from {{history}}.',
     heating:
       'An average month costs about {{level}}, and a typical heating bill in {{month}} is {{share}} of that, from {{history}}.',
     even: 'Based on the average of the last year’s bills ({{level}}), from {{history}}.',
   },
-  price: 'The price that you gave from {{period}}, until a bill confirms it.',
+  price: 'The price that you gave from {{period}}.',
   oldPrices:
     'With no trend yet, this leaves out any rise in prices since then. If there was one, add a price change.',
   stopped: 'This bill has stopped, so it is left out of the forecast.',
@@ -48,6 +45,15 @@ export const summary = {
     medium: '{{count}} months of somewhat variable history',
     low: '{{count}} months of highly variable history',
   },
+  seen: 'The same as {{period}} ({{amount}}), a year earlier.',
+  scaled: '{{billed}}, or {{amount}} at the new prices',
+  atNewPrices: '{{amount}} at the new prices',
+  oneLine: 'It is the same each time: {{lines}}.',
+  lines: 'What is due in {{month}}: {{lines}}.',
+  occasional:
+    'This bill comes now and then, so it is never due. The year ahead counts its last 12 months once.',
+  noLines:
+    'Nothing is listed for this bill in the next 12 months. Add what you pay under “About this bill”.',
 };
 
 export const working = {
@@ -56,18 +62,18 @@ export const working = {
     weighted3: 'Baseline: weighted average',
     trend: 'Trend',
     result: 'Baseline × trend',
-    repricing: 'Earlier bills at the new price',
+    repricing: 'Earlier months at the new prices',
     price: 'The price that you gave',
     steady: 'A steady bill',
-    rising: 'A rising bill',
-    repeat: 'The latest bill',
+    repeat: 'The latest month',
     seasons: 'Season shares',
     recent: 'Level of the recent bills',
     year: 'Level of the last year',
-    rise: 'A lasting rise',
     blend: 'The two levels together',
     share: 'Level × season share',
     change: 'Change',
+    seen: 'The same month last year',
+    lines: 'What is due',
   },
   seasonal: 'The starting point is the same month a year earlier.',
   seasonalOld:
@@ -117,6 +123,8 @@ export const confidence = {
   ahead_other:
     'This bill is due {{count}} months later than the forecast month, which takes off {{loss}}.',
   labels: 'High is 70 or more, Medium is 40 to 69, and Low is under 40.',
+  meaningFixed:
+    'Confidence measures how closely your recent months kept to what you pay. Each is scaled to this forecast, so a planned rise or a yearly bill costs nothing.',
 };
 
 export const range = {
@@ -124,11 +132,12 @@ export const range = {
   usually: 'Usually {{low}} to {{high}}',
   tooFew: 'There is no range yet. It needs six months of bills above zero.',
   noWidth: 'There is no range to show, since this bill has nearly always come as forecast.',
-  givenPrice: 'There is no range, since the forecast is a price that you gave.',
+  givenPrice: 'There is no range, since the forecast is an amount that you gave.',
   replayed:
-    'Your last {{count}} billed months were forecast again, each from the months before it. In four out of five, the larger of forecast and bill was at most {{factor}} times the smaller.',
+    '{{count}} of your billed months were forecast again, each from the months before it. In four out of five, the larger of forecast and bill was at most {{factor}} times the smaller.',
   deciding:
     'That factor comes from {{period}}: number {{rank}} of {{count}}, counting from the smallest.',
+  narrowed: 'Only months that were forecast in the same way as this one are counted.',
 };
 
 export const caveat = {
@@ -139,6 +148,14 @@ export const caveat = {
   oldBills: {
     short: 'Last bill: {{period}}',
     full: 'The last bill is from {{period}}, so prices may have changed since. Enter a recent bill to bring it up to date.',
+  },
+  seenOnce: {
+    short: 'Rests on an amount seen once',
+    full: 'This repeats an amount that has come only once. If it will not come every month, say so under “About this bill”.',
+  },
+  unknownPrice: {
+    short: 'A deal ends, new price unknown',
+    full: 'A deal ends and its new price is not known yet, so the old one is counted.',
   },
 };
 
@@ -152,7 +169,6 @@ export const accuracy = {
   formula: 'The score is 100 minus the average miss, as a percent of the bill.',
   firstScore:
     'Your bill for {{period}} will give the first score. Only a forecast made before its bill was known counts.',
-  noneWhileStopped: 'A stopped bill is not forecast, so there is nothing to score.',
   result: 'Forecast {{forecast}}, actual {{actual}}: {{miss}} off.',
   resultZero: 'Forecast {{forecast}}, actual {{actual}}. A bill of zero is not scored.',
   overTime: 'Accuracy over time',
@@ -163,6 +179,7 @@ export const accuracy = {
   miss: 'Miss',
   noBill: 'Left out: no bill',
   zeroBill: 'Left out: bill of zero',
+  nothingToScore: 'This bill is not forecast, so there is nothing to score.',
 };
 
 export const backtest = {
@@ -174,4 +191,6 @@ export const backtest = {
     'How today’s method would have done on your last {{count}} bills. It is worked out after the fact, so it never counts as accuracy.',
   none: 'A back-test needs a bill above zero after the first month.',
   months: 'The replayed months',
+  notForFixed:
+    'A bill that is the same each time has no back-test, since its amounts are your own.',
 };

@@ -12,15 +12,10 @@ export const period = {
   invalid: 'That is not a month.',
   tooEarly: 'The earliest month is January 1970.',
   future: 'The month cannot be later than this one.',
+  beforeLine: 'That is before this began. To change its first price, change its amount.',
 };
 
 export const note = { tooLong: 'A note can have at most 500 characters.' };
-
-export const priceChange = {
-  invalid: 'That price change cannot be saved.',
-  outOfRange: 'Enter a change between −99% and +1,000%.',
-  tooMany: 'A category can have at most 120 price changes. Remove an old one first.',
-};
 
 export const categoryName = {
   empty: 'Enter a name for the category.',
@@ -42,4 +37,10 @@ export const refused = {
   categoryGone: 'That category no longer exists.',
   billGone: 'That bill no longer exists.',
   lastProfile: 'The last profile cannot be deleted.',
+  tooManyLines:
+    'A category can list at most 20 things that you pay. Remove one, or use another category.',
+  tooManyPriceChanges: 'A bill can have at most 120 price changes. Remove an old one first.',
+  questionGone: 'The bills have changed since that was asked, so nothing was applied.',
 };
+
+export const lineName = { tooLong: 'The name can have at most 30 characters.' };

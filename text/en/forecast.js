@@ -1,6 +1,5 @@
 export const forecast = {
   totalFor: 'Forecast for {{period}}',
-  largest: 'Largest: {{share}}',
   nothingDue: 'Nothing is due',
   confidence: 'Confidence {{value}}',
   accuracy: 'Accuracy {{score}}',
@@ -13,13 +12,15 @@ export const forecast = {
   nextDue: 'Next due in {{period}}',
   lastBill: 'Last bill: {{period}}',
   onlyOneOffs: 'Only one-offs so far',
-  stopped: 'Stopped',
   applied: '{{rhythm}}, going by your bills',
   change: 'Change',
   futureBill:
     'A bill for {{name}} is dated {{period}}, which moves the whole forecast. If the clock was wrong, correct its month.',
   empty: 'Add or import bills to see a forecast',
   emptyHint: 'One bill is enough to start. With a year of them, the forecast follows the seasons.',
+  noEarlierBill: 'No bill to compare with yet',
+  lastYear: '{{amount}} in the last 12 months',
+  noBillYet: 'No bill yet',
 };
 
 export const check = {
@@ -57,16 +58,23 @@ export const detail = {
     baseline: 'used in the baseline',
     projected: 'forecast',
     oneOff: 'one-off: {{amount}}',
-    priceChange: 'price change: {{change}}',
     freshStart: 'fresh start',
     beforeFreshStart: 'before the fresh start',
   },
   olderBaseline: 'The baseline uses {{months}}, from before this chart.',
   skipsMonths: 'The chart skips the empty months after {{latest}}.',
   confidence: 'Confidence, {{level}}',
-  change: { up: 'Up on {{month}}', down: 'Down on {{month}}', flat: 'Flat on {{month}}' },
-  trend: { none: 'None yet', applied: '{{trend}}, within the cap', capped: '{{trend}}, capped' },
-  latestBaseline: 'Baseline: latest bill (adaptive)',
+  change: {
+    up: 'Up on {{month}}',
+    down: 'Down on {{month}}',
+    flat: 'Flat on {{month}}',
+  },
+  trend: {
+    none: 'None yet',
+    applied: '{{trend}}, within the cap',
+    capped: '{{trend}}, capped',
+  },
+  latestBaseline: 'Baseline: one earlier month (adaptive)',
   levelBaseline: 'Baseline: average month (adaptive)',
   seasonShare: 'Season share',
   confidenceInputs_one: 'Confidence rests on one month of {{mean}}, with a spread of {{spread}}.',
@@ -79,7 +87,6 @@ export const detail = {
   bills_other: 'See its {{count, number}} bills',
   priceChanging: 'Enter a price change',
   earlier: 'Show earlier ones',
-  settings: 'Forecast settings',
 };
 
 export const projection = {
@@ -93,15 +100,18 @@ export const projection = {
     same: 'About the same as the last 12 months ({{billed}})',
   },
   partial: {
-    more: '{{percent}} more than the last 12 months, counting only the months that have bills',
-    less: '{{percent}} less than the last 12 months, counting only the months that have bills',
-    same: 'About the same as the last 12 months, counting only the months that have bills',
+    more: 'In the months that have bills to compare, {{ahead}}: {{percent}} more than last time ({{billed}})',
+    less: 'In the months that have bills to compare, {{ahead}}: {{percent}} less than last time ({{billed}})',
+    same: 'In the months that have bills to compare, {{ahead}} against {{billed}} last time',
   },
   noComparison: 'Nothing was billed in the last 12 months',
   chart: 'Bar chart of the next 12 months by category. The same figures follow as a list.',
   caveats: {
     noWinter: 'No winter bill yet for {{names}}, so the cold months may cost much more.',
     oldBills: 'No recent bill for {{names}}, so prices may have changed.',
+    seenOnce: 'This counts an amount seen only once, for {{names}}, as if it came every month.',
+    unknownPrice:
+      'A deal ends for {{names}}, and the old price is counted until the new one is known.',
   },
   rest: 'The rest',
   tapHint: 'Tap a month below to see its bills.',
@@ -113,64 +123,12 @@ export const projection = {
     standard:
       'Each month is forecast as if the ones before it had been billed. Confidence falls by 5 a month.',
     adaptive: 'Each month is forecast from your bills alone. Confidence falls by 5 a month.',
+    fixed: 'Each month is the sum of what is due in it. Confidence falls by 5 a month.',
   },
-  priceChange: 'Includes the price change of {{period}}: {{change}}.',
+  priceChange: 'Included: {{change}}.',
   oneOffs: 'One-off bills are not repeated.',
   empty: 'No bills are expected',
   emptyHint:
     'Every bill has stopped or was a one-off. Resume one from its card on Forecast, or add a new bill.',
-};
-
-export const billSettings = {
-  rhythmHint: 'In the other months the bill is not due, and is left out of the total.',
-  automatic: 'Let my bills decide',
-  stop: 'This bill has stopped',
-  stoppedByBills: 'No bill came for 13 months, so it counts as stopped and is not forecast.',
-  resumesAs: 'If you resume it, it keeps its rhythm: {{rhythm}}.',
-  resume: 'Resume this bill',
-  budget: 'Budget',
-  notSet: 'Not set',
-  looks: 'Name, icon and colour',
-  freshStartHint:
-    'Once {{name}} has a bill from the chosen month on, its forecast leaves the older ones out. They stay in Records. For the whole home, use Settings.',
-  heats: 'It heats the home',
-  heatsHint: 'The adaptive method then expects a winter peak, until a year of bills shows yours.',
-  priceChanges: 'Price changes',
-  addPrice: 'Add a price change',
-  removePrice: 'Remove the price change of {{period}}',
-  priceRemoved: 'The price change is removed.',
-  oneOffs: 'One-offs',
-  oneOffsHint: 'A bill that you mark as a one-off in its editor is left out of the forecast.',
-  removeOneOff: 'Count the bill of {{period}} in the forecast again',
-  oneOffRemoved: 'The bill counts in the forecast again.',
-};
-
-export const priceSheet = {
-  title: 'Price change',
-  kinds: { amount: 'New price', rise: 'Up by %', fall: 'Down by %' },
-  amount: 'Price from {{period}}',
-  percent: 'Percent from {{period}}',
-  replaces: 'This replaces the change already set for that month ({{change}}).',
-  goesAdaptive:
-    'A new price also switches this category to the adaptive method, which keeps to it.',
-};
-
-export const percent = {
-  empty: 'Enter the percent.',
-  invalid: 'That is not a percent. Write it like 12.5, with at most two decimals.',
-  negative: 'For a lower price, choose “Down by %”.',
-  zero: 'The percent must be above zero.',
-  outOfRange: 'A price can go up by at most 1,000%, or down by at most 99%.',
-};
-
-export const howOften = {
-  label: 'How often?',
-  1: 'Monthly',
-  2: 'Every 2 months',
-  3: 'Every 3 months',
-  6: 'Every 6 months',
-  12: 'Yearly',
-  chosen: 'Chosen months',
-  pickMonth: 'Tap a month in which the bill comes.',
-  tickMonths: 'Tick each month in which the bill comes.',
+  occasional: 'As much as in the last 12 months',
 };

@@ -1,7 +1,4 @@
-export const homes = {
-  title: 'Your homes',
-  switch: 'Switch home',
-};
+export const homes = { title: 'Your homes', switch: 'Switch home' };
 
 export const sample = {
   name: 'Sample home',
@@ -32,4 +29,15 @@ export const homeSettings = {
   freshStartHint:
     'Choose the first month in the new home. Once a category has a bill from then on, its forecast leaves the older ones out. They stay in Records and Analytics.',
   removeFreshStart: 'Remove the fresh start',
+};
+
+export const inflation = {
+  title: 'Rising prices',
+  rate: 'About {{percent}} a year',
+  none: 'Not counted',
+  label: 'Percent a year',
+  hint: 'Bills that vary are then forecast in the prices of their month. Those that are the same each time move only by their own rises.',
+  remove: 'Prices are not rising',
+  empty: 'Enter the percent.',
+  invalid: 'Enter a percent above 0 and up to 200, such as 35.',
 };

@@ -15,8 +15,10 @@ export const recordList = {
 };
 
 export const marks = {
-  oneOff: 'One-off',
   unusual: 'Unusual month: {{how}}',
   high: '{{times}}× the normal amount',
   low: '{{percent}} of what was expected',
+  extra: 'One-off, extra',
+  inPlace: 'One-off',
+  newPrice: 'New price',
 };

@@ -1,12 +1,10 @@
 // The adaptive method's working, and what the user's own knowledge changed.
 export const adaptive = {
   steady:
-    'Son {{moves}} faturanın {{level}} tanesi bir öncekinden en fazla %1 farklı geldi. En az yarısı böyleyse fatura sabit sayılır ve son tutar aynen alınır.',
-  latest: 'Son fatura',
-  rising:
-    'Son üç faturanın her biri, ilk üç faturanın hepsini {{least}} oranından fazla aşıyor ve hiçbir fatura öncekilere göre {{fall}} kadar düşmedi. Elde yalnızca bir yıllık fatura varken bu, mevsim etkisi değil fiyat artışı sayılır.',
+    'Son {{moves}} ayın {{level}} tanesi bir öncekinden en fazla %1 farklı geldi. En az yarısı böyleyse son ayın tutarı aynen alınır.',
+  latest: 'Son ay',
   repeat:
-    'Mevsim etkisi, faturalar bir yılı kapsayınca belli olur. O zamana kadar son faturanın tutarı, izleyen iki ay için aynen alınır.',
+    'Mevsim etkisi, faturalar bir yılı kapsayınca belli olur. O zamana kadar son ayın tutarı, izleyen iki ay için aynen alınır.',
   evenShares:
     'Mevsim etkisi, faturalar bir yılı kapsayınca belli olur. O zamana kadar her ayın payı %100 sayılır.',
   heatingShares:
@@ -20,9 +18,9 @@ export const adaptive = {
   recentMean:
     'Düzey, bu ortanca ile en son değerin ortalamasıdır. En son değer ortancanın iki katını aşıyorsa iki katı olarak alınır.',
   year: 'Son on iki ayın faturaları toplanır ve paylarının toplamına bölünür.',
-  rise: 'Son beş faturanın her birinde, bir yıl önceki aynı aya göre artış {{least}} sınırını aştı. Bu artışların en küçüğü tahmine de uygulanır; uygulanan artış %100’ü geçmez.',
   blend:
     'Mevsim payı yükseliyor: son faturada {{from}}, tahmin ayında {{to}}. Payın son faturadaki kadarı son faturaların düzeyiyle, kalanı yılın düzeyiyle hesaplanır.',
+  seen: 'Mevsim etkisini gösterecek kadar fatura olmadığı için bir yıl önceki aynı ayın tutarı alınır.',
 };
 
 export const knowledge = {
@@ -34,13 +32,23 @@ export const knowledge = {
     'Yeni başlangıç, {{period}} ya da sonrasına ait ilk faturayı girdiğinizde geçerli olacak.',
   awaited: '{{period}}, o ayın bütün faturaları girilene kadar hesaba katılmıyor.',
   repriced:
-    '{{period}} itibarıyla fiyat farkı {{change}}; önceki faturalar hesaba yeni fiyatla katıldı.',
-  laterChange: '{{period}} itibarıyla fiyat değişecek: {{change}}.',
+    '{{period}} itibarıyla fiyat farkı {{change}}; önceki aylar hesaba yeni fiyatla katıldı.',
+  laterChange: 'Sırada: {{change}}.',
   repricing:
-    'Fiyat değişikliğinden önceki her fatura yeni fiyata çevrilip yuvarlanır. Aşağıdaki adımlarda bu tutarlar kullanılır; kayıtlarınız değişmez.',
+    'Önceki her ay, tahmin edilen ayın fiyatlarına çevrilip yuvarlanır. Aşağıdaki adımlarda bu tutarlar kullanılır; kayıtlarınız değişmez.',
+  rescaled:
+    '{{period}} itibarıyla fiyat, beklenen {{expected}} yerine {{amount}}; bu yüzden önceki aylar {{factor}} katıyla hesaba katıldı.',
+  levelled:
+    '{{period}} itibarıyla fiyat {{amount}}. Önceki aylarda mevsim etkisi görülmediği için her biri bu tutarla hesaba katıldı.',
+  levelledBy:
+    '{{period}} itibarıyla fiyat {{from}} yerine {{amount}} ({{change}}); önceki ayların her biri bu tutarla hesaba katıldı.',
+  lastYearsRise:
+    'Faturalarda bundan bir yıl önce de bir zam görülüyor. Eğilim onu yeniden eklemesin diye {{period}} öncesindeki aylar {{factor}} katıyla hesaba katıldı.',
+  inflation:
+    'Fiyatlar yılda {{percent}} arttığı için önceki aylar {{period}} fiyatlarıyla hesaba katıldı.',
+  inflationFactor:
+    'Fiyat artışı için çarpan, {{rate}} sayısının (aradaki ay sayısı ÷ 12) kuvvetidir. Faturanın kendi zamları daha büyükse onlar kullanılır.',
+  countsAs: '{{period}}: {{billed}} yerine {{level}}',
 };
 
-export const method = {
-  standard: 'Standart',
-  adaptive: 'Uyarlanan',
-};
+export const method = { standard: 'Standart', adaptive: 'Uyarlanan' };

@@ -14,8 +14,6 @@ export const analytics = {
     less: '{{year}} yılının aynı aylarından {{percent}} az',
     same: '{{year}} yılının aynı aylarıyla hemen hemen aynı',
   },
-  onlyCompared_one: 'İki yılda da faturası olan yalnızca 1 ay var.',
-  onlyCompared_other: 'İki yılda da faturası olan yalnızca {{count}} ay var.',
   changes: 'En çok değişenler',
   comparedOver_one:
     '{{year}} ile karşılaştırma; her iki yılda da faturası olan tek ay esas alındı.',
@@ -35,4 +33,6 @@ export const analytics = {
   max: 'En yüksek',
   mean: 'Ortalama',
   empty: 'Yıllık rakamlarınızı görmek için fatura ekleyin veya içe aktarın',
+  comparedSums: 'İki yılda da bulunan ay ve faturalarda {{earlier}} yerine {{amount}}.',
+  missing: 'Girilmediği için sıfır sayılanlar: {{bills}}.',
 };

@@ -9,6 +9,7 @@ export const backup = {
     snapshots: 'kayıtlı tahmin',
     budgets: 'bütçe',
     importMappings: 'kayıtlı sütun eşleştirmesi',
+    payees: 'alıcı',
   },
   tooLarge: 'Bu dosya çok büyük. Bir yedek en fazla {{limit}} MB olabilir.',
   unreadable: 'Bu dosya bir yedek değil ya da eksik kalmış. Yedeğin .json dosyasını seçin.',

@@ -29,4 +29,11 @@ export const editor = {
     'Fatura kaydedildi ancak bu kategori “Sona erdi” olarak işaretli, bu yüzden tahmini yapılmıyor. Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
   resume: 'Yeniden başlat',
   keepStopped: 'Böyle kalsın',
+  roles: {
+    extra: 'Her zamanki faturaya ek',
+    inPlace: 'Her zamanki faturanın yerine',
+  },
+  oneOffKind: 'Nasıl bir tek seferlik?',
+  pays: 'Hangi kalem için?',
+  isNewPrice: 'Bu fatura yeni fiyatı belirledi; tutarı değiştirirseniz fiyat da değişir.',
 };

@@ -24,8 +24,6 @@ export const summary = {
     none: 'Yalnızca {{period}} için fatura olduğundan o ay ({{baseline}}) baz alındı; henüz eğilim yok.',
   },
   steady: 'Bu fatura pek değişmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
-  rising:
-    'Bu fatura yıl boyunca yükselip geri düşmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
   repeat:
     'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik {{period}} tutarı ({{amount}}) aynen alındı.',
   level: {
@@ -34,7 +32,7 @@ export const summary = {
       'Ortalama bir ay yaklaşık {{level}} tutuyor; tipik bir ısınma faturasında {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
     even: 'Son bir yıldaki faturaların ortalaması ({{level}}) baz alındı; tahmin {{history}} dayanıyor.',
   },
-  price: '{{period}} ve sonrası için girdiğiniz fiyat, yeni bir fatura gelene kadar kullanılıyor.',
+  price: '{{period}} ve sonrası için girdiğiniz fiyat.',
   oldPrices:
     'Henüz eğilim olmadığı için o günden beri gelen zamlar bu tutara yansımıyor. Zam geldiyse fiyat değişikliği ekleyin.',
   stopped: 'Bu fatura sona erdiği için tahmine katılmıyor.',
@@ -50,6 +48,15 @@ export const summary = {
     medium: '{{count}} aylık, biraz değişken bir geçmişe',
     low: '{{count}} aylık, çok değişken bir geçmişe',
   },
+  seen: 'Bir yıl önceki {{period}} tutarı ({{amount}}) aynen alındı.',
+  scaled: '{{billed}}, yeni fiyatlarla {{amount}}',
+  atNewPrices: 'yeni fiyatlarla {{amount}}',
+  oneLine: 'Her seferinde aynı tutar: {{lines}}.',
+  lines: '{{month}} ayında ödenecekler: {{lines}}.',
+  occasional:
+    'Bu fatura ara sıra geldiği için belli bir ayda beklenmez. Önümüzdeki yıl için son 12 ayın toplamı bir kez sayılır.',
+  noLines:
+    'Bu fatura için önümüzdeki 12 ayda ödenecek bir şey yazılı değil. Ödediklerinizi “Bu fatura hakkında” sayfasından ekleyin.',
 };
 
 export const working = {
@@ -58,18 +65,18 @@ export const working = {
     weighted3: 'Baz tutar: ağırlıklı ortalama',
     trend: 'Eğilim',
     result: 'Baz tutar × eğilim',
-    repricing: 'Eski faturaların yeni fiyatla karşılığı',
+    repricing: 'Önceki ayların yeni fiyatlarla karşılığı',
     price: 'Girdiğiniz fiyat',
-    steady: 'Sabit fatura',
-    rising: 'Yükselen fatura',
-    repeat: 'Son fatura',
+    steady: 'Pek değişmeyen fatura',
+    repeat: 'Son ay',
     seasons: 'Mevsim payları',
     recent: 'Son faturaların düzeyi',
     year: 'Son bir yılın düzeyi',
-    rise: 'Kalıcı artış',
     blend: 'İki düzeyin birleşimi',
     share: 'Düzey × mevsim payı',
     change: 'Değişim',
+    seen: 'Geçen yılın aynı ayı',
+    lines: 'Ödenecekler',
   },
   seasonal: 'Başlangıç noktası, bir yıl önceki aynı aydır.',
   seasonalOld:
@@ -119,6 +126,8 @@ export const confidence = {
   ahead_one: 'Bu fatura tahmin ayından bir ay sonra geleceği için {{loss}} puan düşülür.',
   ahead_other: 'Bu fatura tahmin ayından {{count}} ay sonra geleceği için {{loss}} puan düşülür.',
   labels: '70 ve üzeri Yüksek, 40 ile 69 arası Orta, 40’ın altı Düşük sayılır.',
+  meaningFixed:
+    'Güven, son aylarınızın yazdığınız tutarlara ne kadar uyduğunu ölçer. Her ay bu tahmine oranlandığı için planlanmış zamlar ve yıllık ödemeler puanı düşürmez.',
 };
 
 export const range = {
@@ -126,11 +135,12 @@ export const range = {
   usually: 'Genellikle {{low}} ile {{high}} arası',
   tooFew: 'Henüz aralık yok. Bunun için faturası sıfırdan büyük altı ay gerekir.',
   noWidth: 'Bu fatura hemen her zaman tahmin edildiği gibi geldiği için aralık gösterilmiyor.',
-  givenPrice: 'Tahmin sizin girdiğiniz fiyat olduğu için aralık yok.',
+  givenPrice: 'Tahmin sizin verdiğiniz bir tutar olduğu için aralık yok.',
   replayed:
-    'Faturası olan son {{count}} ayın her biri, yalnızca kendinden önceki aylara bakılarak yeniden tahmin edildi. Bunların beşte dördünde tahmin ile fatura arasındaki fark {{factor}} katı aşmadı.',
+    'Faturası olan {{count}} ayın her biri, yalnızca kendinden önceki aylara bakılarak yeniden tahmin edildi. Bunların beşte dördünde tahmin ile fatura arasındaki fark {{factor}} katı aşmadı.',
   deciding:
     'Bu oran {{period}} dönemine ait; {{count}} oran küçükten büyüğe dizilince {{rank}}. sırada yer alıyor.',
+  narrowed: 'Yalnızca bu ayla aynı yoldan tahmin edilen aylar sayıldı.',
 };
 
 export const caveat = {
@@ -141,6 +151,14 @@ export const caveat = {
   oldBills: {
     short: 'Son fatura: {{period}}',
     full: 'Son fatura {{period}} dönemine ait; o günden beri fiyatlar değişmiş olabilir. Tahmini güncellemek için yeni bir fatura girin.',
+  },
+  seenOnce: {
+    short: 'Bir kez görülen tutara dayanıyor',
+    full: 'Bu tahmin, yalnızca bir kez gelmiş bir tutarı yineliyor. Her ay gelmeyecekse “Bu fatura hakkında” sayfasında belirtin.',
+  },
+  unknownPrice: {
+    short: 'Kampanya bitiyor, yeni fiyat belirsiz',
+    full: 'Bir kampanya ya da sözleşme bitiyor; yeni fiyat henüz belli olmadığı için eskisi sayılıyor.',
   },
 };
 
@@ -154,7 +172,6 @@ export const accuracy = {
   formula: 'Her tahminin faturadan yüzde kaç saptığına bakılır; ortalaması 100’den çıkarılır.',
   firstScore:
     'İlk puan, {{period}} faturanızı girdiğinizde hesaplanacak. Yalnızca fatura bilinmeden önce yapılan tahminler sayılır.',
-  noneWhileStopped: 'Sona eren bir fatura tahmin edilmediği için puanlanacak bir şey yok.',
   result: 'Tahmin {{forecast}}, gerçekleşen {{actual}}: {{miss}} sapma.',
   resultZero: 'Tahmin {{forecast}}, gerçekleşen {{actual}}. Sıfır tutarlı fatura puanlanmaz.',
   overTime: 'Zaman içinde isabet',
@@ -165,6 +182,7 @@ export const accuracy = {
   miss: 'Sapma',
   noBill: 'Sayılmadı: fatura yok',
   zeroBill: 'Sayılmadı: fatura sıfır',
+  nothingToScore: 'Bu fatura tahmin edilmediği için puanlanacak bir şey yok.',
 };
 
 export const backtest = {
@@ -176,4 +194,5 @@ export const backtest = {
     'Bugünkü yöntemin son {{count}} faturanızı ne kadar tutturacağını gösterir. Sonradan hesaplandığı için isabet puanına katılmaz.',
   none: 'Bu test için ilk aydan sonra sıfırdan büyük bir fatura gerekir.',
   months: 'Yeniden tahmin edilen aylar',
+  notForFixed: 'Tutarını sizin yazdığınız faturalarda bu test yapılmaz.',
 };

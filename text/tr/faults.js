@@ -11,16 +11,11 @@ export const period = {
   invalid: 'Bu geçerli bir ay değil.',
   tooEarly: 'Ocak 1970’ten öncesi girilemez.',
   future: 'İçinde bulunduğumuz aydan sonrası girilemez.',
+  beforeLine:
+    'Bu ay, kalemin başlangıcından önce. İlk fiyatı değiştirmek için tutarını düzenleyin.',
 };
 
 export const note = { tooLong: 'Not en fazla 500 karakter olabilir.' };
-
-export const priceChange = {
-  invalid: 'Bu fiyat değişikliği kaydedilemez.',
-  outOfRange: '−%99 ile +%1.000 arasında bir oran girin.',
-  tooMany:
-    'Bir kategoride en fazla 120 fiyat değişikliği olabilir. Önce eskilerden birini kaldırın.',
-};
 
 export const categoryName = {
   empty: 'Kategori için bir ad girin.',
@@ -42,4 +37,11 @@ export const refused = {
   categoryGone: 'Bu kategori artık yok.',
   billGone: 'Bu fatura artık yok.',
   lastProfile: 'Son profil silinemez.',
+  tooManyLines:
+    'Bir kategoride en fazla 20 kalem olabilir. Birini kaldırın ya da başka bir kategori kullanın.',
+  tooManyPriceChanges:
+    'Bir faturada en fazla 120 fiyat değişikliği olabilir. Önce eskilerden birini kaldırın.',
+  questionGone: 'Soru sorulduktan sonra faturalar değiştiği için yanıt uygulanmadı.',
 };
+
+export const lineName = { tooLong: 'Ad en fazla 30 karakter olabilir.' };

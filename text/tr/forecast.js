@@ -1,6 +1,5 @@
 export const forecast = {
   totalFor: '{{period}} tahmini',
-  largest: 'En büyük: {{share}}',
   nothingDue: 'Beklenen fatura yok',
   confidence: 'Güven {{value}}',
   accuracy: 'İsabet {{score}}',
@@ -9,11 +8,10 @@ export const forecast = {
   down: '{{month}} ayına göre {{percent}} düşüş',
   flat: '{{month}} düzeyinde ({{percent}})',
   notDue: '{{month}} ayında beklenmeyenler',
-  more: '{{count}} kategori daha',
+  more: '{{count}} tane daha',
   nextDue: 'Sıradaki fatura: {{period}}',
   lastBill: 'Son fatura: {{period}}',
   onlyOneOffs: 'Yalnızca tek seferlik faturalar var',
-  stopped: 'Sona erdi',
   applied: '{{rhythm}} (faturalarınıza göre)',
   change: 'Değiştir',
   futureBill:
@@ -21,6 +19,9 @@ export const forecast = {
   empty: 'Tahmin görmek için fatura ekleyin veya içe aktarın',
   emptyHint:
     'Başlamak için tek fatura yeter. Bir yıllık fatura birikince tahmin mevsimleri de hesaba katar.',
+  noEarlierBill: 'Henüz karşılaştırılacak fatura yok',
+  lastYear: 'Son 12 ayda {{amount}}',
+  noBillYet: 'Henüz fatura yok',
 };
 
 export const check = {
@@ -58,7 +59,6 @@ export const detail = {
     baseline: 'baz alınan ay',
     projected: 'tahmin',
     oneOff: 'tek seferlik: {{amount}}',
-    priceChange: 'fiyat değişikliği: {{change}}',
     freshStart: 'yeni başlangıç',
     beforeFreshStart: 'yeni başlangıçtan önce',
   },
@@ -70,8 +70,12 @@ export const detail = {
     down: '{{month}} ayına göre düşüş',
     flat: '{{month}} düzeyinde',
   },
-  trend: { none: 'Henüz yok', applied: '{{trend}}, sınır içinde', capped: '{{trend}}, sınırlandı' },
-  latestBaseline: 'Baz: son fatura (uyarlanan)',
+  trend: {
+    none: 'Henüz yok',
+    applied: '{{trend}}, sınır içinde',
+    capped: '{{trend}}, sınırlandı',
+  },
+  latestBaseline: 'Baz: önceki bir ay (uyarlanan)',
   levelBaseline: 'Baz: ortalama ay (uyarlanan)',
   seasonShare: 'Mevsim payı',
   confidenceInputs_one: 'Güven tek aya dayanıyor: tutar {{mean}}, standart sapma {{spread}}.',
@@ -84,7 +88,6 @@ export const detail = {
   bills_other: '{{count, number}} faturayı gör',
   priceChanging: 'Zam ya da indirim gir',
   earlier: 'Daha eskileri göster',
-  settings: 'Tahmin ayarları',
 };
 
 export const projection = {
@@ -98,9 +101,9 @@ export const projection = {
     same: 'Son 12 ayla ({{billed}}) hemen hemen aynı',
   },
   partial: {
-    more: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 aydan {{percent}} fazla',
-    less: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 aydan {{percent}} az',
-    same: 'Yalnızca faturası girilmiş aylar karşılaştırıldığında son 12 ayla hemen hemen aynı',
+    more: 'Karşılaştırılacak faturası olan aylarda {{ahead}}: öncekinden ({{billed}}) {{percent}} fazla',
+    less: 'Karşılaştırılacak faturası olan aylarda {{ahead}}: öncekinden ({{billed}}) {{percent}} az',
+    same: 'Karşılaştırılacak faturası olan aylarda {{ahead}}; önceki tutar {{billed}}',
   },
   noComparison: 'Son 12 ayda karşılaştırılacak fatura yok',
   chart:
@@ -109,6 +112,9 @@ export const projection = {
     noWinter:
       '{{names}} için henüz kış faturası yok; soğuk aylarda fatura çok daha yüksek gelebilir.',
     oldBills: '{{names}} için yakın tarihli fatura yok; fiyatlar değişmiş olabilir.',
+    seenOnce: '{{names}} için yalnızca bir kez görülen bir tutar, her ay gelecekmiş gibi sayıldı.',
+    unknownPrice:
+      '{{names}} için bir kampanya bitiyor; yeni fiyat belli olana kadar eskisi sayılıyor.',
   },
   rest: 'Diğerleri',
   tapHint: 'Faturalar için aşağıdan bir ay seçin.',
@@ -120,64 +126,12 @@ export const projection = {
     standard:
       'Her ay, önceki ayların faturası tahmin edildiği gibi gelmiş sayılarak hesaplanır. Güven her ay 5 puan düşer.',
     adaptive: 'Her ay yalnızca gerçek faturalarınızdan tahmin edilir. Güven her ay 5 puan düşer.',
+    fixed: 'Her ay, o ay ödeneceklerin toplamıdır. Güven her ay 5 puan düşer.',
   },
-  priceChange: '{{period}} fiyat değişikliği hesaba katıldı: {{change}}.',
+  priceChange: 'Hesaba katıldı: {{change}}.',
   oneOffs: 'Tek seferlik faturalar hesaba katılmaz.',
   empty: 'Beklenen fatura yok',
   emptyHint:
     'Bütün faturalar sona ermiş ya da tek seferlik. Birini Tahmin sekmesindeki kartından yeniden başlatın ya da yeni bir fatura ekleyin.',
-};
-
-export const billSettings = {
-  rhythmHint: 'Diğer aylarda fatura beklenmez ve toplama katılmaz.',
-  automatic: 'Faturalarıma göre belirlensin',
-  stop: 'Bu fatura sona erdi',
-  stoppedByBills: '13 aydır fatura gelmediği için sona ermiş sayılıyor ve tahmine katılmıyor.',
-  resumesAs: 'Yeniden başlatırsanız eski sıklığına döner: {{rhythm}}.',
-  resume: 'Yeniden başlat',
-  budget: 'Bütçe',
-  notSet: 'Belirlenmedi',
-  looks: 'Ad, simge ve renk',
-  freshStartHint:
-    'Seçtiğiniz aydan itibaren bir {{name}} faturası girildiğinde, daha eskileri tahmine katılmaz ama Kayıtlar’da kalır. Bütün ev için Ayarlar’ı kullanın.',
-  heats: 'Evi bununla ısıtıyorum',
-  heatsHint:
-    'Uyarlanan yöntem, bir yıllık faturanız birikene kadar kış aylarını daha yüksek tahmin eder.',
-  priceChanges: 'Fiyat değişiklikleri',
-  addPrice: 'Fiyat değişikliği ekle',
-  removePrice: '{{period}} fiyat değişikliğini kaldır',
-  priceRemoved: 'Fiyat değişikliği kaldırıldı.',
-  oneOffs: 'Tek seferlik faturalar',
-  oneOffsHint: 'Düzenlerken tek seferlik olarak işaretlediğiniz fatura tahmine katılmaz.',
-  removeOneOff: '{{period}} faturasını yeniden tahmine kat',
-  oneOffRemoved: 'Fatura yeniden tahmine katıldı.',
-};
-
-export const priceSheet = {
-  title: 'Fiyat değişikliği',
-  kinds: { amount: 'Yeni fiyat', rise: '% zam', fall: '% indirim' },
-  amount: '{{period}} itibarıyla fiyat',
-  percent: '{{period}} itibarıyla değişim yüzdesi',
-  replaces: 'O ay için daha önce girdiğiniz değişikliğin ({{change}}) yerini alır.',
-  goesAdaptive: 'Tahminin yeni fiyatta kalması için bu kategori uyarlanan yönteme geçer.',
-};
-
-export const percent = {
-  empty: 'Yüzdeyi girin.',
-  invalid: 'Geçerli bir yüzde girin: 12,5 gibi, en fazla iki ondalık basamakla.',
-  negative: 'Fiyat düşüyorsa “% indirim” seçeneğini kullanın.',
-  zero: 'Yüzde sıfırdan büyük olmalı.',
-  outOfRange: 'Zam en fazla %1.000, indirim en fazla %99 olabilir.',
-};
-
-export const howOften = {
-  label: 'Ne sıklıkla?',
-  1: 'Her ay',
-  2: '2 ayda bir',
-  3: '3 ayda bir',
-  6: '6 ayda bir',
-  12: 'Yılda bir',
-  chosen: 'Belirli aylar',
-  pickMonth: 'Faturanın geldiği aylardan birine dokunun.',
-  tickMonths: 'Faturanın geldiği ayları işaretleyin.',
+  occasional: 'Son 12 aydaki kadar',
 };

@@ -1,7 +1,4 @@
-export const homes = {
-  title: 'Evleriniz',
-  switch: 'Ev değiştir',
-};
+export const homes = { title: 'Evleriniz', switch: 'Ev değiştir' };
 
 export const sample = {
   name: 'Örnek ev',
@@ -33,4 +30,15 @@ export const homeSettings = {
   freshStartHint:
     'Yeni evdeki ilk ayı seçin. Bir kategoriye o aydan itibaren fatura girilince daha eskileri tahmine katılmaz. Eski faturalar Kayıtlar’da ve Analiz’de kalır.',
   removeFreshStart: 'Yeni başlangıcı kaldır',
+};
+
+export const inflation = {
+  title: 'Fiyat artışı',
+  rate: 'Yılda yaklaşık {{percent}}',
+  none: 'Hesaba katılmıyor',
+  label: 'Yıllık yüzde',
+  hint: 'Değişen faturalar, ait oldukları ayın fiyatlarıyla tahmin edilir. Hep aynı gelenler yalnızca kendi zamlarıyla artar.',
+  remove: 'Fiyatlar artmıyor',
+  empty: 'Yüzdeyi girin.',
+  invalid: '0’dan büyük, en fazla 200 olan bir yüzde girin; örneğin 35.',
 };

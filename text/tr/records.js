@@ -15,8 +15,10 @@ export const recordList = {
 };
 
 export const marks = {
-  oneOff: 'Tek seferlik',
   unusual: 'Olağan dışı ay: {{how}}',
   high: 'normalin {{times}} katı',
   low: 'beklenenin {{percent}} kadarı',
+  extra: 'Tek seferlik, ek',
+  inPlace: 'Tek seferlik',
+  newPrice: 'Yeni fiyat',
 };

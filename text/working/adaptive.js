@@ -1,12 +1,11 @@
 // The adaptive method in words and figures.
-import { FIRST_YEAR_RISE, LASTING_RISE } from '@/core/forecast/adaptive';
 import { ALL_MONTHS, monthOf } from '@/core/periods';
-import { monthLine, step } from './lines';
+import { monthFigure, monthLine, step } from './lines';
 
 export function adaptiveSummary({ period, working: { adaptive } }, text, history) {
-  const { kind, latest, seasons, levelMinor, share } = adaptive;
+  const { kind, month, seasons, levelMinor, share } = adaptive;
   if (kind !== 'level') {
-    const figures = { amount: text.amount(latest.amountMinor), period: text.period(latest.period) };
+    const figures = { amount: monthFigure(text, month), period: text.period(month.period) };
     return text.t(`summary.${kind}`, figures);
   }
   return text.t(`summary.level.${seasons.source}`, {
@@ -29,23 +28,12 @@ const steadyLines = ({ months, levelCount, minor }, text) => [
   sumLine(text, 'latest', minor),
 ];
 
-const risingLines = ({ first, last, minor }, text) => [
-  {
-    text: text.t('adaptive.rising', {
-      least: text.percent(FIRST_YEAR_RISE.leastPct),
-      fall: text.percent(FIRST_YEAR_RISE.deepestFallPct),
-    }),
-  },
-  ...[...first, ...last].map((month) => monthLine(text, month)),
-  sumLine(text, 'latest', minor),
+const repeatLines = ({ kind, month }, text) => [
+  { text: text.t(`adaptive.${kind}`) },
+  { ...monthLine(text, month), isSum: true },
 ];
 
-const repeatLines = ({ latest }, text) => [
-  { text: text.t('adaptive.repeat') },
-  { ...monthLine(text, latest), isSum: true },
-];
-
-const AS_LATEST_LINES = { steady: steadyLines, rising: risingLines, repeat: repeatLines };
+const SAME_AS_LINES = { steady: steadyLines, seen: repeatLines, repeat: repeatLines };
 
 function seasonLines({ source, shares, samples, neighbours }, period, text) {
   if (source === 'even') return [{ text: text.t('adaptive.evenShares') }];
@@ -91,28 +79,14 @@ const recentLines = ({ months, medianMinor, latestMinor, minor }, text) => [
   },
 ];
 
-function riseLines({ rise, averageMinor, minor }, text) {
-  const factor = rise.isCapped
-    ? rise.times
-    : `${text.amount(rise.times)} ÷ ${text.amount(rise.over)}`;
-  return [
-    { text: text.t('adaptive.rise', { least: text.percent(LASTING_RISE.leastPct) }) },
-    ...rise.steps.map(({ from, to }) => ({
-      label: `${text.shortPeriod(to.period)} ÷ ${text.shortPeriod(from.period)}`,
-      value: `${text.amount(to.amountMinor)} ÷ ${text.amount(from.amountMinor)}`,
-    })),
-    { formula: `${text.amount(averageMinor)} × ${factor} = ${text.amount(minor)}` },
-  ];
-}
-
-const yearLines = ({ months, totalMinor, shareSum, averageMinor }, text) => [
+const yearLines = ({ months, totalMinor, shareSum, minor }, text) => [
   { text: text.t('adaptive.year') },
   ...months.map(({ period, amountMinor, share }) => ({
     label: `${text.shortPeriod(period)} (${text.percent(share)})`,
     value: text.amount(amountMinor),
   })),
   {
-    formula: `${text.amount(totalMinor)} ÷ ${text.percent(shareSum)} = ${text.amount(averageMinor)}`,
+    formula: `${text.amount(totalMinor)} ÷ ${text.percent(shareSum)} = ${text.amount(minor)}`,
   },
 ];
 
@@ -128,14 +102,13 @@ function blendLines({ recent, year, latestShare, share, levelMinor }, text) {
 
 export function adaptiveSteps({ period, working: { adaptive } }, text) {
   const { kind, seasons, recent, year, share, levelMinor, minor } = adaptive;
-  if (kind !== 'level') return [step(text, kind, AS_LATEST_LINES[kind](adaptive, text))];
+  if (kind !== 'level') return [step(text, kind, SAME_AS_LINES[kind](adaptive, text))];
 
   const result = `${text.amount(levelMinor)} × ${text.percent(share)} = ${text.amount(minor)}`;
   return [
     step(text, 'seasons', seasonLines(seasons, period, text)),
     recent && step(text, 'recent', recentLines(recent, text)),
     year && step(text, 'year', yearLines(year, text)),
-    year?.rise && step(text, 'rise', riseLines(year, text)),
     recent && year && step(text, 'blend', blendLines(adaptive, text)),
     step(text, 'share', [{ formula: result }]),
   ].filter(Boolean);

@@ -1,7 +1,7 @@
 // The standard formula in words and figures.
 import { TREND_CAP_PCT } from '@/core/forecast/standard';
 import { monthsBetween, yearOf } from '@/core/periods';
-import { monthLine, step } from './lines';
+import { monthFigure, monthLine, step } from './lines';
 
 function baselineKind({ period, working }, currentPeriod) {
   const { method, months } = working.standard.baseline;
@@ -9,6 +9,13 @@ function baselineKind({ period, working }, currentPeriod) {
   // Next January's "last year" is still this year to someone reading in December.
   const years = [period, currentPeriod].map((each) => yearOf(each) - yearOf(months[0].period));
   return years.every((age) => age === 1) ? 'lastYear' : 'sameMonth';
+}
+
+function baselineFigure({ months, minor }, text) {
+  if (months.length === 1) return monthFigure(text, months[0]);
+  const amount = text.amount(minor);
+  const isScaled = months.some((month) => 'billedMinor' in month);
+  return isScaled ? text.t('summary.atNewPrices', { amount }) : amount;
 }
 
 export function standardSummary(forecast, text, history, currentPeriod) {
@@ -19,17 +26,17 @@ export function standardSummary(forecast, text, history, currentPeriod) {
     month: text.periodMonth(first.period),
     period: text.period(first.period),
     months: baseline.months.length,
-    baseline: text.amount(baseline.minor),
+    baseline: baselineFigure(baseline, text),
     trend: text.signedPercent(forecast.trendPct),
     history,
   });
 }
 
 /** Whether an earlier year's bill is repeated as it was, though the latest bill was higher. */
-export const isAtOldPrices = ({ direction, working: { standard, past } }) =>
+export const isAtOldPrices = ({ direction, working: { standard } }) =>
   standard?.baseline.method === 'seasonal' &&
   ['short', 'missing'].includes(standard.trend.status) &&
-  past.rises.length === 0 &&
+  !('billedMinor' in standard.baseline.months[0]) &&
   direction === 'down';
 
 function baselineLines({ period, working }, text) {

@@ -11,6 +11,7 @@ const UNIQUE_KEYS = {
   snapshots: monthKey,
   budgets: ({ profileId, categoryId }) => `${profileId} ${categoryId ?? ''}`,
   importMappings: ({ profileId, headers }) => `${profileId} ${headers}`,
+  payees: ({ profileId, payeeKey }) => `${profileId} ${payeeKey}`,
 };
 
 /** Refuses the first record of `data[list]` that `isFaulty`. */

@@ -1,6 +1,6 @@
 // Brings an older backup to today's format, one version at a time, before it is checked.
 // A released step is never edited: add another, which raises the version.
-import { categoryTo2, profilesTo2 } from '@/core/upgrades';
+import { billTo3, categoryTo2, categoryTo3, profilesTo2 } from '@/core/upgrades';
 import { checkedList } from './shapes';
 
 const one = (type) => ({ holds: (value) => typeof value === type });
@@ -31,7 +31,50 @@ function toVersion2(file) {
   };
 }
 
-const STEPS = [toVersion2];
+const READ_FROM_2 = {
+  profiles: {},
+  categories: {
+    name: one('string'),
+    isStopped: one('boolean'),
+    heatsHome: one('boolean'),
+    method: one('string'),
+    priceChanges: { holds: (list) => listOf('object').holds(list) && !list.includes(null) },
+    dismissed: listOf('string'),
+  },
+  bills: { period: one('string'), isOneOff: one('boolean') },
+  snapshots: {},
+};
+
+function toVersion3(file) {
+  for (const [list, fields] of Object.entries(READ_FROM_2)) checkedList(file, list, fields);
+  const currentPeriod = String(file.createdAt).slice(0, 7);
+  const monthKey = ({ categoryId, period }) => `${categoryId} ${period}`;
+  const [usualMonths, latest, latestUsual] = [new Set(), new Map(), new Map()];
+  for (const bill of file.bills) {
+    if (!bill.isOneOff) usualMonths.add(monthKey(bill));
+    for (const months of bill.isOneOff ? [latest] : [latest, latestUsual]) {
+      if (!(months.get(bill.categoryId) >= bill.period)) months.set(bill.categoryId, bill.period);
+    }
+  }
+  const home = { inflationBasisPoints: null, payday: null, share: null };
+  return {
+    ...file,
+    profiles: file.profiles.map((profile) => ({ ...profile, ...home })),
+    categories: file.categories.map((each) =>
+      categoryTo3(each, { latest: latest.get(each.id), latestUsual: latestUsual.get(each.id) }),
+    ),
+    bills: file.bills.map((bill) =>
+      billTo3(
+        bill,
+        bill.isOneOff && bill.period < currentPeriod && !usualMonths.has(monthKey(bill)),
+      ),
+    ),
+    snapshots: file.snapshots.map((snapshot) => ({ ...snapshot, sealed: false })),
+    payees: [],
+  };
+}
+
+const STEPS = [toVersion2, toVersion3];
 
 export const SCHEMA_VERSION = STEPS.length + 1;
 

@@ -1,6 +1,7 @@
 // Exports a profile's bills as a file, and hands it to the device.
 import { MAX_PDF_BILLS } from '@/core/limits';
 import { unaccented } from '@/core/names';
+import { isOneOff } from '@/core/plan/ledger';
 import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { sharePdf } from '@/device/printing';
@@ -37,7 +38,9 @@ async function readReport(db, { profile, format, year }, text, onStage) {
 
   const categories = await readCategories(db, profile.id);
   const names = new Map(categories.map((category) => [category.id, text.name(category)]));
-  for (const row of rows) row.category = names.get(row.categoryId);
+  for (const row of rows) {
+    Object.assign(row, { category: names.get(row.categoryId), isOneOff: isOneOff(row) });
+  }
   return { profileName: text.name(profile), rows, isTotalsOnly };
 }
 

@@ -1,4 +1,4 @@
-// "Check your bills": every open suggestion with its answer filled in, and one Apply.
+// "Check your bills": every open question with its answer filled in, and one Apply.
 import { FlatList } from 'react-native';
 import { Announced } from '@/components/Announced';
 import { Button } from '@/components/Button';
@@ -35,9 +35,9 @@ export function CheckScreen({ navigation }) {
   const { forecast } = useHousehold();
   const showForecast = () =>
     navigation.isFocused() && navigation.popTo('Tabs', { screen: 'forecast' });
-  const { steps, total, choose, apply, busy } = useCheck(showForecast);
+  const { answers, total, choose, apply, busy } = useCheck(showForecast);
 
-  if (steps.length === 0) {
+  if (answers.length === 0) {
     return (
       <Screen title={t('check.title')} back>
         <EmptyState icon="checkmark-done" title={t('check.empty')} hint={t('check.emptyHint')}>
@@ -56,7 +56,7 @@ export function CheckScreen({ navigation }) {
         <>
           <TotalEffect from={forecast.total} to={total} />
           <Button
-            label={t('check.apply', { count: steps.length })}
+            label={t('check.apply', { count: answers.length })}
             busy={busy}
             onPress={apply}
             testID="check-apply"
@@ -65,8 +65,8 @@ export function CheckScreen({ navigation }) {
       }
     >
       <FlatList
-        data={steps}
-        keyExtractor={({ suggestion }) => suggestion.id}
+        data={answers}
+        keyExtractor={({ question }) => question.id}
         renderItem={({ item }) => (
           <Question {...item} calendar={forecast.calendar} onChoose={choose} />
         )}

@@ -1,4 +1,4 @@
-// One suggestion: its evidence, its answers, and what the chosen one would change.
+// One question: its evidence, its answers, and what the chosen one would change.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/Announced';
@@ -10,18 +10,19 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
-import { effectsBetween } from '@/core/forecast/effects';
+import { answered, effectsBetween } from '@/core/questions/effects';
 import { effectsText } from '@/text/outlook';
-import { answerLabel, suggestionSentence } from '@/text/suggestions';
+import { answerLabel, questionText } from '@/text/questions';
 
 export const Question = memo(function Question(props) {
-  const { suggestion, answer, before, after, calendar, onChoose } = props;
+  const { question, answer, calendar, onChoose } = props;
   const { tintOf } = useTheme();
   const text = useText();
-  const { id, category } = suggestion;
-  const options = Object.keys(suggestion.options).map((value) => ({
+  const { id, plan } = question;
+  const { category } = plan;
+  const options = Object.keys(question.options).map((value) => ({
     value,
-    label: answerLabel(suggestion, value, text),
+    label: answerLabel(question, value, text),
     ground: 'ground',
   }));
   return (
@@ -30,7 +31,7 @@ export const Question = memo(function Question(props) {
         <CategoryIcon category={category} size={36} />
         <View style={layout.fill}>
           <Text variant="strong">{text.name(category)}</Text>
-          <Text variant="small">{suggestionSentence(suggestion, text)}</Text>
+          <Text variant="small">{questionText(question, text)}</Text>
         </View>
       </View>
       <Choices
@@ -40,7 +41,7 @@ export const Question = memo(function Question(props) {
         onChange={(value) => onChoose(id, value)}
       />
       <Announced onlyChanges variant="small" tone="muted">
-        {effectsText(effectsBetween(before, after, calendar), text)}
+        {effectsText(effectsBetween(category, answered(question, answer), calendar), text)}
       </Announced>
     </Card>
   );

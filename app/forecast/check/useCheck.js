@@ -1,37 +1,39 @@
 // The open questions with their answers, what those would change, and applying them with an undo.
 import { useCallback, useMemo, useState } from 'react';
-import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { previewAnswers, weightiestFirst } from '@/core/forecast/effects';
-import { applyAnswers, undoAnswers } from '@/storage/settings';
+import { forecastAfter, weightiestFirst } from '@/core/questions/effects';
 import { useAction } from '@/hooks/useAction';
-import { useOfferUndo } from '@/hooks/useOfferUndo';
+import { useUndoable } from '@/hooks/useUndoable';
+import { answerQuestions } from '@/storage/plans';
 
 export function useCheck(onApplied) {
-  const { profile, categories, forecast, currentPeriod } = useHousehold();
-  const { write } = useDatabase();
+  const { profile, categories, forecast } = useHousehold();
   const { t } = useText();
   const { run, busy } = useAction();
-  const offerUndo = useOfferUndo();
+  const writeUndoably = useUndoable();
   const [chosen, setChosen] = useState({});
 
-  const { steps, total } = useMemo(() => {
-    const answers = weightiestFirst(forecast.questions).map((suggestion) => ({
-      suggestion,
-      answer: chosen[suggestion.id] ?? suggestion.answer,
+  const { answers, total } = useMemo(() => {
+    const answers = weightiestFirst(forecast.questions).map((question) => ({
+      question,
+      answer: chosen[question.id] ?? question.answer,
     }));
-    return previewAnswers(categories, answers, currentPeriod);
-  }, [forecast, categories, chosen, currentPeriod]);
+    return { answers, total: forecastAfter(categories, answers, forecast.calendar).total };
+  }, [forecast, categories, chosen]);
 
   const choose = useCallback((id, answer) => setChosen((all) => ({ ...all, [id]: answer })), []);
 
   const apply = () =>
     run(async () => {
-      const undo = await write(applyAnswers, profile.id, steps);
+      await writeUndoably(
+        (count) => t('check.applied', { count }),
+        answerQuestions,
+        profile.id,
+        answers,
+      );
       onApplied();
-      offerUndo(t('check.applied', { count: steps.length }), undoAnswers, undo);
     });
 
-  return { steps, total, choose, apply, busy };
+  return { answers, total, choose, apply, busy };
 }

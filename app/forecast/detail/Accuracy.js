@@ -2,32 +2,28 @@
 import { ScoreLine } from '@/components/charts/ScoreLine';
 import { Hint } from '@/components/Text';
 import { Figure } from '@/components/Working';
-import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { accuracyOverTime, firstScoredPeriod } from '@/core/accuracy';
 import { useSnapshots } from './useSnapshots';
-import { noForecastKey } from '@/text/outlook';
 import { ResultsTable } from './ResultsTable';
 
 const MONTHS_ON_LINE = 24;
 
-function FirstScore({ category, outlook }) {
-  const { currentPeriod } = useHousehold();
+function FirstScore({ plan }) {
   const text = useText();
-  const snapshots = useSnapshots(category);
+  const snapshots = useSnapshots(plan.category);
   if (!snapshots) return null;
-  // A frozen forecast with no score yet is this month's, waiting for the rest of its bills.
-  const period =
-    category.scored.length > 0 ? currentPeriod : firstScoredPeriod(snapshots, currentPeriod);
-  const reason = outlook.schedule.isStopped ? 'accuracy.noneWhileStopped' : noForecastKey(outlook);
+  const period = firstScoredPeriod(snapshots, plan);
   return (
     <Hint>
-      {period ? text.t('accuracy.firstScore', { period: text.period(period) }) : text.t(reason)}
+      {period
+        ? text.t('accuracy.firstScore', { period: text.period(period) })
+        : text.t('accuracy.nothingToScore')}
     </Hint>
   );
 }
 
-export function Accuracy({ category, outlook }) {
+export function Accuracy({ plan, outlook }) {
   const { t } = useText();
   const { accuracy } = outlook;
   return accuracy ? (
@@ -38,17 +34,16 @@ export function Accuracy({ category, outlook }) {
   ) : (
     <>
       <Figure label={t('accuracy.noScore')} value={t('accuracy.notEnough')} isSum />
-      <FirstScore category={category} outlook={outlook} />
+      <FirstScore plan={plan} />
     </>
   );
 }
 
-export function AccuracyOverTime({ category }) {
-  const { currentPeriod } = useHousehold();
+export function AccuracyOverTime({ plan }) {
   const { t } = useText();
-  const snapshots = useSnapshots(category);
+  const snapshots = useSnapshots(plan.category);
   if (!snapshots) return null;
-  const months = accuracyOverTime(snapshots, category, currentPeriod);
+  const months = accuracyOverTime(snapshots, plan);
   if (months.length === 0) return <Hint>{t('accuracy.overTimeEmpty')}</Hint>;
   const scored = months.filter((month) => !month.leftOut).slice(-MONTHS_ON_LINE);
   return (

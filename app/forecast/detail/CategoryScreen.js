@@ -12,12 +12,12 @@ import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { chartMonths, withMarks } from '@/core/forecast/chart';
-import { suggestionsFor } from '@/core/forecast/suggestions';
+import { questionFor } from '@/core/questions';
 import { explainForecast } from '@/text/explanation';
 import { noForecastKey } from '@/text/outlook';
+import { ofCategory } from '../../ofCategory';
 import { ProPart } from '../../pro/proOnly';
 import { CheckLine } from '../LeadLine';
-import { ofCategory } from '../ofCategory';
 import { RhythmLine } from '../RhythmLine';
 import { AccuracyOverTime } from './Accuracy';
 import { Headline } from './Headline';
@@ -43,19 +43,26 @@ function Explanation({ summary, notes = [], caveats = [] }) {
   );
 }
 
-function CategoryPage({ category, outlook, navigation }) {
-  const { forecast, currentPeriod } = useHousehold();
+function CategoryPage({ category, plan, outlook, navigation }) {
+  const { forecast } = useHousehold();
   const text = useText();
   const { t } = text;
-  const entry = { category, outlook };
+  const entry = { category, plan, outlook };
   const own = { categoryId: category.id };
   const { chart, explanation } = useMemo(() => {
     const { months, ...gaps } = chartMonths(outlook);
     return {
-      chart: { months: withMarks(months, category), ...gaps },
-      explanation: outlook.forecast && explainForecast({ category, outlook }, text, currentPeriod),
+      chart: { months: withMarks(months, plan), ...gaps },
+      explanation: outlook.forecast && explainForecast({ plan, outlook }, text),
     };
-  }, [category, outlook, text, currentPeriod]);
+  }, [plan, outlook, text]);
+
+  // With several lines, the user first picks the one that is changing.
+  function changePrice() {
+    const lines = plan.kind === 'fixed' ? plan.lines : [];
+    if (lines.length > 1) navigation.navigate('About', own);
+    else navigation.navigate('PriceSheet', { ...own, lineId: lines[0]?.id });
+  }
 
   return (
     <Screen
@@ -64,16 +71,16 @@ function CategoryPage({ category, outlook, navigation }) {
       action={
         <IconButton
           icon="options-outline"
-          label={t('detail.settings')}
-          onPress={() => navigation.navigate('CategorySettings', own)}
+          label={t('about.title')}
+          onPress={() => navigation.navigate('About', own)}
           testID="category-settings"
         />
       }
     >
       <Headline {...entry} {...chart} />
-      <Explanation {...(explanation ?? { summary: t(noForecastKey(outlook)) })} />
-      {suggestionsFor(category, forecast.calendar).length > 0 && <CheckLine />}
-      <RhythmLine category={category} schedule={outlook.schedule} style={styles.rhythm} />
+      <Explanation {...(explanation ?? { summary: t(noForecastKey(plan)) })} />
+      {questionFor(plan, forecast.calendar) && <CheckLine />}
+      <RhythmLine plan={plan} style={styles.rhythm} />
       {explanation && <InBrief outlook={outlook} />}
       <View style={layout.close}>
         {explanation && (
@@ -91,7 +98,7 @@ function CategoryPage({ category, outlook, navigation }) {
             </Disclosure>
           )}
           <Disclosure icon="analytics-outline" label={t('accuracy.overTime')}>
-            <AccuracyOverTime category={category} />
+            <AccuracyOverTime plan={plan} />
           </Disclosure>
         </ProPart>
         <ListRow
@@ -103,7 +110,7 @@ function CategoryPage({ category, outlook, navigation }) {
           <ListRow
             icon="pricetag-outline"
             label={t('detail.priceChanging')}
-            onPress={() => navigation.navigate('PriceSheet', own)}
+            onPress={changePrice}
           />
         )}
         <Disclosure label={t('detail.chartTable')}>
@@ -114,7 +121,7 @@ function CategoryPage({ category, outlook, navigation }) {
   );
 }
 
-export const CategoryScreen = ofCategory(CategoryPage, { needsBills: true });
+export const CategoryScreen = ofCategory(CategoryPage, { needsOutlook: true });
 
 const styles = StyleSheet.create({
   words: { gap: space.xs, paddingHorizontal: space.xs },

@@ -5,14 +5,15 @@ import { MonthlyBars } from '@/components/charts/MonthlyBars';
 import { Hint, Text } from '@/components/Text';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
-import { chartMonthText } from '@/text/outlook';
+import { chartMonthText, restingText } from '@/text/outlook';
 import { rangeSentence } from '@/text/trust';
 
-export function Headline({ category, outlook, months, olderBaseline, skipsMonths }) {
+export function Headline({ category, plan, outlook, months, olderBaseline, skipsMonths }) {
   const { tintOf } = useTheme();
   const text = useText();
   const { forecast, range, history, isDue } = outlook;
   const latest = history.at(-1);
+  if (months.length === 0) return <Hint>{restingText(plan, text)}</Hint>;
   const usually = rangeSentence(range, text);
   const caption = forecast
     ? text.t(isDue ? 'forecast.totalFor' : 'forecast.nextDue', {

@@ -22,7 +22,7 @@ const Tile = ({ label, testID, children }) => (
 export function InBrief({ outlook: { forecast, accuracy } }) {
   const text = useText();
   const { t } = text;
-  const { percent, month } = changeFigures(forecast, text);
+  const change = forecast.working.latest && changeFigures(forecast, text);
   const level = t(`confidence.${confidenceLabel(forecast.confidence)}`);
   return (
     <>
@@ -33,11 +33,13 @@ export function InBrief({ outlook: { forecast, accuracy } }) {
         <Tile label={t(accuracy ? 'accuracy.title' : 'forecast.noAccuracy')}>
           <Text variant="strong">{accuracy?.score ?? '–'}</Text>
         </Tile>
-        <Tile label={t(`detail.change.${forecast.direction}`, { month })}>
-          <Change direction={forecast.direction} variant="strong">
-            {percent}
-          </Change>
-        </Tile>
+        {change && (
+          <Tile label={t(`detail.change.${forecast.direction}`, change)}>
+            <Change direction={forecast.direction} variant="strong">
+              {change.percent}
+            </Change>
+          </Tile>
+        )}
       </View>
       <View style={styles.inputs} testID="in-brief">
         <Working lines={briefLines(forecast, text)} />

@@ -1,28 +1,29 @@
 // One category's next twelve months, with what the user's own knowledge changes in them.
+import { Notice } from '@/components/Notice';
 import { Table } from '@/components/Table';
 import { Hint } from '@/components/Text';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { priceChangesIn } from '@/core/forecast/chart';
 import { sumOfForecasts } from '@/core/forecast/household';
+import { periodsFrom } from '@/core/periods';
+import { isOneOff } from '@/core/plan/ledger';
+import { priceChangeText } from '@/text/plan';
 import { confidenceText } from '@/text/trust';
-import { priceChangeFigure } from '@/text/working/knowledge';
 
-export function Projection({ category, outlook: { projection, forecast, history } }) {
+export function Projection({ category, plan, outlook: { projection, forecast, caveats } }) {
+  const { target } = useHousehold().forecast.calendar;
   const text = useText();
   const { t } = text;
   const { freshStart } = forecast.working.past;
-  const changes = category.priceChanges.filter(
-    ({ period }) => period > history.at(-1).period && period <= projection.at(-1).period,
-  );
+  const changes = periodsFrom(target, 12).flatMap((period) => priceChangesIn(plan, period));
   const remarks = [
     ...changes.map((change) =>
-      t('projection.priceChange', {
-        period: text.period(change.period),
-        change: priceChangeFigure(change, text, text.money),
-      }),
+      t('projection.priceChange', { change: priceChangeText(change, text) }),
     ),
     freshStart && t('knowledge.freshStart', { period: text.period(freshStart) }),
-    Object.keys(category.withoutOneOffs).length > 0 && t('projection.oneOffs'),
-    t(`projection.method.${category.method}`),
+    category.bills.some(isOneOff) && t('projection.oneOffs'),
+    t(`projection.method.${plan.kind === 'fixed' ? 'fixed' : plan.method}`),
   ].filter(Boolean);
   return (
     <>
@@ -36,8 +37,15 @@ export function Projection({ category, outlook: { projection, forecast, history 
         ])}
         footer={[t('common.total'), '', text.money(sumOfForecasts(projection))]}
       />
-      {remarks.map((remark) => (
-        <Hint key={remark}>{remark}</Hint>
+      <Notice
+        kind="caution"
+        message={
+          caveats.includes('seenOnce') &&
+          t('projection.caveats.seenOnce', { names: text.name(category) })
+        }
+      />
+      {remarks.map((remark, at) => (
+        <Hint key={at}>{remark}</Hint>
       ))}
     </>
   );

@@ -34,10 +34,11 @@ export function ChartTable({ months }) {
   );
 }
 
-export function Trust({ category, outlook }) {
+export function Trust({ plan, outlook }) {
   const text = useText();
   const { t } = text;
   const { forecast, backtest, replayed } = outlook;
+  const noBacktest = plan.kind === 'fixed' ? 'backtest.notForFixed' : 'backtest.none';
   return (
     <View>
       {forecast && (
@@ -46,16 +47,16 @@ export function Trust({ category, outlook }) {
             <Working lines={explainRange(outlook, text)} />
           </Part>
           <Part title={t('confidence.title')}>
-            <Working lines={explainConfidence(forecast.working.confidence, text)} />
+            <Working lines={explainConfidence(forecast.working, text)} />
           </Part>
         </>
       )}
       <Part title={t('accuracy.title')} testID="accuracy">
-        <Accuracy category={category} outlook={outlook} />
+        <Accuracy plan={plan} outlook={outlook} />
       </Part>
       <Part title={t('backtest.title')} testID="backtest">
         {backtest && <Figure label={t('backtest.score')} value={backtest.score} isSum />}
-        <Hint>{t(backtest ? 'backtest.meaning' : 'backtest.none', { ...backtest })}</Hint>
+        <Hint>{t(backtest ? 'backtest.meaning' : noBacktest, { ...backtest })}</Hint>
         {replayed.length > 0 && (
           <Disclosure label={t('backtest.months')}>
             <ResultsTable months={replayed} />

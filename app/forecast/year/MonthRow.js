@@ -10,6 +10,7 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useText } from '@/context/text';
 import { withMarks } from '@/core/forecast/chart';
+import { sumOfForecasts } from '@/core/forecast/household';
 import { markTexts } from '@/text/outlook';
 import { confidenceText } from '@/text/trust';
 
@@ -41,11 +42,30 @@ function Bills({ bills, nameOf }) {
       <NamedAmount
         variant="small"
         name={nameOf(bill.category)}
-        remark={markTexts(withMarks([bill], bill.category)[0], text).join('; ')}
+        remark={bill.period && markTexts(withMarks([bill], bill.plan)[0], text).join('; ')}
         minor={bill.forecastMinor}
       />
     </View>
   ));
+}
+
+/** The bills that come now and then, which belong to the year and to no month of it. */
+export function OccasionalRow({ bills, nameOf }) {
+  const text = useText();
+  if (bills.length === 0) return null;
+  return (
+    <Card style={styles.occasional} testID="year-occasional">
+      <View style={layout.row}>
+        <NamedAmount
+          variant="strong"
+          name={text.t('about.kinds.occasional')}
+          remark={text.t('projection.occasional')}
+          minor={sumOfForecasts(bills)}
+        />
+      </View>
+      <Bills bills={bills} nameOf={nameOf} />
+    </Card>
+  );
 }
 
 export function MonthRow({ month, nameOf, isOpen, onToggle }) {
@@ -88,5 +108,6 @@ const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, paddingVertical: space.sm },
   // The amounts line up under the month's, clear of its chevron.
   bills: { gap: space.sm, padding: space.md, paddingTop: 0, paddingRight: space.md + space.xl },
+  occasional: { padding: space.md, paddingRight: space.md + space.xl },
   amount: { marginLeft: 'auto' },
 });

@@ -15,14 +15,15 @@ import { useText } from '@/context/text';
 import { useYearAhead } from './useYearAhead';
 import { fewNames } from '@/text/outlook';
 import { CheckLine } from '../LeadLine';
-import { MonthRow } from './MonthRow';
+import { MonthRow, OccasionalRow } from './MonthRow';
 
 function comparisonText(comparison, text) {
   if (!comparison) return text.t('projection.noComparison');
-  const { changePct, billedMinor, isWhole } = comparison;
+  const { changePct, aheadMinor, billedMinor, isWhole } = comparison;
   const direction = Math.abs(changePct) < 0.5 ? 'same' : changePct > 0 ? 'more' : 'less';
   return text.t(`projection.${isWhole ? 'whole' : 'partial'}.${direction}`, {
     percent: text.percent(changePct, 0),
+    ahead: text.money(aheadMinor),
     billed: text.money(billedMinor),
   });
 }
@@ -64,8 +65,8 @@ function Year({ year, nameOf }) {
           <Text variant="small">{comparisonText(year.comparison, text)}</Text>
         </View>
       </SummaryCard>
-      <CheckLine />
       <Caveats shares={year.shares} nameOf={nameOf} />
+      <CheckLine />
       <StackedMonths
         {...{ year, tappedPeriod }}
         onTap={(period) => setTappedPeriod(period === tappedPeriod ? null : period)}
@@ -84,6 +85,7 @@ function Year({ year, nameOf }) {
             onToggle={() => setOpened({ ...opened, [month.period]: !opened[month.period] })}
           />
         ))}
+        <OccasionalRow bills={year.occasional} nameOf={nameOf} />
       </View>
       <Hint>{text.t('projection.hint')}</Hint>
     </>
@@ -126,7 +128,7 @@ export function YearAheadScreen() {
           onChange={setWantsAll}
         />
       )}
-      {year.shares.length > 0 ? (
+      {year.shares.length + year.occasional.length > 0 ? (
         <Year year={year} nameOf={nameOf} />
       ) : (
         <EmptyState

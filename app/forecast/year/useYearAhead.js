@@ -5,12 +5,12 @@ import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { forecastHousehold } from '@/core/forecast/household';
 import { homesCountedWith, yearAhead } from '@/core/forecast/yearAhead';
-import { readHistories } from '@/storage/histories';
+import { readHome } from '@/storage/ledgers';
 import { useWhileInView } from '@/hooks/useWhileInView';
 
 async function readHomes(db, ids) {
   const homes = [];
-  for (const id of ids) homes.push(await readHistories(db, id));
+  for (const id of ids) homes.push(await readHome(db, id));
   return homes;
 }
 
@@ -31,7 +31,9 @@ export function useYearAhead() {
   const together = isAll ? data : undefined;
 
   const year = useMemo(() => {
-    const entries = together?.flatMap((home) => forecastHousehold(home, currentPeriod).entries);
+    const entries = together?.flatMap(
+      (home) => forecastHousehold(home.categories, currentPeriod, home.profile).entries,
+    );
     return yearAhead(entries ?? forecast.entries, forecast.calendar);
   }, [together, forecast, currentPeriod]);
 

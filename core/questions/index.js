@@ -1,0 +1,78 @@
+// Questions: what the bills leave unsure, each with its likeliest answer filled in. None changes
+// anything until it is answered, and a category asks one at a time.
+import { sum } from '../exact';
+import { memoizedPer } from '../memo';
+import { askAboutLines } from './lines';
+import { askAboutHeating, askAboutMethod } from './method';
+import { askAboutOddMonths } from './oddMonths';
+import { askAboutSilence, askAboutTiming } from './timing';
+
+/** Those that move a forecast most come first. */
+export const QUESTION_KINDS = [
+  'schedule',
+  'stopped',
+  'newPrice',
+  'lines',
+  'oneOff',
+  'heating',
+  'yearlyRise',
+  'adaptive',
+];
+
+/**
+ * @typedef {object} Question
+ * @property {string} id Unique in the household, and the same for as long as the question is.
+ * @property {import('../plan/plan').Plan} plan
+ * @property {string} kind One of `QUESTION_KINDS`.
+ * @property {object} evidence
+ * @property {Object<string, object>} options The patch of each answer, by its name.
+ * @property {string} answer The name of the likeliest one.
+ * @property {boolean} [isMinor] Whether that answer leaves the forecast as it is.
+ * @property {string[]} [billIds] The bills that it is about.
+ */
+
+const stateOf = ({ category, currentPeriod }) =>
+  `${currentPeriod} ${category.billCount} ${sum(Object.values(category.actuals))}`;
+
+// These replay the bills, and need nothing from the other categories.
+const perTarget = (ask) => {
+  const memoized = memoizedPer(ask);
+  return (plan, { target }) => memoized(plan, target);
+};
+
+const ASKERS = [
+  askAboutTiming,
+  askAboutSilence,
+  askAboutLines,
+  perTarget(askAboutOddMonths),
+  perTarget(askAboutHeating),
+  perTarget(askAboutMethod),
+];
+
+function weightiest(plan, calendar) {
+  let minor = null;
+  for (const ask of ASKERS) {
+    const question = ask(plan, calendar);
+    if (question && !question.isMinor) return question;
+    minor ??= question;
+  }
+  return minor;
+}
+
+/**
+ * After an answer, any other question waits for the next bill or the next month.
+ * @returns {Question | null}
+ */
+export function questionFor(plan, calendar) {
+  const { id, name, answeredAt } = plan.category;
+  const question = answeredAt !== stateOf(plan) && weightiest(plan, calendar);
+  if (!question) return null;
+  return { ...question, plan, id: `${id ?? name} ${question.kind} ${stateOf(plan)}` };
+}
+
+export const patchForAnswer = ({ plan, options, answer: filledIn }, answer = filledIn) => ({
+  ...options[answer],
+  answeredAt: stateOf(plan),
+});
+
+export const isAboutBill = (question, { id }) => Boolean(question?.billIds?.includes(id));

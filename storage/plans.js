@@ -1,0 +1,72 @@
+// Changing what a household expects of its bills: by hand, for a whole home, or by answering questions.
+import { MAX_LINES, MAX_PRICE_CHANGES } from '@/core/limits';
+import { patchForMethod } from '@/core/plan/patches';
+import { planOf } from '@/core/plan/plan';
+import { patchForAnswer, questionFor } from '@/core/questions';
+import { Refusal } from '@/core/refusal';
+import { readCategory } from './categories';
+import { forgetLedgers, readHome } from './ledgers';
+import { settleSnapshots } from './snapshots';
+import { bills, categories, profiles } from './tables';
+
+/** A category's `plan`, with its home's `calendar`. */
+export async function readPlan(db, categoryId) {
+  const { profileId } = await readCategory(db, categoryId);
+  const { categories: all, calendar } = await readHome(db, profileId);
+  const category = all.find(({ id }) => id === categoryId);
+  return { plan: planOf(category, calendar), calendar };
+}
+
+async function storePatch(db, { id }, { marks = [], ...fields }) {
+  if (fields.lines?.length > MAX_LINES) throw new Refusal('refused.tooManyLines');
+  if (
+    [fields, ...(fields.lines ?? [])].some((each) => each.priceChanges?.length > MAX_PRICE_CHANGES)
+  ) {
+    throw new Refusal('refused.tooManyPriceChanges');
+  }
+  await categories.update(db, id, fields);
+  if (marks.length === 0) return;
+  await bills.updateAll(db, marks);
+  forgetLedgers(db, [id]);
+}
+
+/** `patchFor(plan, calendar)` gets each plan as it is stored, and may give nothing. Returns how many did. */
+export async function changePlans(db, profileId, patchFor) {
+  const { categories: all, calendar } = await readHome(db, profileId);
+  const patches = all.map((category) => patchFor(planOf(category, calendar), calendar));
+  for (const [at, patch] of patches.entries()) if (patch) await storePatch(db, all[at], patch);
+  await settleSnapshots(db, profileId, 'setting');
+  return patches.filter(Boolean).length;
+}
+
+/** The same for one category. Since the patch is made from what is stored, quick taps add up. */
+export async function changePlan(db, categoryId, patchFor) {
+  const { profileId } = await readCategory(db, categoryId);
+  await changePlans(db, profileId, (plan, calendar) =>
+    plan.category.id === categoryId ? patchFor(plan, calendar) : null,
+  );
+}
+
+/** Stores each `{ question, answer }` whose question still stands, and refuses if none does. */
+export async function answerQuestions(db, profileId, answers) {
+  const count = await changePlans(db, profileId, (plan, calendar) => {
+    const given = answers.find(({ question }) => question.plan.category.id === plan.category.id);
+    const question = given && questionFor(plan, calendar);
+    const stands =
+      question && question.id === given.question.id && given.answer in question.options;
+    return stands ? patchForAnswer(question, given.answer) : null;
+  });
+  if (count === 0) throw new Refusal('refused.questionGone');
+  return count;
+}
+
+/** The method of all of a home's categories, and of those added later. */
+export async function setHomeMethod(db, profileId, method) {
+  await profiles.update(db, profileId, { method });
+  await changePlans(db, profileId, (plan) => patchForMethod(plan, method));
+}
+
+export async function setInflation(db, profileId, inflationBasisPoints) {
+  await profiles.update(db, profileId, { inflationBasisPoints });
+  await settleSnapshots(db, profileId, 'setting');
+}

@@ -1,0 +1,52 @@
+export const question = {
+  single: 'Just one bill so far: {{amount}} in {{period}}. How often does it come?',
+  spaced: 'Its last bills came in {{months}}. How often does it come?',
+  sameMonths: 'It came in the same months in each of the last two years. Is that its pattern?',
+  cameAgain: 'It is marked as stopped, but its last bills came in {{months}}. Is it running again?',
+  silent: 'No bill since {{period}}, while others kept coming. Do you still pay it?',
+  sameEachTime: 'Lately it has been the same each time: {{lines}}.',
+  stray: 'The {{amount}} of {{period}} is not part of that.',
+  otherPrice: '{{name}} came to {{amount}}, not the usual {{usual}}.',
+  gone: '{{line}} has not come from {{period}} on.',
+  added: '{{line}} now comes each time too.',
+  othersRecur: 'Other bills keep coming beside what you pay.',
+  rose: '{{name}} rose in {{month}} two years running, by {{first}} and then {{last}}.',
+  asks: {
+    newPrice: 'Is that the price now?',
+    lines: 'Is that what to expect?',
+    yearlyRise: 'Will it rise again in {{period}}?',
+  },
+  oddMonth: '{{period}} cost {{amount}}, where about {{expected}} would be normal.',
+  oddMonths: 'These months cost far more than would be normal: {{months}}.',
+  oddAsks_one: 'Was that a one-off?',
+  oddAsks_other: 'Were they one-offs?',
+  stayed: 'It has stayed that high. Is that the price now?',
+  heating:
+    'Does it heat the home? If so, the forecast allows for winter before you have a year of bills.',
+  lagging:
+    '{{period}} cost {{amount}}, much as the months before it, but the forecast says {{standard}}. Should it follow your recent bills?',
+  adaptive:
+    'Following your recent bills would have missed the last {{count}} months by {{adaptive}}, not {{standard}}. Should the forecast follow them?',
+};
+
+export const answer = {
+  occasional: 'Now and then',
+  stop: 'It has stopped',
+  resume: 'It is running again',
+  stillPaying: 'Still paying',
+  keep: 'No, leave it as it is',
+  newPrice: 'New price',
+  once: 'Just this once',
+  extra: 'An extra bill',
+  varies: 'It varies',
+  yes: 'Yes',
+  noRise: 'No rise',
+  withRise: '{{answer}}, and up {{percent}} each {{month}}',
+  withRises: '{{answer}}, with those rises each year',
+  withoutRise: '{{answer}}, with no yearly rise',
+  heats: 'It heats the home',
+  doesNotHeat: 'No, it does not',
+  adaptive: 'Follow recent bills',
+  stored: '{{name}}: {{answer}}.',
+  storedWith: '{{name}} is now forecast at {{amount}} for {{month}}.',
+};
