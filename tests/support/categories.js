@@ -1,16 +1,17 @@
 import fc from 'fast-check';
-import { sumsOfBills, toHistory } from '@/core/forecast/history';
+import { toHistory } from '@/core/forecast/history';
 import { forecastHousehold } from '@/core/forecast/household';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { addMonths, ALL_MONTHS, periodsFrom } from '@/core/periods';
-import { DEFAULT_SETTINGS } from '@/core/records';
+import { firstPlan } from '@/core/plan/fields';
+import { ledgerOf } from '@/core/plan/ledger';
 
 /** A category as the engine reads it, with these bills. */
 export const categoryOf = (bills, fields = {}) => ({
   id: 'category',
   name: 'Bill',
-  ...DEFAULT_SETTINGS,
-  ...sumsOfBills(bills),
+  ...firstPlan(fields.name ?? 'Bill'),
+  ...ledgerOf(bills),
   ...fields,
 });
 
@@ -18,8 +19,8 @@ export const categoryOf = (bills, fields = {}) => ({
 export const categoryWith = (actuals, fields) => categoryOf(toHistory(actuals), fields);
 
 /** A lone category's entry, in the month before `target`. */
-export const entryFor = (category, target) =>
-  forecastHousehold([category], addMonths(target, -1)).entries[0];
+export const entryFor = (category, target, profile) =>
+  forecastHousehold([category], addMonths(target, -1), profile).entries[0];
 
 /** Actuals for consecutive months from `first`. A null amount leaves its month out. */
 export const monthsFrom = (first, amounts) =>
@@ -48,17 +49,21 @@ const anyPriceChange = fc.oneof(
     weight: 3,
     arbitrary: fc.record({
       period: anyPeriod,
+      kind: fc.constantFrom('percent', 'yearly'),
       basisPoints: fc.integer({ min: -9900, max: 20_000 }),
     }),
   },
-  { weight: 1, arbitrary: fc.record({ period: anyPeriod, amountMinor: amount }) },
+  {
+    weight: 1,
+    arbitrary: fc.record({ period: anyPeriod, kind: fc.constant('amount'), amountMinor: amount }),
+  },
 );
 
-/** Any forecast settings that a running bill can have. */
+/** Any forecast settings that a varying bill can have. */
 export const anySettings = fc.record({
   billingMonths: fc.option(fc.subarray(ALL_MONTHS, { minLength: 1 }), { freq: 2 }),
   method: fc.constantFrom('standard', 'adaptive'),
-  heatsHome: fc.boolean(),
+  heating: fc.constantFrom(null, 'yes'),
   freshStart: fc.option(anyPeriod, { freq: 2 }),
   priceChanges: fc
     .uniqueArray(anyPriceChange, { selector: ({ period }) => period, maxLength: 2 })
@@ -71,7 +76,7 @@ export const anyBills = fc
   .map(([actuals, dice]) =>
     toHistory(actuals).flatMap((bill, at) => {
       const roll = dice[at];
-      const first = { ...bill, isOneOff: roll < 2 };
-      return roll % 4 === 1 ? [first, { ...bill, amountMinor: 999, isOneOff: false }] : first;
+      const first = { ...bill, role: ['inPlace', 'extra'][roll] ?? 'usual' };
+      return roll % 4 === 1 ? [first, { ...bill, amountMinor: 999, role: 'usual' }] : first;
     }),
   );

@@ -1,8 +1,9 @@
 // A household on the real repositories, with a clock that the test moves.
 import { forecastHousehold } from '@/core/forecast/household';
 import { saveBill } from '@/storage/bills';
-import { readHistories } from '@/storage/histories';
+import { readHome, readWithLedgers } from '@/storage/ledgers';
 import { prepareStore } from '@/storage/open';
+import { answerQuestions, changePlan } from '@/storage/plans';
 import { readProfiles } from '@/storage/profiles';
 import { readSnapshots } from '@/storage/snapshots';
 import { createStore } from '@/storage/store';
@@ -35,16 +36,39 @@ export async function openHousehold(firstDay = '2026-03-20', file = undefined) {
     categories: () =>
       store.read(async (db) => {
         const all = [];
-        for (const category of await readHistories(db, home.profileId)) {
+        for (const category of await readWithLedgers(db, home.profileId)) {
           all.push({ ...category, snapshots: await readSnapshots(db, category.id) });
         }
         return all;
       }),
     category: async (name) => (await home.categories()).find((each) => each.name === name),
-    forecast: async () => forecastHousehold(await home.categories(), today.slice(0, 7)),
-    async add(name, period, amountMinor, note) {
-      const categoryId = (await home.category(name)).id;
-      return store.write(addBill, home.profileId, { categoryId, period, amountMinor, note });
+    async forecast() {
+      const { categories, profile } = await store.read(readHome, home.profileId);
+      return forecastHousehold(categories, today.slice(0, 7), profile);
+    },
+    /** A category's `{ category, plan, outlook }`. */
+    entry: async (name) =>
+      (await home.forecast()).entries.find(({ category }) => category.name === name),
+    /** `details` is a note, or any of a bill's other fields. An unknown name makes its category. */
+    async add(name, period, amountMinor, details) {
+      const category = await home.category(name);
+      return store.write(addBill, home.profileId, {
+        ...(category ? { categoryId: category.id } : { newCategoryName: name }),
+        period,
+        amountMinor,
+        ...(typeof details === 'string' ? { note: details } : details),
+      });
+    },
+    /** Stores `patchFor(plan, calendar)`, as About this bill does. */
+    change: async (name, patchFor) =>
+      store.write(changePlan, (await home.category(name)).id, patchFor),
+    /** Answers every open question as `answers` has it by category name, or else as it is filled in. */
+    async accept(answers = {}) {
+      const given = (await home.forecast()).questions.map((question) => ({
+        question,
+        answer: answers[question.plan.category.name] ?? question.answer,
+      }));
+      if (given.length > 0) await store.write(answerQuestions, home.profileId, given);
     },
     /** Every row of every table. */
     dump: () =>
