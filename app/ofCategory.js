@@ -5,8 +5,8 @@ import { useHousehold } from '@/context/household';
 import { planOf } from '@/core/plan/plan';
 
 /**
- * Gives `Page` the route's parameters with its `category`, that one's `plan` and, if it has bills or
- * lines, its `outlook`. Leaves once what it needs is gone.
+ * Gives `Page` the route's `category`, that one's `plan`, its `outlook` if it has bills or lines, and
+ * the `line` if the route names one. Leaves once what it needs is gone.
  */
 export const ofCategory = (Page, { needsOutlook } = {}) =>
   function OfCategory({ route: { params }, navigation }) {
@@ -14,11 +14,13 @@ export const ofCategory = (Page, { needsOutlook } = {}) =>
     const isFocused = useIsFocused();
     const category = categoriesById.get(params.categoryId);
     const outlook = forecast.entries.find((entry) => entry.category === category)?.outlook;
-    const isGone = !(needsOutlook ? outlook : category);
+    const plan = category && planOf(category, forecast.calendar);
+    const line =
+      plan?.kind === 'fixed' ? plan.lines.find(({ id }) => id === params.lineId) : undefined;
+    const isGone = !(needsOutlook ? outlook : category) || Boolean(params.lineId && !line);
     useEffect(() => {
       if (isGone && isFocused) navigation.goBack();
     }, [isGone, isFocused, navigation]);
     if (isGone) return null;
-    const plan = planOf(category, forecast.calendar);
-    return <Page {...params} {...{ category, plan, outlook, navigation }} />;
+    return <Page {...{ category, plan, line, outlook, navigation }} />;
   };

@@ -17,6 +17,10 @@ const EXTREME_BILLS = [
   ]),
   ...periodsFrom('2026-05', 8).map((period) => [period, 'Phone', '35']),
   ...periodsFrom('2026-01', 12).map((period, at) => [period, 'חשמל', at === 6 ? 900 : 100 + at]),
+  ...periodsFrom('2026-09', 4).flatMap((period, at) => [
+    [period, 'Subscriptions', at < 2 ? 8_888_888 : 9_999_999, LONG_NAME],
+    [period, 'Subscriptions', 12, 'חשמל'],
+  ]),
   ['2026-03', 'Dues', '160'],
   ['2026-06', 'Dues', '160'],
   ...['2026-03', '2026-06', '2026-09', '2026-12'].map((period) => [period, 'Water', '150']),
@@ -125,8 +129,49 @@ function declareTests() {
     await inspect(app, 'category, unfolded');
     await visitSheet(app, rowNamed(app, 'detail.priceChanging'), 'price change');
     await app.id('category-settings').click();
-    await inspect(app, 'category settings');
+    await inspect(app, 'about a bill that varies');
     await visitSheet(app, rowNamed(app, 'howOften.label'), 'how often');
+  });
+
+  test('a fixed bill’s plan, and its bills in the editor', async ({ app }) => {
+    const choose = (key, details) => app.named('radio', app.t(key, details)).click();
+    await openExtremeHome(app);
+    await app.tab('forecast');
+    await app.openAbout(app.text.name({ builtInName: 'subscriptions' }));
+    for (const kind of ['stopped', 'occasional', 'fixed']) {
+      await choose(`about.kinds.${kind}`);
+      await inspect(app, `about a bill that is ${kind}`);
+    }
+    await app.id('plan-line').filter({ hasText: LONG_NAME }).click();
+    await inspect(app, 'line');
+    await app.button('about.addPrice').click();
+    await choose('priceSheet.kinds.dealEnds');
+    await inspect(app, 'a deal’s end');
+    await app.id('price-save').click();
+    await app.id('line-save').click();
+    await app.id('add-line').click();
+    await app.id('line-amount').fill('9999999');
+    await choose('rhythm.weeks', { count: 2 });
+    await inspect(app, 'new line');
+    await app.id('line-save').click();
+    await app.sheetClosed();
+    await inspect(app, 'lines');
+    await app.back();
+    await openFolds(app);
+    await inspect(app, 'fixed category');
+    await app.back();
+
+    await app.id('this-month').click();
+    await inspect(app, 'this month, with lines');
+    await app
+      .id('month-to-come')
+      .filter({ hasText: LONG_NAME })
+      .getByRole('button')
+      .first()
+      .click();
+    await app.named('checkbox', app.t('editor.oneOff')).click();
+    await choose('editor.roles.inPlace');
+    await inspect(app, 'one-off');
   });
 
   test('records, analytics and settings', async ({ app }) => {
@@ -148,7 +193,7 @@ function declareTests() {
     await inspect(app, 'budgets');
     await app.back();
 
-    for (const key of ['homeSettings.method', 'homeSettings.freshStart']) {
+    for (const key of ['inflation.title', 'homeSettings.method', 'homeSettings.freshStart']) {
       await visitSheet(app, rowNamed(app, key), key);
     }
     for (const key of [

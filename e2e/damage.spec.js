@@ -57,7 +57,10 @@ test('a file that is no database is kept, and a backup is restored without Pro',
 
 test('a bad page that is met later leads to a fresh start', async ({ app, page }) => {
   await app.open();
-  await app.importRows([['2020-01', 'Gas', '40', 'Boiler service']]);
+  // The forecast reads only the sum of a month with this many bills, so Records meets the page first.
+  await app.importRows(
+    Array.from({ length: 100 }, (_, at) => ['2020-01', 'Gas', 40 + at, 'Boiler service']),
+  );
   await damagePagesWith(page, 'Boiler service');
 
   await app.open();

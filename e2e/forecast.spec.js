@@ -149,7 +149,7 @@ test('four cards are in view, largest first, and the bills that are not due are 
   await expect(app.card('Water')).not.toContainText(/Next due|going by/);
 
   await app.card('Water').getByTestId('rhythm-line').click();
-  await app.button('billSettings.automatic').click();
+  await app.button('about.automatic').click();
   await expect(app.id('forecast-total')).toHaveText('$431.99');
 });
 
@@ -211,4 +211,43 @@ test('Next 12 months leads with what to put aside, for one home or all', async (
     'Phone (Home)',
     'Phone (Cabin)',
   ]);
+});
+
+test('the year counts a now-and-then bill once, and cautions for a bill seen only once', async ({
+  app,
+}) => {
+  await app.open('2027-01-06');
+  await app.importRows([
+    ...monthlyRows('Water', '2026-01', Array(12).fill(50)),
+    ['2026-04', 'Repairs', '220'],
+    ['2026-09', 'Repairs', '140'],
+    ['2026-12', 'Insurance', '1200'],
+  ]);
+  await app.buyPro();
+  await app.tab('forecast');
+  await expect(app.card('Insurance')).toContainText(app.t('caveat.seenOnce.short'));
+  await app.id('year-ahead').click();
+  const caution = app.words(app.t('projection.caveats.seenOnce', { names: 'Insurance' }));
+  await expect(app.id('set-aside')).toHaveText('$1,280');
+  await expect(caution).toBeVisible();
+  await expect(app.id('year-occasional')).toContainText('Repairs$360.00');
+
+  await app.id('check-line').click();
+  await app.named('radio', 'Yearly, in December').click();
+  await app.id('check-apply').click();
+  await expect(app.id('check-apply')).toBeHidden();
+  await app.open();
+  await app.id('year-ahead').click();
+  await expect(app.id('set-aside')).toHaveText('$180');
+  await expect(caution).toBeHidden();
+});
+
+test('the total has a range once its bills have been replayed', async ({ app }) => {
+  await app.open('2027-01-06');
+  await app.importRows(rowsOfCase('Gas', 'three winters'));
+  await expect(app.id('total-range')).toHaveText(/^Usually \$\d+ to \$\d+$/);
+  const [low, high] = (await app.id('total-range').innerText()).match(/\d+/g);
+  const total = (await app.minorIn('forecast-total')) / 100;
+  expect(Number(low)).toBeLessThan(total);
+  expect(Number(high)).toBeGreaterThan(total);
 });

@@ -1,4 +1,5 @@
 // The sample home, switching homes, categories, and the settings of a whole home.
+import { monthlyRows } from './support/renter';
 import { expect, inBothLanguages, test } from './support/test';
 
 const BILLS = [
@@ -86,6 +87,33 @@ test('a fresh start for the home changes the forecast until it is removed', asyn
   await app.button('homeSettings.removeFreshStart').click();
   await app.tab('forecast');
   await expect(app.id('forecast-total')).toHaveText(before);
+});
+
+test('rising prices move a bill that varies, but not a fixed one, until they are removed', async ({
+  app,
+  page,
+}) => {
+  await app.open('2027-01-06');
+  await app.importRows([
+    ...monthlyRows('Power', '2026-10', [100, 200, 300]),
+    ...monthlyRows('Rent', '2026-10', [900, 900, 900]),
+  ]);
+  await app.openSetting('inflation.title');
+  await app.id('inflation-percent').fill('400');
+  await app.id('inflation-save').click();
+  await expect(page.getByRole('alert')).toHaveText(app.t('inflation.invalid'));
+  await app.id('inflation-percent').fill('40');
+  await save(app);
+  await expect(app.words('About 40% a year')).toBeVisible();
+  await app.tab('forecast');
+  await expect(app.card('Rent')).toContainText('$900.00');
+  // 100, 200 and 300, raised for 4, 3 and 2 months and weighted 1, 2 and 3, come to 249.8.
+  await expect(app.card('Power')).toContainText(/\$249\.[78]\d/);
+
+  await app.openSetting('inflation.title');
+  await app.button('inflation.remove').click();
+  await app.tab('forecast');
+  await expect(app.id('forecast-total')).toHaveText('$1,133.33');
 });
 
 test('a new category takes the home’s method, a guessed icon, and no taken name', async ({

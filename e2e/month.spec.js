@@ -99,11 +99,14 @@ test('a late user’s score is the one that the figures on screen give', async (
 });
 
 test('a lone bill is missed once, and its row leads to how often it comes', async ({ app }) => {
-  await openMonth(app, [...fixed('Rent', 900), ['2026-09', 'Property tax', 1850]]);
+  await openMonth(app, [...fixed('Rent', 900), ['2026-11', 'Property tax', 1850]]);
   await expect(app.id('month-missing')).toHaveCount(1);
   await app.button('month.notMonthly').click();
+  await app.row('howOften.label');
   await app.named('radio', 'Yearly').click();
   await app.button('common.save').click();
+  await app.sheetClosed();
+  await app.back();
   await expect(app.id('month-missing')).toHaveCount(0);
   await expect(app.id('month-total')).toHaveText('about $900');
 });
@@ -137,21 +140,21 @@ test('two fixed bills a month are both offered, and a double tap on them all is 
 
   const streaming = rowOf(app, 'to-come', 'Streaming');
   await streaming.getByRole('button', { name: 'Music' }).click();
-  await expect(streaming).toContainText('$9.99 of $25.98 entered');
+  await expect(streaming).toContainText('Films$15.99');
   await expect(app.id('month-entered')).toHaveText(/Streaming\$9\.99$/);
-  await streaming.getByRole('button', { name: 'Films' }).click();
+  await streaming.getByRole('button', { name: 'Enter $15.99' }).click();
   await expect(app.id('month-entered')).toContainText('As expected');
 });
 
-test('an unusual month is marked in words, and can be called a one-off', async ({ app }) => {
+test('an unusual month is asked about, and can be called a one-off', async ({ app }) => {
   await openMonth(app, varying('Gas', HEATING));
   await enter(app, 'Gas', '2027-01');
   await app.id('bill-amount').fill('480');
   await expect(app.words('Unusually high')).toBeVisible();
   await saveAmount(app, '480');
-  await expect(app.toast('Saved $480.00 for Gas, January 2027')).toContainText('Unusual month');
-  await expect(app.inFront('unusual-mark')).toContainText('× the normal amount');
-  await app.id('month-entered').getByRole('button', { name: 'Call it a one-off' }).click();
+  await expect(app.toast('Saved $480.00 for Gas, January 2027')).toContainText('would be normal');
+  await expect(app.id('month-entered')).toContainText('Was that a one-off?');
+  await app.id('month-entered').getByRole('button', { name: 'Just this once' }).click();
   await expect(app.inFront('one-off-mark')).toBeVisible();
   await expect(app.inFront('unusual-mark')).toBeHidden();
 });
@@ -187,6 +190,68 @@ test('the price question is asked in the editor too, without losing the next bil
   await expect(app.id('bill-question')).toBeHidden();
   await app.id('bill-save').click();
   await expect(app.id('month-total')).toHaveText('$341.00');
+});
+
+test('a rent that has risen is to come at its new price, one tap from being the plan', async ({
+  app,
+}) => {
+  await openMonth(app, varying('Rent', [...Array(6).fill(900), ...Array(6).fill(1200)]));
+  await expect(app.id('month-total')).toHaveText('about $1,200');
+  await expect(app.id('enter-fixed')).toContainText('$1,200.00');
+  await expect(app.id('formula-differs')).toContainText('still says $900.00');
+  await figureOf(rowOf(app, 'to-come', 'Rent')).click();
+  await expect(app.id('amount-hint')).toHaveText('Expected $1,200.00');
+  await app.button('common.close').click();
+
+  await app.button('month.makePlan', { amount: '$1,200.00' }).dblclick();
+  await expect(app.id('formula-differs')).toBeHidden();
+  await app.id('enter-fixed').click();
+  await expect(app.id('month-entered')).toContainText('As expected');
+  await app.back();
+  await expect(app.id('forecast-total')).toHaveText('$1,200.00');
+  await expect(app.id('card-accuracy')).toHaveText('Accuracy 100');
+});
+
+test('a one-off before the rent is extra, and leaves the rent to come until it is flipped', async ({
+  app,
+}) => {
+  await openMonth(app, fixed('Rent', 900));
+  await app.button('editor.add').click();
+  await app.named('checkbox', 'One-off').click();
+  await expect(app.named('radio', app.t('editor.roles.extra'))).toBeChecked();
+  await saveAmount(app, '25');
+  await expect(figureOf(rowOf(app, 'to-come', 'Rent'))).toHaveText('$900.00');
+  await expect(app.id('month-total')).toHaveText('about $925');
+  await app.back();
+  await expect(app.id('forecast-total')).toHaveText('$900.00');
+  await expect(app.id('card-accuracy')).toHaveText(app.t('forecast.noAccuracy'));
+
+  await app.id('this-month').click();
+  await figureOf(rowOf(app, 'entered', 'Rent')).click();
+  await app.named('radio', app.t('editor.roles.inPlace')).click();
+  await saveAmount(app, '25');
+  await expect(app.id('month-to-come')).toHaveCount(0);
+  await expect(app.id('month-total')).toHaveText('$25.00');
+});
+
+test('a new price that was a slip follows its bill’s correction', async ({ app }) => {
+  await openMonth(app, fixed('Dues', 200));
+  await figureOf(rowOf(app, 'to-come', 'Dues')).click();
+  await saveAmount(app, '520');
+  await app.toast('not the usual').getByRole('button', { name: 'New price' }).click();
+  await expect(app.toast('now forecast at $520.00')).toBeVisible();
+  await figureOf(rowOf(app, 'entered', 'Dues')).click();
+  await expect(app.words(app.t('editor.isNewPrice'))).toBeVisible();
+  await saveAmount(app, '250');
+
+  await app.open('2027-02-06');
+  await expect(app.id('forecast-total')).toHaveText('$250.00');
+  await app.id('this-month').click();
+  await expect(app.id('enter-fixed')).toContainText('$250.00');
+  await app.back();
+  await app.openAbout('Dues');
+  await expect(app.id('plan-line')).toContainText('Up from $200.00 in January 2027');
+  await expect(app.words('520')).toHaveCount(0);
 });
 
 test('a browser says that it cannot remind, and a due day shows on the month’s page', async ({

@@ -1,3 +1,4 @@
+import { monthlyRows } from './support/renter';
 import { expect, inBothLanguages, test } from './support/test';
 
 const BILLS = [
@@ -189,5 +190,26 @@ test('Analytics says when its comparison rests on part of the year', async ({ ap
     ['2025-03', '2026-01', '2026-02', '2026-03'].map((period) => [period, 'Gas', '50']),
   );
   await app.buyPro();
-  await expect(app.id('analytics-compared')).toHaveText('Only 1 month has bills in both years.');
+  await expect(app.id('analytics-compared')).toHaveText(
+    '$50.00 against $50.00, in the months and bills that both years have.',
+  );
+});
+
+test('Analytics compares a partly entered month by its bills, and names one that never came', async ({
+  app,
+}) => {
+  await app.open('2027-01-06');
+  await app.importRows([
+    ...monthlyRows('Rent', '2026-01', Array(12).fill(900)),
+    ...monthlyRows('Phone', '2026-01', Array(13).fill(35)),
+  ]);
+  await app.buyPro();
+  await expect(app.id('analytics-total')).toHaveText('$35.00');
+  await expect(app.id('analytics-against')).toContainText('About the same');
+  await expect(app.id('analytics-compared')).toContainText('$35.00 against $35.00');
+  await expect(app.id('analytics-missing')).toBeHidden();
+
+  await app.open('2027-02-06');
+  await app.tab('analytics');
+  await expect(app.id('analytics-missing')).toContainText('Rent (January)');
 });

@@ -41,10 +41,12 @@ function Total({ total, due }) {
         label={shares.slice(0, SHARES_READ_OUT).map(shareText).join(', ')}
       />
       <View style={layout.ends}>
-        <Text variant="caption" style={layout.shrink} testID="total-range">
-          {usually}
-        </Text>
         <Text variant="caption">{standing}</Text>
+        {usually && (
+          <Text variant="caption" style={layout.shrink} testID="total-range">
+            {usually}
+          </Text>
+        )}
       </View>
     </SummaryCard>
   );

@@ -6,25 +6,37 @@ import { Chip } from '@/components/Chip';
 import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 import { isMonthlyByDefault } from '@/core/forecast/caveats';
 import { ALL_MONTHS } from '@/core/periods';
 import { plannedIn } from '@/core/plan/plan';
-import { dayText } from '@/text/month';
+import { comesNowAndThen } from '@/core/plan/timing';
+import { dayText, shortDayText } from '@/text/month';
 import { namedFigure, rhythmText } from '@/text/plan';
 import { MonthRow } from './MonthRow';
 import { useMonthActions } from './useMonthActions';
 
-function detailOf({ plan, period, enteredMinor, charges, fixed }, text) {
-  if (enteredMinor !== undefined)
-    return text.t('month.partlyIn', { entered: text.money(enteredMinor) });
-  const [{ day, line }] = charges;
+function whenText({ plan, period, charges }, text) {
+  const [{ day }] = charges;
   if (day && charges.every((charge) => charge.day === day)) {
     return text.t('month.due', { date: dayText(period, day, text) });
   }
-  if (charges.length === 1 && line?.name) return line.name;
-  if (plan.months.length < ALL_MONTHS.length) return rhythmText(plan.months, text);
+  return plan.months.length < ALL_MONTHS.length && rhythmText(plan.months, text);
+}
+
+/** What this month has had is listed below, but not what an earlier one has. */
+function detailOf(row, isMissing, text) {
+  const { enteredMinor, charges, fixed } = row;
+  const isPartlyIn = isMissing && enteredMinor !== undefined;
+  const facts = [
+    charges.length === 1 && charges[0].line?.name && text.isolate(charges[0].line.name),
+    isPartlyIn
+      ? text.t('month.partlyIn', { entered: text.money(enteredMinor) })
+      : whenText(row, text),
+  ].filter(Boolean);
+  if (facts.length > 0) return facts.join(' · ');
   return fixed.length === charges.length && text.t('month.sameEachTime');
 }
 
@@ -37,7 +49,7 @@ function FixedChips({ row: { period, fixed }, tapFor }) {
         const amount = text.money(amountMinor);
         const figure = namedFigure(line, amount, text);
         const shown =
-          day && fixed.length > 1 ? `${figure} · ${dayText(period, day, text)}` : figure;
+          day && fixed.length > 1 ? `${figure} · ${shortDayText(period, day, text)}` : figure;
         const tap = tapFor(charge, shown);
         return (
           <Chip
@@ -78,13 +90,14 @@ function Excuses({ row: { category, plan, period, enteredMinor } }) {
   const { navigate } = useNavigation();
   const { t } = useText();
   const { markNoBill } = useMonthActions();
+  const { calendar } = useHousehold().forecast;
   return (
     <View style={styles.links}>
       <Link
         label={t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
         onPress={() => markNoBill(category, period)}
       />
-      {isMonthlyByDefault(plan) && (
+      {(isMonthlyByDefault(plan) || comesNowAndThen(category, calendar)) && (
         <Link
           label={t('month.notMonthly')}
           onPress={() => navigate('About', { categoryId: category.id })}
@@ -119,7 +132,7 @@ export function AwaitedRow({ row, isMissing }) {
     <MonthRow
       testID={isMissing ? 'month-missing' : 'month-to-come'}
       category={category}
-      detail={detailOf(row, text)}
+      detail={detailOf(row, isMissing, text)}
       qualifier={!isExact && text.t('month.roughly')}
       figure={text.money(restMinor)}
       onPress={openEditor}

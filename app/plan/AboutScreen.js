@@ -1,11 +1,12 @@
 // "About this bill": all that the household expects of one category, on one page.
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices } from '@/components/fields/ChoiceField';
 import { ListRow } from '@/components/ListRow';
 import { Screen, Section } from '@/components/Screen';
 import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
+import { space } from '@/constants/theme';
 import { usePro } from '@/context/pro';
 import { useText } from '@/context/text';
 import { KINDS } from '@/core/plan/fields';
@@ -17,36 +18,24 @@ import { ProBadge } from '../pro/proOnly';
 import { Lines } from './Lines';
 import { OneOffs } from './OneOffs';
 import { Varying } from './Varying';
+import { YearCost } from './YearCost';
 
-function Kind({ plan }) {
-  const { category, kind, looksFixed } = plan;
+function Kind({ plan: { category, kind, looksFixed }, onChoose }) {
   const { t } = useText();
-  const change = usePlanChange();
-  const choose = (chosen) =>
-    change(category, (stored, calendar) => patchForKind(stored, chosen, calendar));
-  const isSaid = category.kind !== null;
   const hints = [
     kind !== 'fixed' && t(`about.means.${looksFixed ? 'looksFixed' : kind}`),
-    !isSaid && kind !== 'varies' && t('about.unsaid'),
+    category.kind === null && kind !== 'varies' && t('about.unsaid'),
   ].filter(Boolean);
   return (
-    <Section title={t('about.kind')} variant="strong" style={{ marginTop: 0 }}>
+    <Section title={t('about.kind')} style={styles.first}>
       <Choices
+        inPairs
         label={t('about.kind')}
         options={KINDS.map((value) => ({ value, label: t(`about.kinds.${value}`) }))}
         value={kind}
-        onChange={choose}
+        onChange={onChoose}
       />
-      {hints.length > 0 && <Hint>{hints.join(' ')}</Hint>}
-      {isSaid && (
-        <Button
-          kind="plain"
-          small
-          label={t('about.automatic')}
-          onPress={() => choose(null)}
-          style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
-        />
-      )}
+      {hints.length > 0 && <Hint testID="kind-hint">{hints.join(' ')}</Hint>}
     </Section>
   );
 }
@@ -57,7 +46,12 @@ function AboutPage({ category, plan, outlook, navigation }) {
   const { t } = text;
   const budget = useBudgets().get(category.id);
   const open = (sheet, more) => navigation.navigate(sheet, { categoryId: category.id, ...more });
-  const next = outlook?.forecast;
+  const change = usePlanChange();
+  const chooseKind = (kind) =>
+    change(category, (stored, calendar) => patchForKind(stored, kind, calendar));
+  const varies = plan.kind === 'varies';
+  // The other kinds have their figure on a card.
+  const next = varies && outlook?.forecast;
   const name = text.name(category);
 
   return (
@@ -70,11 +64,11 @@ function AboutPage({ category, plan, outlook, navigation }) {
       }
       back
     >
-      <Kind plan={plan} />
-      {plan.kind === 'fixed' && <Lines {...{ plan, outlook, open }} />}
-      {plan.kind === 'varies' && <Varying {...{ plan, open }} />}
+      <Kind plan={plan} onChoose={chooseKind} />
+      {plan.kind === 'fixed' && <Lines {...{ plan, open }} />}
+      {varies ? <Varying {...{ plan, open }} /> : <YearCost {...{ plan, outlook }} />}
       <OneOffs category={category} />
-      <View style={layout.close}>
+      <View style={[layout.close, styles.last]}>
         <ListRow
           icon="wallet-outline"
           label={t('about.budget')}
@@ -87,9 +81,19 @@ function AboutPage({ category, plan, outlook, navigation }) {
           label={t('about.looks')}
           onPress={() => open('CategorySheet')}
         />
+        {category.kind !== null && (
+          <Button
+            kind="plain"
+            small
+            label={t('about.automatic')}
+            onPress={() => chooseKind(null)}
+          />
+        )}
       </View>
     </Screen>
   );
 }
 
 export const AboutScreen = ofCategory(AboutPage);
+
+const styles = StyleSheet.create({ first: { marginTop: space.xs }, last: { marginTop: space.md } });

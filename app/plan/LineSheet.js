@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { useText } from '@/context/text';
 import { DAYS_IN_WEEK, daysEvery, toDate, weekdayOf } from '@/core/days';
 import { dayText } from '@/text/month';
+import { partName } from '@/text/plan';
 import { ofCategory } from '../ofCategory';
 import { PriceChanges } from './PriceChanges';
 import { useLineForm } from './useLineForm';
@@ -19,30 +20,29 @@ function WeekdayField({ weekly, period, onChange }) {
   const interval = weekly.weeks * DAYS_IN_WEEK;
   const options = Array.from({ length: interval }, (_, at) => {
     const value = toDate(period, at + 1);
-    return {
-      value,
-      label: `${text.weekdayName(weekdayOf(value))}, ${dayText(period, at + 1, text)}`,
-    };
+    const weekday = text.weekdayName(weekdayOf(value));
+    const label = weekly.weeks === 1 ? weekday : `${weekday}, ${dayText(period, at + 1, text)}`;
+    return { value, label };
   });
   return (
     <SelectField
-      label={text.t('line.dueOn')}
+      label={text.t(weekly.weeks === 1 ? 'month.dueDay' : 'line.dueOn')}
       options={options}
       value={toDate(period, daysEvery(interval, weekly.date, period)[0])}
       onChange={(date) => onChange({ ...weekly, date })}
+      testID="line-weekday"
     />
   );
 }
 
-function LineForm({ plan, lineId }) {
+function LineForm({ plan, line }) {
   const text = useText();
   const { t } = text;
-  const line = plan.lines.find(({ id }) => id === lineId);
   const form = useLineForm(plan, line);
   const { name, months, weekly, dueDay } = form.values;
   return (
     <Sheet
-      title={t(lineId ? 'line.edit' : 'line.add')}
+      title={line ? partName(plan.category, line, text) : t('line.add')}
       form={form}
       saveTestID="line-save"
       secondAction={
@@ -62,7 +62,7 @@ function LineForm({ plan, lineId }) {
         minor={form.minor}
         error={form.amountError}
         onChange={form.set('typed')}
-        autoFocus={!lineId}
+        autoFocus={!line}
         testID="line-amount"
       />
       <TextField

@@ -1,7 +1,7 @@
 // What a fixed bill is made of: each line with its price, its last change and what is coming.
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card, SummaryCard } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
@@ -9,7 +9,6 @@ import { layout } from '@/constants/layout';
 import { radius, space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { sumOfForecasts } from '@/core/forecast/household';
 import { lineSummaries } from '@/core/plan/summary';
 import { lineRhythmText, priceChangeText } from '@/text/plan';
 
@@ -19,47 +18,40 @@ function LineRow({ category, summary, onPress }) {
   const rhythm = lineRhythmText(line, line.dueDay, text);
   const perYear =
     yearMinor !== priceMinor && text.t('line.perYear', { amount: text.money(yearMinor) });
-  const news = [
-    lastMove &&
-      text.t(lastMove.toMinor > lastMove.fromMinor ? 'line.up' : 'line.down', {
-        amount: text.money(lastMove.fromMinor),
-        period: text.period(lastMove.period),
-      }),
-    coming && priceChangeText(coming, text),
-  ].filter(Boolean);
+  const hasRisen = lastMove?.toMinor > lastMove?.fromMinor;
+  const tone = hasEnded ? 'muted' : 'text';
   return (
-    <Card style={[layout.row, styles.row]} onPress={onPress} testID="plan-line">
-      <View style={layout.fill}>
-        <View style={layout.ends}>
-          <Text variant="strong" tone={hasEnded ? 'muted' : 'text'} style={layout.shrink}>
+    <Card style={styles.card} onPress={onPress} testID="plan-line">
+      <View style={layout.row}>
+        <View style={[layout.fill, layout.ends]}>
+          <Text variant="strong" tone={tone} style={layout.shrink}>
             {line.name ?? text.name(category)}
           </Text>
-          <Text variant="strong" tone={hasEnded ? 'muted' : 'text'}>
+          <Text variant="strong" tone={tone}>
             {text.money(priceMinor)}
           </Text>
         </View>
-        <Hint>
-          {hasEnded ? text.t('line.ended') : [rhythm, perYear].filter(Boolean).join(' · ')}
-        </Hint>
-        {!hasEnded &&
-          news.map((each) => (
-            <Hint key={each} tone="caution">
-              {each}
-            </Hint>
-          ))}
+        <Icon name="chevron-forward" size={16} tone="muted" />
       </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      <Hint>{hasEnded ? text.t('line.ended') : [rhythm, perYear].filter(Boolean).join(' · ')}</Hint>
+      {!hasEnded && lastMove && (
+        <Hint tone={hasRisen ? 'caution' : 'good'}>
+          {text.t(hasRisen ? 'line.up' : 'line.down', {
+            amount: text.money(lastMove.fromMinor),
+            period: text.period(lastMove.period),
+          })}
+        </Hint>
+      )}
+      {!hasEnded && coming && <Hint tone="caution">{priceChangeText(coming, text)}</Hint>}
     </Card>
   );
 }
 
-export function Lines({ plan, outlook, open }) {
+export function Lines({ plan, open }) {
   const { target } = useHousehold().forecast.calendar;
-  const text = useText();
-  const { t } = text;
-  const next = outlook?.forecast;
+  const { t } = useText();
   return (
-    <Section title={t('about.lines')} variant="strong">
+    <Section title={t('about.lines')}>
       {plan.lines.length === 0 && <Hint>{t('about.noLines')}</Hint>}
       {lineSummaries(plan, target).map((summary) => (
         <LineRow
@@ -76,22 +68,8 @@ export function Lines({ plan, outlook, open }) {
         onPress={() => open('LineSheet')}
         testID="add-line"
       />
-      {next && (
-        <SummaryCard
-          caption={t('projection.title')}
-          figure={text.money(sumOfForecasts(outlook.projection))}
-          testID="lines-year"
-        >
-          <Text variant="small">
-            {t('about.inMonth', {
-              amount: text.money(next.forecastMinor),
-              month: text.periodMonth(next.period),
-            })}
-          </Text>
-        </SummaryCard>
-      )}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: space.md, borderRadius: radius.row } });
+const styles = StyleSheet.create({ card: { gap: 0, padding: space.md, borderRadius: radius.row } });

@@ -18,7 +18,7 @@ export function OneOffs({ category }) {
   const bills = category.bills.filter(isOneOff).reverse();
   if (bills.length === 0) return null;
   return (
-    <Section title={t('about.oneOffs')} variant="strong">
+    <Section title={t('about.oneOffs')}>
       {bills.slice(0, count).map((bill) => {
         const period = text.period(bill.period);
         const remarks = [t(`editor.roles.${bill.role}`), bill.note && text.isolate(bill.note)];

@@ -27,7 +27,11 @@ export function PriceChanges({ plan, line }) {
       t('about.priceRemoved'),
     );
   return (
-    <Section title={t('about.priceChanges')} variant="strong">
+    <Section
+      title={t('about.priceChanges')}
+      variant={line ? 'label' : 'heading'}
+      style={line && { marginTop: 0 }}
+    >
       {changes
         .sort(byPeriod)
         .reverse()

@@ -13,10 +13,10 @@ import { priceChangeText } from '@/text/plan';
 import { ofCategory } from '../ofCategory';
 import { PRICE_KINDS, usePriceForm } from './usePriceForm';
 
-function PriceForm({ plan, lineId }) {
+function PriceForm({ plan, line }) {
   const text = useText();
   const { t } = text;
-  const form = usePriceForm(plan, lineId);
+  const form = usePriceForm(plan, line);
   const { values, field, replaced, effects } = form;
   const kinds = Object.keys(PRICE_KINDS).map((value) => ({
     value,
@@ -25,7 +25,11 @@ function PriceForm({ plan, lineId }) {
   const label = values.kind === 'dealEnds' ? 'afterDeal' : field;
 
   return (
-    <Sheet title={t('priceSheet.title')} form={form} saveTestID="price-save">
+    <Sheet
+      title={t('priceSheet.titleFor', { name: line?.name ?? text.name(plan.category) })}
+      form={form}
+      saveTestID="price-save"
+    >
       <Choices
         label={t('priceSheet.title')}
         options={kinds}
@@ -52,7 +56,9 @@ function PriceForm({ plan, lineId }) {
         />
       )}
       <PeriodField
-        label={t(form.namesLastMonth ? 'priceSheet.lastMonth' : 'priceSheet.firstMonth')}
+        label={t(
+          form.namesLastMonth ? `priceSheet.lastMonth.${values.kind}` : 'priceSheet.firstMonth',
+        )}
         value={values.month}
         latest={addMonths(LAST_PERIOD, -12)}
         onChange={form.set('month')}

@@ -45,7 +45,7 @@ export function Varying({ plan, open }) {
         onChange={(dueDay) => change(category, () => ({ dueDay }))}
       />
       <PriceChanges plan={plan} />
-      <Section title={t('homeSettings.method')} variant="strong">
+      <Section title={t('homeSettings.method')}>
         <Choices
           label={t('homeSettings.method')}
           options={METHOD_NAMES.map((value) => ({ value, label: t(`method.${value}`) }))}

@@ -41,7 +41,9 @@ export function useLineForm(plan, line) {
   };
 
   async function remove() {
-    const message = text.t('line.removed', { name: line.name ?? priced });
+    const message = text.t('line.removed', {
+      name: line.name ?? text.money(priceIn(line, period)),
+    });
     await writeUndoably(
       () => message,
       changePlan,

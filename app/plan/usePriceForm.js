@@ -33,11 +33,10 @@ function readChange({ kind, amount, percent, isYearly, month }, language) {
   return fault && !isUnknown ? { fault } : { change: { period, kind, amountMinor: minor } };
 }
 
-export function usePriceForm(plan, lineId) {
+export function usePriceForm(plan, line) {
   const { category, currentPeriod } = plan;
   const { calendar } = useHousehold().forecast;
   const { language } = useText();
-  const line = plan.kind === 'fixed' ? plan.lines.find(({ id }) => id === lineId) : undefined;
   // A line's first month holds its first amount.
   const earliest = line && addMonths(firstPeriodOf(line), 1);
   const month = laterOf(addMonths(currentPeriod, 1), earliest);
@@ -56,7 +55,6 @@ export function usePriceForm(plan, lineId) {
 
   return {
     ...form,
-    line,
     change,
     field,
     namesLastMonth,

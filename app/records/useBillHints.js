@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
-import { expectedIn } from '@/core/month/overview';
+import { awaitedRow, expectedIn } from '@/core/month/overview';
 import { amountToRepeat, judgeTyped } from '@/core/month/typedBill';
-import { isComplete } from '@/core/plan/due';
+import { awaitedIn, isComplete } from '@/core/plan/due';
 import { countIn, isOneOff } from '@/core/plan/ledger';
 import { readSavedForecast } from '@/storage/bills';
 
@@ -33,6 +33,17 @@ function sameMonthText(category, period, amountMinor, text) {
   return `${billed} ${text.t('editor.together', { sum: text.money(totalMinor + amountMinor) })}`;
 }
 
+/** What This month says is to come. A month that awaits nothing gives its forecast. */
+function expectedText(plan, period, saved, text) {
+  const awaited = awaitedIn(plan, period);
+  const monthMinor = expectedIn(plan, period, saved);
+  if (monthMinor === null) return null;
+  const minor =
+    awaited.length > 0 ? awaitedRow(plan, period, awaited, saved).restMinor : monthMinor;
+  const key = awaited.length > 1 ? 'editor.expectedOver' : 'month.expected';
+  return text.t(key, { amount: text.money(minor), bills: awaited.length });
+}
+
 export function useBillHints({ plan, values, role, amountMinor, busy, saving }) {
   const { period, note, lineId } = values;
   const category = plan?.category;
@@ -46,10 +57,8 @@ export function useBillHints({ plan, values, role, amountMinor, busy, saving }) 
   const hasPaused = useHasSettled(amountMinor);
   if (!plan) return {};
 
-  const expectedMinor = expectedIn(plan, period, { [period]: savedMinor });
   const hints = {
-    expected:
-      expectedMinor !== null && text.t('month.expected', { amount: text.money(expectedMinor) }),
+    expected: role !== 'extra' && expectedText(plan, period, { [period]: savedMinor }, text),
     repeatMinor: amountToRepeat(plan, period, lineId),
   };
   // Once written, the bill would be taken for its own duplicate.

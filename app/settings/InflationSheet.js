@@ -21,6 +21,7 @@ export function InflationSheet() {
   const save = () => form.submit([fault], storing(basisPoints));
   return (
     <Sheet title={t('inflation.title')} form={{ save }} saveTestID="inflation-save">
+      <Hint>{t('inflation.hint')}</Hint>
       <AmountField
         label={t('inflation.label')}
         placeholder="%"
@@ -31,7 +32,6 @@ export function InflationSheet() {
         autoFocus
         testID="inflation-percent"
       />
-      <Hint>{t('inflation.hint')}</Hint>
       {present > 0 && (
         <Button kind="soft" label={t('inflation.remove')} onPress={() => form.run(storing(0))} />
       )}

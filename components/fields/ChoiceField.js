@@ -1,11 +1,11 @@
 // One of a few `{ value, label }` options, as chips.
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { Chip } from '../Chip';
 import { Hint } from '../Text';
 import { Field } from './Field';
 
-export const choiceChips = (options, value, onChange) =>
+export const choiceChips = (options, value, onChange, style) =>
   options.map((option) => (
     <Chip
       key={String(option.value)}
@@ -14,13 +14,14 @@ export const choiceChips = (options, value, onChange) =>
       ground={option.ground}
       selected={option.value === value}
       onPress={() => onChange(option.value)}
+      style={style}
     />
   ));
 
-/** The chips alone, with a `label` that only a screen reader gives. */
-export const Choices = ({ label, options, value, onChange }) => (
+/** The chips alone, with a `label` that only a screen reader gives. `inPairs` is two to a row. */
+export const Choices = ({ label, options, value, onChange, inPairs }) => (
   <View role="radiogroup" aria-label={label} style={layout.wrap}>
-    {choiceChips(options, value, onChange)}
+    {choiceChips(options, value, onChange, inPairs && styles.half)}
   </View>
 );
 
@@ -32,3 +33,5 @@ export function ChoiceField({ hint, ...choice }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%' } });

@@ -50,6 +50,7 @@ export function driveApp(page, language = 'en') {
         .first()
         .click(),
     openCard: (name) => app.card(name).getByRole('button').first().click(),
+    minorIn: async (testId) => Number((await app.id(testId).innerText()).replace(/\D/g, '')),
     sheetClosed: () => expect(page.getByRole('dialog')).toBeHidden(),
 
     /** Starts the app, with the clock running from noon of `day` or from a given moment. */
@@ -96,6 +97,11 @@ export function driveApp(page, language = 'en') {
     },
 
     importRows: (rows) => app.importFile(csvOf(rows)),
+
+    async openAbout(name) {
+      await app.openCard(name);
+      await app.id('category-settings').click();
+    },
 
     async addBill(category, amount) {
       await app.tab('records');

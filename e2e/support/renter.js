@@ -23,3 +23,12 @@ export const RENTER_ROWS = [
 
 // Electricity, gas, internet and phone; nothing else came.
 export const RENTER_FEBRUARY_MINOR = 9400 + 12_200 + 6999 + 3500;
+
+const subscription = (name, first, amounts) =>
+  monthlyRows('Subscriptions', first, amounts).map((row) => [...row, name]);
+
+export const SUBSCRIPTION_ROWS = [
+  ...subscription('Films', '2026-01', [...Array(10).fill(15.49), 17.99, 17.99]),
+  ...subscription('Music', '2026-01', Array(12).fill(11.98)),
+  ...subscription('Newspaper', '2026-07', Array(6).fill(4)),
+];

@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 // First, so that native modules are replaced before anything loads them.
 import { launch, tap, tapButton, wait } from '../support/phone';
-import { addBill } from '../support/household';
 import { ResultsTable } from '@/app/forecast/detail/ResultsTable';
 import { TextProvider } from '@/context/text';
 import * as cards from '@/core/forecast/cards';
@@ -18,20 +17,16 @@ test('a save draws only its own card again', async () => {
   await tapButton(/Same as last/);
   await tap(screen.getByTestId('bill-save'));
   await wait(500);
-  expect(drawn.mock.calls.map(([category]) => category.name)).toEqual(['Electricity']);
+  expect(drawn.mock.calls.map(([{ category }]) => category.name)).toEqual(['Electricity']);
 });
 
-test('a category with only one-offs has a card, a page and settings', async () => {
-  await launch(async (home) => {
-    const categoryId = (await home.category('Other')).id;
-    const bill = { categoryId, period: '2026-02', amountMinor: 40_000, isOneOff: true };
-    await home.store.write(addBill, home.profileId, bill);
-  });
+test('a category with only one-offs has a card, a page and a plan', async () => {
+  await launch((home) => home.add('Other', '2026-02', 40_000, { role: 'inPlace' }));
   await tap(screen.getByText('Only one-offs so far'));
   expect(screen.getByTestId('explanation')).toHaveTextContent(/nothing to forecast/);
   await tapButton('How far to trust it');
   expect(screen.getByTestId('accuracy')).not.toHaveTextContent(/will give the first score/);
-  await tapButton('Forecast settings');
+  await tapButton('About this bill');
   expect(screen.getByTestId('one-off')).toHaveTextContent(/\$400\.00/);
 });
 

@@ -1,7 +1,6 @@
 import { launch, tap, tapButton, wait } from '../support/phone';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as swipe from '@/components/SwipeToDelete';
-import { setOneOff } from '@/storage/bills';
 import { periodsFrom } from '@/core/periods';
 
 const rows = () => screen.getAllByTestId('record-row');
@@ -14,8 +13,7 @@ async function openRecords(prepare) {
 test('rows say what changed, what is a one-off and what is unusual', async () => {
   await openRecords(async (home) => {
     for (const period of periodsFrom('2025-05', 9)) await home.add('Phone', period, 4000);
-    const repair = await home.add('Phone', '2026-02', 9900, 'New screen');
-    await home.store.write(setOneOff, repair.id, true);
+    await home.add('Phone', '2026-02', 9900, { note: 'New screen', role: 'inPlace' });
     await home.add('Phone', '2026-03', 12_000);
   });
   expect(rows()[0]).toHaveTextContent(/↑ 200% on Jan.*Unusual month: 3× the normal amount/);

@@ -6,7 +6,6 @@ import { pickFile, shareFile } from '@/device/files';
 import { savePreference } from '@/device/preferences';
 import { writeState } from '@/storage/appState';
 import { addProfile } from '@/storage/profiles';
-import { changeCategorySettings } from '@/storage/settings';
 
 const TAPPED = { notification: { request: { content: {} } } };
 
@@ -24,9 +23,7 @@ async function withDues(home) {
 
 async function withReminders(home) {
   await withDues(home);
-  await home.store.write(changeCategorySettings, (await home.category('Dues')).id, () => ({
-    dueDay: 31,
-  }));
+  await home.change('Dues', () => ({ dueDay: 31 }));
   await home.store.write(writeState, 'remindersOn', true);
   notifications.granted = true;
 }
@@ -135,9 +132,7 @@ test('they follow a restore', async () => {
   await tapButton('Back up');
   await wait();
   pickFile.mockResolvedValue({ bytes: shareFile.mock.lastCall[0].content });
-  await home.store.write(changeCategorySettings, (await home.category('Dues')).id, () => ({
-    dueDay: 25,
-  }));
+  await home.change('Dues', () => ({ dueDay: 25 }));
   await returnToApp();
   expect(firstWaiting()[0]).toBe('Dues is due on 25 March');
 

@@ -4,6 +4,7 @@ export const editor = {
   newCategory: 'New category…',
   newCategoryName: 'Name of the new category',
   amountFor: 'Amount for {{period}}',
+  expectedOver: 'Expected {{amount}} in {{bills}} bills',
   noteOptional: 'Note (optional)',
   sameAsLast: 'Same as last time ({{amount}})',
   saveAndAdd: 'Save and add another',
@@ -33,6 +34,6 @@ export const editor = {
     inPlace: 'In place of the usual bill',
   },
   oneOffKind: 'What kind of one-off?',
-  pays: 'It pays for',
-  isNewPrice: 'This bill set a new price, which follows any change to it.',
+  pays: 'Which one is it?',
+  isNewPrice: 'This bill set the new price. Correct it, and the price follows.',
 };

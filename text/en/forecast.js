@@ -80,6 +80,7 @@ export const detail = {
   confidenceInputs_one: 'Confidence rests on one month of {{mean}}, with a spread of {{spread}}.',
   confidenceInputs_other:
     'Confidence rests on {{count}} months that average {{mean}}, with a spread of {{spread}}.',
+  linesConfidence: 'Confidence rests on how closely its bills have kept to what you pay.',
   how: 'How it was worked out',
   trust: 'How far to trust it',
   locked: 'See the next 12 months, and every past forecast beside its bill.',
@@ -109,7 +110,7 @@ export const projection = {
   caveats: {
     noWinter: 'No winter bill yet for {{names}}, so the cold months may cost much more.',
     oldBills: 'No recent bill for {{names}}, so prices may have changed.',
-    seenOnce: 'This counts an amount seen only once, for {{names}}, as if it came every month.',
+    seenOnce: 'Seen only once, but counted here every month: {{names}}.',
     unknownPrice:
       'A deal ends for {{names}}, and the old price is counted until the new one is known.',
   },

@@ -38,6 +38,6 @@ export const month = {
   noDueDay: 'Not set',
   dayOfMonth: 'Day {{day}} of the month',
   lastDay: 'Last day of the month',
-  formulaSays: 'The forecast says {{amount}}, and is what gets scored.',
+  formulaSays: 'The forecast still says {{amount}}. Accuracy is scored on that.',
   makePlan: 'Expect {{amount}} from now on',
 };

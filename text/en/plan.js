@@ -1,11 +1,10 @@
 export const line = {
   named: '{{name}} {{figure}}',
-  says: '{{name}}: {{phrase}}',
+  says: '{{phrase}} ({{name}})',
   add: 'Add what you pay',
-  edit: 'Change what you pay',
   name: 'Name (optional)',
   amount: 'Amount from {{period}}',
-  dueOn: 'A day on which it is due',
+  dueOn: 'One of its due days',
   onDay: '{{rhythm}}, on day {{day}}',
   onWeekday: '{{rhythm}}, on {{weekday}}',
   up: 'Up from {{amount}} in {{period}}',
@@ -28,8 +27,8 @@ export const about = {
   },
   means: {
     varies: 'It is forecast from its earlier bills.',
-    looksFixed: 'It is forecast from its earlier bills, though they have been the same each time.',
-    occasional: 'It is never due or missing. The year ahead counts its last 12 months once.',
+    looksFixed: 'Lately it has not varied. Choose “Same each time” to expect just those amounts.',
+    occasional: 'It is never due or missing, and counts only in the year ahead.',
     stopped: 'It is left out of the forecast. Its bills stay in Records.',
   },
   unsaid: 'You have not said, so this goes by your bills.',
@@ -68,6 +67,7 @@ export const priceChange = {
 
 export const priceSheet = {
   title: 'Price change',
+  titleFor: 'Price change: {{name}}',
   kinds: {
     amount: 'New price',
     rise: 'Up by %',
@@ -78,7 +78,7 @@ export const priceSheet = {
   amount: 'Price from {{period}}',
   percent: 'Percent from {{period}}',
   afterDeal: 'Price after the deal, if you know it',
-  lastMonth: 'Last month',
+  lastMonth: { dealEnds: 'The deal’s last month', stop: 'Month of the last bill' },
   firstMonth: 'First month',
   yearly: 'And again every year',
   replaces: 'This replaces: {{change}}.',

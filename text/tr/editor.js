@@ -4,6 +4,7 @@ export const editor = {
   newCategory: 'Yeni kategori…',
   newCategoryName: 'Yeni kategorinin adı',
   amountFor: '{{period}} tutarı',
+  expectedOver: '{{bills}} faturada beklenen {{amount}}',
   noteOptional: 'Not (isteğe bağlı)',
   sameAsLast: 'Öncekiyle aynı ({{amount}})',
   saveAndAdd: 'Kaydet ve yenisini ekle',
@@ -33,7 +34,7 @@ export const editor = {
     extra: 'Her zamanki faturaya ek',
     inPlace: 'Her zamanki faturanın yerine',
   },
-  oneOffKind: 'Nasıl bir tek seferlik?',
+  oneOffKind: 'Tek seferlik faturanın türü',
   pays: 'Hangi kalem için?',
   isNewPrice: 'Bu fatura yeni fiyatı belirledi; tutarı değiştirirseniz fiyat da değişir.',
 };

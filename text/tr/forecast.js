@@ -81,6 +81,7 @@ export const detail = {
   confidenceInputs_one: 'Güven tek aya dayanıyor: tutar {{mean}}, standart sapma {{spread}}.',
   confidenceInputs_other:
     'Güven {{count}} aya dayanıyor: ortalama {{mean}}, standart sapma {{spread}}.',
+  linesConfidence: 'Güven, faturaların beklenen tutarlara ne kadar uyduğuna dayanır.',
   how: 'Nasıl hesaplandı?',
   trust: 'Ne kadar güvenilir?',
   locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',
@@ -112,7 +113,7 @@ export const projection = {
     noWinter:
       '{{names}} için henüz kış faturası yok; soğuk aylarda fatura çok daha yüksek gelebilir.',
     oldBills: '{{names}} için yakın tarihli fatura yok; fiyatlar değişmiş olabilir.',
-    seenOnce: '{{names}} için yalnızca bir kez görülen bir tutar, her ay gelecekmiş gibi sayıldı.',
+    seenOnce: 'Yalnızca bir kez geldiği hâlde burada her ay sayılıyor: {{names}}.',
     unknownPrice:
       '{{names}} için bir kampanya bitiyor; yeni fiyat belli olana kadar eskisi sayılıyor.',
   },

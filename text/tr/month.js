@@ -38,6 +38,6 @@ export const month = {
   noDueDay: 'Belirlenmedi',
   dayOfMonth: 'Ayın {{day}}. günü',
   lastDay: 'Ayın son günü',
-  formulaSays: 'Tahmin {{amount}} diyor; isabet buna göre puanlanır.',
-  makePlan: 'Bundan sonra {{amount}} bekle',
+  formulaSays: 'Tahmin hâlâ {{amount}} diyor; isabet buna göre puanlanır.',
+  makePlan: 'Bundan sonra {{amount}} beklensin',
 };

@@ -1,16 +1,15 @@
 export const line = {
   named: '{{name}} {{figure}}',
-  says: '{{name}}: {{phrase}}',
+  says: '{{phrase}} ({{name}})',
   add: 'Kalem ekle',
-  edit: 'Kalemi düzenle',
   name: 'Ad (isteğe bağlı)',
   amount: '{{period}} itibarıyla tutar',
   dueOn: 'Ödendiği günlerden biri',
   onDay: '{{rhythm}}, ayın {{day}}. günü',
   onWeekday: '{{rhythm}}, {{weekday}} günü',
-  up: '{{period}} itibarıyla zamlandı; önce {{amount}} idi',
-  down: '{{period}} itibarıyla düştü; önce {{amount}} idi',
-  perYear: 'Yılda {{amount}}',
+  up: '{{period}} zammından önce {{amount}}',
+  down: '{{period}} indiriminden önce {{amount}}',
+  perYear: 'yılda {{amount}}',
   ended: 'Artık ödenmiyor',
   times: '{{count}} × {{amount}}',
   removed: '{{name}} kaldırıldı. Faturaları Kayıtlar’da duruyor.',
@@ -28,15 +27,14 @@ export const about = {
   },
   means: {
     varies: 'Önceki faturalarına bakılarak tahmin edilir.',
-    looksFixed: 'Faturaları hep aynı geliyor, ancak şimdilik öncekilere bakılarak tahmin ediliyor.',
-    occasional:
-      'Belli bir ayda beklenmez, eksik de sayılmaz. Önümüzdeki yıl için son 12 ayı bir kez sayılır.',
+    looksFixed: 'Son zamanlarda değişmiyor. Aynı tutarların beklenmesi için “Hep aynı”yı seçin.',
+    occasional: 'Belli bir ayda beklenmez, eksik de sayılmaz. Yalnızca yıllık toplama katılır.',
     stopped: 'Tahmine katılmaz. Faturaları Kayıtlar’da kalır.',
   },
   unsaid: 'Siz belirtmediğiniz için faturalarınıza göre seçildi.',
   automatic: 'Faturalarıma göre belirlensin',
   lines: 'Ödedikleriniz',
-  addLine: 'Ekle',
+  addLine: 'Kalem ekle',
   noLines: 'Kira ya da abonelik gibi, burada ödediğiniz her kalemi ekleyin.',
   inMonth: '{{month}} ayında {{amount}}',
   rhythmHint: 'Diğer aylarda fatura beklenmez ve toplama katılmaz.',
@@ -60,7 +58,7 @@ export const about = {
 export const priceChange = {
   amount: '{{period}} itibarıyla {{amount}}',
   percent: '{{period}} itibarıyla {{percent}}',
-  yearly: '{{period}} ve sonraki her yıl {{percent}}',
+  yearly: '{{period}} itibarıyla her yıl {{percent}}',
   dealEnds: 'Kampanyanın son ayı {{last}}, sonra {{amount}}',
   dealEndsUnknown: 'Kampanyanın son ayı {{last}}, yeni fiyat belli değil',
   stop: '{{last}} sonrasında fatura yok',
@@ -69,6 +67,7 @@ export const priceChange = {
 
 export const priceSheet = {
   title: 'Fiyat değişikliği',
+  titleFor: 'Fiyat değişikliği: {{name}}',
   kinds: {
     amount: 'Yeni fiyat',
     rise: '% zam',
@@ -79,9 +78,9 @@ export const priceSheet = {
   amount: '{{period}} itibarıyla fiyat',
   percent: '{{period}} itibarıyla değişim yüzdesi',
   afterDeal: 'Biliyorsanız kampanyadan sonraki fiyat',
-  lastMonth: 'Son ay',
+  lastMonth: { dealEnds: 'Kampanyanın son ayı', stop: 'Son faturanın ayı' },
   firstMonth: 'İlk ay',
-  yearly: 'Her yıl yinelenir',
+  yearly: 'Her yıl tekrarlansın',
   replaces: 'Şunun yerini alır: {{change}}.',
 };
 

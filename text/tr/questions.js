@@ -10,7 +10,7 @@ export const question = {
   stray: '{{period}} ayındaki {{amount}} buna dâhil değil.',
   otherPrice: '{{name}} bu kez {{amount}} tuttu; normali {{usual}}.',
   gone: '{{line}}, {{period}} ayından beri gelmiyor.',
-  added: 'Artık {{line}} da her seferinde geliyor.',
+  added: 'Artık her seferinde şu da geliyor: {{line}}.',
   othersRecur: 'Yazdığınız kalemlerin yanında başka faturalar da gelip duruyor.',
   rose: '{{name}} iki yıldır {{month}} ayında zamlanıyor: önce {{first}}, sonra {{last}}.',
   asks: {
@@ -18,7 +18,7 @@ export const question = {
     lines: 'Bundan sonra da böyle mi?',
     yearlyRise: '{{period}} için de zam bekliyor musunuz?',
   },
-  oddMonth: '{{period}} {{amount}} tuttu; normali {{expected}} civarı.',
+  oddMonth: '{{period}} faturası {{amount}} tuttu; normali {{expected}} civarı.',
   oddMonths: 'Şu aylar normalden çok yüksek geldi: {{months}}.',
   oddAsks_one: 'Tek seferlik miydi?',
   oddAsks_other: 'Tek seferlik miydiler?',
@@ -26,7 +26,7 @@ export const question = {
   heating:
     'Evi bununla mı ısıtıyorsunuz? Öyleyse tahmin, bir yıllık fatura birikmeden de kışı hesaba katar.',
   lagging:
-    '{{period}} da önceki aylar gibi {{amount}} civarında geldi; oysa tahmin {{standard}} diyor. Tahmin son faturalarınızı izlesin mi?',
+    '{{period}} faturası {{amount}} ile önceki aylara yakın geldi; oysa tahmin {{standard}} diyor. Tahmin son faturalarınızı izlesin mi?',
   adaptive:
     'Tahmin son faturalarınızı izleseydi, son {{count}} aydaki sapma {{standard}} yerine {{adaptive}} olurdu. Son faturaları izlesin mi?',
 };

@@ -101,11 +101,13 @@ function CategoryPage({ category, plan, outlook, navigation }) {
             <AccuracyOverTime plan={plan} />
           </Disclosure>
         </ProPart>
-        <ListRow
-          icon="receipt-outline"
-          label={t('detail.bills', { count: category.billCount })}
-          onPress={() => navigation.navigate('records', { screen: 'Records', params: own })}
-        />
+        {category.billCount > 0 && (
+          <ListRow
+            icon="receipt-outline"
+            label={t('detail.bills', { count: category.billCount })}
+            onPress={() => navigation.navigate('records', { screen: 'Records', params: own })}
+          />
+        )}
         {explanation && (
           <ListRow
             icon="pricetag-outline"
