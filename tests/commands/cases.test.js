@@ -1,12 +1,16 @@
 import path from 'node:path';
+import { sum } from '@/core/exact';
 import { addMonths } from '@/core/periods';
 import forecastCases from '../cases/forecast.json';
 import importCases from '../cases/import.json';
 import layoutCases from '../cases/layouts.json';
+import lives from '../cases/lives.json';
 import sheetCases from '../cases/sheets.json';
+import situations from '../cases/situations.json';
 import { ANSWERS, SHEET_ANSWERS } from '../cases/layoutAnswers';
+import { expectOutcome, rowsOf } from '../support/lives';
 import { csv } from '../transfer/import/files';
-import { actualsOf, jsonOf, REFUSED, run, runOn } from './run';
+import { actualsOf, jsonOf, REFUSED, run, runOn, runOnRows } from './run';
 
 test.concurrent.each(importCases)('import: $file $args', async ({ file, args, ...expected }) => {
   const location = path.join(__dirname, '../cases/import', file);
@@ -69,3 +73,20 @@ test.concurrent.each(periods)('every forecast case for %s', async (period) => {
   const output = jsonOf(await runOn('forecast', csv('Month,Category,Amount', ...rows), args));
   expect(output.categories).toEqual(cases);
 });
+
+test.concurrent.each([...situations, ...lives])(
+  'as it is and with --accept: $name',
+  async (life) => {
+    async function resultWith(...args) {
+      const output = await runOnRows(rowsOf(life), ['--json', '--today', life.today, ...args]);
+      const { categories } = jsonOf(output);
+      const { isDue, forecast, projectionMinor } = categories.find(({ name }) => name === 'Bill');
+      return {
+        nextMinor: isDue ? forecast.forecastMinor : null,
+        yearMinor: sum(projectionMinor),
+        questions: categories.flatMap(({ suggestions }) => suggestions),
+      };
+    }
+    expectOutcome(life, await resultWith(), await resultWith('--accept'));
+  },
+);

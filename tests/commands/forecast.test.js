@@ -15,6 +15,7 @@ test.concurrent('the JSON has the import, the total and the categories with bill
   expect(await json(THREE_MONTHS)).toEqual({
     import: { imported: 3, errors: [{ row: 5, message: expect.stringContaining('2026-04') }] },
     total: { period: '2026-04', forecastMinor: 23333, confidence: 59 },
+    totalRange: null,
     categories: [expect.objectContaining({ name: 'Electricity' })],
   });
 });

@@ -3,6 +3,7 @@ import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { csv } from '../transfer/import/files';
 
 const root = path.join(__dirname, '../..');
 
@@ -25,6 +26,14 @@ export async function runOn(command, { name, bytes }, args, env) {
   } finally {
     rmSync(folder, { recursive: true });
   }
+}
+
+/** Runs the forecast command on a file of bills, each with a `date` or else a `period`. */
+export function runOnRows(rows, args) {
+  const lines = rows.map(({ date, period, category, amountMinor, note = '' }) =>
+    [date ?? period, category, (amountMinor / 100).toFixed(2), note].join(),
+  );
+  return runOn('forecast', csv('Date,Category,Amount,Note', ...lines), args);
 }
 
 export function jsonOf({ status, stdout, stderr }) {

@@ -1,5 +1,5 @@
 import { accuracyOf, accuracyOverTime, firstScoredPeriod, scoreOf } from '@/core/accuracy';
-import { categoryOf, categoryWith } from '../support/categories';
+import { categoryOf, categoryWith, planFor } from '../support/categories';
 
 const snapshot = (period, state) => ({
   period,
@@ -20,7 +20,7 @@ test('over time it says why a finished month is left out, and omits months not d
   const states = ['frozen', 'frozen', 'open', 'dormant', 'frozen', 'open', 'open'];
   const snapshots = states.map((state, at) => snapshot(`2026-0${at + 1}`, state));
   const category = categoryWith({ '2026-01': 100, '2026-02': 0, '2026-05': 80 });
-  const months = accuracyOverTime(snapshots, category, '2026-06');
+  const months = accuracyOverTime(snapshots, planFor(category, '2026-06'));
   expect(months.map((month) => month.leftOut ?? month.score)).toEqual([
     80,
     'zeroBill',
@@ -32,18 +32,20 @@ test('over time it says why a finished month is left out, and omits months not d
 test('the first score comes from the next open forecast that is due, from this month on', () => {
   const states = ['open', 'frozen', 'dormant', 'open', 'open'];
   const snapshots = states.map((state, at) => snapshot(`2026-0${at + 1}`, state));
-  expect(firstScoredPeriod(snapshots, '2026-01')).toBe('2026-01');
-  expect(firstScoredPeriod(snapshots, '2026-02')).toBe('2026-04');
-  expect(firstScoredPeriod(snapshots, '2026-06')).toBeUndefined();
+  const firstIn = (today) =>
+    firstScoredPeriod(snapshots, planFor(categoryWith({ '2026-02': 80 }), today));
+  expect(firstIn('2026-01')).toBe('2026-01');
+  expect(firstIn('2026-02')).toBe('2026-04');
+  expect(firstIn('2026-06')).toBeUndefined();
 });
 
 test('a month of two bills is scored once both are in, or once it is over', () => {
   const bills = ['2026-01', '2026-02', '2026-03'].flatMap((period) =>
     [1599, 999].map((amountMinor) => ({ period, amountMinor })),
   );
-  const scored = [{ period: '2026-03', forecastMinor: 2598 }];
-  const afterFirst = categoryOf(bills.slice(0, -1), { scored });
-  expect(accuracyOf(afterFirst, '2026-03')).toBeNull();
-  expect(accuracyOf(afterFirst, '2026-04').score).toBe(38);
-  expect(accuracyOf(categoryOf(bills, { scored }), '2026-03').score).toBe(100);
+  const frozen = [{ period: '2026-03', forecastMinor: 2598 }];
+  const afterFirst = categoryOf(bills.slice(0, -1), { frozen });
+  expect(accuracyOf(planFor(afterFirst, '2026-03'))).toBeNull();
+  expect(accuracyOf(planFor(afterFirst, '2026-04')).score).toBe(38);
+  expect(accuracyOf(planFor(categoryOf(bills, { frozen }), '2026-03')).score).toBe(100);
 });

@@ -1,16 +1,22 @@
+import { sum } from '@/core/exact';
 import { forecastFor } from '@/core/forecast/forecast';
 import { toHistory } from '@/core/forecast/history';
-import { withPriceChange } from '@/core/forecast/knowledge';
 import { HEATING_SHARES, seasonsOf } from '@/core/forecast/seasons';
 import { judgeAmount, unusualMonth } from '@/core/forecast/unusual';
-import { categoryOf, categoryWith, entryFor, monthsFrom } from '../support/categories';
+import {
+  categoryOf,
+  categoryWith,
+  entryFor,
+  monthsFrom,
+  planFor,
+  repeated,
+} from '../support/categories';
 
 const adaptive = (first, amounts, fields) =>
   categoryWith(monthsFrom(first, amounts), { method: 'adaptive', ...fields });
-const amountIn = (category, period) => forecastFor(category, period).forecastMinor;
-const projected = (category, target) =>
-  entryFor(category, target).outlook.projection.map((month) => month.forecastMinor);
-const repeated = (count, amount) => Array(count).fill(amount);
+const amountIn = (category, period) => forecastFor(planFor(category), period).forecastMinor;
+const projected = (category, target, home) =>
+  entryFor(category, target, home).outlook.projection.map((month) => month.forecastMinor);
 const heatingYear = HEATING_SHARES.map((share) => share * 100);
 
 describe('the adaptive method', () => {
@@ -21,7 +27,7 @@ describe('the adaptive method', () => {
 
   test('steady is at least half of the last six moves within 1%', () => {
     const kindOf = (amounts) =>
-      forecastFor(adaptive('2026-01', amounts), '2026-09').working.adaptive.kind;
+      forecastFor(planFor(adaptive('2026-01', amounts)), '2026-09').working.adaptive.kind;
     expect(kindOf([700, 800, 900, 1000, 1010, 1010, 1010])).toBe('steady');
     expect(kindOf([700, 800, 900, 1000, 1011, 1011, 1011])).toBe('repeat');
   });
@@ -33,7 +39,7 @@ describe('the adaptive method', () => {
   });
 
   test('a first year of heating follows the typical one, even after a flat summer', () => {
-    const gas = adaptive('2026-06', [18_000, 18_000, 18_000], { heatsHome: true });
+    const gas = adaptive('2026-06', [18_000, 18_000, 18_000], { heating: 'yes' });
     // 540.00 ÷ (45% + 45% + 40%) × 115%
     expect(amountIn(gas, '2026-11')).toBe(47_769);
   });
@@ -54,25 +60,27 @@ describe('the adaptive method', () => {
   test('the latest bill counts as at most twice the median', () => {
     const years = [1000, 1100, 900].flatMap((amount) => [amount, 1000, 2000 - amount, 1000]);
     const { recent } = forecastFor(
-      adaptive('2024-01', [...years, ...years, ...years, 9000]),
+      planFor(adaptive('2024-01', [...years, ...years, ...years, 9000])),
       '2027-02',
     ).working.adaptive;
     expect(recent.latestMinor).toBe(2 * recent.medianMinor);
   });
 
-  test('a first year of inflation is not taken for a season, but a real one still is', () => {
-    const water = [402, 410, 440, 455, 450, 480, 520, 515, 545, 570, 610, 640];
-    expect(projected(adaptive('2026-01', water), '2027-01')).toEqual(repeated(12, 640));
-    expect(unusualMonth(adaptive('2026-01', [...water, 665]), '2027-01')).toBeNull();
-    expect(amountIn(adaptive('2026-01', water.with(4, 273)), '2027-01')).toBeLessThan(500);
+  test('before it knows the seasons, it repeats a month that it has seen', () => {
+    const power = adaptive(
+      '2026-05',
+      [11_000, 16_000, 23_996, 21_000, 14_000, 11_500, 10_000, 12_000],
+    );
+    expect(amountIn(power, '2027-07')).toBe(23_996);
   });
 
-  test('a lasting rise is carried into the year ahead', () => {
-    const bill = (at) => Math.round(100_000 * 1.04 ** at);
+  test('it follows rising prices only once the home has said that they rise', () => {
+    const bill = (at) => Math.round(100_000 * 1.4 ** (at / 12));
     const months = (from, count) => Array.from({ length: count }, (_, at) => bill(from + at));
-    const total = (amounts) => amounts.reduce((a, b) => a + b);
-    const year = total(projected(adaptive('2024-01', months(0, 36)), '2027-01'));
-    expect(year / total(months(36, 12))).toBeCloseTo(1, 1);
+    const shareOfYear = (home) =>
+      sum(projected(adaptive('2024-01', months(0, 36)), '2027-01', home)) / sum(months(36, 12));
+    expect(shareOfYear()).toBeLessThan(0.85);
+    expect(shareOfYear({ inflationBasisPoints: 4000 })).toBeCloseTo(1, 2);
   });
 
   test('a month with one of its two bills is left out until the other is in', () => {
@@ -80,21 +88,21 @@ describe('the adaptive method', () => {
       [1599, 999].map((amountMinor) => ({ period, amountMinor })),
     );
     const partly = categoryOf(bills.slice(0, -1), { method: 'adaptive' });
-    expect(amountIn(partly, '2026-04')).toBe(2598);
-    expect(unusualMonth(partly, '2026-03')).toBeNull();
-    expect(amountIn({ ...partly, noBillMonths: ['2026-03'] }, '2026-04')).toBe(1599);
+    expect(projected(partly, '2026-04')[0]).toBe(2598);
+    expect(unusualMonth(planFor(partly, '2026-03'), '2026-03')).toBeNull();
+    expect(projected({ ...partly, noBillMonths: ['2026-03'] }, '2026-04')[0]).toBe(1599);
   });
 });
 
 describe.each(['standard', 'adaptive'])('what the user knows, under the %s method', (method) => {
   const year = toHistory(monthsFrom('2026-01', repeated(12, 10_000)));
-  const projectedWith = (bills, fields) =>
-    projected(categoryOf(bills, { method, ...fields }), '2027-01');
+  const projectedWith = (bills, fields, home) =>
+    projected(categoryOf(bills, { method, ...fields }), '2027-01', home);
 
   test('a one-off is left out, and a month of nothing else is missing', () => {
-    const leak = { period: '2026-07', amountMinor: 90_000, isOneOff: true };
+    const leak = { period: '2026-07', amountMinor: 90_000, role: 'extra' };
     expect(projectedWith([...year, leak])).toEqual(repeated(12, 10_000));
-    expect(projectedWith(year.with(6, leak))).toEqual(repeated(12, 10_000));
+    expect(projectedWith(year.with(6, { ...leak, role: 'inPlace' }))).toEqual(repeated(12, 10_000));
     expect(entryFor(categoryOf([leak], { method }), '2027-01').outlook).toMatchObject({
       forecast: null,
       isDue: false,
@@ -103,8 +111,8 @@ describe.each(['standard', 'adaptive'])('what the user knows, under the %s metho
 
   test('changes by a percent apply from their months, one on top of the other', () => {
     const priceChanges = [
-      { period: '2027-03', basisPoints: 1000 },
-      { period: '2027-09', basisPoints: -5000 },
+      { period: '2027-03', kind: 'percent', basisPoints: 1000 },
+      { period: '2027-09', kind: 'percent', basisPoints: -5000 },
     ];
     expect(projectedWith(year, { priceChanges })).toEqual([
       ...repeated(2, 10_000),
@@ -113,12 +121,27 @@ describe.each(['standard', 'adaptive'])('what the user knows, under the %s metho
     ]);
   });
 
-  test('a change to an amount holds until a bill from its month on exists', () => {
-    const before = categoryOf(year, { method });
-    const settings = withPriceChange(before, { period: '2027-02', amountMinor: 13_000 });
-    expect(projectedWith(year, settings)).toEqual([10_000, ...repeated(11, 13_000)]);
-    const billed = categoryOf([...year, { period: '2027-02', amountMinor: 12_950 }], settings);
-    expect(amountIn(billed, '2027-03')).toBe(12_950);
+  test('a new amount holds from its month on', () => {
+    const priceChanges = [{ period: '2027-02', kind: 'amount', amountMinor: 13_000 }];
+    expect(projectedWith(year, { priceChanges })).toEqual([10_000, ...repeated(11, 13_000)]);
+  });
+
+  test('a new amount rescales a seasonal bill, which keeps its seasons', () => {
+    const gas = toHistory(monthsFrom('2025-01', [...heatingYear, ...heatingYear]));
+    const usual = projectedWith(gas);
+    const priceChanges = [{ period: '2027-01', kind: 'amount', amountMinor: 2 * usual[0] }];
+    projectedWith(gas, { priceChanges }).forEach((minor, at) => {
+      expect(minor / usual[at]).toBeCloseTo(2, 2);
+    });
+  });
+
+  test('rising prices leave a bill that keeps its price, and one with a yearly rise of its own', () => {
+    const home = { inflationBasisPoints: 4000 };
+    expect(projectedWith(year, {}, home)).toEqual(repeated(12, 10_000));
+    const gas = toHistory(monthsFrom('2026-01', heatingYear));
+    const own = { priceChanges: [{ period: '2027-01', kind: 'yearly', basisPoints: 1000 }] };
+    expect(projectedWith(gas, own, home)).toEqual(projectedWith(gas, own));
+    expect(projectedWith(gas, {}, home)).not.toEqual(projectedWith(gas));
   });
 
   test('a fresh start leaves earlier months out once it has a bill', () => {
@@ -130,7 +153,7 @@ describe.each(['standard', 'adaptive'])('what the user knows, under the %s metho
 
 describe('an unusual month', () => {
   const directionOf = (category, period) => (amount) =>
-    judgeAmount(category, period, amount)?.direction ?? null;
+    judgeAmount(planFor(category, period), period, amount)?.direction ?? null;
 
   test('is past 1.5 times a forecast that has a narrow range, either way', () => {
     const judge = directionOf(adaptive('2026-01', repeated(6, 3000)), '2026-07');
@@ -149,8 +172,12 @@ describe('an unusual month', () => {
 
   test('is never an ordinary winter of gas, the first or a later one', () => {
     const sharp = heatingYear.map((amount) => Math.round(amount ** 1.5 / 100));
-    const gas = categoryWith(monthsFrom('2025-05', [...sharp.slice(4), ...sharp]), { name: 'Gas' });
-    expect(Object.keys(gas.actuals).filter((period) => unusualMonth(gas, period))).toEqual([]);
+    const gas = planFor(
+      categoryWith(monthsFrom('2025-05', [...sharp.slice(4), ...sharp]), { name: 'Gas' }),
+    );
+    expect(Object.keys(gas.category.actuals).filter((period) => unusualMonth(gas, period))).toEqual(
+      [],
+    );
     expect(judgeAmount(gas, '2027-01', sharp[0] * 3).direction).toBe('high');
   });
 });

@@ -1,8 +1,11 @@
 import { analyseYear, compareYears, sharesOf } from '@/core/analytics';
-import { sumsOfBills } from '@/core/forecast/history';
+import { forecastHousehold } from '@/core/forecast/household';
 import { changeSinceLastTime } from '@/core/lastTime';
+import { categoryOf, categoryWith } from '../support/categories';
 
-const named = (name, actuals) => ({ name, actuals });
+const named = (name, actuals) => categoryWith(actuals, { name });
+const compared = (categories, year, today) =>
+  compareYears(forecastHousehold(categories, today), year);
 
 describe('a year against the one before', () => {
   const gas = named('Gas', {
@@ -17,7 +20,7 @@ describe('a year against the one before', () => {
     changes.map(({ category, kind, byMinor }) => [category.name, kind, byMinor]);
 
   test('compares only the months that both have', () => {
-    const comparison = compareYears([phone, gas], 2026, '2026-08');
+    const comparison = compared([phone, gas], 2026, '2026-08');
     expect(comparison).toMatchObject({ monthCount: 2, total: { kind: 'more', byMinor: 100 } });
     expect(summary(comparison)).toEqual([
       ['Gas', 'more', 150],
@@ -26,20 +29,22 @@ describe('a year against the one before', () => {
   });
 
   test('does not call a bill that is still to come this month a saving', () => {
-    expect(summary(compareYears([phone, gas], 2026, '2026-02')).at(-1)).toEqual([
-      'Phone',
-      'less',
-      10,
+    expect(summary(compared([phone, gas], 2026, '2026-02')).at(-1)).toEqual(['Phone', 'less', 10]);
+  });
+
+  test('names a bill that a finished month lacks', () => {
+    expect(compared([phone, gas], 2026, '2026-03').missing).toEqual([
+      { category: phone, period: '2026-02' },
     ]);
   });
 
   test('names what began and ended, and has nothing for a first year', () => {
     const categories = [named('Old', { '2025-01': 5 }), named('New', { '2026-01': 9 })];
-    expect(summary(compareYears(categories, 2026, '2026-08'))).toEqual([
+    expect(summary(compared(categories, 2026, '2026-08'))).toEqual([
       ['New', 'began', 9],
       ['Old', 'ended', 5],
     ]);
-    expect(compareYears(categories, 2025, '2026-08')).toBeNull();
+    expect(compared(categories, 2025, '2026-08')).toBeNull();
   });
 
   test('gives each month last year’s total too', () => {
@@ -67,12 +72,12 @@ test('a bill is compared with its last ordinary month, when it is alone in its o
   const bills = [
     { period: '2025-09', amountMinor: 0 },
     { period: '2025-10', amountMinor: 200 },
-    { period: '2025-12', amountMinor: 900, isOneOff: true },
+    { period: '2025-12', amountMinor: 900, role: 'inPlace' },
     { period: '2026-01', amountMinor: 150 },
     { period: '2026-02', amountMinor: 10 },
     { period: '2026-02', amountMinor: 20 },
   ];
-  const category = sumsOfBills(bills);
+  const category = categoryOf(bills);
   expect(bills.map((bill) => changeSinceLastTime(category, bill))).toEqual([
     null,
     null,

@@ -2,24 +2,25 @@ import { forecastFor } from '@/core/forecast/forecast';
 import { forecastHousehold } from '@/core/forecast/household';
 import { nextPlace, placeAfter } from '@/core/month/nextBill';
 import { monthOverview } from '@/core/month/overview';
-import { questionAbout } from '@/core/month/questions';
-import { amountToRepeat, judgeTyped, withoutBill } from '@/core/month/typedBill';
-import { fixedBillsToCome, isAwaited } from '@/core/month/usual';
+import { amountToRepeat, judgeTyped, typedOneOffRole } from '@/core/month/typedBill';
 import { ALL_MONTHS, periodsFrom } from '@/core/periods';
-import { categoryOf, categoryWith, monthsFrom } from '../support/categories';
+import { awaitedIn, isComplete } from '@/core/plan/due';
+import { withoutBill } from '@/core/plan/ledger';
+import { categoryOf, categoryWith, monthsFrom, planFor, repeated } from '../support/categories';
 
 const NOW = '2027-01';
 const GAS_YEAR = [215, 190, 150, 90, 45, 22, 18, 19, 25, 60, 130, 200].map((each) => each * 100);
 
 const named = (id, first, amounts, fields) =>
   categoryWith(monthsFrom(first, amounts), { id, ...fields });
-const same = (count, amount) => Array(count).fill(amount);
 const entriesOf = (categories, now = NOW) => forecastHousehold(categories, now).entries;
-const overviewOf = (...categories) => monthOverview(entriesOf(categories), NOW);
+const overviewOf = (...categories) => monthOverview(forecastHousehold(categories, NOW));
 const missingIn = ({ missing }) =>
   missing.flatMap(({ period, rows }) => rows.map(({ category }) => `${category.id} ${period}`));
 const fixedIn = (category, period = NOW) =>
-  fixedBillsToCome(category, period).map((bill) => bill.amountMinor);
+  awaitedIn(planFor(category), period).flatMap(({ amountMinor }) => amountMinor ?? []);
+const judged = (category, period, amountMinor) =>
+  judgeTyped(planFor(category, period), period, { amountMinor });
 
 const pairs = (first, count) =>
   periodsFrom(first, count).flatMap((period) =>
@@ -31,12 +32,12 @@ describe('this month', () => {
     const gas = named('gas', '2026-01', GAS_YEAR);
     const overview = overviewOf(
       gas,
-      named('rent', '2026-10', same(3, 90_000), { dueDay: 5 }),
-      named('phone', '2026-11', same(3, 3500)),
+      named('rent', '2026-10', repeated(3, 90_000), { dueDay: 5 }),
+      named('phone', '2026-11', repeated(3, 3500)),
       named('water', '2026-06', [9000, null, null, 9000, null, null, 9000], {
         billingMonths: [3, 6, 9, 12],
       }),
-      named('gym', '2026-10', same(3, 2000), { isStopped: true }),
+      named('gym', '2026-10', repeated(3, 2000), { kind: 'stopped' }),
     );
     expect(overview.toCome.map((row) => [row.category.id, row.expectedMinor])).toEqual([
       ['rent', 90_000],
@@ -46,17 +47,17 @@ describe('this month', () => {
   });
 
   test('a frozen forecast is the figure shown, whatever has changed since', () => {
-    const entries = entriesOf([named('gas', '2026-01', GAS_YEAR)]);
-    const [row] = monthOverview(entries, NOW, { gas: { [NOW]: 12_345 } }).toCome;
+    const forecast = forecastHousehold([named('gas', '2026-01', GAS_YEAR)], NOW);
+    const [row] = monthOverview(forecast, { gas: { [NOW]: 12_345 } }).toCome;
     expect(row).toMatchObject({ expectedMinor: 12_345, isScored: true });
   });
 
   test('a month is missing only after the first bill, recently, and unless it is marked', () => {
     const overview = overviewOf(
-      named('late', '2026-01', same(7, 100)),
+      named('late', '2026-01', repeated(7, 100)),
       named('new', '2026-11', [100]),
       named('marked', '2026-09', [100, 100, null, 100], { noBillMonths: ['2026-11'] }),
-      named('abandoned', '2018-01', same(12, 100)),
+      named('abandoned', '2018-01', repeated(12, 100)),
     );
     expect(missingIn(overview)).toEqual([
       'late 2026-10',
@@ -68,8 +69,8 @@ describe('this month', () => {
   });
 
   test('a single bill is missed once while others keep coming, unless it is known to be monthly', () => {
-    const tax = (fields) => named('tax', '2026-09', [185_000], fields);
-    const rent = named('rent', '2026-09', same(4, 900));
+    const tax = (fields) => named('tax', '2026-09', [185_000], { isDefault: true, ...fields });
+    const rent = named('rent', '2026-09', repeated(4, 900));
     expect(missingIn(overviewOf(tax(), rent))).toEqual(['tax 2026-10']);
     expect(missingIn(overviewOf(named('tax', '2026-03', [185_000]), rent))).toEqual([]);
     expect(missingIn(overviewOf(tax({ billingMonths: ALL_MONTHS }), rent))).toHaveLength(3);
@@ -91,20 +92,32 @@ describe('this month', () => {
   });
 });
 
+test('a bill that was late for one month is not also early for the next', () => {
+  const bills = { '2026-07': 100, '2026-10': 100 };
+  const overview = overviewOf(categoryWith(bills, { billingMonths: [1, 3, 5, 7, 9, 11] }));
+  expect(missingIn(overview)).toEqual(['category 2026-11']);
+});
+
+test('last month’s stray bill does not pay this month’s while it may still come', () => {
+  const water = categoryWith({ '2026-10': 100, '2026-12': 100 }, { billingMonths: [1, 4, 7, 10] });
+  expect(overviewOf(water).toCome).toHaveLength(1);
+});
+
 describe('fixed bills', () => {
   test.each([
     ['a repeated amount', [3999, 3999], {}, [3999]],
-    ['the latest price', [4999, 4999, 4999, 8999], {}, [8999]],
+    ['a new price that came twice', [4999, 4999, 4999, 8999, 8999], {}, [8999]],
+    ['the usual price after one other', [4999, 4999, 4999, 8999], {}, [4999]],
     [
       'a price that was given',
-      same(3, 1000),
-      { priceChanges: [{ period: NOW, amountMinor: 1200 }] },
+      repeated(3, 1000),
+      { priceChanges: [{ period: NOW, kind: 'amount', amountMinor: 1200 }] },
       [1200],
     ],
     [
       'a rise that was given',
-      same(3, 1000),
-      { priceChanges: [{ period: NOW, basisPoints: 2500 }] },
+      repeated(3, 1000),
+      { priceChanges: [{ period: NOW, kind: 'percent', basisPoints: 2500 }] },
       [1250],
     ],
     ['nothing after a single bill', [3999], {}, []],
@@ -116,7 +129,7 @@ describe('fixed bills', () => {
   });
 
   test('a flat summer of gas is not offered for the winter', () => {
-    expect(fixedIn(named('gas', '2026-06', same(3, 1800), { name: 'Gas' }))).toEqual([]);
+    expect(fixedIn(named('gas', '2026-06', repeated(3, 1800), { name: 'Gas' }))).toEqual([]);
   });
 
   test.each([
@@ -125,6 +138,7 @@ describe('fixed bills', () => {
     [[1799], [999]],
     [[1599, 999], []],
     [[2598], []],
+    [[2597], [999]],
   ])('of two a month, with %j entered, %j are offered', (entered, offered) => {
     const bills = entered.map((amountMinor) => ({ period: NOW, amountMinor }));
     expect(fixedIn(categoryOf([...pairs('2026-09', 4), ...bills]))).toEqual(offered);
@@ -135,15 +149,15 @@ describe('fixed bills', () => {
     [1700, false],
   ])('after a first month of two bills, %i awaits another: %s', (amountMinor, awaits) => {
     const category = categoryOf([...pairs('2026-12', 1), { period: NOW, amountMinor }]);
-    expect(isAwaited(category, NOW)).toBe(awaits);
+    expect(isComplete(planFor(category), NOW)).toBe(!awaits);
   });
 
-  test('a month that lacks its second bill is missing, and no model for the next until marked', () => {
+  test('a month that lacks its second bill is missing until marked, and ends no line', () => {
     const bills = pairs('2026-09', 4).slice(0, -1);
     const overview = overviewOf(categoryOf(bills));
     expect(overview.missing).toMatchObject([{ period: '2026-12', rows: [{ restMinor: 999 }] }]);
     expect(fixedIn(categoryOf(bills))).toEqual([1599, 999]);
-    expect(fixedIn(categoryOf(bills, { noBillMonths: ['2026-12'] }))).toEqual([1599]);
+    expect(overviewOf(categoryOf(bills, { noBillMonths: ['2026-12'] })).missing).toEqual([]);
   });
 });
 
@@ -153,8 +167,8 @@ describe('a typed amount', () => {
 
   test('480 against last January’s 215 is unusual, and 230 is not', () => {
     const gas = gasUpTo(12, '2026-01', GAS_YEAR);
-    expect(judgeTyped(gas, NOW, 48_000)).toMatchObject({ direction: 'high' });
-    expect(judgeTyped(gas, NOW, 23_000)).toBeNull();
+    expect(judged(gas, NOW, 48_000)).toMatchObject({ direction: 'high' });
+    expect(judged(gas, NOW, 23_000)).toBeNull();
   });
 
   test.each([5, 8, 0])(
@@ -163,7 +177,7 @@ describe('a typed amount', () => {
       const amounts = [...GAS_YEAR, ...GAS_YEAR, ...GAS_YEAR].slice(skipped, skipped + 24);
       const periods = periodsFrom('2025-01', 36).slice(skipped, skipped + 24);
       const warned = periods.filter((period, at) =>
-        judgeTyped(gasUpTo(at, periods[0], amounts), period, amounts[at]),
+        judged(gasUpTo(at, periods[0], amounts), period, amounts[at]),
       );
       expect(warned).toEqual([]);
     },
@@ -172,36 +186,47 @@ describe('a typed amount', () => {
   test('after a leak, a normal bill is neither warned of nor offered as a one-off', () => {
     const leaked = [386, 431, 402, 415, 428, 440, 520, 3900];
     const water = (...later) => named('water', '2026-05', [...leaked, ...later]);
-    expect(judgeTyped(water(), NOW, 545)).toBeNull();
-    expect(questionAbout(water(545), NOW, NOW)).toBeNull();
-    expect(judgeTyped(water(), NOW, 54)).toMatchObject({ direction: 'low' });
-    expect(questionAbout(water(54), NOW, NOW)).toMatchObject({ kind: 'unusual' });
+    expect(judged(water(), NOW, 545)).toBeNull();
+    const oddIn = (category) =>
+      forecastHousehold([category], NOW).questions[0].evidence.months.map(({ period }) => period);
+    expect(oddIn(water(545))).toEqual(['2026-12']);
+    expect(judged(water(), NOW, 54)).toMatchObject({ direction: 'low' });
   });
 
   test('the last amount is offered only while the month lacks its bill', () => {
-    expect(amountToRepeat(named('power', '2026-12', [700]), NOW)).toBe(700);
-    expect(amountToRepeat(named('power', '2026-12', [700, 800]), NOW)).toBeUndefined();
-    expect(amountToRepeat(named('power', NOW, [800]), NOW)).toBeUndefined();
+    expect(amountToRepeat(planFor(named('power', '2026-12', [700])), NOW)).toBe(700);
+    expect(amountToRepeat(planFor(named('power', '2026-12', [700, 800])), NOW)).toBeUndefined();
+    expect(amountToRepeat(planFor(named('power', NOW, [800])), NOW)).toBeUndefined();
   });
 
   test('the first of two bills is not low, but a lost decimal mark is high', () => {
     const category = categoryOf(pairs('2026-01', 12));
-    expect(judgeTyped(category, NOW, 999)).toBeNull();
-    expect(judgeTyped(category, NOW, 99_900)).toMatchObject({ direction: 'high' });
+    expect(judged(category, NOW, 999)).toBeNull();
+    expect(judged(category, NOW, 99_900)).toMatchObject({ direction: 'high' });
   });
 
   test('before the first bill, a lost decimal mark is judged by the later ones', () => {
     const gas = named('gas', '2026-06', [2200, 1800, 1900]);
-    expect(judgeTyped(gas, '2026-01', 21_500)).toBeNull();
-    expect(judgeTyped(gas, '2026-05', 450_000)).toMatchObject({ direction: 'high' });
+    expect(judged(gas, '2026-01', 21_500)).toBeNull();
+    expect(judged(gas, '2026-05', 450_000)).toMatchObject({ direction: 'high' });
+  });
+
+  test('a one-off is filled in as extra, unless it is alone in a finished month', () => {
+    const power = named('power', '2026-11', [700]);
+    const roles = ['2026-11', '2026-12', NOW].map((period) => typedOneOffRole(power, period, NOW));
+    expect(roles).toEqual(['extra', 'inPlace', 'extra']);
   });
 
   test('a bill that is being edited is left out of what was expected', () => {
-    const bills = [...pairs('2026-09', 2), { period: '2026-11', amountMinor: 7000 }];
+    const bills = [...pairs('2026-09', 2), { period: '2026-11', amountMinor: 7000 }].map(
+      (bill, id) => ({ ...bill, id }),
+    );
     for (const bill of bills) {
       const without = withoutBill(categoryOf(bills), { ...bill, categoryId: 'category' });
       const never = categoryOf(bills.filter((other) => other !== bill));
-      expect(forecastFor(without, NOW).forecastMinor).toBe(forecastFor(never, NOW).forecastMinor);
+      expect(forecastFor(planFor(without), NOW).forecastMinor).toBe(
+        forecastFor(planFor(never), NOW).forecastMinor,
+      );
     }
   });
 });

@@ -1,5 +1,6 @@
 import { forecastHousehold } from '@/core/forecast/household';
-import { planReminders } from '@/core/month/reminders';
+import { remindersFor } from '@/core/month/reminders';
+import { newLine } from '@/core/plan/patches';
 import { textFor } from '@/text';
 import { reminderText } from '@/text/reminders';
 import { categoryWith, monthsFrom } from '../support/categories';
@@ -8,10 +9,10 @@ const NOW = { period: '2027-01', day: 6, hour: 12 };
 
 const bill = (fields, amounts = [3500, 3500, 3500]) =>
   categoryWith(monthsFrom('2026-10', amounts), fields);
-const planFor = (categories, now = NOW) =>
-  planReminders(forecastHousehold(categories, now.period).entries, now);
-const daysOf = (kind, plan) =>
-  plan.filter((each) => each.kind === kind).map(({ at }) => `${at.period}-${at.day}`);
+const remindersOf = (categories, now = NOW) =>
+  remindersFor(forecastHousehold(categories, now.period), now);
+const daysOf = (kind, reminders) =>
+  reminders.filter((each) => each.kind === kind).map(({ at }) => `${at.period}-${at.day}`);
 
 test.each([
   [31, NOW, ['2027-01-29', '2027-02-26', '2027-03-29', '2027-04-28']],
@@ -21,30 +22,44 @@ test.each([
   [8, { ...NOW, hour: 8 }, ['2027-01-6', '2027-02-6', '2027-03-6', '2027-04-6']],
   [8, { ...NOW, hour: 9 }, ['2027-02-6', '2027-03-6', '2027-04-6', '2027-05-6']],
 ])('a bill due on day %i, seen from %j, has its reminders two days before', (dueDay, now, days) => {
-  expect(daysOf('due', planFor([bill({ dueDay })], now)).slice(0, 4)).toEqual(days);
+  expect(daysOf('due', remindersOf([bill({ dueDay })], now)).slice(0, 4)).toEqual(days);
 });
 
 test('only a bill that is due, running and not entered has one', () => {
-  const dueDays = (...args) => daysOf('due', planFor([bill(...args)]));
+  const dueDays = (...args) => daysOf('due', remindersOf([bill(...args)]));
   expect(dueDays({})).toEqual([]);
-  expect(dueDays({ dueDay: 20, isStopped: true })).toEqual([]);
+  expect(dueDays({ dueDay: 20, kind: 'stopped' })).toEqual([]);
   expect(dueDays({ dueDay: 20, billingMonths: [6, 12] })).toEqual(['2027-06-18', '2027-12-18']);
   expect(dueDays({ dueDay: 20 }, [1, 1, 1, 1])[0]).toBe('2027-02-18');
 });
 
+test('each line has its own reminder, and a weekly one has one every week', () => {
+  const lines = [
+    newLine(1, 999, '2026-10', { dueDay: 15 }),
+    newLine(2, 6000, '2026-10', { weekly: { weeks: 1, date: '2026-10-05' } }),
+  ];
+  expect(daysOf('due', remindersOf([bill({ kind: 'fixed', lines })])).slice(0, 5)).toEqual([
+    '2027-01-9',
+    '2027-01-13',
+    '2027-01-16',
+    '2027-01-23',
+    '2027-01-30',
+  ]);
+});
+
 test('there is one nudge a month, and only once a bill would be missing', () => {
-  const nudges = (...categories) => daysOf('nudge', planFor(categories)).slice(0, 2);
+  const nudges = (...categories) => daysOf('nudge', remindersOf(categories)).slice(0, 2);
   expect(nudges(bill({}), bill({}, [1]))).toEqual(['2027-02-3', '2027-03-3']);
   expect(nudges(bill({}, [1, 1, 1, 1]))).toEqual(['2027-03-3', '2027-04-3']);
-  expect(nudges(bill({ isStopped: true }))).toEqual([]);
+  expect(nudges(bill({ kind: 'stopped' }))).toEqual([]);
 });
 
 test('no more are planned than iOS keeps, and those are the soonest', () => {
-  const plan = planFor(
+  const reminders = remindersOf(
     Array.from({ length: 40 }, (_, at) => bill({ id: `c${at}`, dueDay: (at % 28) + 1 })),
   );
-  expect(plan).toHaveLength(64);
-  expect([plan[0].at, plan.at(-1).at]).toMatchObject([
+  expect(reminders).toHaveLength(64);
+  expect([reminders[0].at, reminders.at(-1).at]).toMatchObject([
     { period: '2027-01', day: 7 },
     { period: '2027-03', day: 12 },
   ]);
@@ -52,8 +67,8 @@ test('no more are planned than iOS keeps, and those are the soonest', () => {
 
 test('bills that share a due day share a reminder, which gives each amount', () => {
   const gas = bill({ name: 'Gas', dueDay: 31 }, [6000, 13_000, 20_000]);
-  const plan = planFor([bill({ name: 'Phone', dueDay: 30 }), gas]);
-  expect(plan.slice(0, 4).map((reminder) => reminderText(reminder, textFor('en')))).toEqual([
+  const reminders = remindersOf([bill({ name: 'Phone', dueDay: 30 }), gas]);
+  expect(reminders.slice(0, 4).map((reminder) => reminderText(reminder, textFor('en')))).toEqual([
     { title: 'Phone is due on 30 January', body: 'Expect $35.00.' },
     { title: 'Gas is due on 31 January', body: 'Expect about $153.' },
     { title: '2 bills missing from January', body: expect.any(String) },

@@ -14,7 +14,7 @@ const PROGRAM = `
   const results = JSON.parse(readFileSync(0)).map(([category, wallClock]) => {
     const today = periodOfDate(new Date(wallClock));
     const { total, entries: [entry] } = forecastHousehold([category], today);
-    return [total, entry.outlook.projection, explainForecast(entry, textFor('en'), today)];
+    return [total, entry.outlook.projection, entry.outlook.forecast && explainForecast(entry, textFor('en'))];
   });
   console.log(JSON.stringify({ offset: new Date(2027, 0).getTimezoneOffset(), results }));`;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { forecastHousehold } from '@/core/forecast/household';
 import { homesCountedWith, yearAhead } from '@/core/forecast/yearAhead';
-import { anyBills, anySettings, categoryOf, categoryWith, monthsFrom } from '../support/categories';
+import { anyBills, anyPlan, categoryOf, categoryWith, monthsFrom } from '../support/categories';
 
 function yearOf(...categories) {
   const { entries, calendar } = forecastHousehold(categories, '2027-01');
@@ -12,7 +12,7 @@ const steady = (first, count, minor, fields) =>
   categoryWith(monthsFrom(first, Array(count).fill(minor)), fields);
 
 test('what is put aside covers the year, with less than a unit a month to spare', () => {
-  const anyCategory = fc.tuple(anyBills, anySettings).map((parts) => categoryOf(...parts));
+  const anyCategory = fc.tuple(anyBills, anyPlan).map((parts) => categoryOf(...parts));
   fc.assert(
     fc.property(fc.array(anyCategory, { minLength: 1, maxLength: 3 }), (categories) => {
       const { setAsideMinor, totalMinor, months } = yearOf(...categories);
@@ -26,10 +26,23 @@ test('what is put aside covers the year, with less than a unit a month to spare'
   );
 });
 
+test('a bill that comes now and then counts its last 12 months once, and in no month', () => {
+  const repairs = categoryWith(
+    { '2026-01': 5000, '2026-03': 38_000, '2026-08': 22_000 },
+    { kind: 'occasional' },
+  );
+  const { occasional, totalMinor, months } = yearOf(steady('2026-01', 12, 3000), repairs);
+  expect(occasional).toEqual([{ category: repairs, forecastMinor: 60_000 }]);
+  expect([totalMinor, ...new Set(months.map((month) => month.forecastMinor))]).toEqual([
+    96_000, 3000,
+  ]);
+});
+
 describe('the comparison with the last 12 months', () => {
   test('counts a bill that has stopped since', () => {
-    const stopped = steady('2026-01', 6, 2000, { isStopped: true });
+    const stopped = steady('2026-01', 6, 2000, { kind: 'stopped' });
     expect(yearOf(steady('2026-01', 12, 3000), stopped).comparison).toEqual({
+      aheadMinor: 36_000,
       billedMinor: 48_000,
       changePct: -25,
       isWhole: true,
@@ -38,7 +51,12 @@ describe('the comparison with the last 12 months', () => {
 
   test('does not take months that were never entered for a rise', () => {
     const { comparison } = yearOf(steady('2026-01', 12, 3000), steady('2026-11', 2, 90_000));
-    expect(comparison).toEqual({ billedMinor: 216_000, changePct: 0, isWhole: false });
+    expect(comparison).toEqual({
+      aheadMinor: 216_000,
+      billedMinor: 216_000,
+      changePct: 0,
+      isWhole: false,
+    });
   });
 
   test('ends with this month only once its bills are in', () => {

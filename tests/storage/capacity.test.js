@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { roomFault } from '@/core/capacity';
 import { storable } from '@/core/names';
-import { deleteBill, restoreBill, updateBill } from '@/storage/bills';
+import { deleteBill } from '@/storage/bills';
 import { readRoom } from '@/storage/capacity';
 import { deleteProfile } from '@/storage/profiles';
 import { bills } from '@/storage/tables';
-import { openHousehold } from '../support/household';
-import { backUp, restore, withEveryRecord } from '../transfer/backup.support';
+import { addBill, editBill, openHousehold } from '../support/household';
+import { backUp, restore, restoredOn, withEveryRecord } from '../transfer/backup.support';
 
 jest.mock('@/core/limits', () => ({
   ...jest.requireActual('@/core/limits'),
@@ -26,7 +26,7 @@ test('the last bill fits, the next changes nothing, and deleting makes room', as
   await expect(addGas(home)).rejects.toThrow('capacity.bills');
   expect(await home.dump()).toEqual(before);
 
-  await home.store.write(updateBill, last.id, { ...last, amountMinor: 5 });
+  await home.store.write(editBill, last, { amountMinor: 5 });
   await home.store.write(deleteBill, last.id);
   await addGas(home);
 });
@@ -69,20 +69,15 @@ test('a restore and a deleted home leave the count right', async () => {
   expect(await roomOf(home)).toEqual({ bills: 4, noteBytes: 100 });
 });
 
-async function restored(file) {
-  const home = await openHousehold();
-  await restore(home, file);
-  return home;
-}
-
 test.each([
   ['database', () => openHousehold('2026-03-20', readFileSync('tests/released/database-1.db'))],
-  ['backup', () => restored(readFileSync('tests/released/backup-1.json'))],
+  ['backup', () => restoredOn('2026-03-20', readFileSync('tests/released/backup-1.json'))],
 ])("1.0.0's %s, past the limits, can be edited, deleted from and undone", async (_, open) => {
-  const { store } = await open();
+  const { store, undoable } = await open();
   const [bill, ...others] = await store.read(bills.select, 'ORDER BY note IS NULL');
   expect(others.length).toBeGreaterThan(5);
-  await store.write(updateBill, bill.id, { ...bill, amountMinor: 1 });
-  await store.write(restoreBill, await store.write(deleteBill, bill.id));
-  await expect(store.write(restoreBill, { ...bill, id: 'more' })).rejects.toThrow('capacity.bills');
+  await store.write(editBill, bill, { amountMinor: 1 });
+  const putBack = await undoable(deleteBill, bill.id);
+  await putBack();
+  await expect(store.write(addBill, bill.profileId, bill)).rejects.toThrow('capacity.bills');
 });

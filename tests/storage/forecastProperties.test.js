@@ -11,10 +11,10 @@ const anyBills = anyActuals.map(toHistory);
 async function resultsOf(bills) {
   const home = await openHousehold('2026-12-20');
   for (const { period, amountMinor } of bills) await home.add('Gas', period, amountMinor);
-  const [{ outlook, category }] = (await home.forecast()).entries;
+  const { outlook } = await home.entry('Gas');
   return {
     report: reportOf(outlook),
-    snapshots: category.snapshots
+    snapshots: (await home.category('Gas')).snapshots
       .filter(({ dormant }) => !dormant)
       .map(({ id, profileId, categoryId, ...figures }) => figures),
   };

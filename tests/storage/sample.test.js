@@ -1,7 +1,7 @@
 import { forecastHousehold } from '@/core/forecast/household';
 import { unusualMonth } from '@/core/forecast/unusual';
 import { periodsFrom } from '@/core/periods';
-import { readHistories } from '@/storage/histories';
+import { readWithLedgers } from '@/storage/ledgers';
 import { deleteProfile } from '@/storage/profiles';
 import { addSampleHome, removeSampleHome } from '@/storage/sample';
 import { openHousehold } from '../support/household';
@@ -13,14 +13,14 @@ test.each(periodsFrom('2027-01', 12))(
   async (period) => {
     const home = await openHousehold(`${period}-06`);
     const sample = await home.store.write(addSampleHome, SAMPLE);
-    const categories = await home.store.read(readHistories, sample.id);
+    const categories = await home.store.read(readWithLedgers, sample.id);
     const { entries, calendar } = forecastHousehold(categories, period);
     expect(calendar.latest).toBe(period);
     expect(entries).toHaveLength(6);
-    for (const { category, outlook } of entries) {
+    for (const { category, plan, outlook } of entries) {
       expect(outlook.accuracy.score).toBeGreaterThan(80);
-      expect(unusualMonth(category, outlook.history.at(-1).period)).toBeNull();
-      expect(outlook.schedule.months).toHaveLength(category.name === 'Water' ? 4 : 12);
+      expect(unusualMonth(plan, outlook.history.at(-1).period)).toBeNull();
+      expect(plan.months).toHaveLength(category.name === 'Water' ? 4 : 12);
     }
   },
 );

@@ -1,58 +1,54 @@
 import fc from 'fast-check';
-import { forecastHousehold } from '@/core/forecast/household';
-import { withPriceChange } from '@/core/forecast/knowledge';
-import { resuming } from '@/core/forecast/schedule';
-import { withAnswers } from '@/core/forecast/suggestions';
-import { MAX_PRICE_CHANGES } from '@/core/limits';
+import { MAX_LINES, MAX_PRICE_CHANGES } from '@/core/limits';
 import { periodsFrom } from '@/core/periods';
-import { setOneOff, updateBill } from '@/storage/bills';
+import { patchForKind, patchToResume, patchWithLine, patchWithPrice } from '@/core/plan/patches';
+import { forecastAfter } from '@/core/questions/effects';
 import { addCategories } from '@/storage/categories';
-import { readHistories } from '@/storage/histories';
 import { readHousehold } from '@/storage/household';
-import { importBills } from '@/storage/imports';
-import {
-  applyAnswers,
-  changeCategorySettings,
-  setHomeMethod,
-  undoAnswers,
-} from '@/storage/settings';
+import { readWithLedgers } from '@/storage/ledgers';
+import { answerQuestions, setHomeMethod } from '@/storage/plans';
 import { anyBills } from '../support/categories';
-import { addBill, openHousehold } from '../support/household';
+import { addBill, editBill, openHousehold } from '../support/household';
 
 const projectionsOf = ({ entries }) => entries.map(({ outlook }) => outlook.projection);
 
 test('answers do exactly what their preview showed, and undo takes all of it back', async () => {
   const kinds = new Set();
   await fc.assert(
-    fc.asyncProperty(anyBills, anyBills, async (gas, water) => {
+    fc.asyncProperty(anyBills, anyBills, fc.nat(), async (gas, water, pick) => {
       const home = await openHousehold('2027-04-06');
-      const { write, read } = home.store;
-      const rows = Object.entries({ Gas: gas, Water: water }).flatMap(([category, bills]) =>
-        bills.map((bill) => ({ ...bill, category })),
+      await home.import(
+        Object.entries({ Gas: gas, Water: water }).flatMap(([category, bills]) =>
+          bills.map((bill) => ({ ...bill, category })),
+        ),
       );
-      await write(importBills, home.profileId, { rows, policy: 'add' });
       const { snapshots, ...before } = await home.dump();
-      const categories = await read(readHistories, home.profileId);
-      const answers = forecastHousehold(categories, '2027-04').questions.map((suggestion) => ({
-        suggestion,
-        answer: suggestion.answer,
-      }));
-      for (const { suggestion } of answers) kinds.add(suggestion.kind);
+      const { entries, calendar, questions } = await home.forecast();
+      fc.pre(questions.length > 0);
+      const answers = questions.map((question) => {
+        const options = Object.keys(question.options);
+        kinds.add(question.kind);
+        return { question, answer: options[pick % options.length] };
+      });
+      const preview = forecastAfter(
+        entries.map(({ category }) => category),
+        answers,
+        calendar,
+      );
 
-      const undo = await write(applyAnswers, home.profileId, answers);
-      const preview = forecastHousehold(withAnswers(categories, answers), '2027-04');
+      const takeBack = await home.undoable(answerQuestions, home.profileId, answers);
       expect(projectionsOf(await home.forecast())).toEqual(projectionsOf(preview));
-      await write(undoAnswers, undo);
+      await takeBack();
       expect(await home.dump()).toMatchObject(before);
     }),
     { numRuns: 30 },
   );
-  expect([...kinds]).toEqual(expect.arrayContaining(['oneOff', 'adaptive', 'heating']));
+  expect([...kinds]).toEqual(expect.arrayContaining(['oneOff', 'stopped', 'heating']));
 });
 
 describe('with gas billed in March', () => {
   let home, write, march;
-  const change = (settingsOf) => write(changeCategorySettings, march.categoryId, settingsOf);
+  const change = (patchFor) => home.change('Gas', patchFor);
 
   beforeEach(async () => {
     home = await openHousehold('2026-03-20');
@@ -62,15 +58,15 @@ describe('with gas billed in March', () => {
 
   test('stopping and resuming keeps this month’s forecast, to be scored', async () => {
     await home.openOn('2026-04-10');
-    await change(() => ({ isStopped: true }));
-    await change((stored) => resuming(stored, '2026-04'));
+    await change((plan) => patchForKind(plan, 'stopped'));
+    await change(patchToResume);
     await home.add('Gas', '2026-04', 25_000);
     expect((await home.forecast()).entries[0].outlook.accuracy.score).toBe(80);
   });
 
   test('a bill in a month that was not due is not scored against a forecast nobody saw', async () => {
     await home.openOn('2026-04-10');
-    await change(() => ({ isStopped: true }));
+    await change((plan) => patchForKind(plan, 'stopped'));
     await home.add('Gas', '2026-04', 25_000);
     expect((await home.category('Gas')).snapshots.filter(({ frozen }) => frozen)).toEqual([]);
   });
@@ -90,27 +86,34 @@ describe('with gas billed in March', () => {
     );
   });
 
-  test('taking the one-off mark off answers the suggestion to put it back', async () => {
-    await write(setOneOff, march.id, true);
-    await write(setOneOff, march.id, false);
-    expect((await home.category('Gas')).dismissed).toEqual(['oneOff:2026-03']);
+  test('taking the one-off mark off answers the question whether to put it back', async () => {
+    for (const role of ['inPlace', 'usual']) await write(editBill, march, { role });
+    expect((await home.category('Gas')).answers).toEqual({ 'odd:2026-03': '2026-03' });
   });
 
-  test('a setting that a backup could not hold is refused', async () => {
-    const priceChanges = periodsFrom('2000-01', MAX_PRICE_CHANGES).map((period) => ({
-      period,
-      basisPoints: 1,
-    }));
-    await change(() => ({ priceChanges }));
-    const oneMore = (stored) => withPriceChange(stored, { period: '2026-01', basisPoints: 1 });
-    await expect(change(oneMore)).rejects.toThrow('priceChange.tooMany');
-    await expect(change(() => ({ dueDay: 0.5 }))).rejects.toThrow('dueDay');
+  test('an answer to a question that a later bill has changed is refused', async () => {
+    const question = await home.question('Gas');
+    await home.add('Gas', '2026-02', 21_000);
+    await expect(
+      write(answerQuestions, home.profileId, [{ question, answer: question.answer }]),
+    ).rejects.toThrow('refused.questionGone');
+  });
+
+  test('one price change or line too many is refused in words', async () => {
+    const rise = (period) => ({ period, kind: 'percent', basisPoints: 1 });
+    await change(() => ({ priceChanges: periodsFrom('2000-01', MAX_PRICE_CHANGES).map(rise) }));
+    await expect(change((plan) => patchWithPrice(plan, null, rise('2026-01')))).rejects.toThrow(
+      'refused.tooManyPriceChanges',
+    );
+    const addLine = () => change((plan) => patchWithLine(plan, { amountMinor: 100 }));
+    for (let count = 0; count < MAX_LINES; count += 1) await addLine();
+    await expect(addLine()).rejects.toThrow('refused.tooManyLines');
   });
 
   test('a write leaves the other categories as the very objects they were', async () => {
-    const before = await home.store.read(readHistories, home.profileId);
+    const before = await home.store.read(readWithLedgers, home.profileId);
     await home.add('Water', '2026-03', 1);
-    const after = await home.store.read(readHistories, home.profileId);
+    const after = await home.store.read(readWithLedgers, home.profileId);
     expect(after.filter((each, at) => each !== before[at]).map(({ name }) => name)).toEqual([
       'Water',
     ]);
@@ -130,11 +133,9 @@ describe('with gas billed in March', () => {
     expect(await futureBill()).toBeNull();
     await home.openOn('2026-01-05');
     expect(await futureBill()).toEqual(march);
-    await write(updateBill, march.id, { ...march, amountMinor: 1 });
-    await expect(write(updateBill, march.id, { ...march, period: '2026-02' })).rejects.toThrow(
-      'period.future',
-    );
-    await write(updateBill, march.id, { ...march, period: '2026-01' });
+    await write(editBill, march, { amountMinor: 1 });
+    await expect(write(editBill, march, { period: '2026-02' })).rejects.toThrow('period.future');
+    await write(editBill, march, { period: '2026-01' });
     expect(await futureBill()).toBeNull();
   });
 });

@@ -1,56 +1,67 @@
 // Random operations run on the real repositories and on a plain model of the rules, side by side.
 import fc from 'fast-check';
 import { forecastFor } from '@/core/forecast/forecast';
-import { monthlyActuals, sumsOfBills } from '@/core/forecast/history';
-import { isPartlyBilled } from '@/core/forecast/parts';
+import { monthlyActuals } from '@/core/forecast/history';
 import { addMonths, ALL_MONTHS, monthOf, periodsFrom } from '@/core/periods';
-import { deleteBill, restoreBill, setOneOff, updateBill } from '@/storage/bills';
+import { partlyBilledPeriod } from '@/core/plan/due';
+import { ledgerOf } from '@/core/plan/ledger';
+import { deleteBill } from '@/storage/bills';
 import { addCategories, deleteCategory } from '@/storage/categories';
-import { importBills } from '@/storage/imports';
-import { changeCategorySettings } from '@/storage/settings';
 import { bills as billsTable } from '@/storage/tables';
-import { anySettings, categoryOf } from '../support/categories';
-import { addBill, openHousehold } from '../support/household';
+import { anySettings, categoryOf, planFor } from '../support/categories';
+import { addBill, editBill, openHousehold } from '../support/household';
 
 const NAMES = ['Gas', 'Water'];
-const MONTHLY = { billingMonths: ALL_MONTHS };
+const MONTHLY = { billingMonths: ALL_MONTHS, heating: null };
 const blankCategory = (id) => ({ id, bills: [], snapshots: {}, settings: { ...MONTHLY } });
 
-function settleModel({ categories, today }, isStart) {
+const inOrder = (bills) => [...bills].sort((a, b) => (a.period + a.id < b.period + b.id ? -1 : 1));
+const planOfModel = ({ bills, settings }, today) =>
+  planFor(categoryOf(inOrder(bills), settings), today);
+
+function settleModel({ categories, today }, cause = 'bills') {
   const periods = Object.values(categories).flatMap(({ bills }) =>
     bills.map((bill) => bill.period),
   );
   const target = addMonths([...periods, today].sort().at(-1), 1);
   for (const { bills, snapshots, settings } of Object.values(categories)) {
     const isDue = (period) =>
-      !settings.isStopped && settings.billingMonths.includes(monthOf(period));
+      settings.kind !== 'stopped' && settings.billingMonths.includes(monthOf(period));
+    const plan = planOfModel({ bills, settings }, today);
     const isBilled = (period) => bills.some((bill) => bill.period === period);
     const wanted = [
       periodsFrom(target, 12).find(isDue),
-      isStart && isDue(today) && !isBilled(today) && today,
+      cause !== 'bills' && isDue(today) && !isBilled(today) && today,
     ];
 
     for (const period of new Set([...Object.keys(snapshots), ...wanted.filter(Boolean)])) {
-      if (snapshots[period]?.frozen) continue;
-      if (isBilled(period) && !snapshots[period].dormant) {
-        snapshots[period].frozen = true;
+      const saved = snapshots[period];
+      if (saved?.frozen) continue;
+      if (isBilled(period)) {
+        if (saved.dormant) delete snapshots[period];
+        else saved.frozen = true;
         continue;
       }
-      const earlier = bills.filter((bill) => bill.period < period);
-      const forecast =
-        !isBilled(period) && forecastFor(categoryOf(earlier, settings), period, target);
-      if (forecast) {
-        const { forecastMinor, confidence, method, trendPct } = forecast;
-        const state = { frozen: false, dormant: !isDue(period) };
-        snapshots[period] = { period, forecastMinor, confidence, method, trendPct, ...state };
-      } else delete snapshots[period];
+      if (saved?.sealed) continue;
+
+      const forecast = forecastFor(plan, period, target);
+      const { forecastMinor, confidence, method, trendPct } = forecast ?? {};
+      const state = { frozen: false, sealed: false, dormant: !isDue(period) };
+      const fresh = { period, forecastMinor, confidence, method, trendPct, ...state };
+      if (cause === 'setting' && period < today)
+        saved.sealed = Object.keys(fresh).some((name) => fresh[name] !== saved[name]);
+      else if (forecast) snapshots[period] = fresh;
+      else delete snapshots[period];
     }
   }
 }
 
-function plainScore({ bills, snapshots }, today) {
+function plainScore(category, today) {
+  const { bills, snapshots } = category;
   const actuals = monthlyActuals(bills);
-  const isAwaited = (period) => period === today && isPartlyBilled(categoryOf(bills), period);
+  const isAwaited = (period) =>
+    period === partlyBilledPeriod(planOfModel(category, today)) ||
+    bills.every((bill) => bill.period !== period || bill.role === 'extra');
   const misses = Object.keys(snapshots)
     .sort()
     .filter((period) => snapshots[period].frozen && actuals[period] > 0 && !isAwaited(period))
@@ -63,6 +74,7 @@ function plainScore({ bills, snapshots }, today) {
   );
 }
 
+/** Each gives the cause of its write, unless that is a change of bills. */
 function operationsOn(home, model) {
   const { write } = home.store;
   const deleted = [];
@@ -78,11 +90,13 @@ function operationsOn(home, model) {
   async function openOn(period) {
     model.today = period;
     await home.openOn(`${period}-15`);
+    return 'showing';
   }
 
   async function changeSettings({ name }, settings) {
     Object.assign(model.categories[name].settings, settings);
-    await write(changeCategorySettings, model.categories[name].id, () => settings);
+    await home.change(name, () => settings);
+    return 'setting';
   }
 
   return {
@@ -94,31 +108,35 @@ function operationsOn(home, model) {
       const bill = take(step);
       if (!bill) return;
       const { id, bills } = model.categories[step.otherName];
-      const edited = await write(updateBill, bill.id, { categoryId: id, ...fieldsOf(step) });
+      const edited = await write(editBill, bill, { categoryId: id, ...fieldsOf(step) });
       // A moved bill first leaves its old month.
       if (edited.period !== bill.period || id !== bill.categoryId) settleModel(model);
       bills.push(edited);
     },
     async mark(step) {
       const bill = take(step);
-      if (bill)
-        model.categories[step.name].bills.push(await write(setOneOff, bill.id, !bill.isOneOff));
+      if (!bill) return;
+      const role = bill.role === 'usual' ? ['extra', 'inPlace'][step.pick % 2] : 'usual';
+      model.categories[step.name].bills.push(await write(editBill, bill, { role }));
+      return 'setting';
     },
     async delete(step) {
       const bill = take(step);
-      if (bill) deleted.push(await write(deleteBill, bill.id));
+      if (bill) deleted.push({ bill, putBack: await home.undoable(deleteBill, bill.id) });
     },
     async undo() {
-      const bill = deleted.pop();
+      const { bill, putBack } = deleted.pop() ?? {};
       const category = Object.values(model.categories).find(({ id }) => id === bill?.categoryId);
-      if (category) category.bills.push(await write(restoreBill, bill));
+      if (!category) return;
+      await putBack();
+      category.bills.push(bill);
     },
     async import(step) {
       const rows = [0, 1, 2].map((back) => ({
         category: step.name,
         ...fieldsOf({ ...step, monthsAgo: step.monthsAgo + back }),
       }));
-      await write(importBills, home.profileId, { rows, policy: step.policy });
+      await home.import(rows, step.policy);
       const category = model.categories[step.name];
       category.bills = await home.store.read(
         billsTable.select,
@@ -133,7 +151,7 @@ function operationsOn(home, model) {
     },
     settings: (step) =>
       changeSettings(step, { ...step.settings, billingMonths: step.billingMonths }),
-    stop: (step) => changeSettings(step, { isStopped: step.pick % 3 === 0 }),
+    stop: (step) => changeSettings(step, { kind: step.pick % 3 === 0 ? 'stopped' : null }),
     nextMonth: () => openOn(addMonths(model.today, 1)),
     jump: ({ pick }) => openOn(addMonths(model.today, (pick % 9) - 4)),
     restart: () => openOn(model.today),
@@ -182,14 +200,13 @@ test('no setting or mark moves a frozen snapshot or a score, through 4,000 rando
     const model = { today: '2026-03', categories: {} };
     for (const name of NAMES) {
       const { id } = await home.category(name);
-      await home.store.write(changeCategorySettings, id, () => MONTHLY);
+      await home.change(name, () => MONTHLY);
       model.categories[name] = blankCategory(id);
     }
     const operations = operationsOn(home, model);
 
     for (const step of steps) {
-      await operations[step.kind](step);
-      settleModel(model, ['nextMonth', 'jump', 'restart'].includes(step.kind));
+      settleModel(model, await operations[step.kind](step));
 
       const [stored, { entries }] = [await home.categories(), await home.forecast()];
       for (const expected of Object.values(model.categories)) {
@@ -200,8 +217,8 @@ test('no setting or mark moves a frozen snapshot or a score, through 4,000 rando
         ]);
         expect(category).toEqual({
           ...category,
-          ...sumsOfBills(expected.bills),
-          scored: category.scored,
+          ...ledgerOf(inOrder(expected.bills)),
+          frozen: category.frozen,
         });
         expect(Object.fromEntries(byPeriod)).toEqual(expected.snapshots);
 

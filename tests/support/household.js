@@ -1,17 +1,26 @@
 // A household on the real repositories, with a clock that the test moves.
 import { forecastHousehold } from '@/core/forecast/household';
+import { monthOverview } from '@/core/month/overview';
+import { periodsFrom } from '@/core/periods';
 import { saveBill } from '@/storage/bills';
+import { importBills } from '@/storage/imports';
 import { readHome, readWithLedgers } from '@/storage/ledgers';
+import { enterFixedBills, readRecentSnapshots } from '@/storage/month';
 import { prepareStore } from '@/storage/open';
 import { answerQuestions, changePlan } from '@/storage/plans';
 import { readProfiles } from '@/storage/profiles';
 import { readSnapshots } from '@/storage/snapshots';
 import { createStore } from '@/storage/store';
+import { undo, undoably } from '@/storage/undo';
 import { openConnection } from './sqlite';
 
 /** Saves a new bill as the editor does, even from a copy of a stored one, and returns it. */
 export const addBill = async (db, profileId, { id, ...draft }) =>
   (await saveBill(db, profileId, draft)).bill;
+
+/** Saves a stored bill with `changes`, as the editor does, and returns it. */
+export const editBill = async (db, bill, changes) =>
+  (await saveBill(db, bill.profileId, { ...bill, ...changes })).bill;
 
 const TABLES = ['profiles', 'categories', 'bills', 'monthly_totals', 'snapshots', 'budgets'];
 
@@ -58,6 +67,30 @@ export async function openHousehold(firstDay = '2026-03-20', file = undefined) {
         amountMinor,
         ...(typeof details === 'string' ? { note: details } : details),
       });
+    },
+    /** A bill for each month from `first` on. A null amount leaves its month out. */
+    async addMonths(name, first, amounts, details) {
+      for (const [at, period] of periodsFrom(first, amounts.length).entries()) {
+        if (amounts[at] !== null) await home.add(name, period, amounts[at], details);
+      }
+    },
+    import: (rows, policy = 'add') => store.write(importBills, home.profileId, { rows, policy }),
+    /** A category's forecast for its next due month, in minor units. */
+    nextAmount: async (name) => (await home.entry(name)).outlook.forecast?.forecastMinor,
+    question: async (name) =>
+      (await home.forecast()).questions.find(({ plan }) => plan.category.name === name),
+    overview: async () =>
+      monthOverview(await home.forecast(), await store.read(readRecentSnapshots, home.profileId)),
+    /** What This month's one-tap button would enter. */
+    oneTapPicks: async () =>
+      (await home.overview()).toCome.flatMap(({ category, fixed }) =>
+        fixed.map((charge) => ({ category, charge })),
+      ),
+    oneTap: async () => store.write(enterFixedBills, today.slice(0, 7), await home.oneTapPicks()),
+    /** Runs a job as the screens do where they offer Undo, and returns that Undo. */
+    async undoable(job, ...args) {
+      const { steps } = await store.write(undoably, job, ...args);
+      return () => store.write(undo, home.profileId, steps);
     },
     /** Stores `patchFor(plan, calendar)`, as About this bill does. */
     change: async (name, patchFor) =>

@@ -83,13 +83,9 @@ function readRecent(lines) {
   return { level, share: percentsIn(months.at(-1).label)[0] };
 }
 
-function readYear({ year, rise }) {
-  const shares = labelled(year).flatMap(({ label }) => percentsIn(label));
-  const level = rounded(total(figuresOf(year).flat()) * 100n, total(shares));
-  if (!rise) return level;
-  const [[to, from]] = figuresOf(rise).sort((a, b) => Number(a[0] * b[1] - b[0] * a[1]));
-  expect(to * 100n > from * 115n).toBe(true);
-  return rounded(level * least(to, 2n * from), from);
+function readYear(lines) {
+  const shares = labelled(lines).flatMap(({ label }) => percentsIn(label));
+  return rounded(total(figuresOf(lines).flat()) * 100n, total(shares));
 }
 
 function readSteady(lines) {
@@ -100,20 +96,12 @@ function readSteady(lines) {
   return bills.at(-1);
 }
 
-function readRising(lines) {
-  const bills = figuresOf(lines).flat();
-  const [first, last] = [bills.slice(0, 3), bills.slice(3, 6)];
-  expect(last.every((later) => first.every((earlier) => later * 10n > earlier * 11n))).toBe(true);
-  return last.at(-1);
-}
-
 function readAdaptive(lines) {
   if (lines.steady) return readSteady(lines.steady);
-  if (lines.rising) return readRising(lines.rising);
-  if (lines.repeat) return figuresOf(lines.repeat)[0][0];
+  if (lines.repeat || lines.seen) return figuresOf(lines.repeat ?? lines.seen)[0][0];
   const share = readShare(lines.seasons);
   const recent = lines.recent && readRecent(lines.recent);
-  const year = lines.year && readYear(lines);
+  const year = lines.year && readYear(lines.year);
   const level = lines.blend
     ? rounded(recent.level * recent.share + year * (share - recent.share), share)
     : (recent?.level ?? year);
@@ -122,20 +110,58 @@ function readAdaptive(lines) {
   return forecast;
 }
 
-/** Multiplies out "100.00 × 1.1 × 1.05", rounding at each step. */
+// The engine stops a heap of large rises here, to stay within exact whole numbers.
+const MOST_SCALED = 2n ** 46n;
+
+/** Such as "1.4" or "1,0725", which have four decimals at most. */
+const factorIn = (printed, decimalMark) => {
+  const [whole, decimals = ''] = printed.split(decimalMark);
+  return BigInt(whole.replace(/\D/g, '') + decimals.padEnd(4, '0'));
+};
+
+/** Multiplies out "100.00 × 1.1 × 1.05", rounding at each step. It starts from the last amount before the factors. */
 function multiplied(formula) {
-  const [first, ...factors] = formula.replace(/.*: | =.*/g, '').split(' × ');
+  const [start, ...factors] = formula.replace(/ =.*/, '').split(' × ');
+  const decimalMark = start.match(/([.,])\d\d(?!\d)/g).at(-1)[0];
   return factors.reduce(
     (amount, factor) =>
-      rounded(amount * BigInt(Math.round(factor.replace(',', '.') * 1e4)), 10_000n),
-    amountsIn(first)[0],
+      least(MOST_SCALED, rounded(amount * factorIn(factor, decimalMark), 10_000n)),
+    amountsIn(start).at(-1),
   );
 }
 
-export function readForecast(lines) {
-  for (const { label, value } of labelled(lines.repricing ?? [])) {
+/** Each line is an amount, or a count times one. A rise before them must lead to one of those amounts. */
+function readLines(lines) {
+  const charges = labelled(lines).filter(({ isSum }) => !isSum);
+  const prices = charges.map(({ value }) => amountsIn(value)[0]);
+  const rises = lines.flatMap(({ formula }) => formula ?? []);
+  rises.forEach((formula, at) => {
+    const risen = multiplied(formula);
+    expect(amountsIn(formula).at(-1)).toBe(risen);
+    expect([...prices, rises[at + 1] && amountsIn(rises[at + 1])[0]]).toContain(risen);
+  });
+  const counts = charges.map(({ value }) => BigInt(value.match(/^\d+(?= ×)/)?.[0] ?? 1));
+  const forecast = total(prices.map((price, at) => price * counts[at]));
+  const isOneBill = total(counts) === 1n;
+  expect(figuresOf(lines.filter(({ isSum }) => isSum)).flat()).toEqual(isOneBill ? [] : [forecast]);
+  return forecast;
+}
+
+/** Checks each earlier month at the new prices, and that the later steps use it at that amount. */
+function checkRepricing({ repricing = [], ...later }) {
+  const used = Object.values(later)
+    .flat()
+    .map((line) => JSON.stringify(line))
+    .join();
+  for (const { label, value } of labelled(repricing)) {
     expect([multiplied(label)]).toEqual(amountsIn(value));
+    expect(used).toContain(value);
   }
-  if (lines.price) return multiplied(formulaOf(lines.price) ?? lines.price[0].value);
-  return lines.baseline ? readStandard(lines) : readAdaptive(lines);
+}
+
+export function readForecast(steps) {
+  checkRepricing(steps);
+  if (steps.lines) return readLines(steps.lines);
+  if (steps.price) return figuresOf(steps.price)[0][0];
+  return steps.baseline ? readStandard(steps) : readAdaptive(steps);
 }

@@ -5,12 +5,14 @@ import { LANGUAGES } from '@/core/languages';
 import { addMonths, periodsFrom } from '@/core/periods';
 import { textFor } from '@/text';
 import { explainForecast } from '@/text/explanation';
-import { answerLabel, rhythmText, suggestionSentence } from '@/text/suggestions';
+import { rhythmText } from '@/text/plan';
+import { answerLabel, questionText } from '@/text/questions';
 import { explainConfidence, explainRange, rangeSentence } from '@/text/trust';
 import cases from '../cases/forecast.json';
 import {
   anyBills,
-  anySettings,
+  anyHome,
+  anyPlan,
   categoryOf,
   categoryWith,
   entryFor,
@@ -34,22 +36,23 @@ const steadyBills = fc
 const anyEntry = fc
   .tuple(
     fc.oneof(anyBills, anyBills, risingBills, steadyBills),
-    anySettings,
+    anyPlan,
+    anyHome,
     fc.constantFrom(0, 0, 1, 5, 13),
   )
-  .map(([bills, settings, wait]) =>
-    entryFor(categoryOf(bills, settings), addMonths('2027-01', wait)),
+  .map(([bills, plan, home, wait]) =>
+    entryFor(categoryOf(bills, plan), addMonths('2027-01', wait), home),
   )
   .filter(({ outlook }) => outlook.forecast !== null);
 
 describe.each(LANGUAGES)('in %s', (language) => {
   const text = textFor(language);
 
-  test('the figures that the working shows reproduce the forecast, by either method', () => {
+  test('the figures that the working shows reproduce the forecast, by either method or by lines', () => {
     const seen = new Set();
     fc.assert(
       fc.property(anyEntry, (entry) => {
-        const { steps } = explainForecast(entry, text, '2026-12');
+        const { steps } = explainForecast(entry, text);
         for (const { key } of steps) seen.add(key);
         const lines = Object.fromEntries(steps.map((step) => [step.key, step.lines]));
         expect(Number(readForecast(lines))).toBe(entry.outlook.forecast.forecastMinor);
@@ -57,7 +60,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
       { numRuns: 600 },
     );
     expect([...seen].sort().join(' ')).toBe(
-      'baseline blend change price recent repeat repricing result rise rising seasons share steady trend year',
+      'baseline blend change lines price recent repeat repricing result seasons seen share steady trend year',
     );
   });
 
@@ -81,17 +84,30 @@ describe.each(LANGUAGES)('in %s', (language) => {
     );
   });
 
+  test('the factors for rising prices follow from the yearly rate and the months between', () => {
+    const water = categoryWith(monthsFrom('2026-10', [9000, 11_000, 10_000]));
+    const entry = entryFor(water, '2027-01', { inflationBasisPoints: 4000 });
+    const [{ lines }] = explainForecast(entry, text).steps;
+    const numberIn = (printed) =>
+      Number(printed.match(/1[.,]\d+(?!.*1[.,]\d)/)[0].replace(',', '.'));
+    const rate = numberIn(lines[1].text);
+    expect(rate).toBe(1.4);
+    expect(lines.slice(2).map(({ label }) => numberIn(label))).toEqual(
+      [3, 2, 1].map((months) => Number((rate ** (months / 12)).toFixed(4))),
+    );
+  });
+
   test('no sentence is left unfilled', () => {
     fc.assert(
       fc.property(anyEntry, (entry) => {
         const { category, outlook } = entry;
-        const { questions } = forecastHousehold([{ ...category, name: 'Gas' }], '2027-02');
+        const { questions } = forecastHousehold([{ ...category, heating: 'maybe' }], '2027-02');
         const all = [
-          explainForecast(entry, text, '2026-12'),
-          explainConfidence(outlook.forecast.working.confidence, text),
+          explainForecast(entry, text),
+          explainConfidence(outlook.forecast.working, text),
           explainRange(outlook, text),
           questions.map((each) => [
-            suggestionSentence(each, text),
+            questionText(each, text),
             Object.keys(each.options).map((answer) => answerLabel(each, answer, text)),
           ]),
         ];
@@ -109,8 +125,7 @@ function entryOf(name) {
 
 const forecastOf = (name) => entryOf(name).outlook.forecast;
 
-const explain = (name, language = 'en') =>
-  explainForecast(entryOf(name), textFor(language), addMonths(forecastOf(name).period, -1));
+const explain = (name, language = 'en') => explainForecast(entryOf(name), textFor(language));
 
 test('the first sentence has the baseline, the trend and the history', () => {
   expect(explain('spec check 3').summary).toBe(
@@ -139,7 +154,7 @@ test.each([
 
 test('confidence shows its inputs, and the limit of 40 only where it applies', () => {
   const shown = (name) =>
-    JSON.stringify(explainConfidence(forecastOf(name).working.confidence, textFor('en')));
+    JSON.stringify(explainConfidence(forecastOf(name).working, textFor('en')));
   expect(shown('spec check 2')).toContain('100 × (1 − 81.65 ÷ 200.00) ≈ 59');
   expect(shown('spec check 2')).not.toContain('limited to 40');
   expect(shown('two months weigh 3 and 2')).toContain('limited to 40');
@@ -148,7 +163,7 @@ test('confidence shows its inputs, and the limit of 40 only where it applies', (
 describe('what else a forecast says', () => {
   const en = textFor('en');
   const explained = (category, target = '2027-01') =>
-    explainForecast(entryFor(category, target), en, addMonths(target, -1));
+    explainForecast(entryFor(category, target), en);
   const year = monthsFrom('2026-01', Array(12).fill(10_000));
 
   test('old bills are not called stable history', () => {
@@ -164,7 +179,7 @@ describe('what else a forecast says', () => {
       [386, 402, 415, 428, 440, 470, 520, 530, 545, 570, 590, 610],
     );
     const said = [expect.stringContaining('leaves out any rise in prices')];
-    const priceChanges = [{ period: '2026-07', basisPoints: 4000 }];
+    const priceChanges = [{ period: '2026-07', kind: 'percent', basisPoints: 4000 }];
     expect(explained(categoryWith(rising)).notes).toEqual(said);
     expect(explained(categoryWith(rising, { priceChanges })).notes).not.toEqual(
       expect.arrayContaining(said),
@@ -189,12 +204,12 @@ describe('what else a forecast says', () => {
   });
 
   test('one-offs, a fresh start and price changes are each named', () => {
-    const leak = { period: '2026-07', amountMinor: 90_000, isOneOff: true };
+    const leak = { period: '2026-07', amountMinor: 90_000, role: 'extra' };
     const category = categoryOf([...toHistory(year), leak], {
       freshStart: '2026-05',
       priceChanges: [
-        { period: '2027-01', basisPoints: 1250 },
-        { period: '2027-06', amountMinor: 15_000 },
+        { period: '2027-01', kind: 'percent', basisPoints: 1250 },
+        { period: '2027-06', kind: 'amount', amountMinor: 15_000 },
       ],
     });
     expect(explained(category).notes).toEqual([

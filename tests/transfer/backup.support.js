@@ -1,9 +1,10 @@
 // Homes with every kind of record, made through the real repositories.
 import fc from 'fast-check';
-import { SUGGESTION_KINDS } from '@/core/forecast/answers';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { CURRENCIES } from '@/core/money';
 import { addMonths, ALL_MONTHS } from '@/core/periods';
+import { KINDS } from '@/core/plan/fields';
+import { ROLES } from '@/core/plan/ledger';
 import { Refusal } from '@/core/refusal';
 import { shareFile } from '@/device/files';
 import { replaceEverything } from '@/storage/backups';
@@ -12,9 +13,10 @@ import { setBudget } from '@/storage/budgets';
 import * as categories from '@/storage/categories';
 import { readBillsForExport } from '@/storage/exports';
 import { importBills } from '@/storage/imports';
+import { changePlan, setInflation } from '@/storage/plans';
 import { addProfile, readProfiles } from '@/storage/profiles';
-import { changeCategorySettings } from '@/storage/settings';
 import { readBackup, shareBackup } from '@/transfer/backup';
+import { anyFixedPlan } from '../support/categories';
 import { addBill, openHousehold } from '../support/household';
 
 jest.mock('@/device/files', () => ({ shareFile: jest.fn() }));
@@ -26,8 +28,17 @@ export async function backUp(home) {
   return shareFile.mock.lastCall[0].content;
 }
 
-export const restore = async (home, bytes, onProgress) =>
-  home.store.write(replaceEverything, readBackup(bytes).data, onProgress);
+export async function restore(home, bytes, onProgress) {
+  await home.store.write(replaceEverything, readBackup(bytes).data, onProgress);
+  home.profileId = (await home.store.read(readProfiles))[0].id;
+}
+
+/** A new phone on `day` that has restored a backup. */
+export async function restoredOn(day, bytes) {
+  const home = await openHousehold(day);
+  await restore(home, bytes);
+  return home;
+}
 
 export const toBytes = (file) => Buffer.from(JSON.stringify(file));
 export const toFile = (bytes) => JSON.parse(Buffer.from(bytes));
@@ -56,25 +67,27 @@ const anyText = fc.oneof(
 const step = fc.record({
   action: fc.constantFrom(
     ...['bill', 'bill', 'bill', 'nextMonth', 'nextMonth', 'history', 'deleteBill'],
-    ...['profile', 'category', 'rename', 'settings', 'budget'],
+    ...['profile', 'category', 'rename', 'settings', 'budget', 'inflation'],
   ),
   choice: fc.nat(2),
   text: anyText,
   amount: fc.oneof(fc.nat(50_000), fc.constantFrom(0, MAX_AMOUNT_MINOR)),
   currency: fc.constantFrom(...CURRENCIES),
   settings: fc.record({
-    billingMonths: fc.option(fc.subarray(ALL_MONTHS)),
-    isStopped: fc.boolean(),
+    billingMonths: fc.option(fc.subarray(ALL_MONTHS, { minLength: 1 })),
+    kind: fc.constantFrom(null, ...KINDS),
+    lines: anyFixedPlan.map(({ lines }) => lines),
     method: fc.constantFrom('standard', 'adaptive'),
-    heatsHome: fc.boolean(),
+    heating: fc.constantFrom(null, 'yes', 'no'),
     priceChanges: fc.subarray([
-      { period: '2026-01', basisPoints: -1250 },
-      { period: '2026-06', amountMinor: 8999 },
+      { period: '2026-01', kind: 'percent', basisPoints: -1250 },
+      { period: '2026-06', kind: 'amount', amountMinor: 8999 },
+      { period: '2026-09', kind: 'dealEnds', amountMinor: null },
     ]),
     freshStart: fc.constantFrom(null, '2026-02'),
     dueDay: fc.constantFrom(null, 31),
     noBillMonths: fc.subarray(['2026-02']),
-    dismissed: fc.subarray(SUGGESTION_KINDS),
+    answers: fc.constantFrom({}, { timing: '2026-02', 'odd:2026-01': '2026-01' }),
   }),
 });
 
@@ -92,7 +105,9 @@ async function act(db, { action, choice, text, amount, currency, settings }) {
         period,
         amountMinor: amount,
         note: text,
-        isOneOff: choice === 2,
+        role: ROLES[amount % ROLES.length],
+        date: choice === 1 ? `${period}-03` : null,
+        usageMilli: choice === 2 ? amount : null,
       }),
     // Enough months for a trend, so that snapshots hold fractions.
     history: () =>
@@ -111,7 +126,8 @@ async function act(db, { action, choice, text, amount, currency, settings }) {
     profile: () => addProfile(db, { name: text, currency }),
     category: () => categories.addCategories(db, profileId, [{ name: text }]),
     rename: () => categories.updateCategory(db, id, { name: text, color: '#a1B2c3' }),
-    settings: () => changeCategorySettings(db, id, () => settings),
+    settings: () => changePlan(db, id, () => settings),
+    inflation: () => setInflation(db, profileId, choice * 2000),
     budget: () => setBudget(db, profileId, { categoryId: choice ? id : null, limitMinor: amount }),
   };
   await actions[action]();

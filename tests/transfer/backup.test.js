@@ -59,7 +59,7 @@ test('the file is dated, and holds no derived value and no entitlement', async (
     mimeType: 'application/json',
   });
   expect(Object.keys(file).join(' ')).toBe(
-    'format schemaVersion createdAt profiles categories bills snapshots budgets importMappings',
+    'format schemaVersion createdAt profiles categories bills snapshots budgets importMappings payees',
   );
   expect(file.categories[0]).not.toHaveProperty('actuals');
 });

@@ -1,18 +1,24 @@
 // Run by backupLimits.test.js under a small heap. Prints what becomes of one full-size backup.
 import { readFileSync } from 'node:fs';
-import { MAX_BILLS, MAX_NOTE_BYTES, MEGABYTE } from '@/core/limits';
+import {
+  MAX_BACKUP_BYTES,
+  MAX_BILLS,
+  MAX_NOTE_BYTES,
+  MAX_USAGE_MILLI,
+  MEGABYTE,
+} from '@/core/limits';
 import { addMonths } from '@/core/periods';
 import { newId } from '@/storage/ids';
 import { readBackup, writeBackup } from '@/transfer/backup/file';
 
-const SIZE = 60 * MEGABYTE;
+const SIZE = MAX_BACKUP_BYTES - MEGABYTE;
 const SNAPSHOTS = 18_000;
 
 const filledWith = (unit, start = '[', end = '0]') =>
   Buffer.concat([start, Buffer.alloc(SIZE - (SIZE % unit.length), unit), end].map(Buffer.from));
 const listOf = (length, make) => Array.from({ length }, (_, at) => make(at));
 
-// Every bill and note that the app takes, with the largest amounts and many saved forecasts.
+// Every bill and note that the app takes, with every field at its longest, and many saved forecasts.
 function fullApp() {
   const { data, summary } = readBackup(readFileSync('tests/released/backup-1.json'));
   const [{ id: categoryId, profileId }] = data.categories;
@@ -22,6 +28,10 @@ function fullApp() {
     ...data.bills[0],
     ...owner(),
     amountMinor: 999_999_999,
+    date: `${data.bills[0].period}-28`,
+    role: 'newPrice',
+    lineId: 99,
+    usageMilli: MAX_USAGE_MILLI,
     note: at < MAX_NOTE_BYTES / 500 ? note : null,
   }));
   const snapshots = listOf(SNAPSHOTS, (at) => ({

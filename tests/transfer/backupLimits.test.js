@@ -16,6 +16,6 @@ test('all that the app accepts is backed up and read again within 512 MB', () =>
 test.each([
   ...['nestedLists', 'nestedRecords', 'zeros', 'emptyRecords'],
   ...['shortTexts', 'oneText', 'wideRecord'],
-])('60 MB of %s is refused within 512 MB', (file) => {
+])('a full-size file of %s is refused within 512 MB', (file) => {
   expect(outcomeOf(file)).toBe('backup.notBackup');
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isOneOff } from '@/core/plan/ledger';
 import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { tidyName } from '@/core/names';
 import { addMonths, FIRST_PERIOD } from '@/core/periods';
@@ -33,7 +34,7 @@ async function billsOf(home) {
     names.get(bill.categoryId),
     bill.amountMinor,
     bill.note,
-    bill.isOneOff,
+    isOneOff(bill),
   ]);
 }
 
