@@ -42,7 +42,7 @@ describe('when a bill comes', () => {
     for (const name of ['Car insurance', 'Plumber']) {
       expect(await home.question(name)).toMatchObject({ kind: 'schedule' });
     }
-    await home.accept({ 'Car insurance': 'yearly', Plumber: 'occasional' });
+    await home.accept({ 'Car insurance': 'yearly', Plumber: 'occasional', Electricity: 'keep' });
 
     const { total, entries, calendar, questions } = await home.forecast();
     expect([total.forecastMinor, questions]).toEqual([136_600, []]);

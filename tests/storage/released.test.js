@@ -1,6 +1,7 @@
 // Each earlier release wrote a database and a backup from the same records, on the day given here.
 import { readFileSync } from 'node:fs';
 import { forecastHousehold } from '@/core/forecast/household';
+import { periodsFrom } from '@/core/periods';
 import { readEverything } from '@/storage/backups';
 import { readLastImport, undoLastImport } from '@/storage/imports';
 import { readHome } from '@/storage/ledgers';
@@ -8,6 +9,7 @@ import { migrate } from '@/storage/migrations';
 import { readProfiles } from '@/storage/profiles';
 import { createStore } from '@/storage/store';
 import forecastsOf2 from '../released/forecasts-2.json';
+import { repeated } from '../support/categories';
 import { openHousehold } from '../support/household';
 import { openConnection } from '../support/sqlite';
 import { backUp, restoredOn, toBytes, toFile } from '../transfer/backup.support';
@@ -21,6 +23,25 @@ const OPENERS = {
   database: (version) => openHousehold(DAYS[version], databaseOf(version)),
   backup: (version) => restoredOn(DAYS[version], toBytes(backupOf(version))),
 };
+
+/** The forecasts of version 2 that were wrong, with the right `amounts` of the months `from` one on. */
+const CORRECTED = [
+  // A rise counts once. Dues of 110.00 go up by 10%, and the trend added last year's 10% again.
+  { name: 'Home: Dues', from: '2027-02', amounts: repeated(12, 12_100) },
+  // The same for a bill that varies: a trend of 8% came on top of the 12.5% from April.
+  {
+    name: 'Home: Electricity',
+    from: '2027-04',
+    amounts: [13_875, 11_234, 13_240, 10_625, 12_625, 14_630, 12_011, 14_014, 11_395, 13_447],
+  },
+  // Before it knows the seasons, the adaptive method repeats a month that it has seen.
+  { name: 'Home: Heating oil', from: '2027-09', amounts: [6510, 13_860, 27_720, 40_320] },
+  {
+    name: 'Yazlık: Electricity',
+    from: '2027-05',
+    amounts: [40_000, 43_100, 46_200, 49_300, 52_400, 55_500, 58_600, 61_700],
+  },
+];
 
 const frozenOf = ({ snapshots }) => snapshots.filter(({ frozen }) => frozen);
 const NEW_IN_A_BILL = { date: null, lineId: null, isUnpaid: false, usageMilli: null };
@@ -195,7 +216,7 @@ describe.each(Object.keys(OPENERS))('the settings in a %s', (source) => {
     expect(replayed.find(({ period }) => period === '2026-07').forecastMinor).toBe(4999);
   });
 
-  test('of version 2 give the forecasts that it gave, but for a rise that it counted twice', async () => {
+  test('of version 2 give the forecasts that it gave, but for those that were wrong', async () => {
     const { store } = await OPENERS[source](2);
     const forecasts = {};
     for (const { id, name } of await store.read(readProfiles)) {
@@ -207,11 +228,16 @@ describe.each(Object.keys(OPENERS))('the settings in a %s', (source) => {
           .join(', ');
       }
     }
-    expect(forecasts).toEqual({
-      ...forecastsOf2,
-      // Dues of 110.00 go up by 10%. The trend added last year's 10% again.
-      'Home: Dues': forecastsOf2['Home: Dues'].replaceAll('13310', '12100'),
-    });
+    const expected = { ...forecastsOf2 };
+    for (const { name, from, amounts } of CORRECTED) {
+      periodsFrom(from, amounts.length).forEach((period, at) => {
+        expected[name] = expected[name].replace(
+          new RegExp(`${period} \\d+`),
+          `${period} ${amounts[at]}`,
+        );
+      });
+    }
+    expect(forecasts).toEqual(expected);
   });
 });
 

@@ -215,8 +215,8 @@ describe('what else a forecast says', () => {
     expect(explained(category).notes).toEqual([
       'Left out as a one-off: July 2026 (900.00).',
       'Bills from before your fresh start in May 2026 are left out.',
-      'From January 2027 the price differs by +12.5%, so earlier bills count at the new price.',
-      'A later price change is set for June 2027: 150.00.',
+      'From January 2027 the price goes from 100.00 to 112.50 (+12.5%), so each earlier month counts as that.',
+      'Still to come: 150.00 from June 2027.',
     ]);
   });
 
