@@ -1,8 +1,10 @@
 // A write checks the same field rules as a backup, so whatever is stored can be backed up.
 import { setInflation } from '@/storage/plans';
-import * as tables from '@/storage/tables';
+import { bills, budgets, categories, profiles, snapshots } from '@/storage/tables';
 import { BAD_FIELDS } from '../support/badFields';
 import { withEveryRecord } from '../transfer/backup.support';
+
+const TABLES = { bills, budgets, categories, profiles, snapshots };
 
 let home, before;
 
@@ -13,11 +15,11 @@ beforeAll(async () => {
 
 test.each(BAD_FIELDS)('a bad %s %s cannot be stored (case %#)', async (list, field, value) => {
   const { read, write } = home.store;
-  const [record] = await read(tables[list].select, 'ORDER BY id DESC');
+  const [record] = await read(TABLES[list].select, 'ORDER BY id DESC');
   const bad = { ...record, [field]: value };
   const reason = `Not a valid ${field} for ${list}`;
-  await expect(write(tables[list].insert, [bad])).rejects.toThrow(reason);
-  await expect(write(tables[list].updateAll, [record, bad])).rejects.toThrow(reason);
+  await expect(write(TABLES[list].insert, [bad])).rejects.toThrow(reason);
+  await expect(write(TABLES[list].updateAll, [record, bad])).rejects.toThrow(reason);
   expect(await home.dump()).toEqual(before);
 });
 

@@ -73,9 +73,9 @@ test('a deleted bill whose category has gone is refused', async () => {
 });
 
 describe('a category that the undone job made', () => {
-  async function undoAfter(use) {
+  async function undoAfter(touch) {
     const takeBack = await home.undoable(addCategories, home.profileId, [{ name: 'Garage' }]);
-    await use((await home.category('Garage')).id);
+    await touch((await home.category('Garage')).id);
     await takeBack();
     return home.category('Garage');
   }
@@ -95,7 +95,7 @@ describe('a category that the undone job made', () => {
         }
       },
     }),
-  )('stays once it has %s', async (_, use) => expect(await undoAfter(use)).toBeDefined());
+  )('stays once it has %s', async (_, touch) => expect(await undoAfter(touch)).toBeDefined());
 });
 
 test('an import of an earlier release, whose bills lack a newer field, can be undone', async () => {
