@@ -41,21 +41,20 @@ function stepsForAmount(plan, change, billed, earlierSteps) {
 }
 
 /**
- * A bill that rose about as much a year before `change` has that rise in its trend, which would
+ * A bill that rose three quarters as much or more a year before `change` has that rise in its trend, which would
  * repeat it on top of this one. Scaling the months before it takes it out of the trend.
  */
 function stepForLastYearsRise(change, months) {
   const period = addMonths(change.period, -12);
   const pairs = since(months, period)
     .map((month) => [actualIn(months, addMonths(month.period, -12)), month])
-    .filter(([earlier]) => earlier)
-    .slice(0, MONTHS_SHOWING_A_RISE);
+    .filter(([earlier]) => earlier);
   const [fromMinor, toMinor] = [0, 1].map((side) =>
     sum(amountsOf(pairs.map((pair) => pair[side]))),
   );
   if (pairs.length < MONTHS_SHOWING_A_RISE || fromMinor === 0) return [];
   const factor = Math.min(factorOf(change), prorate(toMinor, WHOLE, fromMinor));
-  const isAboutAsMuch = 2 * (factor - WHOLE) >= change.basisPoints;
+  const isAboutAsMuch = 4 * (factor - WHOLE) >= 3 * change.basisPoints;
   return isAboutAsMuch ? [{ period, change, factor, isRise: true, isLastYears: true }] : [];
 }
 

@@ -30,7 +30,7 @@ function factorsOf(steps, months, inflationBasisPoints) {
 
 /**
  * `month` in the prices of `period`. One that this changes keeps its `billedMinor`, and has the
- * `factors` that it was multiplied by in turn, and any `levelMinor` that it began from instead.
+ * `factors` that it was multiplied by in turn, and any `countsAsMinor` that it began from instead.
  */
 export function repriced(month, period, steps, inflationBasisPoints) {
   const later = steps.filter((step) => step.period > month.period);
@@ -45,7 +45,7 @@ export function repriced(month, period, steps, inflationBasisPoints) {
     period: month.period,
     amountMinor: factors.reduce(timesFactor, level?.levelMinor ?? month.amountMinor),
     billedMinor: month.amountMinor,
-    levelMinor: level?.levelMinor,
+    countsAsMinor: level?.levelMinor,
     factors,
   };
 }

@@ -1,6 +1,6 @@
 // What a month should bring, what has come, and whether it is complete. Every screen asks here.
 import { dayIn } from '../days';
-import { sum } from '../exact';
+import { lowerMedian, sum } from '../exact';
 import { amountsOf } from '../forecast/history';
 import { memoizedPer } from '../memo';
 import { addMonths, ALL_MONTHS } from '../periods';
@@ -51,9 +51,11 @@ export const chargesIn = memoizedPer((plan, period) => {
 
 const comesEveryMonth = (plan, { line }) => (line ?? plan).months.length === ALL_MONTHS.length;
 
+const typicalOther = memoizedPer(({ otherBills }) => lowerMedian(amountsOf(otherBills)) ?? 0);
+
 const wantedFor = (plan, charge, needsLikeness) => ({
   charge,
-  amountMinor: charge.amountMinor ?? plan.otherBills.at(-1)?.amountMinor ?? 0,
+  amountMinor: charge.amountMinor ?? typicalOther(plan),
   name: charge.line?.name,
   lineId: charge.line?.id,
   day: charge.day,

@@ -53,8 +53,19 @@ function settledRuns(bills, heatsHome) {
   return hasChangedTwice || (since.length > 0 && !steadinessOf(bills)) ? null : settled;
 }
 
+/** The bills less those that the user has explained: one-offs, and the first at a price that they gave. */
+function unexplained(bills, { priceChanges }) {
+  const isTold = ({ role, period, amountMinor }) =>
+    role === 'newPrice' ||
+    priceChanges.some((change) => change.period <= period && change.amountMinor === amountMinor);
+  const usual = bills.filter(({ role }) => role !== 'inPlace');
+  return runsOf(usual, ({ amountMinor }) => amountMinor).flatMap((run) =>
+    run.length === 1 && isTold(run[0]) ? [] : run,
+  );
+}
+
 function nameOf(bills) {
-  const [earlier, last] = bills.slice(-2).map(({ note }) => note && tidyName(note));
+  const [earlier, last] = bills.flatMap(({ note }) => (note ? tidyName(note) : [])).slice(-2);
   const isName = last && last === earlier && foldText(last) !== '';
   return isName && last.length <= MAX_CATEGORY_NAME_LENGTH ? last : null;
 }
@@ -82,7 +93,7 @@ export function observe(category, bills, surroundings) {
   const { dueDay, paysItself } = category;
   for (const series of seriesOf(bills, surroundings.billed)) {
     const months = monthsOf(series, surroundings);
-    const priced = series.bills.filter(({ role }) => role !== 'inPlace');
+    const priced = unexplained(series.bills, category);
     const runs = months && settledRuns(priced, surroundings.heatsHome);
     const isRunning = months !== null && !hasEnded(series, months, surroundings);
     if (!runs) {

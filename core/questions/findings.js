@@ -6,7 +6,7 @@ import { lastWhile } from '../lists';
 import { addMonths, laterOf, periodsFrom } from '../periods';
 import { paidIn, surplusIn, unpaidIn } from '../plan/due';
 import { latestBilled, LISTED } from '../plan/ledger';
-import { firstPeriodOf, isRunning, movesUpTo, priceIn, stepsUpTo } from '../plan/lines';
+import { firstPeriodOf, isRunning, movesUpTo, nextLineId, priceIn, stepsUpTo } from '../plan/lines';
 import { ABSENCES_TO_END_A_LINE, listedMonths, observe } from '../plan/observed';
 import { lineCharges } from '../plan/plan';
 import { givesAmount, isUnknownPrice } from '../plan/prices';
@@ -72,12 +72,27 @@ export function absenceOf(plan, line, { currentPeriod, hasBills }) {
   return { line, period, priceMinor: priceIn(line, period) };
 }
 
-/** What `observe` makes of a fixed bill's recent bills that pay no line. */
+/** The `lines` that a fixed bill's bills show beside its own, and whether `othersRecur` as well. */
 export function newcomersTo(plan) {
   const { category, months, currentPeriod } = plan;
-  const billed = listedMonths(category).filter((period) => isNews(plan, period));
-  const bills = billed.flatMap((period) => surplusIn(plan, period));
-  return observe(category, bills, { billed, months, currentPeriod, heatsHome: false });
+  function observeIn(billed) {
+    const bills = billed.flatMap((period) => surplusIn(plan, period));
+    return observe(category, bills, { billed, months, currentPeriod, heatsHome: false });
+  }
+  const listed = listedMonths(category);
+  const recent = observeIn(listed.filter((period) => isNews(plan, period)));
+  // Two bills of a yearly line lie too far apart for both to be news.
+  const yearly = observeIn(listed).lines.filter(
+    ({ line, bills }) =>
+      line.months.length === 1 &&
+      isNews(plan, bills.at(-1).period) &&
+      !isNews(plan, bills.at(-2).period),
+  );
+  const lines = [...recent.lines, ...yearly].map(({ line }, at) => ({
+    ...line,
+    id: nextLineId(category) + at,
+  }));
+  return { lines, othersRecur: recent.othersRecur };
 }
 
 const basisPointsOf = ({ fromMinor, toMinor }) =>

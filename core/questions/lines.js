@@ -1,7 +1,7 @@
 // The question that makes a bill's observed lines its plan, or brings a fixed bill's lines up to date.
 import { project } from '../forecast/projection';
 import { MAX_LINES } from '../limits';
-import { addMonths } from '../periods';
+import { addMonths, periodsFrom } from '../periods';
 import { chargesIn, surplusIn } from '../plan/due';
 import { answersWith, markOf, oddTopic, patched, patchToFixed } from '../plan/patches';
 import { planOf } from '../plan/plan';
@@ -11,6 +11,7 @@ import { billedSince, BILLS_TO_ASK_AGAIN } from './timing';
 
 // Past this, even a fixed bill is likelier to have had a mishap than a new price.
 export const NEW_PRICE_AT_MOST_TIMES = 4;
+const STRAYS_NAMED = 2;
 
 /** The plan with the lines that may be asked about, or null. "It varies" holds for two more bills. */
 function withLinesToAskAbout(plan, calendar) {
@@ -28,7 +29,7 @@ function findingsOf(plan, calendar) {
   const prices = each(otherPriceOf);
   if (plan.kind !== 'fixed') return { prices, gone: [], added: [], othersRecur: false };
   const { lines, othersRecur } = newcomersTo(plan);
-  const added = lines.map(({ line }) => line).slice(0, MAX_LINES - plan.lines.length);
+  const added = lines.slice(0, MAX_LINES - plan.lines.length);
   return { prices, gone: each(absenceOf), added, othersRecur };
 }
 
@@ -42,7 +43,9 @@ const withChanges = (lines, changes) =>
 function patchesFor(plan, { prices, gone, added }) {
   const fixed =
     plan.kind === 'fixed' ? { lines: plan.category.lines, marks: [] } : patchToFixed(plan);
-  const answers = answersWith(plan, 'lines');
+  // Only what was asked about is settled, so that a line which is going or coming is still noticed.
+  const isAboutLines = plan.kind !== 'fixed' || gone.length + added.length > 0;
+  const answers = answersWith(plan, ...(isAboutLines ? ['lines'] : []));
   const marking = (role, billsOf) => ({
     ...fixed,
     answers,
@@ -79,6 +82,14 @@ function likeliestAnswer(plan, { prices, othersRecur }, rises) {
   return rises.length > 0 ? 'rise' : 'update';
 }
 
+/** The largest bills of the last year that the lines leave out, which the formula would repeat. */
+const straysOf = (plan) =>
+  periodsFrom(addMonths(plan.currentPeriod, -11), 12)
+    .flatMap((period) => surplusIn(plan, period))
+    .filter((bill) => plan.otherBills.includes(bill))
+    .sort((a, b) => b.amountMinor - a.amountMinor)
+    .slice(0, STRAYS_NAMED);
+
 const yearOf = (plan, { target }) =>
   project(plan, target)
     .map(({ period, forecastMinor }) => `${period} ${forecastMinor}`)
@@ -102,7 +113,7 @@ export function askAboutLines(present, calendar) {
   if (isUpToDate && rises.length === 0) return null;
 
   const bills = prices.flatMap((price) => price.bills);
-  const answers = answersWith(plan, 'lines', ...(rises.length > 0 ? ['rise'] : []));
+  const answers = rises.length > 0 ? answersWith(updated, 'rise') : update.answers;
   const rise = { ...update, answers, lines: withChanges(update.lines, rises) };
   const mayBeExtra = bills.length > 0 && bills.every(({ period }) => period >= plan.currentPeriod);
   const options = {
@@ -112,9 +123,7 @@ export function askAboutLines(present, calendar) {
     ...(mayBeExtra && { extra }),
     varies,
   };
-  const strays = isNew
-    ? [-1, 0].flatMap((step) => surplusIn(plan, addMonths(plan.currentPeriod, step)))
-    : [];
+  const strays = isNew ? straysOf(plan) : [];
   const answer = likeliestAnswer(plan, findings, rises);
   return {
     kind: prices.length > 0 ? 'newPrice' : isUpToDate ? 'yearlyRise' : 'lines',

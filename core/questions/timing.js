@@ -123,6 +123,14 @@ export function askAboutTiming(plan, calendar) {
   );
 }
 
+/** Of a bill that is no longer coming when it is due. */
+function likeliestFate({ kind, category, months, currentPeriod }) {
+  const billed = billedMonths(category);
+  if (kind !== 'varies' || months.length < ALL_MONTHS.length) return 'stop';
+  if (billed.length === 1) return monthsBetween(billed[0], currentPeriod) > 12 ? 'stop' : 'yearly';
+  return 2 * billed.length <= monthsBetween(billed[0], billed.at(-1)) ? 'occasional' : 'stop';
+}
+
 export function askAboutSilence(plan, { currentPeriod, latest: latestOfAll, hasBills }) {
   const { category } = plan;
   const latest = latestBilled(category);
@@ -147,6 +155,6 @@ export function askAboutSilence(plan, { currentPeriod, latest: latestOfAll, hasB
     ...(isOnlyBill && { yearly: everyNth(plan, 12) }),
     occasional: patchForKind(plan, 'occasional'),
   };
-  const answer = hasStopped ? 'stop' : 'keep';
+  const answer = hasStopped ? likeliestFate(plan) : 'keep';
   return { kind: 'stopped', evidence: { latest }, options, answer, isMinor: !hasStopped };
 }

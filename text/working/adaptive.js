@@ -1,15 +1,15 @@
 // The adaptive method in words and figures.
 import { ALL_MONTHS, monthOf } from '@/core/periods';
-import { monthFigure, monthLine, step } from './lines';
+import { derivedFigure, monthFigure, monthLine, step } from './lines';
 
-export function adaptiveSummary({ period, working: { adaptive } }, text, history) {
+export function adaptiveSummary({ period, working: { adaptive, basis } }, text, history) {
   const { kind, month, seasons, levelMinor, share } = adaptive;
   if (kind !== 'level') {
     const figures = { amount: monthFigure(text, month), period: text.period(month.period) };
     return text.t(`summary.${kind}`, figures);
   }
   return text.t(`summary.level.${seasons.source}`, {
-    level: text.amount(levelMinor),
+    level: derivedFigure(text, levelMinor, basis),
     month: text.periodMonth(period),
     share: text.percent(share),
     history,

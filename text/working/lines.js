@@ -12,6 +12,13 @@ export function monthFigure(text, { amountMinor, billedMinor = amountMinor }) {
   return amount === billed ? amount : text.t('summary.scaled', { amount, billed });
 }
 
+/** A figure that is worked out from `months`, which says so if any of them was scaled. */
+export function derivedFigure(text, minor, months) {
+  const amount = text.amount(minor);
+  const isScaled = months.some((month) => 'billedMinor' in month);
+  return isScaled ? text.t('summary.atNewPrices', { amount }) : amount;
+}
+
 export const step = (text, key, lines, title = key) => ({
   key,
   title: text.t(`working.titles.${title}`),

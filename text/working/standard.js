@@ -1,7 +1,7 @@
 // The standard formula in words and figures.
 import { TREND_CAP_PCT } from '@/core/forecast/standard';
 import { monthsBetween, yearOf } from '@/core/periods';
-import { monthFigure, monthLine, step } from './lines';
+import { derivedFigure, monthFigure, monthLine, step } from './lines';
 
 function baselineKind({ period, working }, currentPeriod) {
   const { method, months } = working.standard.baseline;
@@ -11,12 +11,8 @@ function baselineKind({ period, working }, currentPeriod) {
   return years.every((age) => age === 1) ? 'lastYear' : 'sameMonth';
 }
 
-function baselineFigure({ months, minor }, text) {
-  if (months.length === 1) return monthFigure(text, months[0]);
-  const amount = text.amount(minor);
-  const isScaled = months.some((month) => 'billedMinor' in month);
-  return isScaled ? text.t('summary.atNewPrices', { amount }) : amount;
-}
+const baselineFigure = ({ months, minor }, text) =>
+  months.length === 1 ? monthFigure(text, months[0]) : derivedFigure(text, minor, months);
 
 export function standardSummary(forecast, text, history, currentPeriod) {
   const { baseline, trend } = forecast.working.standard;

@@ -88,12 +88,12 @@ export function toldNotes(plan, forecast, text) {
   ].filter(Boolean);
 }
 
-function repricingLine({ period, billedMinor, levelMinor, factors, amountMinor }, text) {
+function repricingLine({ period, billedMinor, countsAsMinor, factors, amountMinor }, text) {
   const [month, billed] = [text.shortPeriod(period), text.amount(billedMinor)];
   const start =
-    levelMinor === undefined
+    countsAsMinor === undefined
       ? `${month}: ${billed}`
-      : text.t('knowledge.countsAs', { period: month, billed, level: text.amount(levelMinor) });
+      : text.t('knowledge.countsAs', { period: month, billed, level: text.amount(countsAsMinor) });
   const label = [start, ...factors.map((factor) => factorText(factor, text))].join(' × ');
   return { label, value: text.amount(amountMinor) };
 }

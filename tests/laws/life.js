@@ -1,0 +1,141 @@
+// Lives a household's months through real storage, as a busy person would: late, away, with typos.
+import { forecastHousehold } from '@/core/forecast/household';
+import { addMonths } from '@/core/periods';
+import { awaitedIn } from '@/core/plan/due';
+import { patchForDueDay } from '@/core/plan/patches';
+import { isAboutBill } from '@/core/questions';
+import { deleteBill, saveBill } from '@/storage/bills';
+import { readHome } from '@/storage/ledgers';
+import { enterFixedBills } from '@/storage/month';
+import { answerQuestions, changePlan, changePlans, setInflation } from '@/storage/plans';
+import { undo, undoably } from '@/storage/undo';
+import { openHousehold } from '../support/household';
+import { diceFor } from './dice';
+import { householdFor } from './truth';
+
+export async function readForecast(db, profileId) {
+  const { profile, categories } = await readHome(db, profileId);
+  return { categories, forecast: forecastHousehold(categories, db.currentPeriod, profile) };
+}
+
+/** The answer of someone who knows what each bill was, where the question is about one. */
+function truthfulAnswer({ options, answer, billIds = [] }, life) {
+  const bills = billIds.map((id) => life.entered.get(id));
+  if (!options.once) return answer;
+  if (bills.some(({ is }) => is === 'extra') && options.extra) return 'extra';
+  if (bills.some(({ is }) => is !== 'usual')) return 'once';
+  if (bills.some(({ source }) => source.kind !== 'fixed')) return 'varies';
+  return ['rise', 'update', 'newPrice'].find((name) => name in options) ?? answer;
+}
+
+/**
+ * `watch.step(life)` is called after each write, and `watch.month(life)` part-way through each month.
+ * `life.entered` maps each stored bill's id to the true one.
+ */
+export async function live(seed, monthCount, watch) {
+  const dice = diceFor(seed);
+  const truth = householdFor(dice, monthCount);
+  const home = await openHousehold(`${truth.first}-03`);
+  const { store, profileId } = home;
+  const habits = {
+    away: dice.pick([0, 0.1, 0.2]),
+    late: dice.pick([0, 0.15]),
+    answers: dice.pick([0, 0.5, 1]),
+  };
+  const life = {
+    seed,
+    dice,
+    truth,
+    home,
+    store,
+    profileId,
+    habits,
+    entered: new Map(),
+    answered: [],
+  };
+  const read = () => store.read(readForecast, profileId);
+
+  async function write(...job) {
+    const result = await store.write(...job);
+    await watch.step(life);
+    return result;
+  }
+
+  async function answer(questions) {
+    const answers = questions.map((question) => ({
+      question,
+      answer: truthfulAnswer(question, life),
+    }));
+    life.answered.push(...answers);
+    if (answers.length > 0) await write(answerQuestions, profileId, answers);
+  }
+
+  async function type(draft, bill) {
+    const { bill: stored } = await store.write(saveBill, profileId, draft);
+    life.entered.set(stored.id, bill);
+    await watch.step(life);
+    return stored;
+  }
+
+  async function enter(bill) {
+    const { period, amountMinor, note, date } = bill;
+    const { categories, forecast } = await read();
+    const category = categories.find(({ name }) => name === bill.category);
+    const plan = forecast.entries.find((entry) => entry.category === category)?.plan;
+    const charge = plan && awaitedIn(plan, period).find((each) => each.amountMinor === amountMinor);
+    if (charge && !date && dice.chance(0.7)) {
+      const [stored] = await store.write(enterFixedBills, period, [{ category, charge }]);
+      life.entered.set(stored.id, bill);
+      return watch.step(life);
+    }
+    const owner = category ? { categoryId: category.id } : { newCategoryName: bill.category };
+    const role = bill.is === 'extra' && dice.chance(0.5) ? 'extra' : 'usual';
+    const draft = { ...owner, period, amountMinor, note, date, role };
+    const hasTypo = dice.chance(0.04);
+    const stored = await type(hasTypo ? { ...draft, amountMinor: amountMinor * 3 } : draft, bill);
+    if (dice.chance(habits.answers)) {
+      await answer((await read()).forecast.questions.filter((each) => isAboutBill(each, stored)));
+    }
+    const { id, categoryId } = stored;
+    if (hasTypo) await type({ id, categoryId, period, amountMinor }, bill);
+    if (dice.chance(0.02))
+      await write(undo, profileId, (await write(undoably, deleteBill, id)).steps);
+  }
+
+  let late = [];
+  for (const period of truth.periods) {
+    life.period = period;
+    const bills = truth.bills.filter((bill) => bill.period === period);
+    if (period === truth.move)
+      await store.write(changePlans, profileId, () => ({ freshStart: period }));
+    if (period > truth.first && dice.chance(habits.away)) {
+      if (dice.chance(0.5)) late.push(...bills);
+      continue;
+    }
+    await home.openOn(`${period}-03`);
+    await watch.step(life);
+    if (period === addMonths(truth.first, 1) && truth.inflation > 0) {
+      await write(setInflation, profileId, Math.round(truth.inflation * 10_000));
+    }
+    const now = bills.filter(() => !dice.chance(habits.late)).sort(() => dice.between(-1, 1));
+    const pile = [...late, ...now];
+    late = bills.filter((bill) => !now.includes(bill));
+    const pause = dice.between(0, pile.length);
+    for (const bill of pile.slice(0, pause)) await enter(bill);
+    await watch.month(life);
+    for (const bill of pile.slice(pause)) await enter(bill);
+
+    home.setClock(`${period}-27`);
+    const { entries, questions } = (await read()).forecast;
+    if (entries.length > 0 && dice.chance(0.3)) {
+      const { category, plan } = dice.pick(entries);
+      const lineId = plan.kind === 'fixed' ? plan.lines[0]?.id : undefined;
+      await write(changePlan, category.id, (stored) =>
+        patchForDueDay(stored, lineId, dice.between(1, 31)),
+      );
+    }
+    if (dice.chance(habits.answers)) await answer(questions);
+    await watch.monthEnd?.(life);
+  }
+  return life;
+}
