@@ -198,7 +198,7 @@ test('a rent that has risen is to come at its new price, one tap from being the 
   await openMonth(app, varying('Rent', [...Array(6).fill(900), ...Array(6).fill(1200)]));
   await expect(app.id('month-total')).toHaveText('about $1,200');
   await expect(app.id('enter-fixed')).toContainText('$1,200.00');
-  await expect(app.id('formula-differs')).toContainText('still says $900.00');
+  await expect(app.id('formula-differs')).toContainText('and scored, at $900.00');
   await figureOf(rowOf(app, 'to-come', 'Rent')).click();
   await expect(app.id('amount-hint')).toHaveText('Expected $1,200.00');
   await app.button('common.close').click();

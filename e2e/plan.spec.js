@@ -84,7 +84,7 @@ test('a line is added once, changed, removed and brought back', async ({ app, pa
   await lineOf(app, 'Films').click();
   await app.button('common.delete').dblclick();
   await expect(app.id('year-cost')).toHaveText('$342.76');
-  await app.toast('Films is removed').getByRole('button').click();
+  await app.toast('Films ($17.99) is removed').getByRole('button').click();
   await expect(lineOf(app, 'Films')).toContainText('Up from $15.49');
   await expect(app.id('year-cost')).toHaveText('$558.64');
 });

@@ -82,8 +82,6 @@ function baselineLines({ method, baselineMinor, trendPct, working }, text) {
 
 /** The baseline, the trend and the inputs of confidence, as lines of working. */
 export function briefLines(forecast, text) {
-  // A fixed bill's sentence has given its sum, and its confidence is not about its bills' own spread.
-  if (forecast.working.charges) return [{ text: text.t('detail.linesConfidence') }];
   const { months, meanMinor, spreadMinor } = forecast.working.confidence;
   return [
     ...baselineLines(forecast, text),

@@ -88,9 +88,11 @@ function CategoryCard({ category, plan, outlook, budget }) {
               {text.t('forecast.confidence', { value: confidenceText(forecast.confidence, text) })}
             </Fact>
           )}
-          <Fact testID="card-accuracy">
-            {text.t(accuracy ? 'forecast.accuracy' : 'forecast.noAccuracy', { ...accuracy })}
-          </Fact>
+          {(forecast || accuracy) && (
+            <Fact testID="card-accuracy">
+              {text.t(accuracy ? 'forecast.accuracy' : 'forecast.noAccuracy', { ...accuracy })}
+            </Fact>
+          )}
         </View>
         {caveatTexts(outlook, text, 'short').map((caveat) => (
           <View key={caveat} style={styles.caveat}>

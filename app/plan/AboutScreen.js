@@ -35,7 +35,7 @@ function Kind({ plan: { category, kind, looksFixed }, onChoose }) {
         value={kind}
         onChange={onChoose}
       />
-      {hints.length > 0 && <Hint testID="kind-hint">{hints.join(' ')}</Hint>}
+      {hints.length > 0 && <Hint>{hints.join(' ')}</Hint>}
     </Section>
   );
 }

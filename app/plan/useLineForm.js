@@ -42,7 +42,8 @@ export function useLineForm(plan, line) {
 
   async function remove() {
     const message = text.t('line.removed', {
-      name: line.name ?? text.money(priceIn(line, period)),
+      name: line.name ?? text.name(category),
+      amount: text.money(priceIn(line, period)),
     });
     await writeUndoably(
       () => message,

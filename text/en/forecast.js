@@ -80,7 +80,6 @@ export const detail = {
   confidenceInputs_one: 'Confidence rests on one month of {{mean}}, with a spread of {{spread}}.',
   confidenceInputs_other:
     'Confidence rests on {{count}} months that average {{mean}}, with a spread of {{spread}}.',
-  linesConfidence: 'Confidence rests on how closely its bills have kept to what you pay.',
   how: 'How it was worked out',
   trust: 'How far to trust it',
   locked: 'See the next 12 months, and every past forecast beside its bill.',

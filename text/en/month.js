@@ -38,6 +38,6 @@ export const month = {
   noDueDay: 'Not set',
   dayOfMonth: 'Day {{day}} of the month',
   lastDay: 'Last day of the month',
-  formulaSays: 'The forecast still says {{amount}}. Accuracy is scored on that.',
+  formulaSays: 'Still forecast, and scored, at {{amount}}.',
   makePlan: 'Expect {{amount}} from now on',
 };

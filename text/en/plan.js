@@ -12,7 +12,7 @@ export const line = {
   perYear: '{{amount}} a year',
   ended: 'No longer paid',
   times: '{{count}} × {{amount}}',
-  removed: '{{name}} is removed. Its bills stay in Records.',
+  removed: '{{name}} ({{amount}}) is removed. Its bills stay in Records.',
   ofCategory: '{{name}} ({{line}})',
 };
 

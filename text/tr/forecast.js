@@ -81,7 +81,6 @@ export const detail = {
   confidenceInputs_one: 'Güven tek aya dayanıyor: tutar {{mean}}, standart sapma {{spread}}.',
   confidenceInputs_other:
     'Güven {{count}} aya dayanıyor: ortalama {{mean}}, standart sapma {{spread}}.',
-  linesConfidence: 'Güven, faturaların beklenen tutarlara ne kadar uyduğuna dayanır.',
   how: 'Nasıl hesaplandı?',
   trust: 'Ne kadar güvenilir?',
   locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',

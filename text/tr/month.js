@@ -38,6 +38,6 @@ export const month = {
   noDueDay: 'Belirlenmedi',
   dayOfMonth: 'Ayın {{day}}. günü',
   lastDay: 'Ayın son günü',
-  formulaSays: 'Tahmin hâlâ {{amount}} diyor; isabet buna göre puanlanır.',
+  formulaSays: 'İsabet, hâlâ {{amount}} olan tahminle ölçülür.',
   makePlan: 'Bundan sonra {{amount}} beklensin',
 };

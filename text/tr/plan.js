@@ -12,7 +12,7 @@ export const line = {
   perYear: 'yılda {{amount}}',
   ended: 'Artık ödenmiyor',
   times: '{{count}} × {{amount}}',
-  removed: '{{name}} kaldırıldı. Faturaları Kayıtlar’da duruyor.',
+  removed: '{{name}} ({{amount}}) kaldırıldı. Faturaları Kayıtlar’da duruyor.',
   ofCategory: '{{name}} ({{line}})',
 };
 

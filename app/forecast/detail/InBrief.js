@@ -41,9 +41,12 @@ export function InBrief({ outlook: { forecast, accuracy } }) {
           </Tile>
         )}
       </View>
-      <View style={styles.inputs} testID="in-brief">
-        <Working lines={briefLines(forecast, text)} />
-      </View>
+      {/* A fixed bill's sentence has already given all that its figure rests on. */}
+      {!forecast.working.charges && (
+        <View style={styles.inputs} testID="in-brief">
+          <Working lines={briefLines(forecast, text)} />
+        </View>
+      )}
     </>
   );
 }
