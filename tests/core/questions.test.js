@@ -72,6 +72,15 @@ test('"it varies" is asked again once two later bills are the same', () => {
   expect(kindsOf(withLater(varying, [8999, 8999]), '2027-03')).toEqual(['lines']);
 });
 
+test.each([
+  ['keeps its price', repeated(11, 4999)],
+  ['varies', water.with(6, 16_000).slice(0, 11)],
+])('the first bill of a new home is not asked about, for a bill that %s', (_, earlier) => {
+  const amounts = [...earlier, 60_000];
+  expect(kindsOf(ending(amounts))).toHaveLength(1);
+  expect(kindsOf(ending(amounts, { freshStart: '2026-12' }))).toEqual([]);
+});
+
 describe('a fixed bill', () => {
   const fixed = answering(ending(promotion));
 
