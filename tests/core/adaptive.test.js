@@ -170,6 +170,13 @@ describe('an unusual month', () => {
     expect([199, 200, 5000, 5001].map(judge)).toEqual(['low', null, null, 'high']);
   });
 
+  test('is never the first bill of a new home', () => {
+    const moved = (freshStart) =>
+      planFor(adaptive('2026-05', [...repeated(7, 3000), 9000], { freshStart }));
+    expect(unusualMonth(moved(null), '2026-12')).toMatchObject({ direction: 'high' });
+    expect(unusualMonth(moved('2026-12'), '2026-12')).toBeNull();
+  });
+
   test('is never an ordinary winter of gas, the first or a later one', () => {
     const sharp = heatingYear.map((amount) => Math.round(amount ** 1.5 / 100));
     const gas = planFor(
