@@ -17,7 +17,7 @@ buildSync({
   outfile: draft,
   bundle: true,
   platform: 'node',
-  external: ['esbuild', '@playwright/test'],
+  external: ['esbuild', '@playwright/test', 'sql.js'],
 });
 renameSync(draft, bundle);
 require(bundle);

@@ -2,9 +2,10 @@
 import { checkBill, tidyNote } from '@/core/bills';
 import { dayOf, toDate } from '@/core/days';
 import { recordOf } from '@/core/fields';
-import { isComplete, isScorable } from '@/core/plan/due';
-import { isOneOff } from '@/core/plan/ledger';
+import { awaitedIn, isComplete, isScorable } from '@/core/plan/due';
+import { isOneOff, withoutBill } from '@/core/plan/ledger';
 import { patchForUsual } from '@/core/plan/patches';
+import { planOf } from '@/core/plan/plan';
 import { BILL_DETAILS } from '@/core/records';
 import { Refusal } from '@/core/refusal';
 import { addCategories, readCategory } from './categories';
@@ -52,6 +53,15 @@ function carriedOver(old, { period, categoryId }) {
   return { ...old, date, lineId: null, role: old.role === 'newPrice' ? 'usual' : old.role };
 }
 
+/** A bill that is corrected to a price that was due anyway is no new price after all. */
+async function markAfterCorrection(db, old, { period, amountMinor }) {
+  const { plan, calendar } = await readPlan(db, old.categoryId);
+  const awaited = awaitedIn(planOf(withoutBill(plan.category, old), calendar), period);
+  return (
+    awaited.some((charge) => charge.amountMinor === amountMinor) && { role: 'usual', lineId: null }
+  );
+}
+
 /** Takes a bill out of its month, and returns it as `draft` has it. */
 async function takeOutEdited(db, old, draft) {
   const category = await categoryFor(db, old.profileId, draft);
@@ -62,6 +72,10 @@ async function takeOutEdited(db, old, draft) {
   const details = checkedDetails({ ...kept, ...Object.fromEntries(given) }, latestPeriod);
   if (isOneOff(old) && !isOneOff(details)) {
     await categories.update(db, category.id, { answers: patchForUsual(category, details).answers });
+  }
+
+  if (details.role === 'newPrice' && details.amountMinor !== old.amountMinor) {
+    Object.assign(details, await markAfterCorrection(db, old, details));
   }
 
   const edited = { ...old, ...details, categoryId: category.id, updatedAt: db.timestamp };

@@ -1,12 +1,10 @@
-// Opens the app's database, and brings it up to date for this version and this month.
+// Opens the app's database, or a new one in place of a damaged file.
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Refusal } from '@/core/refusal';
 import { setDatabaseAside } from '@/device/dataFolder';
 import { logError } from '@/device/log';
-import { diagnosed, isDamage, watchedForDamage } from './damage';
-import { migrate } from './migrations';
-import { ensureFirstProfile } from './profiles';
-import { refreshEverySnapshot } from './snapshots';
+import { diagnosed, watchedForDamage } from './damage';
+import { prepareStore } from './prepare';
 import { createStore } from './store';
 
 const DATABASE_NAME = 'bills.db';
@@ -14,16 +12,6 @@ const DATABASE_NAME = 'bills.db';
 // Android remounts the app when the font size changes. A second open would share the first one's
 // native handle, which is closed when either is collected, so there is one for the runtime.
 let opening = null;
-
-export async function prepareStore(store, firstCurrency) {
-  await store.read(migrate);
-  await store.write(ensureFirstProfile, firstCurrency);
-  // With storage full this fails, but the records can still be read. The next write catches up.
-  await store.write(refreshEverySnapshot).catch((error) => {
-    if (isDamage(error)) throw error;
-    logError(error);
-  });
-}
 
 // In a browser, only one tab can hold the database's file.
 function explainOpenFailure(error) {

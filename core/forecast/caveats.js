@@ -19,8 +19,9 @@ export const isMonthlyByDefault = ({ kind, category }) =>
   kind === 'varies' && category.billingMonths === null && billedMonths(category).length === 1;
 
 // The formula reads a bill that is beside or off its lines as it reads any other.
-const restsOnStrayBill = (plan, { latest, months }) =>
+const restsOnStrayBill = (plan, { period, forecastMinor }, { latest, months }) =>
   plan.looksFixed &&
+  forecastMinor !== plannedIn(plan, period) &&
   latest.amountMinor !== plannedIn(plan, latest.period) &&
   !('billedMinor' in months.at(-1)) &&
   latest.amountMinor !== months.at(-2)?.amountMinor;
@@ -45,7 +46,7 @@ export function caveatsOf(plan, forecast, target) {
     noWinter:
       isFromBills && plan.mayHeatHome && !knowsSeasons(past.months) && !past.months.some(isWinter),
     oldBills: isFromBills && dueSince(plan, past.latest.period).length >= MISSED_TO_BE_OLD,
-    seenOnce: isFromBills && (isMonthlyByDefault(plan) || restsOnStrayBill(plan, past)),
+    seenOnce: isFromBills && (isMonthlyByDefault(plan) || restsOnStrayBill(plan, forecast, past)),
     unknownPrice: hasUnknownPrice(plan, addMonths(target, 11)),
   };
   return Object.keys(caveats).filter((name) => caveats[name]);

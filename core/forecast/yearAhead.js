@@ -2,7 +2,7 @@
 import { percentChange, ratio, sum } from '../exact';
 import { addMonths, monthOf, periodsFrom } from '../periods';
 import { isComplete } from '../plan/due';
-import { usualHistory } from '../plan/ledger';
+import { isBilled, usualHistory } from '../plan/ledger';
 import { combinedConfidence } from './confidence';
 import { amountsOf, before, since } from './history';
 import { sumOfForecasts } from './household';
@@ -16,8 +16,11 @@ const yearUpTo = (history, last) =>
   since(before(history, addMonths(last, 1)), addMonths(last, -11));
 
 /** What a bill that comes now and then is expected to cost in a year: its last twelve months, once. */
-export const allowanceOf = ({ kind, category, currentPeriod }) =>
-  kind === 'occasional' ? sum(amountsOf(yearUpTo(usualHistory(category), currentPeriod))) : 0;
+export function allowanceOf({ kind, category, currentPeriod }) {
+  if (kind !== 'occasional') return 0;
+  const last = addMonths(currentPeriod, isBilled(category, currentPeriod) ? 0 : -1);
+  return sum(amountsOf(yearUpTo(usualHistory(category), last)));
+}
 
 /** A category with fewer bills behind it than ahead is compared only in the months that it has. */
 function likeForLike({ plan, outlook: { history, projection } }, last) {

@@ -29,7 +29,8 @@ function truthfulAnswer({ options, answer, billIds = [] }, life) {
 }
 
 /**
- * `watch.step(life)` is called after each write, and `watch.month(life)` part-way through each month.
+ * `watch` may have a `step(life)` for after each write, a `month(life)` for part-way through each month,
+ * and a `monthEnd(life)`.
  * `life.entered` maps each stored bill's id to the true one.
  */
 export async function live(seed, monthCount, watch) {
@@ -57,7 +58,7 @@ export async function live(seed, monthCount, watch) {
 
   async function write(...job) {
     const result = await store.write(...job);
-    await watch.step(life);
+    await watch.step?.(life);
     return result;
   }
 
@@ -73,7 +74,7 @@ export async function live(seed, monthCount, watch) {
   async function type(draft, bill) {
     const { bill: stored } = await store.write(saveBill, profileId, draft);
     life.entered.set(stored.id, bill);
-    await watch.step(life);
+    await watch.step?.(life);
     return stored;
   }
 
@@ -86,7 +87,7 @@ export async function live(seed, monthCount, watch) {
     if (charge && !date && dice.chance(0.7)) {
       const [stored] = await store.write(enterFixedBills, period, [{ category, charge }]);
       life.entered.set(stored.id, bill);
-      return watch.step(life);
+      return watch.step?.(life);
     }
     const owner = category ? { categoryId: category.id } : { newCategoryName: bill.category };
     const role = bill.is === 'extra' && dice.chance(0.5) ? 'extra' : 'usual';
@@ -113,7 +114,7 @@ export async function live(seed, monthCount, watch) {
       continue;
     }
     await home.openOn(`${period}-03`);
-    await watch.step(life);
+    await watch.step?.(life);
     if (period === addMonths(truth.first, 1) && truth.inflation > 0) {
       await write(setInflation, profileId, Math.round(truth.inflation * 10_000));
     }
@@ -122,7 +123,7 @@ export async function live(seed, monthCount, watch) {
     late = bills.filter((bill) => !now.includes(bill));
     const pause = dice.between(0, pile.length);
     for (const bill of pile.slice(0, pause)) await enter(bill);
-    await watch.month(life);
+    await watch.month?.(life);
     for (const bill of pile.slice(pause)) await enter(bill);
 
     home.setClock(`${period}-27`);
