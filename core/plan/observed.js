@@ -1,6 +1,6 @@
 // The lines that bills show by themselves: a bill that came, to the cent, twice running.
 import { sinceFreshStart } from '../forecast/history';
-import { mayBeOutOfSeason, steadinessOf } from '../forecast/steady';
+import { isLevel, mayBeOutOfSeason, steadinessOf } from '../forecast/steady';
 import { MAX_CATEGORY_NAME_LENGTH } from '../limits';
 import { lastWhile, runsOf } from '../lists';
 import { foldText, tidyName } from '../names';
@@ -70,9 +70,16 @@ function nameOf(bills) {
   return isName && last.length <= MAX_CATEGORY_NAME_LENGTH ? last : null;
 }
 
+/** A year's first instalment often takes the odd cents, and is still the first at the new price. */
+function firstAtPriceOf(bill, bills) {
+  const [earlier, previous] = bills.slice(0, bills.indexOf(bill)).slice(-2);
+  const isOdd = previous && previous.amountMinor !== earlier.amountMinor;
+  return isOdd && isLevel({ from: bill, to: previous }) ? previous : bill;
+}
+
 function lineOf({ bills, weekly = null }, months, runs) {
   const prices = runsOf(runs, ([{ amountMinor }]) => amountMinor).map(([[bill]], at) => ({
-    period: (at === 0 ? bills[0] : bill).period,
+    period: (at === 0 ? bills[0] : firstAtPriceOf(bill, bills)).period,
     kind: 'amount',
     amountMinor: bill.amountMinor,
   }));

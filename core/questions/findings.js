@@ -45,7 +45,7 @@ export function otherPriceOf(plan, line) {
     !isRunning(line, next) ||
     steps.some((step) => step.period > equal[0].period && givesAmount(step));
   const isNear = equal.length === 1 && isWithinPct(last.amountMinor, priceMinor, STEADY_WITHIN_PCT);
-  if (isOvertaken || isNear || priceIn(line, next) === last.amountMinor) return null;
+  if (isOvertaken || isNear) return null;
   return {
     line,
     bills: equal.map(({ bill }) => bill),

@@ -3,7 +3,9 @@ import { project } from '../forecast/projection';
 import { MAX_LINES } from '../limits';
 import { addMonths, periodsFrom } from '../periods';
 import { chargesIn, surplusIn } from '../plan/due';
-import { answersWith, markOf, oddTopic, patched, patchToFixed } from '../plan/patches';
+import { latestBilled } from '../plan/ledger';
+import { nextLineId } from '../plan/lines';
+import { answersWith, markOf, newLine, oddTopic, patched, patchToFixed } from '../plan/patches';
 import { planOf } from '../plan/plan';
 import { withChange } from '../plan/prices';
 import { absenceOf, newcomersTo, otherPriceOf, yearlyRiseOf } from './findings';
@@ -90,6 +92,16 @@ const straysOf = (plan) =>
     .sort((a, b) => b.amountMinor - a.amountMinor)
     .slice(0, STRAYS_NAMED);
 
+/** The patch that makes a line of each stray of the latest month too, or null if it has none. */
+function withNewestStrays({ category, months }, update, strays) {
+  const firstId = nextLineId({ ...category, lines: update.lines });
+  const added = strays
+    .filter(({ period }) => period === latestBilled(category))
+    .map(({ amountMinor, period }, at) => newLine(firstId + at, amountMinor, period, { months }));
+  const lines = [...update.lines, ...added];
+  return added.length > 0 && lines.length <= MAX_LINES ? { ...update, lines } : null;
+}
+
 const yearOf = (plan, { target }) =>
   project(plan, target)
     .map(({ period, forecastMinor }) => `${period} ${forecastMinor}`)
@@ -116,14 +128,16 @@ export function askAboutLines(present, calendar) {
   const answers = rises.length > 0 ? answersWith(updated, 'rise') : update.answers;
   const rise = { ...update, answers, lines: withChanges(update.lines, rises) };
   const mayBeExtra = bills.length > 0 && bills.every(({ period }) => period >= plan.currentPeriod);
+  const strays = isNew ? straysOf(plan) : [];
+  const recurs = prices.length + rises.length === 0 && withNewestStrays(plan, update, strays);
   const options = {
     ...(rises.length > 0 && { rise }),
     update: { ...update, answers },
     ...(prices.length > 0 ? { once } : gone.length + added.length > 0 && { keep }),
     ...(mayBeExtra && { extra }),
+    ...(recurs && { recurs }),
     varies,
   };
-  const strays = isNew ? straysOf(plan) : [];
   const answer = likeliestAnswer(plan, findings, rises);
   return {
     kind: prices.length > 0 ? 'newPrice' : isUpToDate ? 'yearlyRise' : 'lines',

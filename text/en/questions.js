@@ -49,4 +49,5 @@ export const answer = {
   adaptive: 'Follow recent bills',
   stored: '{{name}}: {{answer}}.',
   storedWith: '{{name}} is now forecast at {{amount}} for {{month}}.',
+  recurs: 'That one now comes each time too',
 };

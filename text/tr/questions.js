@@ -51,4 +51,5 @@ export const answer = {
   adaptive: 'Son faturaları izlesin',
   stored: '{{name}}: {{answer}}.',
   storedWith: '{{name}} için {{month}} tahmini artık {{amount}}.',
+  recurs: 'O da artık her seferinde geliyor',
 };
