@@ -135,6 +135,13 @@ describe.each(['standard', 'adaptive'])('what the user knows, under the %s metho
     });
   });
 
+  test('a rise by a percent is not added to last year’s, for a seasonal bill too', () => {
+    const risen = (pct) => heatingYear.map((minor) => (minor * pct) / 100);
+    const gas = toHistory(monthsFrom('2025-01', [...heatingYear, ...risen(110)]));
+    const priceChanges = [{ period: '2027-01', kind: 'percent', basisPoints: 1000 }];
+    expect(sum(projectedWith(gas, { priceChanges })) / sum(risen(121))).toBeCloseTo(1, 1);
+  });
+
   test('rising prices leave a bill that keeps its price, and one with a yearly rise of its own', () => {
     const home = { inflationBasisPoints: 4000 };
     expect(projectedWith(year, {}, home)).toEqual(repeated(12, 10_000));

@@ -28,7 +28,7 @@ test('what is put aside covers the year, with less than a unit a month to spare'
 
 test('a bill that comes now and then counts its last 12 months once, and in no month', () => {
   const repairs = categoryWith(
-    { '2026-01': 5000, '2026-03': 38_000, '2026-08': 22_000 },
+    { '2025-12': 5000, '2026-01': 38_000, '2026-08': 22_000 },
     { kind: 'occasional' },
   );
   const { occasional, totalMinor, months } = yearOf(steady('2026-01', 12, 3000), repairs);
