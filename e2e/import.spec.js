@@ -107,6 +107,7 @@ test.describe('pointing at the sheet', () => {
   test('a table in an unknown language comes in within five taps', async ({ app }) => {
     await app.previewImport(lines('Miesiąc;Prąd', 'Styczeń;81,50', 'Luty;77,25'));
     await giveJob(app, 'Miesiąc', 'date');
+    await app.named('button', 'Jan').click();
     await app.named('button', '2026').click();
     await app.id('import-confirm').click();
     await app.finishImport();
@@ -120,6 +121,7 @@ test.describe('pointing at the sheet', () => {
     await app.button('importScreen.startAt', { row: 3 }).click();
     await expect(app.words('The table starts in row 3')).toBeVisible();
     await app.named('radio', 'Across').click();
+    await app.named('button', 'Jan').click();
     await app.named('button', '2025').click();
     await app.field('importScreen.firstYear').selectOption('2026');
     await giveJob(app, 'Woda', 'skip');
@@ -160,12 +162,36 @@ test('no file can be chosen while an undo runs', async ({ app }) => {
   await app.id('import-open').click();
   await app.id('import-undo').click();
   await expect(app.id('import-choose')).toBeDisabled();
-  const start = Date.now();
   await app.answer('importScreen.undo.accept');
   await expect(app.id('import-undo')).toBeHidden();
-  console.log('UNDO', Date.now() - start);
   await app.choose(app.id('import-choose'), csvOf(rows.slice(0, 1)));
   await expect(label(app, 'Garage')).toContainText('New');
+});
+
+test('with storage full, an import and a restore say so and change nothing', async ({
+  app,
+  context,
+  baseURL,
+}) => {
+  const rows = (category) => Array.from({ length: 5000 }, () => ['2026-03', category, '9']);
+  const noSpace = app.words(app.t('common.noSpace'));
+  await app.open('2027-01-06');
+  await app.importRows(rows('Gas'));
+  await app.buyPro();
+  await app.openSetting('backupScreen.title');
+  const backup = await app.download(app.button('backupScreen.backUp'));
+  const browser = await context.newCDPSession(app.page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+
+  await app.choose(app.button('backupScreen.restore'), backup);
+  await app.answer('backupScreen.confirm');
+  await expect(noSpace).toBeVisible();
+  await app.previewImport(csvOf(rows('Water')));
+  await app.id('import-confirm').click();
+  await expect(app.toast(app.t('common.noSpace'))).toBeVisible();
+  await expect(app.id('import-confirm')).toBeEnabled();
+  await app.back();
+  await expect(app.id('record-row').first()).toContainText('Gas');
 });
 
 test('the preview opens on what will be stored, and an updated copy is read the same way', async ({

@@ -85,7 +85,10 @@ const POINTING = {
   'total-charges-with-tax.csv': (app) => app.id('import-settle').click(),
   'house-number.csv': (app) => tap(app, 'import-answer', '2026'),
   'spanish-months-across.xlsx': (app) => tap(app, 'import-answer', '2026'),
-  'ytd-year-column.csv': (app) => app.id('import-settle').click(),
+  async 'ytd-year-column.csv'(app) {
+    await app.id('import-settle').click();
+    await tap(app, 'import-answer', 'Electricity');
+  },
   async 'usage-sheet-first.xlsx'(app) {
     await tap(app, 'import-sheet', 'Cargo Fijo');
     await tap(app, 'import-sheet', 'Valor Unitario');

@@ -6,6 +6,8 @@ const CONNECTION_SETTINGS = `
   PRAGMA foreign_keys = ON;
   -- Without this, INSERT OR REPLACE would delete a frozen snapshot unchecked.
   PRAGMA recursive_triggers = ON;
+  -- A statement that fires triggers keeps a journal of its own. As a file, that slows a large undo.
+  PRAGMA temp_store = MEMORY;
   -- Up to 32 MB. With the default 2 MB, a large import keeps writing out and rereading its indexes.
   PRAGMA cache_size = -32000;`;
 

@@ -2,8 +2,8 @@
 import { createInstance } from 'i18next';
 import { DEFAULT_LANGUAGE } from '@/core/languages';
 import { displayName } from '@/core/names';
-import { Refusal } from '@/core/refusal';
 import * as en from './en';
+import { failureText } from './failures';
 import { monthFormats } from './months';
 import { numberFormats } from './numbers';
 import * as tr from './tr';
@@ -28,9 +28,7 @@ function createText(language, currency) {
       items.length < 2
         ? items.join('')
         : t('common.list', { others: items.slice(0, -1).join(', '), last: items.at(-1) }),
-    /** A refusal's own message, or `fallback` for a failure that the user did not cause. */
-    error: (error, fallback = 'common.saveFailed') =>
-      error instanceof Refusal ? t(error.code, error.details) : t(fallback),
+    error: (error, fallback = 'common.saveFailed') => failureText(error, fallback, t),
   };
 }
 

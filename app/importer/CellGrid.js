@@ -12,7 +12,7 @@ import { excerpt, FORMULA_ZERO } from '@/transfer/import';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 15;
-const WIDTH = { least: 64, most: 150, letter: 7.5, job: 84 };
+const WIDTH = { least: 64, most: 150, letter: 8.5, job: 96 };
 const SHOWN_DIGITS = 12;
 const GROUNDS = {
   bill: 'goodTint',
@@ -59,9 +59,9 @@ function Line({ head, children, ...props }) {
 
 /**
  * `headOf` gives `{ job, name, title, isChosen, onPress }` or null for a column's index, or where
- * the months run across, for a row's number. The `children` stand right above the cells.
+ * the months run across, for a row's number.
  */
-export function CellGrid({ rows: all, startRow, isAcross, headOf, onStartAt, children }) {
+export function CellGrid({ rows: all, startRow, isAcross, headOf, onStartAt }) {
   const styles = useStyles();
   const { t } = useText();
   const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
@@ -108,7 +108,6 @@ export function CellGrid({ rows: all, startRow, isAcross, headOf, onStartAt, chi
 
   return (
     <>
-      {children}
       <View style={styles.grid}>
         <View>
           {!isAcross && jobCell(null)}

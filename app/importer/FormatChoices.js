@@ -12,7 +12,8 @@ const ALWAYS_OFFERED = {
 };
 
 /** An answer to one of the reader's questions, in words. Years and currencies are their own. */
-export function answerLabel(kind, answer, t) {
+export function answerLabel(kind, answer, { t, shortMonthName }) {
+  if (kind === 'firstMonth') return shortMonthName(answer);
   if (kind === 'encoding') return t(`importScreen.encodings.${answer}`);
   if (kind === 'order') return t(`importScreen.orders.${answer}`);
   if (kind === 'payments') return t(`importScreen.signs.${answer}`);
@@ -35,11 +36,12 @@ export function YearPicker({ label, years, value, onChange }) {
 }
 
 export function FormatChoices({ job }) {
-  const { t } = useText();
+  const text = useText();
+  const { t } = text;
   const { draft, preview } = job;
   const { asked } = preview.reading;
   const optionsOf = (kind, answers) =>
-    answers.map((value) => ({ value, label: answerLabel(kind, value, t) }));
+    answers.map((value) => ({ value, label: answerLabel(kind, value, text) }));
   const field = (kind, options) => (
     <ChoiceField
       key={kind}
@@ -56,7 +58,9 @@ export function FormatChoices({ job }) {
       {Object.entries(ALWAYS_OFFERED).map(([kind, answers]) =>
         field(kind, [automatic, ...optionsOf(kind, answers)]),
       )}
-      {asked.currency && field('currency', optionsOf('currency', asked.currency.answers))}
+      {['currency', 'firstMonth'].map(
+        (kind) => asked[kind] && field(kind, optionsOf(kind, asked[kind].answers)),
+      )}
       {preview.table.kind !== 'workbook' && (
         <ChoiceField
           label={t('importScreen.encoding')}

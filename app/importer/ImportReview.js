@@ -13,6 +13,7 @@ import { Duplicates, ReplacedBills, SkippedChanges } from './Duplicates';
 import { Findings } from './Findings';
 import { FirstBills } from './FirstBills';
 import { FormatChoices } from './FormatChoices';
+import { JobChooser } from './JobChooser';
 import { LabelList, storedText } from './LabelList';
 import { LeftOut } from './LeftOut';
 import { Question } from './Question';
@@ -91,6 +92,21 @@ export function ImportReview({ job }) {
   const asked = askedNow(preview.doubts);
   const isAsking = asked.length > 0;
   const [shownSheet, showSheet] = useState();
+  const [tapped, setTapped] = useState(null);
+  const chosen = tapped?.table === preview.table ? tapped : null;
+  function giveJob(value) {
+    job.giveJob(chosen.column, value);
+    setTapped(null);
+  }
+  const chooser = chosen && (
+    <JobChooser
+      key={chosen.column}
+      title={chosen.title}
+      value={preview.reading.jobs[chosen.column]}
+      onChange={giveJob}
+      onClose={() => setTapped(null)}
+    />
+  );
   const chooseAnother = (
     <IconButton
       icon="folder-open-outline"
@@ -109,11 +125,11 @@ export function ImportReview({ job }) {
       subtitle={draft.file.name}
       back
       action={chooseAnother}
-      footer={<Footer job={job} asked={asked} />}
+      footer={chooser ?? <Footer job={job} asked={asked} />}
     >
       {isAsking ? <Question job={job} doubts={asked} /> : <Result job={job} />}
       {isAboutSheets && sheets}
-      <SheetView job={job} sheetName={shownSheet} />
+      <SheetView job={job} sheetName={shownSheet} chosen={chosen} onChoose={setTapped} />
       {!isAboutSheets && sheets}
       {isAsking && <Result job={job} />}
       <Disclosure icon="options-outline" label={t('importScreen.formats')} testID="import-formats">

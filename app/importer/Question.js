@@ -19,16 +19,17 @@ const MOST_BUTTONS = 4;
 const FIRST_CHIPS = 8;
 
 export function Answers({ doubt: { kind, answers }, onAnswer }) {
-  const { t } = useText();
+  const text = useText();
   const hasMany = kind === 'firstYear';
+  const likeliest = hasMany ? answers.slice(0, MOST_BUTTONS).sort() : answers;
   return (
     <>
       <View style={layout.wrap}>
-        {answers.slice(0, hasMany ? MOST_BUTTONS : undefined).map((answer) => (
+        {likeliest.map((answer) => (
           <Button
             key={answer}
             small
-            label={answerLabel(kind, answer, t)}
+            label={answerLabel(kind, answer, text)}
             style={layout.grow}
             testID="import-answer"
             onPress={() => onAnswer(answer)}
@@ -36,7 +37,7 @@ export function Answers({ doubt: { kind, answers }, onAnswer }) {
         ))}
       </View>
       {hasMany && (
-        <YearPicker label={t('importScreen.otherYear')} years={answers} onChange={onAnswer} />
+        <YearPicker label={text.t('importScreen.otherYear')} years={answers} onChange={onAnswer} />
       )}
     </>
   );

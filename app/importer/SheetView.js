@@ -1,22 +1,17 @@
 // Pointing at the sheet: a column's job, the table's first row, its direction, year and sheets.
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Choices } from '@/components/fields/ChoiceField';
 import { Field } from '@/components/fields/Field';
-import { Hint, Text } from '@/components/Text';
+import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { holderOfName } from '@/core/names';
 import { placeText } from '@/text/importReport';
-import { excerpt, JOBS, labelKey } from '@/transfer/import';
+import { excerpt, labelKey } from '@/transfer/import';
 import { CellGrid } from './CellGrid';
 import { YearPicker } from './FormatChoices';
-
-const COMMON_JOBS = 6;
 
 export function SheetChoices({ job, onShow }) {
   const { t } = useText();
@@ -51,30 +46,6 @@ export function SheetChoices({ job, onShow }) {
   );
 }
 
-function JobChooser({ title, value, onChange }) {
-  const { t } = useText();
-  const [showsAll, setShowsAll] = useState(JOBS.indexOf(value) >= COMMON_JOBS);
-  const options = JOBS.slice(0, showsAll ? undefined : COMMON_JOBS).map((job) => ({
-    value: job,
-    label: t(`importScreen.jobs.${job}`),
-    ground: 'ground',
-  }));
-  return (
-    <Card testID="import-jobs">
-      <Text variant="label">{title}</Text>
-      <Choices label={title} options={options} value={value} onChange={onChange} />
-      {!showsAll && (
-        <Button
-          kind="plain"
-          small
-          label={t('importScreen.moreJobs')}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-    </Card>
-  );
-}
-
 /** Returns the function that says what a column of the plain table is used as. */
 function useJobName({ reading, groups }) {
   const text = useText();
@@ -90,12 +61,11 @@ function useJobName({ reading, groups }) {
   };
 }
 
-export function SheetView({ job, sheetName }) {
+export function SheetView({ job, sheetName, chosen, onChoose }) {
   const text = useText();
   const { t } = text;
   const { table, reading } = job.preview;
   const jobOf = useJobName(job.preview);
-  const [chosen, choose] = useState(null);
   const name = table.sheets.includes(sheetName) ? sheetName : table.sheets[0];
   const { rows } = job.draft.book.sheets.find((sheet) => sheet.name === name);
   const contexts = table.contexts.filter(({ sheet = name }) => sheet === name);
@@ -117,17 +87,13 @@ export function SheetView({ job, sheetName }) {
       isAcross,
     };
     const title = placeText(where, text);
-    const isChosen = chosen?.column === column && chosen.table === table;
+    const isChosen = chosen?.column === column;
     return {
       ...jobOf(column),
       title,
       isChosen,
-      onPress: () => choose(isChosen ? null : { table, column, title }),
+      onPress: () => onChoose(isChosen ? null : { table, column, title }),
     };
-  }
-  function giveJob(value) {
-    job.giveJob(chosen.column, value);
-    choose(null);
   }
 
   return (
@@ -140,16 +106,7 @@ export function SheetView({ job, sheetName }) {
         key={name}
         {...{ rows, startRow, isAcross, headOf }}
         onStartAt={(number) => job.layOut({ startRow: number })}
-      >
-        {chosen?.table === table && (
-          <JobChooser
-            key={chosen.column}
-            title={chosen.title}
-            value={reading.jobs[chosen.column]}
-            onChange={giveJob}
-          />
-        )}
-      </CellGrid>
+      />
       <Hint>{t('importScreen.startsIn', { row: startRow })}</Hint>
       <Choices
         label={t('importScreen.direction')}

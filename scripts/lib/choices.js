@@ -2,6 +2,7 @@
 import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { foldText, nameFault } from '@/core/names';
+import { ALL_MONTHS } from '@/core/periods';
 import { refuseFault } from '@/core/refusal';
 import { DATE_ORDERS, DECIMAL_MARKS, INCLUDABLE, labelKey, SETTLEABLE } from '@/transfer/import';
 import { checkChoice, UsageError } from './command';
@@ -39,7 +40,7 @@ const strings = (names, settings) =>
 
 export const READING_OPTIONS = {
   ...strings([...Object.keys(JOB_OF), 'note', 'header', 'start-row', 'months']),
-  ...strings(['encoding', 'order', 'decimal', 'first-year', 'currency', 'payments']),
+  ...strings(['encoding', 'order', 'decimal', 'first-year', 'first-month', 'currency', 'payments']),
   ...strings(['amount', 'usage', 'skip', 'sheet', 'include'], { multiple: true }),
   ...strings(['only', 'leave-out', 'merge'], { multiple: true }),
   'as-guessed': { type: 'boolean' },
@@ -70,6 +71,7 @@ export const OPTIONS_HELP = `  --today YYYY-MM-DD        the date to run on
   --order dmy|mdy|ymd       for dates such as 04/09/26
   --decimal .|,             for amounts such as 3.250
   --first-year YYYY         the year of the first month that is written without one
+  --first-month 1-12        the first month, where months are in an unknown language
   --currency CODE           the one to import, of several
   --payments negative|positive
                             the sign of a payment
@@ -82,6 +84,7 @@ export function checkChoices(values) {
   const { date, year, month, encoding, 'first-year': firstYear, 'start-row': startRow } = values;
   checkChoice('order', values.order, DATE_ORDERS);
   checkChoice('decimal', values.decimal, DECIMAL_MARKS);
+  checkChoice('first-month', values['first-month'], ALL_MONTHS.map(String));
   checkChoice('header', values.header, ['yes', 'no']);
   checkChoice('months', values.months, ['down', 'across']);
   checkChoice('payments', values.payments, ['negative', 'positive']);
@@ -178,6 +181,7 @@ export function choicesFrom({ columns }, values) {
     decimal: values.decimal,
     payments: values.payments,
     currency: values.currency?.toUpperCase(),
+    firstMonth: Number(values['first-month']) || undefined,
     firstYear: Number(values['first-year']) || undefined,
   };
 }

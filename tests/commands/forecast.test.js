@@ -82,7 +82,16 @@ test.concurrent('each choice of the screen has an option', async () => {
     'Woda;7;9',
     'Licznik;5;3',
   );
-  const args = ['--start-row', '2', '--months', 'across', '--first-year', '2026'];
+  const args = [
+    '--start-row',
+    '2',
+    '--months',
+    'across',
+    '--first-month',
+    '1',
+    '--first-year',
+    '2026',
+  ];
   expect((await forecast(across, args)).stderr).toMatch(/Woda, Licznik.*--skip COL/);
   expect(actualsOf(await json(across, [...args, '--skip', 'Woda', '--usage', 'Licznik']))).toEqual({
     Gas: { '2026-01': 6125, '2026-02': 5890 },

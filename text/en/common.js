@@ -20,6 +20,8 @@ export const common = {
   nextYear: 'Next year',
   bills_one: '{{count, number}} bill',
   bills_other: '{{count, number}} bills',
+  noSpace:
+    'That could not be saved, and nothing was changed. This device seems to be out of space: free some and try again.',
   saveFailed: 'That could not be saved, and nothing was changed. Try again.',
   discardTitle: 'Discard your changes?',
   discardBody: 'Your latest changes have not been saved.',

@@ -36,6 +36,8 @@ export const importing = {
       'The text encoding of this file is not UTF-8, so some letters would be garbled. Choose Turkish (windows-1254) or Western (windows-1252).',
     order: 'The date “{{value}}” in row {{row}} can be read in more than one order.',
     decimal: 'The amount “{{value}}” in row {{row}} could be in thousands or have decimals.',
+    firstMonth:
+      '“{{value}}” in row {{row}} is not a month’s name that the app knows. The months after it are taken in turn.',
     firstYear: 'The file does not make clear which year “{{value}}” in row {{row}} belongs to.',
     currency: 'The amounts are in more than one currency ({{value}}). Only one can be imported.',
     sheets: 'Other sheets have dated figures too, and may or may not be your bills: {{names}}.',
@@ -48,6 +50,8 @@ export const importing = {
     total: 'The chosen amounts mostly miss the file’s own total.',
     repeats: 'Most months have several rows, which would be added up as one kind of bill.',
     unread: 'Some dated figures are outside the table that was read.',
+    tables:
+      'Another table, at row {{row}}, has the same bills in the same months. It is left out, and can be included below.',
     errors: 'Most of the rows have an error ({{errors, number}} of {{all, number}}).',
     name: 'Nothing in the file says what the amounts in column {{column}} are for.',
     ticks: 'Nothing is ticked yet. Tick the ones that are bills.',
@@ -127,6 +131,7 @@ export const importing = {
       transfer: 'A transfer',
       currency: 'In another currency',
       notBilled: 'A 0 in a month not yet billed',
+      repeated: 'In a second table of the same months',
       otherTable: 'In a table with no months',
     },
   },

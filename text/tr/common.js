@@ -20,6 +20,8 @@ export const common = {
   nextYear: 'Sonraki yıl',
   bills_one: '{{count, number}} fatura',
   bills_other: '{{count, number}} fatura',
+  noSpace:
+    'Kaydedilemedi ve hiçbir şey değişmedi. Cihazda yer kalmamış görünüyor: biraz yer açıp tekrar deneyin.',
   saveFailed: 'Kaydedilemedi; hiçbir şey değişmedi. Tekrar deneyin.',
   discardTitle: 'Kaydetmeden çıkılsın mı?',
   discardBody: 'Son değişiklikleriniz kaydedilmedi.',

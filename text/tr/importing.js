@@ -35,6 +35,8 @@ export const importing = {
     order: '{{row}}. satırdaki “{{value}}” tarihi birden fazla şekilde okunabiliyor.',
     decimal:
       '{{row}}. satırdaki “{{value}}” tutarında işaret, binlik ayırıcı da ondalık işareti de olabilir.',
+    firstMonth:
+      '{{row}}. satırdaki “{{value}}”, uygulamanın bildiği bir ay adı değil. Sonraki aylar sırayla alınır.',
     firstYear: '{{row}}. satırdaki “{{value}}” ayının hangi yıla ait olduğu dosyadan anlaşılmıyor.',
     currency: 'Tutarlar birden fazla para biriminde ({{value}}). Yalnızca biri aktarılabilir.',
     sheets:
@@ -48,6 +50,8 @@ export const importing = {
     total: 'Seçili tutarlar çoğu yerde dosyanın kendi toplamını tutmuyor.',
     repeats: 'Çoğu ayda birkaç satır var; bunlar tek bir tür fatura olarak toplanacak.',
     unread: 'Okunan tablonun dışında da tarihli rakamlar var.',
+    tables:
+      '{{row}}. satırdaki başka bir tabloda aynı ayların aynı faturaları var. O tablo alınmıyor; aşağıdan dahil edebilirsiniz.',
     errors: 'Satırların çoğu hatalı ({{errors, number}} / {{all, number}}).',
     name: '{{column}}. sütundaki tutarların neyin tutarı olduğu dosyada yazmıyor.',
     ticks: 'Henüz hiçbiri işaretli değil. Fatura olanları işaretleyin.',
@@ -127,6 +131,7 @@ export const importing = {
       transfer: 'Para transferi',
       currency: 'Başka bir para biriminde',
       notBilled: 'Faturası henüz gelmemiş aydaki 0',
+      repeated: 'Aynı ayların ikinci bir tablosunda',
       otherTable: 'Ay bilgisi olmayan bir tabloda',
     },
   },

@@ -164,25 +164,31 @@ export function rangeIn(cell) {
   return month ? [`${start} ${yearOfDay(last) - (month > monthOfDay(last) ? 1 : 0)}`, end] : null;
 }
 
-/**
- * A map to its month from each unknown word that stands where a month must: between known months,
- * or, if the words are `allMonths` and none is known, in their order from January.
- */
-export function monthsByOrder(cells, allMonths) {
-  const words = cells.filter((cell, at) => /^\D+$/.test(cell ?? '') && cell !== cells[at - 1]);
+const wordsInOrder = (cells) =>
+  cells.filter((cell, at) => /^\s*[^\d\s]\D*$/.test(cell ?? '') && cell !== cells[at - 1]);
+
+const monthAfter = (month, count) => ((month + count - 1) % 12) + 1;
+
+/** A map to its month from each unknown word that stands between known months, where one must. */
+export function monthsBetweenKnown(cells) {
+  const words = wordsInOrder(cells);
   const known = words.map(monthNumber);
-  if (allMonths && new Set(known).size <= 2 && known.includes(null)) {
-    return new Map([...new Set(words)].slice(0, 12).map((word, at) => [word, at + 1]));
-  }
   const months = new Map();
   let last = -1;
   known.forEach((month, at) => {
     if (!month) return;
-    const fits = last >= 0 && month - known[last] + (month > known[last] ? 0 : 12) === at - last;
+    const fits = last >= 0 && at - last < 12 && monthAfter(known[last], at - last) === month;
     for (let each = last + 1; fits && each < at; each += 1) {
-      months.set(words[each], ((known[last] + each - last - 1) % 12) + 1);
+      months.set(words[each], monthAfter(known[last], each - last));
     }
     last = at;
   });
   return months;
+}
+
+/** The same for a language that is not known: `monthOf` the first word, and the rest in turn. */
+export function monthsInTurn(cells, monthOf) {
+  const words = [...new Set(wordsInOrder(cells))];
+  const first = words.length > 0 && monthOf(words[0]);
+  return new Map(words.map((word, at) => [word, monthAfter(first, at)]));
 }

@@ -3,7 +3,9 @@ import { Refusal } from '@/core/refusal';
 import { excerpt } from './cells';
 
 /** The kinds of doubt that the user settles by saying that the reading is right. */
-export const SETTLEABLE = 'sheets dates labels columns unread total repeats errors'.split(' ');
+export const SETTLEABLE = 'sheets dates labels columns unread tables total repeats errors'.split(
+  ' ',
+);
 
 /**
  * A doubt is worded like any refusal. With `answers`, one of them must be chosen as the choice

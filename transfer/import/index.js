@@ -45,6 +45,7 @@ export { tableOf } from './table';
  * @property {'dmy' | 'mdy' | 'ymd'} order
  * @property {'.' | ','} decimal
  * @property {number} firstYear The year of the first month that is written without one.
+ * @property {number} firstMonth The month that the first of some unknown words is.
  * @property {string} currency The one to import, of several.
  * @property {'negative' | 'positive'} payments The sign that a payment has.
  */

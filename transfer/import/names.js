@@ -44,7 +44,7 @@ export const nameInHeader = (header) =>
 /** The bill that a title is about, as "My gas bills 2026" is about Gas, or null. */
 export function billInTitle(title) {
   const isIdle = ({ word, is, isOwn }) =>
-    is.document || /^\d+$/.test(word) || !(isOwn || (is.charge && !is.kind));
+    is.document || is.kind || /^\d+$/.test(word) || !(isOwn || is.charge);
   const name = trimmed(title, isIdle);
   if (!meaningsOf(name).subject) return null;
   // "Home" and "house" are idle in "Home bills", but not in "Home insurance".

@@ -68,7 +68,7 @@ const inBrief = (names) => names.slice(0, MOST_NAMED).join(', ') + (names[MOST_N
  */
 export function readTable(table, choices, currentPeriod, kept = {}) {
   const { doubts, asked, add, ask } = collectDoubts(choices, kept.answers);
-  const given = { ...kept.jobs, ...choices.jobs };
+  const given = { ...(table.isAcross && { 0: 'date' }), ...kept.jobs, ...choices.jobs };
   const { jobs, figures, usage, unsure } = assignJobs(table, given, choices.without);
   const at = Object.fromEntries(jobs.map((job, index) => [job, index]));
   at.note = choices.note ?? at.note;
@@ -101,7 +101,9 @@ export function readTable(table, choices, currentPeriod, kept = {}) {
   const isTotal = ({ index, verdict }) => jobs[index] === 'skip' && verdict.shows === 'total';
   const total = checkTotal(read, chosen, figures.filter(isTotal));
 
-  if (table.unread) add('unread', { place: table.unread });
+  const repeated = read.leftOut.find(({ reason }) => reason === 'repeated');
+  if (table.unread) add('unread');
+  if (repeated) add('tables', { row: repeated.row });
   if (!isStatement && total?.differing > total?.checked / 2) add('total');
   if (!hasCategory && !kept.jobs && isCrowded(bills)) add('repeats');
   if (errors.length > bills.length || bills.length === 0) {

@@ -6,7 +6,7 @@ import { defaultInHeader, isKnownBill } from './names';
 import { meaningsOf } from './words';
 
 // These are as open for one sheet as for all of them.
-const SHARED_DOUBTS = ['firstYear', 'order', 'decimal', 'currency'];
+const SHARED_DOUBTS = ['firstMonth', 'firstYear', 'order', 'decimal', 'currency'];
 
 const billKey = (label) => (isKnownBill(label) ? labelKey(defaultInHeader(label) ?? label) : '');
 

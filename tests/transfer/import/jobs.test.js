@@ -114,10 +114,13 @@ describe('pointing at the sheet', () => {
 
   test.each([
     ['down', 'Miesiąc;Gaz / Styczeń;61,25 / Luty;58,90', { jobs: { 0: 'date' } }],
-    ['across', 'Rachunek;Styczeń;Luty / Gaz;61,25;58,90', { isAcross: true }],
+    ['across', 'Rachunek;Styczeń;Luty;Razem / Gaz;61,25;58,90;120,15', { isAcross: true }],
   ])('months %s in an unknown language are taken in their order', async (_, rows, choices) => {
     expect((await filed(text(rows))).asks).toEqual(['noDate']);
-    const result = await filed(text(rows), { ...choices, firstYear: 2026 });
+    expect((await filed(text(rows), choices)).asks).toEqual(['firstMonth', 'firstYear']);
+    const fromMay = await filed(text(rows), { ...choices, firstMonth: 5, firstYear: 2026 });
+    expect(fromMay.actuals).toEqual({ Gas: { '2026-05': 6125, '2026-06': 5890 } });
+    const result = await filed(text(rows), { ...choices, firstMonth: 1, firstYear: 2026 });
     expect([result.actuals, result.asks]).toEqual([gas, []]);
   });
 

@@ -35,8 +35,10 @@ const SURE = [
   ['a quantity outside the total', { Ka: A, Ne: USED, Lo: B, Mu: each((at) => A[at] + B[at]) }, ['Ka', 'Lo'], ['Ne: outside', 'Mu: total']],
   ['a word against a sum', { Ka: A, 'Lo rate': B, Mu: each((at) => A[at] + B[at]) }, ['Ka', 'Lo rate'], ['Mu: total']],
   ['a bill’s name on a running total', { Gas: upTo(A), Ka: A }, ['Ka'], ['Gas: running']],
+  ['a share with no total', { Gas: A, Water: B, Ka: each((at) => (A[at] + B[at]) / 2) }, ['Gas', 'Water'], ['Ka: part']],
+  ['a fixed bill in changing parts', { Mortgage: 900, Ka: A, Lo: each((at) => 900 - A[at]) }, ['Mortgage'], ['Ka: part', 'Lo: part']],
   ['an only column that climbs', { 'Dues cost': upTo(B) }, ['Dues'], []],
-  ['an unfamiliar bill beside a known one', { Gas: A, Ka: B, Lo: 30 }, ['Gas', 'Ka', 'Lo'], []],
+  ['an unfamiliar bill beside known ones', { Gas: A, Rent: 900, Utilities: B, Lo: 30 }, ['Gas', 'Rent', 'Utilities', 'Lo'], []],
   ['a plan beside its bill', { 'Gas budget': 80, Gas: A }, ['Gas'], ['Gas budget: derived']],
 ];
 
@@ -83,6 +85,9 @@ test.each([
   ['words that may be categories', text('Ka,Lo,Mu / 2026-01,Vesi,9.50 / 2026-02,Kaasu,8.25'), 'labels'],
   ['several homes in one column', text('Month,Home,Gas / 2026-01,A,9 / 2026-01,B,8 / 2026-02,A,7 / 2026-02,B,6'), 'repeats'],
   ['a month that is not understood', text('Bill,Oct 2026,Nov 2026,Dis 2026 / Gas,9,8,7'), 'unread'],
+  ['changing figures beside a single bill', table({ Gas: A, Ka: B }), 'columns'],
+  ['a second table of the same months', text('Date,Category,Amount / 2026-01,Gas,81.5 /  / Planned / Date,Category,Amount / 2026-01,Gas,80'), 'tables'],
+  ['a summary beside the bills', text('Month,Gas,Water,,Category,Total / 2026-01,81.5,30,,Gas,158.75 / 2026-02,77.25,31,,Water,61'), 'columns'],
   ['a house number', text('2019 Elm Road / Month,Gas / Jan,9'), 'firstYear'],
   ['an old year among unknown words', text('Storgatan 1995 / Month,Gas / Jan,9'), 'firstYear'],
 ])('%s is asked about', async (_, file, kind) => {

@@ -1,4 +1,5 @@
 // The tests that set a column of figures beside the others, once each has a verdict of its own.
+import { sum } from '@/core/exact';
 import { withoutBrackets } from '../names';
 import { meaningsOf } from '../words';
 import { looksLikeMoney, saysMoney, saysQuantity } from './describe';
@@ -50,7 +51,7 @@ export function isOutranked(column, sheet) {
   );
   // Beside a bill's plain "Amount", other money may be a part of it, or a bill of its own.
   const isClear = (rival) =>
-    hasCategory || rival.subject === column.subject || !looksLikeMoney(column);
+    hasCategory ? !column.says.bill : rival.subject === column.subject || !looksLikeMoney(column);
   if (betters.some(isClear) || equals.some((rival) => isSame(rival, column))) return true;
   return betters.length + equals.length > 0 && HINT;
 }
@@ -65,14 +66,20 @@ export function mayTotalOthers(column, sheet) {
   return otherBills(column, sheet).some(isOwnBill) && (says.total || (isPlainMoney && HINT));
 }
 
-export const isShareOfTotal = (column, { figures, verdicts }) =>
-  !column.says.bill &&
-  figures.some(
-    (other) =>
-      verdicts.get(other).shows === 'total' &&
-      other.size > column.size &&
-      isProportional(column, other),
+// A flatmate's part keeps one ratio to the bills together, with or without a column for their total.
+export function isShareOfTotal(column, sheet) {
+  if (column.says.bill) return false;
+  const named = namedBills(column, sheet);
+  const together = {
+    series: column.series.map((_, at) => sum(named.map(({ series }) => series[at] ?? 0))),
+  };
+  const totals = sheet.figures.filter(
+    (each) => sheet.verdicts.get(each).shows === 'total' && each.size > column.size,
   );
+  return [...totals, ...(named.length > 1 ? [together] : [])].some((total) =>
+    isProportional(column, total),
+  );
+}
 
 export const tracksBill = (column, sheet) =>
   namedBills(column, sheet).some(
@@ -93,7 +100,9 @@ export function isLikeNamedBills(column, sheet) {
     column.size < LIKE_SIZE * size && size < LIKE_SIZE * column.size;
   if (!column.subject || !named.some(isOfLikeSize)) return false;
   const isAlike = column.isFixed || (column.isWhole && named.every(({ isWhole }) => isWhole));
-  return looksLikeMoney(column) || (isAlike && !sheet.figures.some(saysQuantity));
+  // Beside a single bill, other figures are as likely to be about it.
+  const isMoney = looksLikeMoney(column) && (named.length > 1 || column.isFixed);
+  return isMoney || (isAlike && !sheet.figures.some(saysQuantity));
 }
 
 export const isOnlyMoney = (column, sheet) =>

@@ -11,7 +11,7 @@ const isOfMoney = (column) => looksLikeMoney(column) || column.says.bill || says
 function remainderOf({ whole, parts }, all) {
   const last = parts.findLast((part) => !all.some((each) => each.whole === part)) ?? parts.at(-1);
   const mayBeLeft = last.index > whole.index && !last.says.bill && !saysIncome(last);
-  const isFixedPot = whole.isSteady && !last.isSteady && !whole.says.total;
+  const isFixedPot = whole.isSteady && !last.isSteady && !whole.says.total && !whole.says.bill;
   const isSpent = saysIncome(whole) && parts.some(({ says }) => says.bill || says.total);
   return parts.find(({ says }) => says.remainder) ?? (mayBeLeft && (isFixedPot || isSpent) && last);
 }

@@ -19,7 +19,7 @@ export function mayBeUsage(column) {
   const { says, verdict, hasCents, hasCurrency } = column;
   const isOtherFigure = says.measure || says.rate || says.derived || says.statistic || says.running;
   if (isOtherFigure || isMeter(column)) return false;
-  if (verdict.shows === 'twin') return says.bill && !hasCents && !hasCurrency;
+  if (verdict.shows === 'twin') return verdict.isSure && says.bill && !hasCents && !hasCurrency;
   return (
     verdict.shows === 'unit' &&
     verdict.isSure &&

@@ -1,7 +1,6 @@
 // Months across the top become months down, with a column for each row's label.
-import { textFor } from '@/text';
-import { cellText, firstValues, isNoBill, placesOf } from '../cells';
-import { monthNumber, monthsByOrder } from '../dates';
+import { cellText, firstValues, isFilled, isNoBill, placesOf } from '../cells';
+import { monthsBetweenKnown } from '../dates';
 import { checkColumnCount } from '../file/grid';
 import { isKnownBill } from '../names';
 import { meaningsOf } from '../words';
@@ -9,15 +8,13 @@ import { filledCells, holds, isBareYear, isFigure, isWord, monthColumns } from '
 import { joinLabels, spreadRight } from './labels';
 import { readTitle } from './titles';
 
-/** The header's cells, with a month's English name in place of its number or an unknown name. */
-function monthNames({ main, rows }) {
+/** The columns under months. Where none is known, the user has said that all figures are. */
+function columnsOfMonths({ main, rows }) {
   const named = monthColumns(main);
-  const overFigures = main.cells.filter((_, at) => holds(rows, at, isFigure));
-  const byOrder = monthsByOrder(overFigures, named.length < overFigures.length / 2);
-  return Array.from(main.cells, (cell, at) => {
-    const month = byOrder.get(cell) ?? (named.includes(at) && isFigure(cell) && monthNumber(cell));
-    return month ? textFor('en').monthName(month) : cell;
-  });
+  const figures = placesOf(main.cells, (cell, at) => isFilled(cell) && holds(rows, at, isFigure));
+  if (named.length === 0) return figures;
+  const between = monthsBetweenKnown(main.cells);
+  return placesOf(main.cells, (cell, at) => named.includes(at) || between.has(cell));
 }
 
 /** Each column under a month. A month that spans several from `start` has an `aspect` in each. */
@@ -27,9 +24,8 @@ function monthsOf(block) {
   const [above, below] = [headerRows.slice(0, at), headerRows.slice(at + 1)];
   const aspectOf = (column) => joinLabels(below.map(({ cells }) => cells[column]));
   const years = above.map(({ cells }) => spreadRight(cells, headers.length));
-  const cells = monthNames(block);
-  const named = monthColumns({ cells });
-  const spread = spreadRight(cells, headers.length, (column) => !aspectOf(column));
+  const named = columnsOfMonths(block);
+  const spread = spreadRight(main.cells, headers.length, (column) => !aspectOf(column));
   return spread.flatMap((month, column) => {
     const start = named.findLast((each) => each <= column && spread[each] === month);
     if (start === undefined) return [];

@@ -18,7 +18,10 @@ const LEAST_WORDS = 0.85;
 const SURE_MONTHS = 3;
 
 const isTitle = (row) => filledCells(row).length === 1 && isFilled(row.cells[0]);
-const hasFigure = (row) => row.cells.some(isFigure);
+const labelsIn = (row) => filledCells(row).filter((cell) => !isNoBill(cell));
+const areLabels = (row) =>
+  mostly(labelsIn(row), (cell) => isWord(cell) || isBareYear(cell), LEAST_WORDS);
+const hasFigure = (row) => row.cells.some(isFigure) && !areLabels(row);
 const only = ({ cells }, columns) => ({ cells: columns.map((at) => cells[at]) });
 
 /** True where `rows[at]` has months across, with figures and no more months beneath them. */
@@ -32,7 +35,7 @@ export function headsMonths(rows, at) {
   return columns.length >= SURE_MONTHS || !below.slice(0, 4).some(isDatedFigure);
 }
 
-const isDatedFigure = (row) => row.cells.some(namesMonth) && hasFigure(row);
+const isDatedFigure = (row) => row.cells.some(namesMonth) && row.cells.some(isFigure);
 
 // One line of a title can pass for a bill, as "Printed, 2026-04-01, page, 1" does.
 function firstDataAt(rows) {
@@ -56,9 +59,7 @@ function labelRowAt(rows, firstData) {
   const columns = [...new Set(data.flatMap(({ cells }) => placesOf(cells, isFilled)))];
   const scores = rows.slice(0, firstData).map((row) => {
     const over = only(row, columns);
-    const labels = filledCells(over).filter((cell) => !isNoBill(cell));
-    const isLabels = mostly(labels, (cell) => isWord(cell) || isBareYear(cell), LEAST_WORDS);
-    return isLabels && !isTitle(row) ? labels.length : 0;
+    return areLabels(over) && !isTitle(row) ? labelsIn(over).length : 0;
   });
   const best = Math.max(0, ...scores);
   return best > 0 ? scores.lastIndexOf(best) : -1;
@@ -112,7 +113,8 @@ export function findHeader(rows, { isAcross, hasHeader, startsHere }) {
   );
   if (across >= 0 && (isAcross ?? hasHeader ?? true)) return withNeighbours(rows, across, true);
 
-  const found = startsHere ? (looksLikeBill(rows[0]) ? -1 : 0) : labelRowAt(rows, firstData);
+  const isDataRow = (looksLikeBill(rows[0]) || hasFigure(rows[0])) && !isAcross;
+  const found = startsHere ? (isDataRow ? -1 : 0) : labelRowAt(rows, firstData);
   const firstFull = startsHere ? 0 : rows.findIndex((row) => filledCells(row).length > 1);
   const start = found >= 0 ? found : Math.max(0, firstFull);
   if (isAcross || (hasHeader ?? found >= 0)) return withNeighbours(rows, start, Boolean(isAcross));

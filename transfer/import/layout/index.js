@@ -8,22 +8,22 @@ import { splitSheet } from './blocks';
 import { isFigure, looksLikeBill } from './kinds';
 import { splitSideBySide, splitYearColumns } from './splits';
 import { stack } from './stack';
-import { readTitle } from './titles';
+import { readFileName } from './titles';
 import { addTitleMonth, fillWrittenOnce } from './writtenOnce';
 
 // A bank's opening and closing balance are dated figures too.
 const FEWEST_TABLE_ROWS = 3;
 
-/** A sheet's plain `blocks`, what is `leftOut` of them, and the first `unread` dated figures. */
+/** A sheet's plain `blocks`, what is `leftOut` of them, and whether dated figures are `unread`. */
 export function layOutSheet(sheet, choices) {
   const { blocks: all, titleRows } = splitSheet(sheet, choices);
   const leftOut = [];
-  let unread;
+  let unread = false;
   function leaveOutColumn({ headers, places }, at, reason) {
     const entry = { kind: 'column', name: headers[at], number: places[at] + 1, reason };
     const { subject, statistic, derived } = meaningsOf(entry.name);
     leftOut.push(entry);
-    if (reason !== 'total' && subject && !statistic && !derived) unread ??= entry;
+    if (reason !== 'total' && subject && !statistic && !derived) unread = true;
   }
   function leaveOutRows(rows, reason) {
     const withFigures = rows.filter(({ cells }) => cells.some(isFigure));
@@ -31,8 +31,7 @@ export function layOutSheet(sheet, choices) {
       leftOut.push({ kind: 'row', row: number, value: excerpt(cells.find(isFilled)), reason });
     }
     const dated = withFigures.filter(looksLikeBill);
-    if (dated.length >= (reason === 'title' ? FEWEST_TABLE_ROWS : 1))
-      unread ??= { kind: 'row', row: dated[0].number };
+    if (dated.length >= (reason === 'title' ? FEWEST_TABLE_ROWS : 1)) unread = true;
   }
 
   const [first] = all;
@@ -68,18 +67,16 @@ export function joinSheets({ kind, date1904, name }, sheets) {
   checkRowCount(sum(found.map(({ rows }) => rows.length)));
   const onSheet = (part) =>
     sheets.flatMap((sheet) =>
-      [sheet[part] ?? []]
-        .flat()
-        .map((each) => (sheets.length > 1 ? { ...each, sheet: sheet.name } : each)),
+      sheet[part].map((each) => (sheets.length > 1 ? { ...each, sheet: sheet.name } : each)),
     );
   return {
     ...stack(onSheet('blocks')),
     kind,
     date1904,
-    fileTitle: readTitle([name.replace(/^.*[/\\]|\.\w+$/g, '').replace(/[-.]+/g, ' ')]),
+    fileTitle: readFileName(name),
     isAcross: found.length > 0 && found.every(({ isAcross }) => isAcross),
     hasHeader: found.some(({ main }) => main),
     leftOut: onSheet('leftOut'),
-    unread: onSheet('unread')[0],
+    unread: sheets.some(({ unread }) => unread),
   };
 }

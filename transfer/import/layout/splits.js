@@ -17,7 +17,8 @@ function onlyColumns(block, columns, headerOf = (at) => block.headers[at]) {
     .filter(({ cells }) => cells.some(isFilled));
   const [headers, places] = [columns.map(headerOf), columns.map((at) => block.places[at])];
   const { title, isAcross } = block;
-  return { title, isAcross, headers, places, rows, timeColumn: findTimeColumn(headers, rows) };
+  const timeColumn = isAcross ? 0 : findTimeColumn(headers, rows);
+  return { title, isAcross, headers, places, rows, timeColumn };
 }
 
 /**

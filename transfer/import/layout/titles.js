@@ -59,6 +59,14 @@ export function readTitle(cells) {
   return isIncome || saysMoney || facts.bill ? { ...facts, isIncome } : facts;
 }
 
+/** As `readTitle`. A name such as "daily-usage-v2.csv" is about the file, and names no bill. */
+export function readFileName(name) {
+  const words = name.replace(/^.*[/\\]|\.\w+$/g, '').replace(/[-.]+/g, ' ');
+  const { bill, ...title } = readTitle([words]);
+  const isPlain = ({ isOwn, is }) => isOwn || is.filler || is.charge || is.amount;
+  return isKnownBill(bill) || termsOf(words).every(isPlain) ? { ...title, bill } : title;
+}
+
 /** Later titles overrule earlier ones, except that a known bill is not given up for other words. */
 export const combineTitles = (titles) =>
   titles.reduce((all, title) => {

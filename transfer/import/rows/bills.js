@@ -7,6 +7,7 @@ import { isOneOf } from '../words';
 import { categoryReader, dateFault, readNote, RowFault, shiftFault } from './fields';
 import { readMoney, rowNumber } from './money';
 import { readPeriods } from './periods';
+import { repeatingTables } from './repeats';
 import { leftOutRow, siftRows } from './sift';
 import { usageReader } from './usage';
 
@@ -28,12 +29,13 @@ function amountFaultIn(cell, minor) {
 }
 
 function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
-  const { rows, periods, days, money } = read;
+  const { rows, periods, days, money, repeating } = read;
   const hasCategory = at.category !== undefined;
   const readCategory = categoryReader(table, read.isStatement);
   const faultOf = oncePerValue((period) => periodFault(period, currentPeriod));
   const isUnbilledZero = unbilledZeroTest(read, hasCategory, currentPeriod);
   const [isUnbilled, isOneOff] = [isNoBill, isYes].map(oncePerValue);
+  const mayLeaveAny = money.isForeign || repeating.size > 0;
   const mayBeEmpty = !hasCategory || sources.length > 1;
   const usageReaders = sources.map(({ usage }, source) => {
     const setting = { periods, unitColumn: at.unit, amountSide: money.sides[source].side };
@@ -43,6 +45,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
 
   /** Why a cell is no bill and no error, or null. */
   function reasonToLeave(cell, minor, source, place) {
+    if (repeating.has(rows[place].context)) return 'repeated';
     if (minor === 0 && (cell === FORMULA_ZERO || isUnbilledZero(periods[place])))
       return 'notBilled';
     if (minor < 0 && money.payments === 'negative') return 'positive';
@@ -69,7 +72,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
       if (amountMinor === null && mayBeEmpty && isUnbilled(cell)) continue;
       const number = context.isAcross ? rowNumber(row, index) : row.number;
       const reason =
-        (amountMinor <= 0 || money.isForeign) && reasonToLeave(cell, amountMinor, source, place);
+        (amountMinor <= 0 || mayLeaveAny) && reasonToLeave(cell, amountMinor, source, place);
       if (reason && !included.includes(reason)) {
         leftOut.push(leftOutRow(number, context, reason, amountMinor === 0 ? 0 : cell));
         continue;
@@ -124,6 +127,9 @@ export function readRows(table, jobs, sources, job) {
   const money = readMoney(sifted.rows, sources, job);
   const read = { ...sifted, ...readPeriods(sifted.rows, job.at, job), money };
   read.isStatement = isStatement(table, jobs, money);
+  const mayRepeat =
+    table.contexts.length > 1 && !read.isStatement && !job.included?.includes('repeated');
+  read.repeating = mayRepeat ? repeatingTables(read, sources, job.at.category) : new Set();
   const { bills, errors, leftOut } = billsIn(table, sources, read, job);
   return { ...read, bills, errors, leftOut: sifted.leftOut.concat(leftOut) };
 }

@@ -1,11 +1,12 @@
 // The month and day of every row. A column is read as a whole, since its cells explain each other.
-import { daysInMonth, monthOf, yearOf } from '@/core/periods';
-import { cellText, isFilled, oncePerValue } from '../cells';
+import { ALL_MONTHS, daysInMonth, monthOf, yearOf } from '@/core/periods';
+import { cellText, isFilled, mostly, oncePerValue } from '../cells';
 import {
   fullYear,
   looseMonth,
   monthNumber,
-  monthsByOrder,
+  monthsBetweenKnown,
+  monthsInTurn,
   periodOfDay,
   rangeIn,
   yearNumber,
@@ -26,7 +27,13 @@ const yearIn = (cell) =>
 /** Fills in the `periods` and `days` of the rows whose month is written without its year. */
 function addYears({ periods, days }, rows, at, job) {
   const cells = rows.map((row) => row.cells[at.date]);
-  const byOrder = monthsByOrder(cells, job.isDateChosen);
+  const askMonth = (cell) =>
+    job.ask('firstMonth', ALL_MONTHS, { row: rows[cells.indexOf(cell)].number, cell });
+  const isUnknown = (cell) => /^\D+$/.test(cell ?? '') && !monthNumber(cell);
+  const byOrder =
+    job.isDateChosen && mostly(cells.slice(0, SAMPLED_ROWS), isUnknown)
+      ? monthsInTurn(cells, askMonth)
+      : monthsBetweenKnown(cells);
   const readMonth = oncePerValue(
     (cell) => looseMonth(cell) ?? { month: monthNumber(cell) ?? byOrder.get(cell) },
   );

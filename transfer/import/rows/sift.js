@@ -8,7 +8,7 @@ import { directionOf } from '../statement';
 import { onlySays, wordsOf } from '../words';
 
 /** The reasons for leaving a row out that the user can overrule. */
-export const INCLUDABLE = ['total', 'income', 'transfer', 'currency', 'notBilled'];
+export const INCLUDABLE = ['total', 'income', 'transfer', 'currency', 'notBilled', 'repeated'];
 
 // Each part may have been rounded on its own.
 const TOLERANCE_MINOR = 2;

@@ -31,7 +31,7 @@ export const en = {
   usage: 'usage used use consumption consumed units unit qty quantity',
   meter: 'meter reading readings read index odometer',
   measure: `days dur duration hours hrs minutes temp temperature degree degrees hdd cdd count people
-    occupants miles mileage km kw mbps co2 emissions`,
+    occupants miles mileage km kw mbps co2 emissions generation production`,
   rate: 'rate tariff per daily unit_price unit_cost exchange',
   percent: '% pct percent percentage ratio share',
   running: 'ytd cumulative cum running to_date so_far balance',

@@ -90,7 +90,9 @@ export function termsOf(cell) {
 export function meaningsOf(cell) {
   const terms = termsOf(cell);
   const own = terms.filter(({ isOwn }) => isOwn);
-  const named = own.every(({ is }) => is.document || is.kind) ? [] : own;
+  // "Utilities" may be a bill, but "Total utilities" and "Utility cost" name none.
+  const isVague = own.length < terms.length && own.every(({ is }) => is.document || is.kind);
+  const named = isVague ? [] : own;
   const subject = [...new Set(named.map(({ word, is }) => is.builtIn ?? word))].join(' ');
   return Object.assign({ subject }, ...terms.map(({ is }) => is));
 }
