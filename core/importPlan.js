@@ -109,6 +109,16 @@ function planReplacing(months, rows, storedBills, errors, detailsOf) {
   });
 }
 
+/** A map from each category that has no unit yet to the first that its rows give. */
+function unitsOf(rows, categoryOf) {
+  const units = new Map();
+  for (const row of rows) {
+    const category = row.usageUnit && categoryOf(row);
+    if (category && !category.usageUnit && !units.has(category)) units.set(category, row.usageUnit);
+  }
+  return units;
+}
+
 /** Returns `categoryOf(row)`: an existing category, or one of the `newCategories`. */
 function categoryFinder(categories) {
   const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
@@ -147,7 +157,15 @@ export function planImport(
   const isDuplicate = (row) => billedMonths[categoryOf(row).id]?.[row.period] !== undefined;
   const keyOf = (row) => `${categoryOf(row).id} ${row.period}`;
   const keepsBills = (row) => policy !== 'replace' && isDuplicate(row);
-  const detailsOf = billDetailsFor(rows, currentPeriod, keepsBills);
+  const asBill = billDetailsFor(rows, currentPeriod, keepsBills);
+  const newUnits = unitsOf(rows, categoryOf);
+  // A category has one unit, so a quantity in another is not kept.
+  function detailsOf(row) {
+    const category = row.usageUnit && categoryOf(row);
+    const isOtherUnit =
+      category && row.usageUnit !== (category.usageUnit ?? newUnits.get(category));
+    return asBill(isOtherUnit ? { ...row, usageMilli: null } : row);
+  }
   const duplicates = rows.filter(isDuplicate);
   let months = [...groupBy(duplicates, keyOf).values()].map((own) => {
     const [category, { period }] = [categoryOf(own[0]), own[0]];
@@ -170,6 +188,7 @@ export function planImport(
     isDuplicate,
     isSkipped,
     newCategories,
+    newUnits,
     months: months.sort((a, b) => (a.period < b.period) - (a.period > b.period)),
     duplicateCount: duplicates.length,
     skipped: duplicates.filter(isSkipped),

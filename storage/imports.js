@@ -6,7 +6,7 @@ import { readRoom } from './capacity';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
-import { bills, idsOf, lastImports } from './tables';
+import { bills, categories, idsOf, lastImports } from './tables';
 import { undo, undoably } from './undo';
 
 /** `{ categoryId: { period: sumMinor } }` for a profile. */
@@ -46,7 +46,11 @@ const forgetLastImport = (db, profileId) =>
   db.run('DELETE FROM last_imports WHERE profile_id = ?', profileId);
 
 async function writePlan(db, profileId, plan, onProgress) {
-  const added = await addCategories(db, profileId, plan.newCategories);
+  const withUnit = (category) => ({ ...category, usageUnit: plan.newUnits.get(category) });
+  const added = await addCategories(db, profileId, plan.newCategories.map(withUnit));
+  for (const [{ id }, usageUnit] of plan.newUnits) {
+    if (id) await categories.update(db, id, { usageUnit });
+  }
   const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
 
   // In month order, each index grows at its end, which SQLite does about a quarter faster.
@@ -64,7 +68,7 @@ async function writePlan(db, profileId, plan, onProgress) {
 }
 
 /**
- * `rows` are `{ period, category, amountMinor, note, isOneOff }`, and `errors` the rows that could
+ * `rows` are the reader's bills, each with its `category`'s name, and `errors` the rows that could
  * not be read. Returns the plan that was carried out.
  */
 export async function importBills(

@@ -19,7 +19,8 @@ function Bill({ bill, plan }) {
   const text = useText();
   const isSkipped = plan.isSkipped(bill);
   const usage =
-    bill.usageMilli !== null && `${quantityText(bill.usageMilli, text)} ${bill.usageUnit ?? ''}`;
+    plan.detailsOf(bill).usageMilli !== null &&
+    `${quantityText(bill.usageMilli, text)} ${bill.usageUnit ?? ''}`;
   const marks = [isSkipped && 'importScreen.willSkip', bill.isOneOff && 'importScreen.oneOff'];
   return (
     <View testID="preview-row">

@@ -141,6 +141,12 @@ describe('replace', () => {
     expect(await replacing(before, after)).toEqual({ amounts, skipped });
   });
 
+  test('removes nothing that is dated outside the file', async () => {
+    const before = ['2026-01-03_10', '2026-01-20_20', '2026-02-03_10', '2026-02-20_20'];
+    const { amounts } = await replacing(before, ['2026-01-20_21', '2026-02-03_10']);
+    expect(amounts).toEqual([10, 10, 20, 21]);
+  });
+
   test('changes only what differs, and keeps what was typed or marked', async () => {
     const home = await newHome();
     await home.importFile(phone('2026-01_10', '2026-02_20', '2026-03_30'));
@@ -163,6 +169,14 @@ describe('replace', () => {
       { ...before[2], note: 'late', updatedAt: expect.any(String) },
     ]);
   });
+});
+
+test('a category takes its unit from the first file with usage, and keeps no other', async () => {
+  const home = await newHome();
+  await home.importFile('Month,Gas (ccf),Gas cost / 2026-01,26,57.28');
+  await home.importFile('Month,Gas (therms),Gas cost / 2026-02,30,60.10');
+  expect((await home.storedBills()).map(({ usageMilli }) => usageMilli)).toEqual([26_000, null]);
+  expect((await home.category('Gas')).usageUnit).toBe('ccf');
 });
 
 test('the preview refuses bills that the app has no room for', async () => {

@@ -5,7 +5,15 @@ import { addBill } from '../support/household';
 import { exported, householdWith } from './export.support';
 
 const BILLS = [
-  { period: '2026-01', category: 'Gas', amountMinor: 123456, note: 'a, b; "c"' },
+  {
+    period: '2026-01',
+    category: 'Gas',
+    amountMinor: 123456,
+    note: 'a, b; "c"',
+    day: 9,
+    usageMilli: 1250,
+    usageUnit: 'm³',
+  },
   { period: '2025-12', category: '=1+1', amountMinor: 5, note: '@home' },
   { period: '2026-01', category: '<b>', amountMinor: 999999999, note: '<img src=x> &lt;' },
   { period: '2026-02', category: 'Gas', amountMinor: 0, isOneOff: true },
@@ -21,11 +29,11 @@ test('English CSV is oldest first, with formulas guarded', async () => {
     name: 'bills-home.csv',
     mimeType: 'text/csv',
     content: csvOf(
-      'Month,Category,Amount,Note,One-off',
-      "2025-12,'=1+1,0.05,'@home,",
-      '2026-01,Gas,1234.56,"a, b; ""c""",',
-      '2026-01,<b>,9999999.99,<img src=x> &lt;,',
-      '2026-02,Gas,0.00,,Yes',
+      'Month,Category,Amount,Note,One-off,Day,Usage,Unit',
+      "2025-12,'=1+1,0.05,'@home,,,,",
+      '2026-01,Gas,1234.56,"a, b; ""c""",,9,1.25,m³',
+      '2026-01,<b>,9999999.99,<img src=x> &lt;,,,,',
+      '2026-02,Gas,0.00,,In place,,,',
     ),
   });
 });
@@ -34,10 +42,10 @@ test('Turkish CSV of one year has semicolons, decimal commas and Turkish names',
   expect(await exported(home, 'csv', 'tr', 2026)).toMatchObject({
     name: 'faturalar-ev-2026.csv',
     content: csvOf(
-      'Ay;Kategori;Tutar;Not;Tek seferlik',
-      '2026-01;Doğalgaz;1234,56;"a, b; ""c""";',
-      '2026-01;<b>;9999999,99;"<img src=x> &lt;";',
-      '2026-02;Doğalgaz;0,00;;Evet',
+      'Ay;Kategori;Tutar;Not;Tek seferlik;Gün;Tüketim;Birim',
+      '2026-01;Doğalgaz;1234,56;"a, b; ""c""";;9;1,25;m³',
+      '2026-01;<b>;9999999,99;"<img src=x> &lt;";;;;',
+      '2026-02;Doğalgaz;0,00;;Yerine;;;',
     ),
   });
 });
@@ -50,7 +58,7 @@ test("a year's export has no later year's bills, and no other profile's", async 
     amountMinor: 1,
   });
   const { content } = await exported(home, 'csv', 'en', 2025);
-  expect(content.split('\r\n').slice(1)).toEqual(["2025-12,'=1+1,0.05,'@home,"]);
+  expect(content.split('\r\n').slice(1)).toEqual(["2025-12,'=1+1,0.05,'@home,,,,"]);
 });
 
 test('in XLSX, amounts are numbers and the rest is text', async () => {
@@ -58,11 +66,11 @@ test('in XLSX, amounts are numbers and the rest is text', async () => {
   const rows = read(content, { dense: true }).Sheets.Faturalar['!data'];
   expect(name).toBe('faturalar-ev.xlsx');
   expect(rows.map((row) => row.map(({ v }) => v))).toEqual([
-    ['Ay', 'Kategori', 'Tutar', 'Not', 'Tek seferlik'],
+    ['Ay', 'Kategori', 'Tutar', 'Not', 'Tek seferlik', 'Gün', 'Tüketim', 'Birim'],
     ['2025-12', '=1+1', 0.05, '@home'],
-    ['2026-01', 'Doğalgaz', 1234.56, 'a, b; "c"'],
+    ['2026-01', 'Doğalgaz', 1234.56, 'a, b; "c"', undefined, 9, 1.25, 'm³'],
     ['2026-01', '<b>', 9999999.99, '<img src=x> &lt;'],
-    ['2026-02', 'Doğalgaz', 0, undefined, 'Evet'],
+    ['2026-02', 'Doğalgaz', 0, undefined, 'Yerine'],
   ]);
   expect(rows.flat().filter((cell) => cell.f)).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { isOneOff } from '@/core/plan/ledger';
-import { MAX_AMOUNT_MINOR } from '@/core/limits';
+import { ROLES } from '@/core/plan/ledger';
+import { MAX_AMOUNT_MINOR, MAX_USAGE_MILLI } from '@/core/limits';
 import { tidyName } from '@/core/names';
 import { addMonths, FIRST_PERIOD } from '@/core/periods';
 import { readBillsForExport } from '@/storage/exports';
 import { exported, householdWith } from './export.support';
-import { filed } from './import/files';
+import { filed, text } from './import/files';
 
 const AWKWARD = [
   ...['=1+1', "'=1+1", '-5', '+90 555', '@home', "'", '<b>', '&lt;', '_x0041_', '"', 'a,b', 'a;b'],
@@ -23,18 +23,26 @@ const anyBill = fc.record({
   category: anyText.filter((name) => tidyName(name) !== ''),
   amountMinor: fc.oneof(fc.nat(500_000), fc.nat(MAX_AMOUNT_MINOR)),
   note: fc.option(anyText, { freq: 2 }),
-  isOneOff: fc.boolean(),
+  role: fc.constantFrom(...ROLES),
+  day: fc.option(fc.integer({ min: 1, max: 28 })),
+  usageMilli: fc.option(fc.oneof(fc.nat(5000), fc.integer({ min: 0, max: MAX_USAGE_MILLI })), {
+    freq: 2,
+  }),
+  usageUnit: fc.constantFrom(null, 'kWh', 'litres', '=x'),
 });
 
 async function billsOf(home) {
-  const names = new Map((await home.categories()).map(({ id, name }) => [id, name]));
+  const categories = new Map((await home.categories()).map((each) => [each.id, each]));
   const bills = await home.store.read(readBillsForExport, home.profileId, null);
   return bills.map((bill) => [
     bill.period,
-    names.get(bill.categoryId),
+    categories.get(bill.categoryId).name,
     bill.amountMinor,
     bill.note,
-    isOneOff(bill),
+    bill.role,
+    bill.date,
+    bill.usageMilli,
+    bill.usageMilli !== null && categories.get(bill.categoryId).usageUnit,
   ]);
 }
 
@@ -55,4 +63,26 @@ test.each([
     }),
     { numRuns: 25 },
   );
+});
+
+test.each([
+  [
+    '1.0.0',
+    'Month,Category,Amount,Note / 2026-01,Gas,45.00, / 2026-01,Natural gas,80.00,',
+    'usual',
+  ],
+  [
+    '1.1.0',
+    'Ay;Kategori;Tutar;Not;Tek seferlik / 2026-01;Doğalgaz;45,00;; / 2026-01;Natural gas;80,00;;Evet',
+    'inPlace',
+  ],
+])('an export of release %s still imports', async (_, rows, role) => {
+  const { bills, asks } = await filed(text(rows));
+  expect([asks, await billsOf(await householdWith(bills))]).toEqual([
+    [],
+    [
+      ['2026-01', 'Gas', 4500, null, 'usual', null, null, false],
+      ['2026-01', 'Natural gas', 8000, null, role, null, null, false],
+    ],
+  ]);
 });

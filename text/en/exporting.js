@@ -4,7 +4,10 @@ export const exporting = {
   byCategory: 'Totals by category',
   billCount: 'Number of bills',
   oneOff: 'One-off',
-  yes: 'Yes',
+  roles: { extra: 'Extra', inPlace: 'In place', newPrice: 'No, a new price' },
+  day: 'Day',
+  usage: 'Usage',
+  unit: 'Unit',
   empty: 'There are no bills to export. Choose another year, or add some bills first.',
 };
 

@@ -4,7 +4,10 @@ export const exporting = {
   byCategory: 'Kategori toplamları',
   billCount: 'Fatura sayısı',
   oneOff: 'Tek seferlik',
-  yes: 'Evet',
+  roles: { extra: 'Ek', inPlace: 'Yerine', newPrice: 'Hayır, yeni fiyat' },
+  day: 'Gün',
+  usage: 'Tüketim',
+  unit: 'Birim',
   empty: 'Dışa aktarılacak fatura yok. Başka bir yıl seçin ya da önce fatura ekleyin.',
 };
 

@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 import { LANGUAGE } from '@/core/languages';
 import { guardText } from '../textGuard';
-import { columnHeaders } from './columns';
+import { cellsOf, columnHeaders } from './columns';
 
 // Without it, Excel reads the file in the system's code page and garbles Turkish letters.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -15,13 +15,11 @@ const textCell = (value) => guardText(value.replaceAll('\ufffd', '?'));
 
 export function billsAsCsv(rows, text) {
   const { csvDelimiter: delimiter, decimalMark } = LANGUAGE[text.language];
-  const yes = text.t('exporting.yes');
-  const data = rows.map(({ period, category, amountMinor, note, isOneOff }) => [
-    period,
-    textCell(category),
-    plainAmount(amountMinor, decimalMark),
-    textCell(note ?? ''),
-    isOneOff ? yes : '',
-  ]);
+  const as = {
+    text: textCell,
+    amount: (minor) => plainAmount(minor, decimalMark),
+    number: (value) => String(value).replace('.', decimalMark),
+  };
+  const data = rows.map((bill) => cellsOf(bill, text, as));
   return BYTE_ORDER_MARK + Papa.unparse([columnHeaders(text), ...data], { delimiter });
 }

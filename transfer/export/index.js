@@ -37,10 +37,11 @@ async function readReport(db, { profile, format, year }, text, onStage) {
     : readBillsForExport(db, profile.id, year, onRead));
 
   const categories = await readCategories(db, profile.id);
-  const names = new Map(categories.map((category) => [category.id, text.name(category)]));
-  for (const row of rows) {
-    Object.assign(row, { category: names.get(row.categoryId), isOneOff: isOneOff(row) });
-  }
+  const shown = new Map(
+    categories.map((each) => [each.id, { category: text.name(each), usageUnit: each.usageUnit }]),
+  );
+  for (const row of rows)
+    Object.assign(row, shown.get(row.categoryId), { isOneOff: isOneOff(row) });
   return { profileName: text.name(profile), rows, isTotalsOnly };
 }
 

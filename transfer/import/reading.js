@@ -1,4 +1,5 @@
 // Reads a table by the user's choices, and gathers all that the reading is not sure of.
+import { COLUMN_JOBS } from '../export/columns';
 import { isAmount } from './amounts';
 import { excerpt, oncePerValue } from './cells';
 import { assignJobs } from './columns/jobs';
@@ -68,7 +69,10 @@ const inBrief = (names) => names.slice(0, MOST_NAMED).join(', ') + (names[MOST_N
  */
 export function readTable(table, choices, currentPeriod, kept = {}) {
   const { doubts, asked, add, ask } = collectDoubts(choices, kept.answers);
-  const given = { ...(table.isAcross && { 0: 'date' }), ...kept.jobs, ...choices.jobs };
+  // An export's columns are known, unless the user points at others.
+  const isExact = table.isOwnExport && Object.keys(choices.jobs ?? {}).length === 0;
+  const known = { ...(isExact && COLUMN_JOBS), ...kept.jobs };
+  const given = { ...(table.isAcross && { 0: 'date' }), ...known, ...choices.jobs };
   const { jobs, figures, usage, unsure } = assignJobs(table, given, choices.without);
   const at = Object.fromEntries(jobs.map((job, index) => [job, index]));
   at.note = choices.note ?? at.note;
@@ -81,7 +85,7 @@ export function readTable(table, choices, currentPeriod, kept = {}) {
     add('date' in at ? 'noAmount' : 'noDate');
     return { ...found, bills: [], errors: [], labels: {}, leftOut };
   }
-  const isLookedAt = (index) => kept.jobs?.[index] || choices.looked?.includes(index);
+  const isLookedAt = (index) => known[index] || choices.looked?.includes(index);
   for (const [kind, columns] of Object.entries(unsure)) {
     const open = columns.filter(({ index }) => !isLookedAt(index));
     const places = open.map((column) => placeOf(column, table));

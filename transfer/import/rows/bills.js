@@ -3,15 +3,12 @@ import { periodFault } from '@/core/bills';
 import { amountFault } from '@/core/money';
 import { FORMULA_ZERO, isFilled, isNoBill, oncePerValue } from '../cells';
 import { isStatement } from '../statement';
-import { isOneOf } from '../words';
-import { categoryReader, dateFault, readNote, RowFault, shiftFault } from './fields';
+import { categoryReader, dateFault, marksIn, readNote, RowFault, shiftFault } from './fields';
 import { readMoney, rowNumber } from './money';
 import { readPeriods } from './periods';
 import { repeatingTables } from './repeats';
 import { leftOutRow, siftRows } from './sift';
 import { usageReader } from './usage';
-
-const isYes = isOneOf('yes');
 
 // A template shows 0 in the months to come. Saved as text, nothing marks it as a formula's.
 function unbilledZeroTest({ periods, money }, hasCategory, currentPeriod) {
@@ -34,7 +31,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
   const readCategory = categoryReader(table, read.isStatement);
   const faultOf = oncePerValue((period) => periodFault(period, currentPeriod));
   const isUnbilledZero = unbilledZeroTest(read, hasCategory, currentPeriod);
-  const [isUnbilled, isOneOff] = [isNoBill, isYes].map(oncePerValue);
+  const [isUnbilled, marksOf] = [isNoBill, marksIn].map(oncePerValue);
   const mayLeaveAny = money.isForeign || repeating.size > 0;
   const mayBeEmpty = !hasCategory || sources.length > 1;
   const usageReaders = sources.map(({ usage }, source) => {
@@ -111,7 +108,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
         usageUnit: null,
       };
       if (usageReaders[source]) Object.assign(bill, usageReaders[source](place));
-      if (at.oneOff !== undefined && isOneOff(cells[at.oneOff])) bill.isOneOff = true;
+      if (at.oneOff !== undefined) Object.assign(bill, marksOf(cells[at.oneOff]));
       bills.push(bill);
     }
   }

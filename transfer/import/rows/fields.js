@@ -3,11 +3,13 @@ import { noteFault, tidyNote } from '@/core/bills';
 import { LANGUAGES } from '@/core/languages';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { nameFault } from '@/core/names';
+import { isOneOff, ROLES } from '@/core/plan/ledger';
 import { textFor } from '@/text';
 import { columnHeaders } from '../../export/columns';
 import { unguardText } from '../../textGuard';
 import { cellText, excerpt, isFilled, oncePerValue } from '../cells';
 import { payeeIn } from '../statement';
+import { isOneOf } from '../words';
 
 /** Returned and not thrown, since a wrong job makes one for each of 50,000 rows. */
 export class RowFault {
@@ -29,6 +31,17 @@ export const isOwnExport = ({ headers }) =>
   LANGUAGES.some((language) =>
     headers.every((header, at) => header === columnHeaders(textFor(language))[at]),
   );
+
+const isYes = isOneOf('yes');
+
+/** The fields that a one-off column's cell gives: a `role` as exports word it, or `isOneOff`. */
+export function marksIn(cell) {
+  const isWorded = (role) =>
+    LANGUAGES.some((each) => textFor(each).t(`exporting.roles.${role}`) === cellText(cell));
+  const role = ROLES.find(isWorded);
+  if (role) return { role, isOneOff: isOneOff({ role }) };
+  return isYes(cell) ? { isOneOff: true } : null;
+}
 
 export function dateFault(fault, cells, at) {
   const written = [at.year, at.date, at.end].map((column) => cellText(cells[column])).join(' ');

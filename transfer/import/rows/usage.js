@@ -1,7 +1,9 @@
 // The quantity that each bill was for.
+import { MAX_UNIT_LENGTH, MAX_USAGE_MILLI } from '@/core/limits';
+import { nameFault, tidyName } from '@/core/names';
 import { amountReadings, likelierOf, quantityIn } from '../amounts';
 import { isMeter, unitOf } from '../columns/usage';
-import { excerpt, oncePerValue } from '../cells';
+import { oncePerValue } from '../cells';
 import { meaningsOf } from '../words';
 import { textOf } from './fields';
 
@@ -26,17 +28,18 @@ export function usageReader(table, rows, columns, { periods, unitColumn, amountS
     const side = column.side ?? amountSide;
     const millis = readings.map((reading) => reading && likelierOf(reading, side));
     return {
-      millis: isMeter(column) ? risesOf(millis, periods) : millis,
+      millis: isMeter(column) && !table.isOwnExport ? risesOf(millis, periods) : millis,
       unit: unitOf(column).unit,
     };
   });
   const unitIn = oncePerValue((cell) => {
-    const written = excerpt(textOf(table, cell));
-    return (!table.isOwnExport && meaningsOf(written).unit) || written;
+    const written = tidyName(textOf(table, cell));
+    const known = !table.isOwnExport && meaningsOf(written).unit;
+    return known || (nameFault(written, MAX_UNIT_LENGTH) ? null : written);
   });
   return (at) => {
     const { millis, unit } = read.find((each) => each.millis[at] !== null) ?? {};
-    if (!(millis?.[at] >= 0)) return null;
+    if (!(millis?.[at] >= 0 && millis[at] <= MAX_USAGE_MILLI)) return null;
     return {
       usageMilli: millis[at],
       usageUnit: unitIn(rows[at].cells[unitColumn]) || unit || null,
