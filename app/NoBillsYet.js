@@ -1,4 +1,4 @@
-// The empty state of a screen that needs bills, with the two ways to get some.
+// The empty state of a screen that needs bills, with the ways to get some.
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,7 +11,18 @@ export function NoBillsYet(props) {
   const sample = useSampleHome();
   return (
     <EmptyState {...props}>
-      <Button icon="add" label={t('editor.add')} onPress={() => navigate('BillSheet')} />
+      <Button
+        icon="list"
+        label={t('setup.open')}
+        onPress={() => navigate('Setup')}
+        testID="setup-open"
+      />
+      <Button
+        kind="soft"
+        icon="add"
+        label={t('editor.add')}
+        onPress={() => navigate('BillSheet')}
+      />
       <Button
         kind="soft"
         icon="download-outline"

@@ -24,6 +24,7 @@ import { HomeSheet } from './settings/HomeSheet';
 import { InflationSheet } from './settings/InflationSheet';
 import { MethodSheet } from './settings/MethodSheet';
 import { ProfileSheet } from './settings/ProfileSheet';
+import { SetupScreen } from './setup/SetupScreen';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
 import { useMonthTurnover } from './useMonthTurnover';
@@ -45,6 +46,7 @@ const RootStack = stackOf(
   {
     Tabs,
     Import: ownHomeOnly(ImportScreen),
+    Setup: ownHomeOnly(SetupScreen),
     Budgets: proOnly(BudgetsScreen),
     Check: CheckScreen,
     Pro: ProScreen,

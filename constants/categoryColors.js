@@ -17,3 +17,9 @@ const ALL = Object.values(CATEGORY_COLORS);
 const ROTATION = [...ALL, ...ALL.slice(0, -3).reverse(), ...ALL.slice(-3)];
 
 export const colorAt = (position) => ROTATION[position % ROTATION.length];
+
+/** `colors` with each repeat replaced by one that is not among them. */
+export function distinctColors(colors) {
+  const unused = ALL.filter((color) => !colors.includes(color));
+  return colors.map((color, at) => (colors.indexOf(color) < at && unused.pop()) || color);
+}

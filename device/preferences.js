@@ -9,10 +9,18 @@ const deviceLanguage = () =>
     .map((locale) => locale.languageCode)
     .find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 
+// A browser names no currency, only the region.
+const REGIONS = {
+  GBP: 'GB GG IM JE',
+  TRY: 'TR',
+  USD: 'US',
+  EUR: 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK',
+};
+
 export function deviceCurrency() {
-  const [{ currencyCode }] = getLocales();
-  if (CURRENCIES.includes(currencyCode)) return currencyCode;
-  return LANGUAGE[deviceLanguage()].currency;
+  const [{ currencyCode, regionCode }] = getLocales();
+  const isLocal = (code) => code === currencyCode || REGIONS[code].split(' ').includes(regionCode);
+  return CURRENCIES.find(isLocal) ?? LANGUAGE[deviceLanguage()].currency;
 }
 
 const preferencesFrom = (stored) => ({

@@ -3,8 +3,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useText } from '@/context/text';
 import { confirm } from '@/device/confirm';
 
-/** Asks before losing changes, and stays put during a write, which can no longer be discarded. */
-export function useLeaveGuard({ hasChanges = false, isWriting, isFinished = () => false }) {
+/**
+ * Asks before losing changes, and stays put during a write, which can no longer be discarded. With
+ * `stepBack`, going back calls that and stays.
+ */
+export function useLeaveGuard({
+  hasChanges = false,
+  isWriting,
+  isFinished = () => false,
+  stepBack,
+}) {
   const navigation = useNavigation();
   const { t } = useText();
   const wantsToDiscard = () =>
@@ -15,7 +23,10 @@ export function useLeaveGuard({ hasChanges = false, isWriting, isFinished = () =
       decline: t('common.keepEditing'),
     });
 
-  usePreventRemove(hasChanges || isWriting, async ({ data }) => {
-    if (isFinished() || (!isWriting && (await wantsToDiscard()))) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges || isWriting || Boolean(stepBack), async ({ data }) => {
+    if (isFinished()) return navigation.dispatch(data.action);
+    if (isWriting) return;
+    if (stepBack) stepBack();
+    else if (await wantsToDiscard()) navigation.dispatch(data.action);
   });
 }

@@ -1,8 +1,8 @@
 // Changing what a household expects of its bills: by hand, for a whole home, or by answering questions.
 import { MAX_LINES, MAX_PRICE_CHANGES } from '@/core/limits';
-import { patchForMethod } from '@/core/plan/patches';
+import { answersWith, patchForMethod } from '@/core/plan/patches';
 import { planOf } from '@/core/plan/plan';
-import { patchForAnswer, questionFor } from '@/core/questions';
+import { patchesForAnswers, questionFor } from '@/core/questions';
 import { Refusal } from '@/core/refusal';
 import { readCategory } from './categories';
 import { forgetLedgers, readHome } from './ledgers';
@@ -17,7 +17,8 @@ export async function readPlan(db, categoryId) {
   return { plan: planOf(category, calendar), calendar };
 }
 
-async function storePatch(db, { id }, { marks = [], ...fields }) {
+/** Whoever calls it settles the snapshots afterwards. */
+export async function storePatch(db, { id, profileId }, { marks = [], home, ...fields }) {
   if (fields.lines?.length > MAX_LINES) throw new Refusal('refused.tooManyLines');
   if (
     [fields, ...(fields.lines ?? [])].some((each) => each.priceChanges?.length > MAX_PRICE_CHANGES)
@@ -25,18 +26,18 @@ async function storePatch(db, { id }, { marks = [], ...fields }) {
     throw new Refusal('refused.tooManyPriceChanges');
   }
   await categories.update(db, id, fields);
+  if (home) await profiles.update(db, profileId, home);
   if (marks.length === 0) return;
   await bills.updateAll(db, marks);
   forgetLedgers(db, [id]);
 }
 
-/** `patchFor(plan, calendar)` gets each plan as it is stored, and may give nothing. Returns how many did. */
+/** `patchFor(plan, calendar)` gets each plan as it is stored, and may give nothing. */
 export async function changePlans(db, profileId, patchFor) {
   const { categories: all, calendar } = await readHome(db, profileId);
   const patches = all.map((category) => patchFor(planOf(category, calendar), calendar));
   for (const [at, patch] of patches.entries()) if (patch) await storePatch(db, all[at], patch);
   await settleSnapshots(db, profileId, 'setting');
-  return patches.filter(Boolean).length;
 }
 
 /** The same for one category. Since the patch is made from what is stored, quick taps add up. */
@@ -49,15 +50,15 @@ export async function changePlan(db, categoryId, patchFor) {
 
 /** Stores each `{ question, answer }` whose question still stands, and refuses if none does. */
 export async function answerQuestions(db, profileId, answers) {
-  const count = await changePlans(db, profileId, (plan, calendar) => {
-    const given = answers.find(({ question }) => question.plan.category.id === plan.category.id);
-    const question = given && questionFor(plan, calendar);
-    const stands =
-      question && question.id === given.question.id && given.answer in question.options;
-    return stands ? patchForAnswer(question, given.answer) : null;
+  const { categories: all, calendar } = await readHome(db, profileId);
+  const standing = answers.flatMap(({ question: { id, plan }, answer }) => {
+    const category = all.find((each) => each.id === plan.category.id);
+    const question = category && questionFor(planOf(category, calendar), calendar);
+    return question?.id === id && answer in question.options ? { question, answer } : [];
   });
-  if (count === 0) throw new Refusal('refused.questionGone');
-  return count;
+  if (standing.length === 0) throw new Refusal('refused.questionGone');
+  await changePlans(db, profileId, patchesForAnswers(standing).patchFor);
+  return standing.length;
 }
 
 /** The method of all of a home's categories, and of those added later. */
@@ -68,5 +69,5 @@ export async function setHomeMethod(db, profileId, method) {
 
 export async function setInflation(db, profileId, inflationBasisPoints) {
   await profiles.update(db, profileId, { inflationBasisPoints });
-  await settleSnapshots(db, profileId, 'setting');
+  await changePlans(db, profileId, (plan) => ({ answers: answersWith(plan, 'inflation') }));
 }

@@ -25,6 +25,12 @@ const handleOn = (connection, moment) => ({
   currentPeriod: periodOfDate(moment),
 });
 
+function rollBack(db) {
+  db.cache.clear();
+  // After some failures, such as a full disk, SQLite has already rolled back.
+  return db.exec('ROLLBACK').catch(() => {});
+}
+
 export async function inTransaction(db, job, ...args) {
   try {
     await db.exec('BEGIN IMMEDIATE');
@@ -32,10 +38,18 @@ export async function inTransaction(db, job, ...args) {
     await db.exec('COMMIT');
     return result;
   } catch (error) {
-    db.cache.clear();
-    // After some failures, such as a full disk, SQLite has already rolled back.
-    await db.exec('ROLLBACK').catch(() => {});
+    await rollBack(db);
     throw error;
+  }
+}
+
+/** Runs a job that writes, and then takes all of it back. Call it through `read`. */
+export async function rehearse(db, job, ...args) {
+  await db.exec('BEGIN IMMEDIATE');
+  try {
+    return await job(db, ...args);
+  } finally {
+    await rollBack(db);
   }
 }
 

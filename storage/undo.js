@@ -59,9 +59,12 @@ async function putBackBills(db, removed) {
   return kept.length;
 }
 
+const movesMoney = ({ addedIds, removed, after }) =>
+  addedIds || removed || after?.some((patch) => 'amountMinor' in patch);
+
 /** Refuses if all that it had to do was to put back bills whose category has gone. */
 export async function undo(db, profileId, steps) {
-  const cause = steps.some(({ addedIds, removed }) => addedIds || removed) ? 'bills' : 'setting';
+  const cause = steps.some(movesMoney) ? 'bills' : 'setting';
   const takeBack = async () => {
     for (const step of [...steps].reverse()) {
       if (step.addedIds) await bills.removeAll(db, step.addedIds);

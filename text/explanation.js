@@ -1,12 +1,11 @@
 // Writes a forecast as a sentence, and its working as steps that a calculator can follow.
-import { confidenceLabel, SHORT_HISTORY } from '@/core/forecast/confidence';
+import { stabilityOf } from '@/core/forecast/stability';
+import { ALL_MONTHS } from '@/core/periods';
 import { adaptiveSteps, adaptiveSummary } from './working/adaptive';
 import { linesSteps, linesSummary, priceSteps, priceSummary } from './working/given';
 import { step } from './working/lines';
 import { isAtOldPrices, standardSteps, standardSummary } from './working/standard';
 import { repricingSteps, toldNotes } from './working/told';
-
-const SEASONAL_BACKTEST_SCORE = 80;
 
 // By the part of the working that gave the amount.
 const WORDINGS = {
@@ -16,21 +15,15 @@ const WORDINGS = {
   charges: { summary: linesSummary, steps: linesSteps },
 };
 
-// Bills that vary a lot, yet come close to the same month a year earlier, are only seasonal.
-const followsSeasons = ({ forecast: { method, working }, backtest }) =>
-  (method === 'seasonal' || working.adaptive?.seasons?.source === 'own') &&
-  backtest?.score >= SEASONAL_BACKTEST_SCORE;
-
-function historyPhrase(outlook, text) {
+function historyPhrase(plan, outlook, text) {
   const { forecast, caveats } = outlook;
   const { confidence, latest } = forecast.working;
   const count = confidence.months.length;
   if (caveats.includes('oldBills')) {
     return text.t('summary.history.old', { period: text.period(latest.period) });
   }
-  const stability = count < SHORT_HISTORY.months ? 'short' : confidenceLabel(confidence.score);
-  const isSeasonal = ['low', 'medium'].includes(stability) && followsSeasons(outlook);
-  return text.t(`summary.history.${isSeasonal ? 'seasonal' : stability}`, { count });
+  const unit = plan.months.length < ALL_MONTHS.length ? 'bills' : 'history';
+  return text.t(`summary.${unit}.${stabilityOf(outlook)}`, { count });
 }
 
 function changeLines({ forecastMinor, changePct, direction, working: { latest } }, text) {
@@ -59,7 +52,12 @@ export function explainForecast({ plan, outlook }, text) {
   const { forecast } = outlook;
   const wording = WORDINGS[Object.keys(WORDINGS).find((part) => forecast.working[part])];
   return {
-    summary: wording.summary(forecast, text, historyPhrase(outlook, text), plan.currentPeriod),
+    summary: wording.summary(
+      forecast,
+      text,
+      historyPhrase(plan, outlook, text),
+      plan.currentPeriod,
+    ),
     notes: [
       ...(isAtOldPrices(forecast) && !plan.mayHeatHome ? [text.t('summary.oldPrices')] : []),
       ...toldNotes(plan, forecast, text),

@@ -1,6 +1,6 @@
 // A question with its evidence and answers, in the household's own figures.
-import { ALL_MONTHS } from '@/core/periods';
-import { priceIn } from '@/core/plan/lines';
+import { addMonths, ALL_MONTHS } from '@/core/periods';
+import { isPriceKnown, priceIn } from '@/core/plan/lines';
 import { lineRhythmText, namedFigure, rhythmText } from './plan';
 
 const percentOf = (basisPoints, text) => text.percent(basisPoints / 100);
@@ -23,8 +23,16 @@ function lineText(plan, line, text, minor = priceIn(line, plan.currentPeriod)) {
 
 function linesSentences({ kind, plan, evidence }, text) {
   const { t } = text;
-  const { lines, strays, prices, gone, added, othersRecur, rises } = evidence;
-  const nameOf = (line) => line.name ?? text.name(plan.category);
+  const {
+    lines = [],
+    strays = [],
+    prices = [],
+    gone = [],
+    added = [],
+    othersRecur,
+    rises,
+  } = evidence;
+  const nameOf = (line) => line?.name ?? text.name(plan.category);
   // A lone line's usual amount is in the sentence about its new one.
   const listsLines = lines.length > Number(prices.length > 0);
   return [
@@ -44,15 +52,16 @@ function linesSentences({ kind, plan, evidence }, text) {
     ...added.map((line) => t('question.added', { line: lineText(plan, line, text) })),
     othersRecur && t('question.othersRecur'),
     ...rises.map(({ line, change, earlier: [first, last] }) =>
-      t('question.rose', {
+      t(last ? 'question.rose' : 'question.roseOnce', {
         name: nameOf(line),
         month: text.periodMonth(change.period),
+        period: text.period(addMonths(change.period, -12)),
         first: percentOf(first, text),
-        last: percentOf(last, text),
+        last: last && percentOf(last, text),
       }),
     ),
     ...prices.map(({ line, bills, priceMinor }) =>
-      t('question.otherPrice', {
+      t(isPriceKnown(line, bills[0].period) ? 'question.otherPrice' : 'question.dealEnded', {
         name: nameOf(line),
         amount: text.money(bills[0].amountMinor),
         usual: text.money(priceMinor),
@@ -101,6 +110,11 @@ const SENTENCES = {
   newPrice: linesSentences,
   lines: linesSentences,
   yearlyRise: linesSentences,
+  risingPrices: ({ evidence: { basisPoints, toldBasisPoints } }, text) =>
+    text.t(toldBasisPoints > 0 ? 'question.otherRate' : 'question.risingPrices', {
+      percent: percentOf(basisPoints, text),
+      told: percentOf(toldBasisPoints, text),
+    }),
   oneOff: oddSentences,
   heating: (_, text) => text.t('question.heating'),
   adaptive: methodSentence,
@@ -127,7 +141,10 @@ const KEEP_LABELS = { stopped: 'answer.stillPaying', heating: 'answer.doesNotHea
 
 /** The label of one of a question's `options`. */
 export function answerLabel(question, answer, text) {
-  const { billingMonths } = question.options[answer];
+  const { billingMonths, home } = question.options[answer];
+  if (answer === 'rising') {
+    return text.t('answer.rising', { percent: percentOf(home.inflationBasisPoints, text) });
+  }
   if (billingMonths) return rhythmText(billingMonths, text);
   if (answer === 'update' || answer === 'rise')
     return updateLabel(question, answer === 'rise', text);

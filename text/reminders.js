@@ -31,8 +31,21 @@ const nudgeText = ({ count, periods }, text) => ({
   body: text.t('reminders.nudge'),
 });
 
+function endingText({ category, change }, text) {
+  const amountMinor = change.amountMinor ?? null;
+  return {
+    title: text.t('reminders.ending', { name: partName(category, change.line, text) }),
+    body: text.t(amountMinor === null ? 'reminders.endingUnknown' : 'reminders.endingKnown', {
+      month: text.periodMonth(change.period),
+      amount: amountMinor !== null && text.money(amountMinor),
+    }),
+  };
+}
+
+const TEXTS = { due: dueText, ending: endingText, nudge: nudgeText };
+
 /** `home` is the profile, for a user who has several. */
 export function reminderText(reminder, text, home) {
-  const { title, body } = (reminder.kind === 'due' ? dueText : nudgeText)(reminder, text);
+  const { title, body } = TEXTS[reminder.kind](reminder, text);
   return { title, body: home ? text.t('reminders.inHome', { home: text.name(home), body }) : body };
 }

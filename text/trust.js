@@ -7,9 +7,18 @@ import {
   SHORT_HISTORY,
 } from '@/core/forecast/confidence';
 import { isGiven } from '@/core/forecast/range';
+import { stabilityOf } from '@/core/forecast/stability';
 
 export const confidenceText = (score, text) =>
   `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
+
+/** One word for why a confidence is low or held down, or null if it is neither. */
+export function confidenceReason(outlook, text) {
+  const { confidence, working } = outlook.forecast;
+  const isShort = working.confidence.months.length < SHORT_HISTORY.months;
+  if (!isShort && confidenceLabel(confidence) !== 'low') return null;
+  return text.t(`confidence.why.${stabilityOf(outlook)}`);
+}
 
 /** A range's ends as text, rounded outward to whole units, or null if it has no width. */
 export function rangeEnds(range, text) {

@@ -10,10 +10,10 @@ const DIRECTIONS = {
   flat: { icon: 'arrow-forward', tone: 'muted' },
 };
 
-export function Change({ direction, variant = 'caption', children }) {
+export function Change({ direction, variant = 'caption', label, children }) {
   const { icon, tone } = DIRECTIONS[direction];
   return (
-    <View style={styles.line}>
+    <View style={styles.line} {...(label && { role: 'img', 'aria-label': label })}>
       <Icon name={icon} size={14} tone={tone} />
       <Text variant={variant} tone={tone} style={layout.shrink}>
         {children}

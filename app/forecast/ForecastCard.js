@@ -16,23 +16,26 @@ import { recentAmounts } from '@/core/forecast/cards';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { caveatTexts } from '@/text/explanation';
 import { changeFigures, restingText } from '@/text/outlook';
-import { confidenceText } from '@/text/trust';
+import { confidenceReason, confidenceText, rangeSentence } from '@/text/trust';
 import { OverrunBadges } from '../budgets/Overruns';
 import { Change } from './Change';
 import { RhythmLine } from './RhythmLine';
+import { useIsDrawn } from './useAfterDrawing';
 
 const BILLS_DRAWN = { narrow: 6, wide: 11 };
 
 const Fact = (props) => <Text variant="caption" tone="muted" style={layout.shrink} {...props} />;
 
 /** The change of a bill that is due, and otherwise why it is not in the total. */
-function Standing({ plan, outlook: { forecast, isDue } }) {
+function Standing({ plan, outlook: { forecast, isDue }, isBrief }) {
   const text = useText();
   if (isDue && !forecast.working.latest) return <Fact>{text.t('forecast.noEarlierBill')}</Fact>;
   if (isDue) {
+    const figures = changeFigures(forecast, text);
+    const sentence = text.t(`forecast.${forecast.direction}`, figures);
     return (
-      <Change direction={forecast.direction}>
-        {text.t(`forecast.${forecast.direction}`, changeFigures(forecast, text))}
+      <Change direction={forecast.direction} label={sentence}>
+        {isBrief ? figures.percent : sentence}
       </Change>
     );
   }
@@ -49,6 +52,9 @@ function CategoryCard({ category, plan, outlook, budget }) {
   const text = useText();
   const { forecast, isDue, accuracy } = outlook;
   const barCount = useIsNarrow() ? BILLS_DRAWN.narrow : BILLS_DRAWN.wide;
+  const isDrawn = useIsDrawn(outlook);
+  const usually = isDrawn && isDue && rangeSentence(outlook.range, text);
+  const reason = isDrawn && forecast && confidenceReason(outlook, text);
 
   return (
     <Card ground={tintOf(category.color)} style={styles.card} testID="forecast-card">
@@ -70,7 +76,13 @@ function CategoryCard({ category, plan, outlook, budget }) {
               )}
             </View>
             <View style={styles.middle}>
-              <Standing plan={plan} outlook={outlook} />
+              {usually ? (
+                <Text variant="caption" style={layout.shrink} testID="card-range">
+                  {usually}
+                </Text>
+              ) : (
+                <Standing plan={plan} outlook={outlook} />
+              )}
               <View style={styles.chart}>
                 <Sparkline
                   amounts={recentAmounts(plan, barCount)}
@@ -82,10 +94,12 @@ function CategoryCard({ category, plan, outlook, budget }) {
             </View>
           </View>
         </View>
-        <View style={layout.ends}>
+        <View style={styles.facts}>
+          {usually && <Standing plan={plan} outlook={outlook} isBrief />}
           {forecast && (
             <Fact>
               {text.t('forecast.confidence', { value: confidenceText(forecast.confidence, text) })}
+              {reason && ` (${reason})`}
             </Fact>
           )}
           {(forecast || accuracy) && (
@@ -128,6 +142,12 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   chart: { marginTop: 2 },
   caveat: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -10,6 +10,7 @@ import { useText } from '@/context/text';
 import { confidenceText, rangeSentence } from '@/text/trust';
 import { OverrunBanner } from '../budgets/Overruns';
 import { ThisMonthStrip } from '../month/ThisMonthStrip';
+import { ComingUp } from './ComingUp';
 import { CheckLine, LeadLine } from './LeadLine';
 import { useTotalRange } from './useAfterDrawing';
 
@@ -77,6 +78,7 @@ export function Overview({ due, budgets }) {
       <Total total={forecast.total} due={due} />
       {futureBill && <FutureBill bill={futureBill} />}
       <CheckLine />
+      <ComingUp />
       <ThisMonthStrip />
       <OverrunBanner budgets={budgets} />
     </View>

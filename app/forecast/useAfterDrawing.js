@@ -1,7 +1,7 @@
 // What replays every category is worked out after the screen is drawn, a few categories at a time,
 // so a tap never waits for it. The engine keeps what it found.
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useHousehold } from '@/context/household';
 import { questionFor } from '@/core/questions';
 import { nextPaint } from '@/device/clock';
@@ -41,4 +41,13 @@ export const useQuestionCount = () => usePrepared(findQuestion)?.questions.lengt
 export function useTotalRange() {
   const prepared = usePrepared(findRange);
   return prepared === useHousehold().forecast ? prepared.range : null;
+}
+
+/** Whether a card has been drawn with this outlook, and may now read what replays its bills. */
+export function useIsDrawn(outlook) {
+  const [drawn, setDrawn] = useState(null);
+  useEffect(() => {
+    nextPaint().then(() => setDrawn(outlook));
+  }, [outlook]);
+  return drawn === outlook;
 }

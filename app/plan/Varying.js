@@ -1,17 +1,19 @@
 // The plan of a bill that varies: when it comes, what is changing, and how it is forecast.
 import { View } from 'react-native';
 import { CheckField } from '@/components/fields/CheckField';
-import { Choices } from '@/components/fields/ChoiceField';
 import { DueDayField } from '@/components/fields/DueDayField';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Screen';
-import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
+import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { METHOD_NAMES } from '@/core/forecast/methods';
+import { outlookFor } from '@/core/forecast/outlook';
 import { patchForHeating, patchForMethod } from '@/core/plan/patches';
+import { planOf } from '@/core/plan/plan';
+import { withMethod } from '@/core/questions/effects';
 import { usePlanChange } from '@/hooks/usePlanChange';
 import { timingText } from '@/text/plan';
+import { MethodChoices } from './MethodChoices';
 import { PriceChanges } from './PriceChanges';
 
 export function Varying({ plan, open }) {
@@ -20,6 +22,10 @@ export function Varying({ plan, open }) {
   const change = usePlanChange();
   const text = useText();
   const { t } = text;
+  const { calendar } = useHousehold().forecast;
+  const amountWith = (name) =>
+    outlookFor(planOf(withMethod(category, name), calendar), calendar.target).forecast
+      ?.forecastMinor;
   return (
     <>
       <View style={layout.close}>
@@ -46,13 +52,11 @@ export function Varying({ plan, open }) {
       />
       <PriceChanges plan={plan} />
       <Section title={t('homeSettings.method')}>
-        <Choices
-          label={t('homeSettings.method')}
-          options={METHOD_NAMES.map((value) => ({ value, label: t(`method.${value}`) }))}
+        <MethodChoices
           value={method}
+          amountWith={amountWith}
           onChange={(chosen) => change(category, (stored) => patchForMethod(stored, chosen))}
         />
-        <Hint>{t(`homeSettings.about.${method}`)}</Hint>
         <CheckField
           label={t('about.heats')}
           hint={t('about.heatsHint')}

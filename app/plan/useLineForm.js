@@ -1,6 +1,5 @@
 // The form that adds, changes or removes one line of a fixed bill.
 import { useText } from '@/context/text';
-import { toDate } from '@/core/days';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { parseTypedAmount } from '@/core/money';
 import { nameFault, tidyName } from '@/core/names';
@@ -61,8 +60,6 @@ export function useLineForm(plan, line) {
     minor,
     amountError: form.messageFor('amount', amountFault),
     nameError: form.messageFor('lineName', !isNameless && fault),
-    setWeeks: (weeks) =>
-      form.set('weekly')(weeks && { weeks, date: weekly?.date ?? toDate(currentPeriod, 1) }),
     save: () =>
       form.store((stored) => patchWithLine(stored, draft), [amountFault, !isNameless && fault]),
     remove: () => form.run(remove),

@@ -69,6 +69,7 @@ export function SettingsScreen({ navigation }) {
             onChange={(currency) => attempt(() => write(updateProfile, profile.id, { currency }))}
           />
           <Section title={t('settings.manage')}>
+            {link('Setup', 'list', 'setup.again', { detail: t('setup.againHint') })}
             {link('Categories', 'pricetags-outline', 'categories.title')}
             {link('Reminders', 'notifications-outline', 'reminders.title')}
             {link('Budgets', 'wallet-outline', 'budgets.title', pro)}

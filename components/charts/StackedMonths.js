@@ -1,6 +1,7 @@
 // The year ahead as bars stacked by category, with a line at what is put aside each month.
 import { View } from 'react-native';
 import { G, Line, Rect } from 'react-native-svg';
+import { distinctColors } from '@/constants/categoryColors';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
@@ -13,16 +14,17 @@ import { MonthColumns } from './MonthColumns';
 const MOST_LAYERS = 8;
 const SEAM = 1;
 
-/** Categories of one name in several homes make one layer, since they share a colour. */
+/** Categories of one name in several homes make one layer. */
 function layersOf(shares, text, { colors, inkOf }) {
   const names = new Map(shares.map(({ category }) => [category, text.name(category)]));
   const colorsByName = new Map();
   for (const [{ color }, name] of names) if (!colorsByName.has(name)) colorsByName.set(name, color);
   const named = [...colorsByName.keys()].slice(0, MOST_LAYERS);
+  const fills = distinctColors(named.map((name) => colorsByName.get(name)));
   const layers = named.map((name, key) => ({
     key,
     label: name,
-    fill: inkOf(colorsByName.get(name)),
+    fill: inkOf(fills[key]),
     holds: (bill) => names.get(bill.category) === name,
   }));
   if (colorsByName.size === named.length) return layers;

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { everyNthMonth, intervalOf } from '@/core/plan/rhythm';
+import { toDate } from '@/core/days';
 import { ALL_MONTHS, monthOf } from '@/core/periods';
+import { everyNthMonth, intervalOf } from '@/core/plan/rhythm';
 import { Hint } from '../Text';
 import { ChoiceField } from './ChoiceField';
 import { MonthGrid } from './MonthGrid';
+import { WeekdayField } from './WeekdayField';
 
 const INTERVALS = [1, 2, 3, 6, 12];
 const CHOSEN = 'chosen';
@@ -17,9 +19,9 @@ const WEEKS = { weekly: 1, fortnightly: 2 };
 
 /**
  * A newly chosen interval falls in the month of `period`, which is this month unless given. With
- * `onWeeks` it also offers every week or two, and `weeks` is the one chosen.
+ * `onWeekly` it also offers every week or two. Nothing shows as chosen while it `isUnset`.
  */
-export function RhythmField({ value, period, onChange, weeks, onWeeks }) {
+export function RhythmField({ value, period, isUnset, onChange, weekly, onWeekly }) {
   const text = useText();
   const { currentPeriod } = useHousehold();
   // Months ticked one by one may pass through an even rhythm on the way.
@@ -27,14 +29,16 @@ export function RhythmField({ value, period, onChange, weeks, onWeeks }) {
   const months = value ?? ALL_MONTHS;
   const interval = intervalOf(months);
   const inMonths = isChoosing || !INTERVALS.includes(interval) ? CHOSEN : interval;
-  const choice = Object.keys(WEEKS).find((name) => WEEKS[name] === weeks) ?? inMonths;
-  const showsMonths = !weeks && choice !== 1;
+  const inWeeks = Object.keys(WEEKS).find((name) => WEEKS[name] === weekly?.weeks);
+  const choice = isUnset ? null : (inWeeks ?? inMonths);
+  const showsMonths = !isUnset && !weekly && choice !== 1;
 
   function choose(next) {
     setChoosing(next === CHOSEN);
-    onWeeks?.(WEEKS[next] ?? null);
-    if (next === CHOSEN || next === interval || next in WEEKS) return;
-    onChange(everyNthMonth(next, monthOf(period ?? currentPeriod)));
+    const date = weekly?.date ?? toDate(currentPeriod, 1);
+    onWeekly?.(next in WEEKS ? { weeks: WEEKS[next], date } : null);
+    if (next in WEEKS || (!isUnset && (next === CHOSEN || next === interval))) return;
+    onChange(everyNthMonth(next === CHOSEN ? 12 : next, monthOf(period ?? currentPeriod)));
   }
 
   function tap(month) {
@@ -47,7 +51,7 @@ export function RhythmField({ value, period, onChange, weeks, onWeeks }) {
   }
 
   const options = [
-    ...Object.entries(onWeeks ? WEEKS : {}).map(([name, count]) => ({
+    ...Object.entries(onWeekly ? WEEKS : {}).map(([name, count]) => ({
       value: name,
       label: text.t('rhythm.weeks', { count }),
     })),
@@ -68,6 +72,7 @@ export function RhythmField({ value, period, onChange, weeks, onWeeks }) {
         value={choice}
         onChange={choose}
       />
+      {weekly && <WeekdayField weekly={weekly} period={currentPeriod} onChange={onWeekly} />}
       {showsMonths && <Hint>{hint}</Hint>}
       {showsMonths && <MonthGrid role="group" aria-label={hint} chipFor={chipFor} />}
     </View>

@@ -60,7 +60,7 @@ export function BarePicker({ label, options, value, onChange, ...props }) {
   );
 }
 
-export function SelectField(props) {
+export function SelectField({ error, ...props }) {
   const { label, options, value } = props;
   const input = useInputStyles();
   const { colors } = useTheme();
@@ -69,7 +69,7 @@ export function SelectField(props) {
   );
   const chosen = options.find((option) => option.value === value)?.label;
   return (
-    <Field label={label}>
+    <Field label={label} error={error}>
       {Platform.select({
         ios: (
           <FoldedWheel label={label} chosen={chosen}>

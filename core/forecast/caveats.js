@@ -1,9 +1,9 @@
 // Why a forecast may be far off.
 import { addMonths } from '../periods';
 import { billedMonths, latestBilled } from '../plan/ledger';
-import { stepsUpTo } from '../plan/lines';
+import { isPriceKnown } from '../plan/lines';
 import { changesOf, isDue, plannedIn } from '../plan/plan';
-import { givesAmount, isUnknownPrice } from '../plan/prices';
+import { endsUnknown } from '../plan/prices';
 import { periodsBetween } from '../plan/timing';
 import { isGiven } from './range';
 import { isWinter, knowsSeasons } from './seasons';
@@ -28,14 +28,9 @@ const restsOnStrayBill = (plan, { period, forecastMinor }, { latest, months }) =
 
 /** A deal that ends by `last`, at a price that neither the user nor a bill has given since. */
 function hasUnknownPrice(plan, last) {
-  const lists =
-    plan.kind === 'fixed'
-      ? plan.lines.map((line) => stepsUpTo(line, last))
-      : [changesOf(plan, last)];
-  return lists.some((changes) => {
-    const known = changes.filter((change) => givesAmount(change) || isUnknownPrice(change)).at(-1);
-    return known && isUnknownPrice(known) && !(latestBilled(plan.category) >= known.period);
-  });
+  if (plan.kind === 'fixed') return plan.lines.some((line) => !isPriceKnown(line, last));
+  const ending = endsUnknown(changesOf(plan, last));
+  return ending !== null && !(latestBilled(plan.category) >= ending.period);
 }
 
 /** Any of noWinter, oldBills, seenOnce and unknownPrice. */

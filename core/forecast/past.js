@@ -61,8 +61,8 @@ function stepForLastYearsRise(change, months) {
 function stepsForPercent(plan, change, billed, earlierSteps) {
   const months = allRepriced(billed, change.period, earlierSteps, 0);
   const step = { period: change.period, change };
-  // The percent is of what the bill costs now, which for a steady bill is known.
-  if (steadinessOf(months, plan.mayHeatHome)) {
+  // The percent is of what the bill costs now, which for a steady or a yearly bill is known.
+  if (plan.months.length === 1 || steadinessOf(months, plan.mayHeatHome)) {
     const fromMinor = months.at(-1).amountMinor;
     return [{ ...step, fromMinor, levelMinor: timesFactor(fromMinor, factorOf(change)) }];
   }

@@ -53,10 +53,24 @@ function comparisonOf(entries, currentPeriod) {
   };
 }
 
+const roundedUp = (minor) => Math.ceil(minor / MINOR_IN_UNIT) * MINOR_IN_UNIT;
+
+/** `{ amountMinor, period }`: the most by which the bills get ahead of what is saved for them, and when. */
+function inHandFor(months, savedMinor) {
+  let [shortMinor, worst] = [0, null];
+  for (const { period, forecastMinor } of months) {
+    shortMinor += forecastMinor - savedMinor;
+    if (roundedUp(shortMinor) > (worst?.amountMinor ?? 0))
+      worst = { amountMinor: roundedUp(shortMinor), period };
+  }
+  return worst;
+}
+
 /**
  * `entries` may come from several homes. `shares` are the categories, each month's `bills` its due
  * ones, and `occasional` the bills that belong to no month, all largest first. `setAsideMinor` is
- * rounded up to a whole unit, to cover the year.
+ * rounded up to a whole unit, to cover the year. `inHand` is what it takes at the start for that
+ * never to run dry, or null if it never does.
  */
 export function yearAhead(homeEntries, { target, currentPeriod }) {
   const entries = homeEntries.map((entry) => ({
@@ -76,11 +90,13 @@ export function yearAhead(homeEntries, { target, currentPeriod }) {
     .filter(({ forecastMinor }) => forecastMinor > 0)
     .sort(largestFirst);
   const totalMinor = sumOfForecasts(months) + sumOfForecasts(occasional);
+  const setAsideMinor = roundedUp(totalMinor / 12);
   return {
     months,
     occasional,
     totalMinor,
-    setAsideMinor: Math.ceil(totalMinor / (12 * MINOR_IN_UNIT)) * MINOR_IN_UNIT,
+    setAsideMinor,
+    inHand: inHandFor(months, setAsideMinor - sumOfForecasts(occasional) / 12),
     shares: entries
       .filter(({ outlook }) => outlook.projection.length > 0)
       .map(({ category, outlook }) => ({

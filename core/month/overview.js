@@ -6,6 +6,7 @@ import { amountsOf } from '../forecast/history';
 import { addMonths, periodsFrom } from '../periods';
 import { awaitedIn, isClosed, paidIn, unpaidIn } from '../plan/due';
 import { latestBilled } from '../plan/ledger';
+import { isPriceKnown } from '../plan/lines';
 import { isDue, plannedIn } from '../plan/plan';
 import { isLongSilent } from '../plan/timing';
 
@@ -54,7 +55,7 @@ function varyingShare(plan, period, expectedMinor, count) {
  * @property {import('../plan/plan').Plan} plan
  * @property {string} period
  * @property {object[]} charges Each awaited `Charge`, with its `expectedMinor`.
- * @property {object[]} fixed Those of them that are a line's, which one tap can enter.
+ * @property {object[]} fixed Those of them at a line's known price, which one tap can enter.
  * @property {number} restMinor What they come to.
  * @property {number | null} expectedMinor The whole month's forecast, which is what gets scored.
  * @property {boolean} linesDiffer Whether the bill's observed lines come to something else.
@@ -66,8 +67,8 @@ function varyingShare(plan, period, expectedMinor, count) {
 export function awaitedRow(plan, period, awaited, saved = {}) {
   const { category } = plan;
   const expectedMinor = expectedIn(plan, period, saved);
-  const fixed = awaited.filter(({ line }) => line);
-  const varyingCount = awaited.length - fixed.length;
+  const fixed = awaited.filter(({ line }) => line && isPriceKnown(line, period));
+  const varyingCount = awaited.filter(({ line }) => !line).length;
   const shareMinor = varyingCount > 0 && varyingShare(plan, period, expectedMinor, varyingCount);
   const charges = awaited.map((each) => ({
     ...each,

@@ -1,6 +1,7 @@
 // Which reminders a household should have waiting. A moment is `{ period, day, hour }` on the
 // phone's own clock, so they are the same in every time zone and on either side of summer time.
 import { daysIn } from '../days';
+import { priceChangesIn } from '../forecast/chart';
 import { byPeriod, groupBy } from '../lists';
 import { addMonths, periodsFrom } from '../periods';
 import { awaitedIn } from '../plan/due';
@@ -39,6 +40,21 @@ function dueReminders(entries, period, saved) {
   }));
 }
 
+/** A month before a contract or a deal ends, while there is still time to look for another. */
+function endingsIn(entries, period) {
+  const next = addMonths(period, 1);
+  return entries.flatMap(({ category, plan }) =>
+    (plan.kind === 'fixed' || plan.kind === 'varies' ? priceChangesIn(plan, next) : [])
+      .filter(({ kind }) => kind === 'dealEnds')
+      .map((change) => ({
+        kind: 'ending',
+        at: { period, day: 1, hour: REMINDER_HOUR },
+        category,
+        change,
+      })),
+  );
+}
+
 /** Early in `period`, about the months before it, should no bill be entered until then. */
 function nudgeIn({ entries, calendar }, period) {
   const then = { ...calendar, currentPeriod: period };
@@ -52,12 +68,16 @@ function nudgeIn({ entries, calendar }, period) {
 
 /**
  * The reminders after `now`, soonest first: `{ kind: 'due', at, period, day, bills }`, whose bills
- * are an `Awaited`'s charges with their `category`, and `{ kind: 'nudge', at, count, periods }`.
+ * are an `Awaited`'s charges with their `category`, `{ kind: 'ending', at, category, change }`, and
+ * `{ kind: 'nudge', at, count, periods }`.
  */
 export function remindersFor(forecast, now, saved = {}) {
   const reminders = [];
   for (const period of periodsFrom(now.period, MONTHS_AHEAD + 1)) {
-    const all = dueReminders(forecast.entries, period, saved).concat(nudgeIn(forecast, period));
+    const all = dueReminders(forecast.entries, period, saved).concat(
+      endingsIn(forecast.entries, period),
+      nudgeIn(forecast, period),
+    );
     reminders.push(...all.filter(({ at }) => compare(at, now) > 0));
     if (reminders.length >= MOST_PENDING) break;
   }

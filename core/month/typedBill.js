@@ -6,6 +6,7 @@ import { monthsBefore } from '../forecast/past';
 import { isBackToNormal, judgeAgainst, judgeAmount } from '../forecast/unusual';
 import { awaitedIn, chargePaidBy } from '../plan/due';
 import { countIn, isBilled, oneOffRole, usualAmountIn, usualHistory } from '../plan/ledger';
+import { isPriceKnown } from '../plan/lines';
 
 const LATER_BILLS_READ = 3;
 // More than any winter is to its summer, and less than a lost decimal mark.
@@ -28,7 +29,9 @@ export function amountToRepeat(plan, period, lineId) {
 export function judgeTyped(plan, period, bill) {
   const { amountMinor } = bill;
   const charge = chargePaidBy(plan, period, bill);
-  if (charge?.line) return judgeAgainst(charge.amountMinor, amountMinor);
+  if (charge?.line) {
+    return isPriceKnown(charge.line, period) ? judgeAgainst(charge.amountMinor, amountMinor) : null;
+  }
   if (plan.kind === 'fixed' || plan.kind === 'occasional') return null;
 
   if (monthsBefore(plan, period).length === 0) {

@@ -4,6 +4,7 @@ import { fullHistory } from './ledger';
 
 /**
  * @typedef {object} Calendar
+ * @property {import('./ledger').Category[]} categories
  * @property {string} currentPeriod
  * @property {string | undefined} latest The latest month with any bill.
  * @property {string} target The month that is forecast: the one after both of those.
@@ -19,6 +20,7 @@ export function calendarOf(categories, currentPeriod, { inflationBasisPoints } =
     .sort()
     .at(-1);
   return {
+    categories,
     currentPeriod,
     latest,
     target: addMonths(laterOf(currentPeriod, latest), 1),

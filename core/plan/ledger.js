@@ -30,7 +30,7 @@ export const oneOffRole = ({ hasUsualBill, isFinished }) =>
 export const LISTED = {
   months: 26,
   billsInMonth: 24,
-  fields: ['id', 'period', 'date', 'amountMinor', 'note', 'role', 'lineId'],
+  fields: ['id', 'period', 'date', 'amountMinor', 'note', 'role', 'lineId', 'source'],
 };
 
 const asListed = ({ id, period, date = null, amountMinor, note = null, ...bill }, at) => ({
@@ -41,6 +41,7 @@ const asListed = ({ id, period, date = null, amountMinor, note = null, ...bill }
   note,
   role: bill.role ?? 'usual',
   lineId: bill.lineId ?? null,
+  source: bill.source ?? 'import',
 });
 
 /** The ledger of bills that are in no database. */

@@ -2,7 +2,7 @@
 import { dayIn, DAYS_IN_WEEK, daysEvery } from '../days';
 import { memoizedPer } from '../memo';
 import { monthOf } from '../periods';
-import { changesUpTo, hasStopped, learntFrom, priceSteps } from './prices';
+import { changesUpTo, endsUnknown, hasStopped, learntFrom, priceSteps } from './prices';
 
 export const firstPeriodOf = (line) => line.priceChanges[0].period;
 
@@ -25,6 +25,9 @@ export const stepsUpTo = memoizedPer((line, period) =>
 
 export const priceIn = (line, period) =>
   stepsUpTo(line, period).at(-1)?.toMinor ?? line.priceChanges[0].amountMinor;
+
+/** After a deal has ended, the old price stands in until the user or a bill gives the new one. */
+export const isPriceKnown = (line, period) => !endsUnknown(stepsUpTo(line, period));
 
 export function isRunning(line, period) {
   const steps = stepsUpTo(line, period);

@@ -1,5 +1,5 @@
 // What each thing that the user says does to a category. A patch holds the fields of `PLAN` to set,
-// and as `marks` any `{ id, role, lineId }` to set on its bills.
+// as `marks` any `{ id, role, lineId }` to set on its bills, and as `home` any fields of its profile.
 import { amountsOf } from '../forecast/history';
 import { MAX_LINES } from '../limits';
 import { addMonths, ALL_MONTHS, laterOf } from '../periods';
@@ -10,7 +10,7 @@ import { planOf } from './plan';
 import { withChange } from './prices';
 
 /** The category as it would be once the patch is stored. */
-export function patched(category, { marks = [], ...fields }) {
+export function patched(category, { marks = [], home, ...fields }) {
   const byId = new Map(marks.map((mark) => [mark.id, mark]));
   const bills = category.bills.map((bill) => ({ ...bill, ...byId.get(bill.id) }));
   return { ...category, ...fields, ...(marks.length > 0 && { bills }) };

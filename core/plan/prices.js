@@ -59,6 +59,12 @@ export function changesUpTo(typed, learnt, period) {
 export const hasStopped = (changes) =>
   changes.filter((change) => change.kind === 'stop' || givesAmount(change)).at(-1)?.kind === 'stop';
 
+/** The end of a deal whose new price no later one of `changes` gives, or null. */
+export function endsUnknown(changes) {
+  const last = changes.filter((change) => givesAmount(change) || isUnknownPrice(change)).at(-1);
+  return last && isUnknownPrice(last) ? last : null;
+}
+
 /** The price from each of `changes` on, as `{ ...change, fromMinor, toMinor }`. The first gives an amount. */
 export function priceSteps(changes) {
   let toMinor = null;

@@ -4,7 +4,7 @@ import { project } from '../forecast/projection';
 import { memoizedPer } from '../memo';
 import { patched } from '../plan/patches';
 import { planOf } from '../plan/plan';
-import { patchForAnswer, QUESTION_KINDS } from './index';
+import { patchesForAnswers, patchForAnswer, QUESTION_KINDS } from './index';
 
 // A later month is worth naming when it moves this many times as much as the first.
 const OUTWEIGHS = 4;
@@ -19,9 +19,10 @@ const sizeOf = (move) => Math.abs(move.toMinor - move.fromMinor);
 /**
  * The months that best show how two versions of a category differ: the first that moves, and one
  * that moves far more. Each is `{ period, fromMinor, toMinor }`, with null for a month not due.
+ * `home` has any of the home's own fields that change too.
  */
-export function effectsBetween(before, after, calendar) {
-  const [from, to] = [before, after].map((category) => yearOf(category, calendar));
+export function effectsBetween(before, after, calendar, home) {
+  const [from, to] = [yearOf(before, calendar), yearOf(after, { ...calendar, ...home })];
   const moves = [...new Set([...from.keys(), ...to.keys()])]
     .sort()
     .map((period) => ({
@@ -48,9 +49,20 @@ export const answered = memoizedPer((question, answer) =>
 
 /** The household's forecast after `answers`, each `{ question, answer? }`. */
 export function forecastAfter(categories, answers, calendar) {
-  const changed = new Map(
-    answers.map(({ question, answer }) => [question.plan.category, answered(question, answer)]),
-  );
-  const after = categories.map((category) => changed.get(category) ?? category);
-  return forecastHousehold(after, calendar.currentPeriod, calendar);
+  const { home, patchFor } = patchesForAnswers(answers);
+  const after = categories.map((category) => {
+    const given = answers.find(({ question }) => question.plan.category === category);
+    if (given) return answered(given.question, given.answer);
+    return home ? patched(category, patchFor(planOf(category, calendar))) : category;
+  });
+  return forecastHousehold(after, calendar.currentPeriod, { ...calendar, ...home });
 }
+
+export const withMethod = memoizedPer((category, method) => patched(category, { method }));
+
+export const forecastWithMethod = (categories, method, calendar) =>
+  forecastHousehold(
+    categories.map((category) => withMethod(category, method)),
+    calendar.currentPeriod,
+    calendar,
+  );

@@ -1,15 +1,21 @@
-// Where a plan's lines and its bills part ways: another price, a line gone or come, a yearly rise.
-import { BASIS_POINTS_IN_WHOLE, isWithinPct, prorate } from '../exact';
+// Where a plan's lines and its bills part ways: another price, or a line gone or come.
+import { isWithinPct } from '../exact';
 import { STEADY_WITHIN_PCT } from '../forecast/steady';
-import { PRICE_CHANGE_BASIS_POINTS } from '../limits';
 import { lastWhile } from '../lists';
 import { addMonths, laterOf, periodsFrom } from '../periods';
 import { paidIn, surplusIn, unpaidIn } from '../plan/due';
 import { latestBilled, LISTED } from '../plan/ledger';
-import { firstPeriodOf, isRunning, movesUpTo, nextLineId, priceIn, stepsUpTo } from '../plan/lines';
+import {
+  firstPeriodOf,
+  isPriceKnown,
+  isRunning,
+  nextLineId,
+  priceIn,
+  stepsUpTo,
+} from '../plan/lines';
 import { ABSENCES_TO_END_A_LINE, listedMonths, observe } from '../plan/observed';
 import { lineCharges } from '../plan/plan';
-import { givesAmount, isUnknownPrice } from '../plan/prices';
+import { givesAmount } from '../plan/prices';
 
 const BILLS_THAT_VARY = 3;
 
@@ -33,7 +39,8 @@ const paymentsOf = (plan, line) =>
 export function otherPriceOf(plan, line) {
   const off = lastWhile(
     paymentsOf(plan, line),
-    ({ bill, priceMinor }) => bill.role === 'usual' && bill.amountMinor !== priceMinor,
+    ({ bill, period, priceMinor }) =>
+      bill.role === 'usual' && (bill.amountMinor !== priceMinor || !isPriceKnown(line, period)),
   );
   if (off.length === 0) return null;
   const { bill: last, period, priceMinor } = off.at(-1);
@@ -44,13 +51,17 @@ export function otherPriceOf(plan, line) {
   const isOvertaken =
     !isRunning(line, next) ||
     steps.some((step) => step.period > equal[0].period && givesAmount(step));
-  const isNear = equal.length === 1 && isWithinPct(last.amountMinor, priceMinor, STEADY_WITHIN_PCT);
+  const isExpected = !isPriceKnown(line, period);
+  const isNear =
+    !isExpected &&
+    equal.length === 1 &&
+    isWithinPct(last.amountMinor, priceMinor, STEADY_WITHIN_PCT);
   if (isOvertaken || isNear) return null;
   return {
     line,
     bills: equal.map(({ bill }) => bill),
     priceMinor,
-    isExpected: isUnknownPrice(steps.at(-1)),
+    isExpected,
     varies: equal.length === 1 && off.length >= BILLS_THAT_VARY,
   };
 }
@@ -93,29 +104,4 @@ export function newcomersTo(plan) {
     id: nextLineId(category) + at,
   }));
   return { lines, othersRecur: recent.othersRecur };
-}
-
-const basisPointsOf = ({ fromMinor, toMinor }) =>
-  prorate(toMinor - fromMinor, BASIS_POINTS_IN_WHOLE, fromMinor);
-
-/** `{ line, change, earlier }` if a line rose in the same month of the last two years. It offers the smaller rise. */
-export function yearlyRiseOf({ category, currentPeriod }, line) {
-  const rises = movesUpTo(line, currentPeriod).filter(
-    ({ fromMinor, toMinor }) =>
-      fromMinor > 0 && toMinor > fromMinor && !isWithinPct(toMinor, fromMinor, STEADY_WITHIN_PCT),
-  );
-  const last = rises.at(-1);
-  const first = last && rises.find(({ period }) => period === addMonths(last.period, -12));
-  if (!first) return null;
-
-  const period = addMonths(last.period, 12);
-  const earlier = [first, last].map(basisPointsOf);
-  const basisPoints = Math.min(...earlier, PRICE_CHANGE_BASIS_POINTS.most);
-  const isOpen =
-    period >= currentPeriod &&
-    period > latestBilled(category) &&
-    isRunning(line, period) &&
-    !(last.period <= category.answers.rise) &&
-    !line.priceChanges.some((change) => change.kind === 'yearly' || change.period === period);
-  return isOpen ? { line, earlier, change: { period, kind: 'yearly', basisPoints } } : null;
 }

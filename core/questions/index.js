@@ -5,6 +5,8 @@ import { memoizedPer } from '../memo';
 import { askAboutLines } from './lines';
 import { askAboutHeating, askAboutMethod } from './method';
 import { askAboutOddMonths } from './oddMonths';
+import { askAboutYearlyBill } from './rises';
+import { askAboutRisingPrices, unexplainedRise } from './risingPrices';
 import { askAboutSilence, askAboutTiming } from './timing';
 
 /** Those that move a forecast most come first. */
@@ -13,6 +15,7 @@ export const QUESTION_KINDS = [
   'stopped',
   'newPrice',
   'lines',
+  'risingPrices',
   'oneOff',
   'heating',
   'yearlyRise',
@@ -40,13 +43,18 @@ const perTarget = (ask) => {
   return (plan, { target }) => memoized(plan, target);
 };
 
+const methodQuestion = perTarget(askAboutMethod);
+
 const ASKERS = [
   askAboutTiming,
   askAboutSilence,
   askAboutLines,
+  askAboutRisingPrices,
+  askAboutYearlyBill,
   perTarget(askAboutOddMonths),
   perTarget(askAboutHeating),
-  perTarget(askAboutMethod),
+  // Rising prices would explain the misses that make another method look better.
+  (plan, calendar) => (unexplainedRise(calendar) ? null : methodQuestion(plan, calendar)),
 ];
 
 function weightiest(plan, calendar) {
@@ -70,9 +78,26 @@ export function questionFor(plan, calendar) {
   return { ...question, plan, id: `${id ?? name} ${question.kind} ${stateOf(plan)}` };
 }
 
+const patchToRest = (plan) => ({ answeredAt: stateOf(plan) });
+
 export const patchForAnswer = ({ plan, options, answer: filledIn }, answer = filledIn) => ({
   ...options[answer],
-  answeredAt: stateOf(plan),
+  ...patchToRest(plan),
 });
+
+/**
+ * For `answers`, each `{ question, answer? }`: the fields to set on the `home`, and `patchFor(plan)`.
+ * An answer about the whole home changes every bill, so all of them then wait before asking more.
+ */
+export function patchesForAnswers(answers) {
+  const patches = new Map(
+    answers.map(({ question, answer }) => [
+      question.plan.category,
+      patchForAnswer(question, answer),
+    ]),
+  );
+  const home = [...patches.values()].find((patch) => patch.home)?.home;
+  return { home, patchFor: (plan) => patches.get(plan.category) ?? (home && patchToRest(plan)) };
+}
 
 export const isAboutBill = (question, { id }) => Boolean(question?.billIds?.includes(id));

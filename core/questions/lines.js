@@ -8,7 +8,8 @@ import { nextLineId } from '../plan/lines';
 import { answersWith, markOf, newLine, oddTopic, patched, patchToFixed } from '../plan/patches';
 import { planOf } from '../plan/plan';
 import { withChange } from '../plan/prices';
-import { absenceOf, newcomersTo, otherPriceOf, yearlyRiseOf } from './findings';
+import { absenceOf, newcomersTo, otherPriceOf } from './findings';
+import { yearlyRiseOf } from './rises';
 import { billedSince, BILLS_TO_ASK_AGAIN } from './timing';
 
 // Past this, even a fixed bill is likelier to have had a mishap than a new price.
@@ -81,7 +82,7 @@ function likeliestAnswer(plan, { prices, othersRecur }, rises) {
   const isUnsteady = plan.kind === 'fixed' ? othersRecur : !plan.looksFixed;
   if (isUnsteady || prices.some(({ varies }) => varies)) return 'varies';
   if (prices.length > 0 && prices.every(isMishap)) return 'once';
-  return rises.length > 0 ? 'rise' : 'update';
+  return rises.some(({ isLikely }) => isLikely) ? 'rise' : 'update';
 }
 
 /** The largest bills of the last year that the lines leave out, which the formula would repeat. */
@@ -114,7 +115,7 @@ export function askAboutLines(present, calendar) {
   const { prices, gone, added, othersRecur } = findings;
   const { update, once, extra, keep, varies } = patchesFor(plan, findings);
   const updated = planOf(patched(plan.category, update), calendar);
-  const rises = updated.lines.flatMap((line) => yearlyRiseOf(updated, line) ?? []);
+  const rises = updated.lines.flatMap((line) => yearlyRiseOf(updated, line, calendar) ?? []);
 
   const isNew = plan.kind !== 'fixed';
   const linesDiffer = gone.length + added.length > 0 || othersRecur;
@@ -144,7 +145,7 @@ export function askAboutLines(present, calendar) {
     evidence: { ...findings, rises, strays, lines: isNew && !isUpToDate ? plan.lines : [] },
     options,
     answer,
-    isMinor: isNew && answer === 'varies',
+    isMinor: (isNew && answer === 'varies') || (isUpToDate && answer === 'update'),
     billIds: [...bills, ...strays].map(({ id }) => id),
   };
 }

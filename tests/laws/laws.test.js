@@ -56,17 +56,22 @@ const readState = async (db, profileId) => ({
 async function liveAndCheck(seed) {
   // Trials have dice of their own, so that adding one does not change any life.
   const dice = diceFor(-seed);
-  await live(seed, MONTHS, {
-    async step(life) {
-      const state = await life.store.read(readState, life.profileId);
-      for (const check of Object.values(standing)) check(state, judgeOf(check, life), life);
+  await live(
+    seed,
+    MONTHS,
+    {
+      async step(life) {
+        const state = await life.store.read(readState, life.profileId);
+        for (const check of Object.values(standing)) check(state, judgeOf(check, life), life);
+      },
+      async month(life) {
+        for (const check of Object.values(trials)) {
+          await tryOut(life, dice, (trial) => check(trial, judgeOf(check, life)));
+        }
+      },
     },
-    async month(life) {
-      for (const check of Object.values(trials)) {
-        await tryOut(life, dice, (trial) => check(trial, judgeOf(check, life)));
-      }
-    },
-  });
+    { start: ['setup', 'told', 'empty'][seed % 3] },
+  );
 }
 
 beforeAll(

@@ -1,6 +1,5 @@
 // Lives a household's months through real storage, as a busy person would: late, away, with typos.
 import { forecastHousehold } from '@/core/forecast/household';
-import { addMonths } from '@/core/periods';
 import { awaitedIn } from '@/core/plan/due';
 import { patchForDueDay } from '@/core/plan/patches';
 import { isAboutBill } from '@/core/questions';
@@ -11,6 +10,7 @@ import { answerQuestions, changePlan, changePlans, setInflation } from '@/storag
 import { undo, undoably } from '@/storage/undo';
 import { openHousehold } from '../support/household';
 import { diceFor } from './dice';
+import { answerSetup } from './setup';
 import { householdFor } from './truth';
 
 export async function readForecast(db, profileId) {
@@ -30,18 +30,21 @@ function truthfulAnswer({ options, answer, billIds = [] }, life) {
 
 /**
  * `watch` may have a `step(life)` for after each write, a `month(life)` for part-way through each month,
- * and a `monthEnd(life)`.
- * `life.entered` maps each stored bill's id to the true one.
+ * a `monthEnd(life)` and a `dayOne(life)`.
+ * Its `start` is 'setup', 'told' of rising prices alone, or 'empty'. `life.entered` maps each stored bill's id to the true one.
  */
-export async function live(seed, monthCount, watch) {
+export async function live(seed, monthCount, watch, { start, moves = true, isDiligent } = {}) {
   const dice = diceFor(seed);
-  const truth = householdFor(dice, monthCount);
-  const home = await openHousehold(`${truth.first}-03`);
+  // A year goes by before the app is installed, so that the household has last bills to tell of.
+  const truth = householdFor(dice, 12 + monthCount, { moves, startsAfter: 12 });
+  const periods = truth.periods.slice(12);
+  const home = await openHousehold(`${periods[0]}-03`);
   const { store, profileId } = home;
   const habits = {
     away: dice.pick([0, 0.1, 0.2]),
     late: dice.pick([0, 0.15]),
     answers: dice.pick([0, 0.5, 1]),
+    ...(isDiligent && { away: 0, late: 0, answers: 1 }),
   };
   const life = {
     seed,
@@ -104,18 +107,20 @@ export async function live(seed, monthCount, watch) {
   }
 
   let late = [];
-  for (const period of truth.periods) {
+  if (start === 'setup') await store.write(answerSetup, profileId, truth);
+  await watch.dayOne?.(life);
+  for (const period of periods) {
     life.period = period;
     const bills = truth.bills.filter((bill) => bill.period === period);
     if (period === truth.move)
       await store.write(changePlans, profileId, () => ({ freshStart: period }));
-    if (period > truth.first && dice.chance(habits.away)) {
+    if (period > periods[0] && dice.chance(habits.away)) {
       if (dice.chance(0.5)) late.push(...bills);
       continue;
     }
     await home.openOn(`${period}-03`);
     await watch.step?.(life);
-    if (period === addMonths(truth.first, 1) && truth.inflation > 0) {
+    if (start === 'told' && period === periods[1]) {
       await write(setInflation, profileId, Math.round(truth.inflation * 10_000));
     }
     const now = bills.filter(() => !dice.chance(habits.late)).sort(() => dice.between(-1, 1));

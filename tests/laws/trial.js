@@ -2,9 +2,8 @@
 import { addMonths } from '@/core/periods';
 import { saveBill } from '@/storage/bills';
 import { changePlan } from '@/storage/plans';
+import { rehearse } from '@/storage/store';
 import { readForecast } from './life';
-
-const ROLL_BACK = new Error('The trial is over');
 
 function trialOn(db, { profileId }, dice) {
   let categoryId;
@@ -39,11 +38,4 @@ function trialOn(db, { profileId }, dice) {
 }
 
 export const tryOut = (life, dice, job) =>
-  life.store
-    .write(async (db) => {
-      await job(trialOn(db, life, dice));
-      throw ROLL_BACK;
-    })
-    .catch((error) => {
-      if (error !== ROLL_BACK) throw error;
-    });
+  life.store.read(rehearse, (db) => job(trialOn(db, life, dice)));

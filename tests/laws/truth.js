@@ -16,9 +16,14 @@ function varying(dice, home, category, { minor, shares = LEVEL, spread, months =
     if (!months.includes(monthOf(period))) return [];
     const prices = (1 + home.inflation) ** (monthsBetween(home.first, period) / 12);
     const size = period >= home.move ? home.newSize : 1;
-    const usual = (minor * shares[monthOf(period) - 1] * prices * size * dice.wobble(spread)) / 100;
+    const meanMinor = (minor * shares[monthOf(period) - 1] * prices * size) / 100;
+    const usual = meanMinor * dice.wobble(spread);
     const leaks = category === 'Water' && dice.chance(0.06);
-    return [{ amountMinor: Math.round(leaks ? usual * 7 : usual), is: leaks ? 'leak' : 'usual' }];
+    const amountMinor = Math.round(leaks ? usual * 7 : usual);
+    // `meanMinor` is what someone who knew the seasons and the prices would have expected.
+    return [
+      { amountMinor, is: leaks ? 'leak' : 'usual', usualMinor: Math.round(usual), meanMinor },
+    ];
   }
   return { category, kind: 'varies', months, spread, billsIn };
 }
@@ -106,13 +111,16 @@ function sourcesOf(dice, home) {
 }
 
 /** `bills` has every `{ source, category, period, amountMinor, is }` of the household's `periods`. */
-export function householdFor(dice, monthCount) {
-  const first = addMonths('2025-01', dice.between(0, 11));
+export function householdFor(dice, monthCount, { moves, startsAfter }) {
+  const first = addMonths('2024-01', dice.between(0, 11));
   const home = {
     first,
     monthCount,
     inflation: dice.chance(0.3) ? dice.between(20, 45) / 100 : 0,
-    move: dice.chance(0.2) ? addMonths(first, dice.between(6, monthCount - 2)) : undefined,
+    move:
+      dice.chance(0.2) && moves
+        ? addMonths(first, dice.between(startsAfter + 6, monthCount - 2))
+        : undefined,
     newSize: dice.pick([0.6, 1.5]),
   };
   const sources = sourcesOf(dice, home);

@@ -48,4 +48,4 @@ export const knowledge = {
   countsAs: '{{period}}: {{billed}}, counted as {{level}}',
 };
 
-export const method = { standard: 'Standard', adaptive: 'Adaptive' };
+export const method = { standard: 'The same month last year', adaptive: 'Recent bills' };

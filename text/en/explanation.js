@@ -21,7 +21,8 @@ export const summary = {
   single: {
     none: 'Based on {{period}} ({{baseline}}), the only month billed so far, with no trend yet.',
   },
-  steady: 'The same as {{period}} ({{amount}}), because this bill seldom changes.',
+  steady:
+    'The same as {{period}} ({{amount}}), because this bill keeps its price from one change to the next.',
   repeat: 'The same as {{period}} ({{amount}}), until a year of bills shows the seasons.',
   level: {
     own: 'An average month now costs about {{level}}, and your bills put {{month}} at {{share}} of that, from {{history}}.',
@@ -54,6 +55,14 @@ export const summary = {
     'This bill comes now and then, so it is never due. The year ahead counts its last 12 months once.',
   noLines:
     'Nothing is listed for this bill in the next 12 months. Add what you pay under “About this bill”.',
+  bills: {
+    seasonal: '{{count}} bills that follow the seasons',
+    short_one: 'only 1 bill',
+    short_other: 'only {{count}} bills',
+    high: '{{count}} bills that are much alike',
+    medium: '{{count}} bills that vary somewhat',
+    low: '{{count}} bills that vary a lot',
+  },
 };
 
 export const working = {
@@ -125,6 +134,13 @@ export const confidence = {
   labels: 'High is 70 or more, Medium is 40 to 69, and Low is under 40.',
   meaningFixed:
     'Confidence measures how closely your recent months kept to what you pay. Each is scaled to this forecast, so a planned rise or a yearly bill costs nothing.',
+  why: {
+    short: 'new',
+    seasonal: 'seasonal',
+    medium: 'far off',
+    high: 'far off',
+    low: 'uneven',
+  },
 };
 
 export const range = {

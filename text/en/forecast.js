@@ -6,7 +6,7 @@ export const forecast = {
   noAccuracy: 'Accuracy: not enough data',
   up: 'Up {{percent}} on {{month}}',
   down: 'Down {{percent}} on {{month}}',
-  flat: 'Flat, {{percent}} on {{month}}',
+  flat: '{{percent}} on {{month}}',
   notDue: 'Not due in {{month}}',
   more: '{{count}} more',
   nextDue: 'Next due in {{period}}',
@@ -74,12 +74,12 @@ export const detail = {
     applied: '{{trend}}, within the cap',
     capped: '{{trend}}, capped',
   },
-  latestBaseline: 'Baseline: one earlier month (adaptive)',
-  levelBaseline: 'Baseline: average month (adaptive)',
+  latestBaseline: 'Baseline: one earlier month',
+  levelBaseline: 'Baseline: average month',
   seasonShare: 'Season share',
   confidenceInputs_one: 'Confidence rests on one month of {{mean}}, with a spread of {{spread}}.',
   confidenceInputs_other:
-    'Confidence rests on {{count}} months that average {{mean}}, with a spread of {{spread}}.',
+    'Confidence rests on {{count}} billed months that average {{mean}}, with a spread of {{spread}}.',
   how: 'How it was worked out',
   trust: 'How far to trust it',
   locked: 'See the next 12 months, and every past forecast beside its bill.',
@@ -131,4 +131,6 @@ export const projection = {
   emptyHint:
     'Every bill has stopped or was a one-off. Resume one from its card on Forecast, or add a new bill.',
   occasional: 'As much as in the last 12 months',
+  inHand: 'Have {{amount}} in hand now, or it runs short by {{month}}.',
+  neverShort: 'That is enough from the first month on.',
 };

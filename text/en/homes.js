@@ -12,15 +12,14 @@ export const sample = {
 
 export const homeSettings = {
   title: 'Forecasts for this home',
-  method: 'Forecast method',
-  mixed_one: 'Adaptive for 1 category, standard for the rest',
-  mixed_other: 'Adaptive for {{count}} categories, standard for the rest',
+  method: 'What the forecast follows',
+  mixed_one: 'Recent bills for 1 category, last year for the rest',
+  mixed_other: 'Recent bills for {{count}} categories, last year for the rest',
   about: {
-    standard: 'The same month last year, moved by the recent trend.',
-    adaptive:
-      'Follows new prices at once, and takes the seasons from your past years. It usually misses by less.',
+    standard: 'For a bill that repeats its year. A new price takes months to show.',
+    adaptive: 'Takes up a new price at once, and still allows for the seasons.',
   },
-  methodHint: 'Saving sets the method of every category in this home, and of those you add later.',
+  methodHint: 'This applies to every bill of this home that varies, and to those you add later.',
   freshStart: 'Fresh start after a move',
   noFreshStart: 'Not set',
   from: 'From {{period}}',

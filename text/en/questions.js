@@ -27,6 +27,12 @@ export const question = {
     '{{period}} cost {{amount}}, much as the months before it, but the forecast says {{standard}}. Should it follow your recent bills?',
   adaptive:
     'Following your recent bills would have missed the last {{count}} months by {{adaptive}}, not {{standard}}. Should the forecast follow them?',
+  roseOnce: '{{name}} rose by {{first}} in {{period}}.',
+  dealEnded: 'The deal on {{name}} has ended, and it came to {{amount}}.',
+  risingPrices:
+    'Your bills that vary are going up by about {{percent}} a year. Should the forecast of this home allow for that?',
+  otherRate:
+    'You said that prices rise by {{told}} a year, but your bills now show about {{percent}}. Should the forecast of this home go by that?',
 };
 
 export const answer = {
@@ -50,4 +56,5 @@ export const answer = {
   stored: '{{name}}: {{answer}}.',
   storedWith: '{{name}} is now forecast at {{amount}} for {{month}}.',
   recurs: 'That one now comes each time too',
+  rising: 'Yes, {{percent}} a year',
 };

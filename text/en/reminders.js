@@ -1,7 +1,7 @@
 export const reminders = {
   title: 'Reminders',
   remindMe: 'Remind me of bills',
-  what: 'At 9:00, two days before a bill is due, unless you have entered it. Also on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
+  what: 'At 9:00, two days before a bill is due, unless you have entered it. Also a month before a contract ends, and on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
   openHomeOnly: 'They cover only the home in use.',
   notForSample: 'There are none while the sample home is open.',
   blocked:
@@ -19,4 +19,7 @@ export const reminders = {
   bill: '{{name}}: {{amount}}',
   nudge: 'Tap to catch up, and keep your forecast current.',
   inHome: '{{home}} · {{body}}',
+  ending: '{{name}}: the deal ends this month',
+  endingUnknown: 'Its price from {{month}} on is not known yet. Now is the time to compare.',
+  endingKnown: 'From {{month}} it costs {{amount}}. Now is the time to compare.',
 };

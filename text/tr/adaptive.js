@@ -51,4 +51,4 @@ export const knowledge = {
   countsAs: '{{period}}: {{billed}} yerine {{level}}',
 };
 
-export const method = { standard: 'Standart', adaptive: 'Uyarlanan' };
+export const method = { standard: 'Geçen yılın aynı ayı', adaptive: 'Son faturalar' };

@@ -23,7 +23,8 @@ export const summary = {
   single: {
     none: 'Yalnızca {{period}} için fatura olduğundan o ay ({{baseline}}) baz alındı; henüz eğilim yok.',
   },
-  steady: 'Bu fatura pek değişmediği için {{period}} tutarı ({{amount}}) aynen alındı.',
+  steady:
+    'Bu fatura iki zam arasında aynı kaldığı için {{period}} tutarı ({{amount}}) aynen alındı.',
   repeat:
     'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik {{period}} tutarı ({{amount}}) aynen alındı.',
   level: {
@@ -57,6 +58,14 @@ export const summary = {
     'Bu fatura ara sıra geldiği için belli bir ayda beklenmez. Önümüzdeki yıl için son 12 ayın toplamı bir kez sayılır.',
   noLines:
     'Bu fatura için önümüzdeki 12 ayda ödenecek bir şey yazılı değil. Ödediklerinizi “Bu fatura hakkında” sayfasından ekleyin.',
+  bills: {
+    seasonal: 'mevsime göre değişen {{count}} faturaya',
+    short_one: 'yalnızca 1 faturaya',
+    short_other: 'yalnızca {{count}} faturaya',
+    high: 'birbirine yakın {{count}} faturaya',
+    medium: 'biraz değişken {{count}} faturaya',
+    low: 'çok değişken {{count}} faturaya',
+  },
 };
 
 export const working = {
@@ -128,6 +137,13 @@ export const confidence = {
   labels: '70 ve üzeri Yüksek, 40 ile 69 arası Orta, 40’ın altı Düşük sayılır.',
   meaningFixed:
     'Güven, son aylarınızın yazdığınız tutarlara ne kadar uyduğunu ölçer. Her ay bu tahmine oranlandığı için planlanmış zamlar ve yıllık ödemeler puanı düşürmez.',
+  why: {
+    short: 'yeni',
+    seasonal: 'mevsimlik',
+    medium: 'uzak',
+    high: 'uzak',
+    low: 'dalgalı',
+  },
 };
 
 export const range = {

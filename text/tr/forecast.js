@@ -6,7 +6,7 @@ export const forecast = {
   noAccuracy: 'İsabet: yeterli veri yok',
   up: '{{month}} ayına göre {{percent}} artış',
   down: '{{month}} ayına göre {{percent}} düşüş',
-  flat: '{{month}} düzeyinde ({{percent}})',
+  flat: '{{month}} ayına göre {{percent}}',
   notDue: '{{month}} ayında beklenmeyenler',
   more: '{{count}} tane daha',
   nextDue: 'Sıradaki fatura: {{period}}',
@@ -75,12 +75,12 @@ export const detail = {
     applied: '{{trend}}, sınır içinde',
     capped: '{{trend}}, sınırlandı',
   },
-  latestBaseline: 'Baz: önceki bir ay (uyarlanan)',
-  levelBaseline: 'Baz: ortalama ay (uyarlanan)',
+  latestBaseline: 'Baz: önceki bir ay',
+  levelBaseline: 'Baz: ortalama ay',
   seasonShare: 'Mevsim payı',
   confidenceInputs_one: 'Güven tek aya dayanıyor: tutar {{mean}}, standart sapma {{spread}}.',
   confidenceInputs_other:
-    'Güven {{count}} aya dayanıyor: ortalama {{mean}}, standart sapma {{spread}}.',
+    'Güven, faturası olan {{count}} aya dayanıyor: ortalama {{mean}}, standart sapma {{spread}}.',
   how: 'Nasıl hesaplandı?',
   trust: 'Ne kadar güvenilir?',
   locked: 'Önümüzdeki 12 ayı ve geçmiş tahminlerin ne kadar tuttuğunu görün.',
@@ -134,4 +134,6 @@ export const projection = {
   emptyHint:
     'Bütün faturalar sona ermiş ya da tek seferlik. Birini Tahmin sekmesindeki kartından yeniden başlatın ya da yeni bir fatura ekleyin.',
   occasional: 'Son 12 aydaki kadar',
+  inHand: 'Şimdiden {{amount}} kenarda olsun; yoksa {{month}} ayına kadar yetmez.',
+  neverShort: 'Bu tutar ilk aydan itibaren yeter.',
 };

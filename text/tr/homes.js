@@ -12,16 +12,14 @@ export const sample = {
 
 export const homeSettings = {
   title: 'Bu evin tahminleri',
-  method: 'Tahmin yöntemi',
-  mixed_one: '1 kategoride uyarlanan, diğerlerinde standart',
-  mixed_other: '{{count}} kategoride uyarlanan, diğerlerinde standart',
+  method: 'Tahmin neyi izlesin?',
+  mixed_one: '1 kategoride son faturalar, diğerlerinde geçen yıl',
+  mixed_other: '{{count}} kategoride son faturalar, diğerlerinde geçen yıl',
   about: {
-    standard: 'Geçen yılın aynı ayını son eğilime göre düzeltir.',
-    adaptive:
-      'Yeni fiyatlara hemen uyar, mevsim etkisini geçmiş yılların faturalarından çıkarır. Genellikle daha az yanılır.',
+    standard: 'Her yıl benzer giden faturalar için. Yeni fiyatın yansıması aylar alır.',
+    adaptive: 'Yeni fiyata hemen uyar, mevsimleri de hesaba katar.',
   },
-  methodHint:
-    'Kaydettiğiniz yöntem, bu evin bütün kategorilerinde ve sonradan eklediklerinizde kullanılır.',
+  methodHint: 'Bu evin değişen bütün faturalarında ve sonradan eklediklerinizde geçerli olur.',
   freshStart: 'Yeni başlangıç (taşınma)',
   noFreshStart: 'Belirlenmedi',
   from: '{{period}} ve sonrası',

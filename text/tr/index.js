@@ -20,3 +20,4 @@ export * from './questions';
 export * from './records';
 export * from './reminders';
 export * from './settings';
+export * from './setup';

@@ -29,6 +29,12 @@ export const question = {
     '{{period}} faturası {{amount}} ile önceki aylara yakın geldi; oysa tahmin {{standard}} diyor. Tahmin son faturalarınızı izlesin mi?',
   adaptive:
     'Tahmin son faturalarınızı izleseydi, son {{count}} aydaki sapma {{standard}} yerine {{adaptive}} olurdu. Son faturaları izlesin mi?',
+  roseOnce: '{{name}}, {{period}} ayında {{first}} zamlandı.',
+  dealEnded: '{{name}} kampanyası bitti; bu kez {{amount}} tuttu.',
+  risingPrices:
+    'Değişen faturalarınız yılda yaklaşık {{percent}} artıyor. Bu evin tahminleri bunu hesaba katsın mı?',
+  otherRate:
+    'Fiyatların yılda {{told}} arttığını söylemiştiniz; faturalarınız şimdi yaklaşık {{percent}} gösteriyor. Bu evin tahminleri buna göre yapılsın mı?',
 };
 
 export const answer = {
@@ -52,4 +58,5 @@ export const answer = {
   stored: '{{name}}: {{answer}}.',
   storedWith: '{{name}} için {{month}} tahmini artık {{amount}}.',
   recurs: 'O da artık her seferinde geliyor',
+  rising: 'Evet, yılda {{percent}}',
 };

@@ -1,7 +1,7 @@
 export const reminders = {
   title: 'Hatırlatmalar',
   remindMe: 'Faturaları hatırlat',
-  what: 'Girmediğiniz faturalar, son ödeme gününden iki gün önce saat 09.00’da hatırlatılır. Eksik fatura varsa her ayın 3’ünde de bildirim gelir. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
+  what: 'Girmediğiniz faturalar, son ödeme gününden iki gün önce saat 09.00’da hatırlatılır. Bir sözleşme bitmeden bir ay önce ve eksik fatura varsa her ayın 3’ünde de bildirim gelir. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
   openHomeOnly: 'Yalnızca kullanımdaki ev için hatırlatma yapılır.',
   notForSample: 'Örnek ev açıkken hatırlatma yapılmaz.',
   blocked:
@@ -19,4 +19,9 @@ export const reminders = {
   bill: '{{name}}: {{amount}}',
   nudge: 'Tahmininizin güncel kalması için eksikleri tamamlayın.',
   inHome: '{{home}} · {{body}}',
+  ending: '{{name}}: kampanya bu ay bitiyor',
+  endingUnknown:
+    '{{month}} ayından sonraki fiyat henüz belli değil. Teklifleri karşılaştırmanın tam zamanı.',
+  endingKnown:
+    '{{month}} ayından itibaren {{amount}} olacak. Teklifleri karşılaştırmanın tam zamanı.',
 };

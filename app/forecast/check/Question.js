@@ -20,6 +20,7 @@ export const Question = memo(function Question(props) {
   const text = useText();
   const { id, plan } = question;
   const { category } = plan;
+  const { home } = question.options[answer];
   const options = Object.keys(question.options).map((value) => ({
     value,
     label: answerLabel(question, value, text),
@@ -41,7 +42,7 @@ export const Question = memo(function Question(props) {
         onChange={(value) => onChoose(id, value)}
       />
       <Announced onlyChanges variant="small" tone="muted">
-        {effectsText(effectsBetween(category, answered(question, answer), calendar), text)}
+        {effectsText(effectsBetween(category, answered(question, answer), calendar, home), text)}
       </Announced>
     </Card>
   );

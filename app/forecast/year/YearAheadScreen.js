@@ -1,4 +1,5 @@
 // Next 12 months: what to put aside each month, the year by category, and each month's bills.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Announced } from '@/components/Announced';
@@ -12,10 +13,12 @@ import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useYearAhead } from './useYearAhead';
+import { useAttempt } from '@/hooks/useAction';
 import { fewNames } from '@/text/outlook';
-import { CheckLine } from '../LeadLine';
+import { useSwitchHome } from '../../settings/useSwitchHome';
+import { CheckLine, QuestionsLine } from '../LeadLine';
 import { MonthRow, OccasionalRow } from './MonthRow';
+import { useYearAhead } from './useYearAhead';
 
 function comparisonText(comparison, text) {
   if (!comparison) return text.t('projection.noComparison');
@@ -46,7 +49,30 @@ function Caveats({ shares, nameOf }) {
   });
 }
 
-function Year({ year, nameOf }) {
+/** A home's questions are answered in that home, so its line goes there. */
+function EveryHomesQuestions({ forecasts }) {
+  const { navigate } = useNavigation();
+  const switchHome = useSwitchHome();
+  const attempt = useAttempt();
+  return forecasts.map(({ home, forecast }) => (
+    <QuestionsLine
+      key={home.id}
+      home={home}
+      count={forecast.questions.length}
+      onPress={() => attempt(() => switchHome(home.id).then(() => navigate('Check')))}
+    />
+  ));
+}
+
+const wholeMoney = (minor, text) => text.symbol + text.number(minor / 100);
+
+function inHandText(inHand, text) {
+  if (!inHand) return text.t('projection.neverShort');
+  const amount = wholeMoney(inHand.amountMinor, text);
+  return text.t('projection.inHand', { amount, month: text.periodMonth(inHand.period) });
+}
+
+function Year({ year, forecasts, nameOf }) {
   const text = useText();
   const [tappedPeriod, setTappedPeriod] = useState(null);
   const [opened, setOpened] = useState({});
@@ -55,9 +81,12 @@ function Year({ year, nameOf }) {
     <>
       <SummaryCard
         caption={text.t('projection.setAside')}
-        figure={text.symbol + text.number(year.setAsideMinor / 100)}
+        figure={wholeMoney(year.setAsideMinor, text)}
         testID="set-aside"
       >
+        <Text variant="label" testID="in-hand">
+          {inHandText(year.inHand, text)}
+        </Text>
         <View testID="year-total">
           <Text variant="label">
             {text.t('projection.inAll', { total: text.money(year.totalMinor) })}
@@ -66,7 +95,7 @@ function Year({ year, nameOf }) {
         </View>
       </SummaryCard>
       <Caveats shares={year.shares} nameOf={nameOf} />
-      <CheckLine />
+      {forecasts ? <EveryHomesQuestions forecasts={forecasts} /> : <CheckLine />}
       <StackedMonths
         {...{ year, tappedPeriod }}
         onTap={(period) => setTappedPeriod(period === tappedPeriod ? null : period)}
@@ -95,7 +124,7 @@ function Year({ year, nameOf }) {
 export function YearAheadScreen() {
   const text = useText();
   const { profile, profiles, forecast } = useHousehold();
-  const { year, homes, isAll, setWantsAll } = useYearAhead();
+  const { year, homes, forecasts, isAll, setWantsAll } = useYearAhead();
   const leavesSomeOut = profiles.some((each) => !each.isSample && !homes.includes(each));
   const scopes = [
     { value: false, label: text.name(profile) },
@@ -129,7 +158,7 @@ export function YearAheadScreen() {
         />
       )}
       {year.shares.length + year.occasional.length > 0 ? (
-        <Year year={year} nameOf={nameOf} />
+        <Year {...{ year, forecasts, nameOf }} />
       ) : (
         <EmptyState
           icon="calendar-clear-outline"

@@ -30,12 +30,18 @@ export function useYearAhead() {
   });
   const together = isAll ? data : undefined;
 
+  const forecasts = useMemo(
+    () =>
+      together?.map(({ profile: home, categories }) => ({
+        home,
+        forecast: forecastHousehold(categories, currentPeriod, home),
+      })),
+    [together, currentPeriod],
+  );
   const year = useMemo(() => {
-    const entries = together?.flatMap(
-      (home) => forecastHousehold(home.categories, currentPeriod, home.profile).entries,
-    );
+    const entries = forecasts?.flatMap((each) => each.forecast.entries);
     return yearAhead(entries ?? forecast.entries, forecast.calendar);
-  }, [together, forecast, currentPeriod]);
+  }, [forecasts, forecast]);
 
-  return { year, homes, isAll, setWantsAll };
+  return { year, homes, forecasts, isAll, setWantsAll };
 }

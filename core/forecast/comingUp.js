@@ -1,0 +1,69 @@
+// The next thing to prepare for: a yearly bill, a rise or the end of a deal.
+import { sum } from '../exact';
+import { addMonths, periodsFrom } from '../periods';
+import { stepsUpTo } from '../plan/lines';
+import { changesOf, isDue, lineCharges } from '../plan/plan';
+import { isUnknownPrice } from '../plan/prices';
+import { forecastFor } from './forecast';
+
+const MONTHS_AHEAD = 3;
+const MOST_TIMES_A_YEAR = 2;
+
+const isRare = ({ months }) => months.length <= MOST_TIMES_A_YEAR;
+const kindOf = (change) => (change.kind === 'dealEnds' ? 'dealEnds' : 'rise');
+
+function lineEvents(plan, line, period) {
+  const count = lineCharges(plan, period).filter((charge) => charge.line === line).length;
+  if (count === 0) return [];
+  const step = stepsUpTo(line, period).at(-1);
+  if (isRare(line)) return { kind: 'due', line, addsMinor: step.toMinor };
+  // A change in a month with no bill is felt with the next one.
+  const lastDue = periodsFrom(addMonths(period, -12), 12)
+    .filter((month) => lineCharges(plan, month).some((charge) => charge.line === line))
+    .at(-1);
+  if (!(step.period > lastDue)) return [];
+  if (isUnknownPrice(step)) return { kind: 'dealEnds', line, addsMinor: null };
+  const addsMinor = count * (step.toMinor - step.fromMinor);
+  return addsMinor > 0 ? { kind: kindOf(step), line, addsMinor } : [];
+}
+
+function varyingEvents(plan, period) {
+  const forecast = isDue(plan, period) && forecastFor(plan, period);
+  if (!forecast) return [];
+  if (isRare(plan)) return { kind: 'due', addsMinor: forecast.forecastMinor };
+  const change = changesOf(plan, period).at(-1);
+  const lastDue = periodsFrom(addMonths(period, -12), 12)
+    .filter((month) => isDue(plan, month))
+    .at(-1);
+  if (!change || !(change.period > lastDue)) return [];
+  if (isUnknownPrice(change)) return { kind: 'dealEnds', addsMinor: null };
+
+  const earlier = changesOf(plan, lastDue).filter(({ billId }) => !billId);
+  const asBefore = { ...plan, category: { ...plan.category, priceChanges: earlier.map(onlyOnce) } };
+  const addsMinor = forecast.forecastMinor - forecastFor(asBefore, period).forecastMinor;
+  return addsMinor > 0 ? { kind: kindOf(change), addsMinor } : [];
+}
+
+const onlyOnce = (change) => (change.kind === 'yearly' ? { ...change, kind: 'percent' } : change);
+
+function eventsIn({ category, plan }, period) {
+  const goesByLines = plan.kind === 'fixed' || plan.looksFixed;
+  const events = goesByLines
+    ? plan.lines.flatMap((line) => lineEvents(plan, line, period))
+    : varyingEvents(plan, period);
+  return [events].flat().map((event) => ({ ...event, category }));
+}
+
+/**
+ * `{ period, addsMinor, events }` for the first of the next three months that has any, or null. An
+ * event is `{ kind, category, line?, addsMinor }`, largest first, with null for a price not known yet.
+ */
+export function comingUp({ entries, calendar }) {
+  for (const period of periodsFrom(calendar.target, MONTHS_AHEAD)) {
+    const events = entries.flatMap((entry) => eventsIn(entry, period));
+    if (events.length === 0) continue;
+    events.sort((a, b) => b.addsMinor - a.addsMinor);
+    return { period, addsMinor: sum(events.map(({ addsMinor }) => addsMinor ?? 0)), events };
+  }
+  return null;
+}

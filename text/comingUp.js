@@ -1,0 +1,20 @@
+// What `comingUp` found, as a title and its detail.
+
+const MOST_NAMED = 2;
+
+function eventText({ kind, category, line, addsMinor }, text) {
+  const name = line?.name ?? text.name(category);
+  return text.t(`comingUp.${addsMinor === null ? 'dealEndsUnknown' : kind}`, { name });
+}
+
+export function comingUpText({ period, addsMinor, events }, text) {
+  const count = events.length - MOST_NAMED;
+  const named = events.slice(0, MOST_NAMED).map((event) => eventText(event, text));
+  return {
+    title: text.t(addsMinor > 0 ? 'comingUp.adds' : 'comingUp.mayAdd', {
+      month: text.periodMonth(period),
+      amount: text.roughMoney(addsMinor),
+    }),
+    detail: [...named, ...(count > 0 ? [text.t('comingUp.more', { count })] : [])].join(' · '),
+  };
+}

@@ -1,0 +1,48 @@
+export const setup = {
+  open: 'Set up in two minutes',
+  again: 'Set up your bills',
+  againHint: 'What you pay, what goes up and what ends',
+  titles: {
+    bills: 'Your bills',
+    changes: 'What will change?',
+    total: 'Next month',
+  },
+  stepOf: '{{number}} of {{all}}',
+  next: 'Next',
+  finish: 'Save and finish',
+  billsHint: 'Type the last amount of each one that you pay, and skip the rest.',
+  terms: {
+    fixed: '{{rhythm}}, same each time',
+    varies: '{{rhythm}}, varies',
+    heats: '{{rhythm}}, heats the home',
+    lastIn: '{{rhythm}}, last in {{month}}',
+  },
+  anotherBill: 'Another bill',
+  anotherLine: 'Another subscription',
+  lastPaid: 'In which month did you last pay it?',
+  paidThisMonth: 'This is the bill of {{month}}',
+  needsMonth: 'Choose the month.',
+  hasFault: 'Something above is missing or wrong. It is marked in red.',
+  changesHint: 'Say what you already know. If there is nothing, go on.',
+  inflation: 'If prices are rising, by what percent a year?',
+  has: { rise: 'Goes up each year', ending: 'Contract ends' },
+  riseMonth: 'In which month?',
+  risePercent: 'By about what percent?',
+  lastMonth: 'Its last month at this price',
+  choose: 'Choose a month',
+  stops: 'I will stop paying it then',
+  totalHint:
+    'The amounts that you typed are saved as bills. The forecast gets closer with each one that you add.',
+  nothing: 'Nothing to forecast yet',
+  nothingHint: 'Go back and type an amount, or finish and add bills later.',
+};
+
+export const comingUp = {
+  adds: '{{month}} brings {{amount}} more',
+  mayAdd: '{{month}} may cost more',
+  due: '{{name}} is due',
+  rise: '{{name}} goes up',
+  dealEnds: '{{name}} deal ends',
+  dealEndsUnknown: '{{name}} deal ends, new price unknown',
+  more: '{{count}} more',
+};

@@ -1,0 +1,48 @@
+export const setup = {
+  open: 'İki dakikada kur',
+  again: 'Faturalarınızı tanıtın',
+  againHint: 'Neler ödüyorsunuz, ne zamlanıyor, ne bitiyor',
+  titles: {
+    bills: 'Faturalarınız',
+    changes: 'Neler değişecek?',
+    total: 'Gelecek ay',
+  },
+  stepOf: '{{number}} / {{all}}',
+  next: 'İleri',
+  finish: 'Kaydet ve bitir',
+  billsHint: 'Ödediklerinizin son tutarını yazın, diğerlerini boş bırakın.',
+  terms: {
+    fixed: '{{rhythm}}, hep aynı',
+    varies: '{{rhythm}}, değişiyor',
+    heats: '{{rhythm}}, evi ısıtıyor',
+    lastIn: '{{rhythm}}, en son {{month}}',
+  },
+  anotherBill: 'Başka bir fatura',
+  anotherLine: 'Başka bir abonelik',
+  lastPaid: 'En son hangi ay ödediniz?',
+  paidThisMonth: 'Bu, {{month}} ayının faturası',
+  needsMonth: 'Ayı seçin.',
+  hasFault: 'Yukarıda eksik ya da hatalı bir alan var; kırmızıyla işaretli.',
+  changesHint: 'Şimdiden bildiklerinizi belirtin. Yoksa devam edin.',
+  inflation: 'Fiyatlar artıyorsa yılda yüzde kaç?',
+  has: { rise: 'Her yıl zamlanır', ending: 'Taahhüdü bitiyor' },
+  riseMonth: 'Hangi ayda?',
+  risePercent: 'Yaklaşık yüzde kaç?',
+  lastMonth: 'Bu fiyatla son ay',
+  choose: 'Bir ay seçin',
+  stops: 'Sonrasında ödemeyeceğim',
+  totalHint:
+    'Yazdığınız tutarlar fatura olarak kaydedilir. Eklediğiniz her faturayla tahmin daha isabetli olur.',
+  nothing: 'Henüz tahmin edilecek bir şey yok',
+  nothingHint: 'Geri dönüp bir tutar yazın ya da bitirip faturaları sonra ekleyin.',
+};
+
+export const comingUp = {
+  adds: '{{month}} ayında {{amount}} ek gider var',
+  mayAdd: '{{month}} daha pahalı olabilir',
+  due: '{{name}} ödemesi',
+  rise: '{{name}} zamlanıyor',
+  dealEnds: '{{name}} kampanyası bitiyor',
+  dealEndsUnknown: '{{name}} kampanyası bitiyor, yeni fiyat belirsiz',
+  more: '{{count}} tane daha',
+};
