@@ -110,6 +110,30 @@ function declareTests() {
     await inspect(app, 'import summary');
   });
 
+  test('the set-up', async ({ app }) => {
+    await app.open('2026-12-10');
+    await app.id('setup-open').click();
+    await app.id('setup-amount').first().fill('9999999');
+    await app.id('setup-row').first().getByRole('button').click();
+    await app.button('setup.anotherBill').last().click();
+    await app.field('common.name').fill(LONG_NAME);
+    await app.named('textbox', LONG_NAME).fill('9999999');
+    await inspect(app, 'the set-up’s bills');
+    await app.id('setup-next').click();
+    const changes = app.named('group', LONG_NAME);
+    for (const at of [0, 1]) await changes.getByRole('checkbox').nth(at).click();
+    await changes.getByRole('radio').nth(1).click();
+    await changes.getByLabel(app.t('setup.risePercent')).fill('10');
+    await changes.getByLabel(app.t('setup.lastMonth')).selectOption('2027-06');
+    await inspect(app, 'the set-up’s changes');
+    await app.id('setup-next').click();
+    await expect(app.id('setup-total')).toBeVisible();
+    await inspect(app, 'the set-up’s total');
+    await app.id('setup-next').click();
+    await expect(app.id('coming-up')).toBeVisible();
+    await inspect(app, 'what is coming up');
+  });
+
   test('the forecast’s pages', async ({ app }) => {
     await openExtremeHome(app);
     await app.tab('forecast');

@@ -50,18 +50,18 @@ export function BillRow({ typed, row, errorOf, isAlone, onChange }) {
   const [askedMonth] = useState(typed.months === null);
   const name = rowName(row, text);
   const amountError = errorOf('amount');
-  const nameField = typed.isCustom ? 'name' : 'lineName';
+  const nameInput = (field, label) => (
+    <TextField
+      label={text.t(label)}
+      value={typed[field]}
+      error={errorOf('name')}
+      onChange={(value) => onChange({ [field]: value })}
+      autoFocus={typed.isCustom && !typed.isChanged}
+    />
+  );
   return (
     <View ref={frame} collapsable={false} style={layout.close} testID="setup-row">
-      {(typed.isCustom || (typed.hasSeveral && !isAlone)) && (
-        <TextField
-          label={text.t(typed.isCustom ? 'common.name' : 'line.name')}
-          value={typed[nameField]}
-          error={errorOf('name')}
-          onChange={(value) => onChange({ [nameField]: value })}
-          autoFocus={typed.isAdded && !typed.isChanged}
-        />
-      )}
+      {typed.isCustom && nameInput('name', 'common.name')}
       <View style={styles.main}>
         <Touchable
           repeats
@@ -92,6 +92,7 @@ export function BillRow({ typed, row, errorOf, isAlone, onChange }) {
           {amountError}
         </Announced>
       )}
+      {typed.hasSeveral && !isAlone && nameInput('lineName', 'line.name')}
       {isOpen && <RowTerms {...{ typed, isAlone, onChange }} />}
       {(isOpen
         ? !typed.months

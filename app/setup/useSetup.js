@@ -127,10 +127,7 @@ export function useSetup() {
             hasSeveral: true,
           }
         : { isCustom: true };
-      const row = asTyped(
-        blankRow(`added ${(lastKey.current += 1)}`, { ...fields, isAdded: true }),
-        text,
-      );
+      const row = asTyped(blankRow(`added ${(lastKey.current += 1)}`, fields), text);
       setRows((rows) =>
         sibling
           ? rows.flatMap((each) => (each.key === sibling.key ? [each, row] : each))

@@ -20,7 +20,7 @@ export const storedLine = ({ learnt, ...line }) => line;
 
 /** How the line came to its price in `period`, as `priceSteps` gives it. Empty before it begins. */
 export const stepsUpTo = memoizedPer((line, period) =>
-  priceSteps(changesUpTo(line.priceChanges, line.learnt, period)),
+  priceSteps(changesUpTo(line.priceChanges, line.learnt ?? [], period)),
 );
 
 export const priceIn = (line, period) =>

@@ -49,9 +49,9 @@ const ASKERS = [
   askAboutTiming,
   askAboutSilence,
   askAboutLines,
+  perTarget(askAboutOddMonths),
   askAboutRisingPrices,
   askAboutYearlyBill,
-  perTarget(askAboutOddMonths),
   perTarget(askAboutHeating),
   // Rising prices would explain the misses that make another method look better.
   (plan, calendar) => (unexplainedRise(calendar) ? null : methodQuestion(plan, calendar)),

@@ -106,7 +106,7 @@ function amended(plan, rows, calendar) {
 
 /** `rows` are the category's that have an amount. `bills`, if given, replace the set-up's earlier ones. */
 export function setupOutcome(plan, rows, calendar) {
-  const { patch, bills } = hasOwnBills(plan.category)
+  const { patch, bills } = hasOwnBills(plan)
     ? { patch: amended(plan, rows, calendar) }
     : madeAnew(plan, rows);
   const settled = rows.length > 0 ? ['timing', 'stopped', 'lines', 'rise'] : [];

@@ -23,8 +23,8 @@ import { commonBills } from './commonBills';
  * @property {number | null} amountMinor
  * @property {{ month: number, basisPoints: number } | null} rise
  * @property {object | null} ending A price change whose kind is dealEnds or stop.
- * @property {boolean} hasBills Whether its category has bills that the set-up did not make. The
- *   set-up never adds to or changes those.
+ * @property {boolean} hasBills Whether its category has bills of the user's own. The set-up never
+ *   adds to or changes those.
  */
 
 export const blankRow = (key, fields) => ({
@@ -62,12 +62,16 @@ function whatIsComing(changes, currentPeriod) {
   };
 }
 
-export const hasOwnBills = ({ bills, billCount }) =>
-  bills.filter(({ source }) => source === 'setup').length < billCount;
+/** Whether any bill is the user's own. The set-up's become so once a later one has fallen due. */
+export function hasOwnBills({ category: { bills, billCount, lines }, months, currentPeriod }) {
+  const isStillLast = ({ period, lineId }) =>
+    period >= lastPaidPeriod(lines.find(({ id }) => id === lineId) ?? { months }, currentPeriod);
+  return bills.filter((bill) => bill.source === 'setup' && isStillLast(bill)).length < billCount;
+}
 
 function rowsOfPlan(plan, name) {
   const { category, currentPeriod } = plan;
-  const hasBills = hasOwnBills(category);
+  const hasBills = hasOwnBills(plan);
   const shared = { categoryId: category.id, name, hasBills };
   if (plan.kind === 'varies' && !plan.looksFixed) {
     return blankRow(category.id, {

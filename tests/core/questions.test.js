@@ -5,7 +5,7 @@ import { ledgerOf } from '@/core/plan/ledger';
 import { newLine, patched, patchForMethod, patchWithPrice } from '@/core/plan/patches';
 import { plannedIn } from '@/core/plan/plan';
 import { answered } from '@/core/questions/effects';
-import { yearlyRiseOf } from '@/core/questions/findings';
+import { yearlyRiseOf } from '@/core/questions/rises';
 import { textFor } from '@/text';
 import { questionText } from '@/text/questions';
 import { categoryOf, monthsFrom, planFor, repeated } from '../support/categories';
@@ -31,13 +31,15 @@ const water = [160, 150, 170, 165, 155, 168, 900, 158, 166, 152, 162, 171].map(
 const promotion = [...repeated(8, 4999), ...repeated(6, 8999)];
 const yearlyRises = [...repeated(3, 1000), ...repeated(12, 1500), ...repeated(9, 1800)];
 const climbing = Array.from({ length: 12 }, (_, at) => 1000 + at * 150);
+const falling = Array.from({ length: 12 }, (_, at) => 9000 - at * 300);
 
 test.each([
   ['oneOff', ending(water), 'July 2026 cost $900.00, where about $168 would be normal.'],
   ['lines', ending(promotion), 'the same each time: $89.99.'],
   ['newPrice', ending([...repeated(6, 4999), 8999]), 'Bill came to $89.99, not the usual $49.99.'],
   ['heating', ending([190, 200], { name: 'Gas' }), 'Does it heat the home?'],
-  ['adaptive', ending(climbing), 'by 8%, not 12%'],
+  ['risingPrices', ending(climbing), 'going up by about 180% a year'],
+  ['adaptive', ending(falling), 'by 4%, not 7%'],
   ['yearlyRise', ending(yearlyRises, { method: 'adaptive' }), 'by 50% and then 20%'],
 ])('%s is asked with its evidence, until it has any answer', (kind, category, words) => {
   const [question] = questionsOf(category);
@@ -59,9 +61,9 @@ test('a bill that only continues a climb is no one-off, and a leak is', () => {
 });
 
 test('a method chosen by hand is not argued with until a year of new bills has come', () => {
-  const before = ending(climbing);
+  const before = ending(falling);
   const chosen = patched(before, patchForMethod(planFor(before), 'standard'));
-  const later = climbing.map((minor) => minor + 1800);
+  const later = falling.map((minor) => minor - 3600);
   expect(kindsOf(withLater(chosen, later.slice(0, 11)), '2027-12')).toEqual([]);
   expect(kindsOf(withLater(chosen, later), '2028-01')).toEqual(['adaptive']);
 });
@@ -119,7 +121,8 @@ describe('a yearly rise', () => {
   function riseOf(priceChanges, { today = TODAY, bills = billsOf([1800]), answers = {} } = {}) {
     const lines = [newLine(1, 0, '2024-01', { priceChanges })];
     const plan = planFor(categoryOf(bills, { kind: 'fixed', lines, answers }), today);
-    return yearlyRiseOf(plan, plan.lines[0])?.change;
+    return yearlyRiseOf(plan, plan.lines[0], forecastHousehold([plan.category], today).calendar)
+      ?.change;
   }
 
   test('is the smaller of two in the same month, from its next anniversary', () => {

@@ -1,0 +1,116 @@
+// From a fresh install to a forecast, through the set-up.
+import { expect, test } from './support/test';
+
+const amountOf = (app, name) => app.named('textbox', name);
+const rowOf = (app, name) => app.id('setup-row').filter({ has: amountOf(app, name) });
+const changesOf = (app, name) => app.named('group', name);
+
+async function stepTo(app, title) {
+  await app.id('setup-next').click();
+  await expect(app.named('heading', app.t(`setup.titles.${title}`))).toBeVisible();
+}
+
+async function finish(app) {
+  await app.id('setup-next').click();
+  await expect(app.id('forecast-total')).toBeVisible();
+}
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr-TR' });
+
+  test('six bills, a rent rise and rising prices take 13 taps and their digits', async ({
+    app,
+    page,
+  }) => {
+    await app.open('2026-11-12');
+    await page.evaluate(() => {
+      globalThis.taps = 0;
+      addEventListener('pointerdown', () => (globalThis.taps += 1), true);
+    });
+    async function type(field, digits) {
+      await field.click();
+      await page.keyboard.type(digits);
+    }
+
+    await app.id('setup-open').click();
+    const bills = { Kira: '25000', Aidat: '1500', Elektrik: '900', Su: '400', İnternet: '549,90' };
+    for (const [name, digits] of Object.entries({ ...bills, MTV: '3200' })) {
+      await type(amountOf(app, name), digits);
+    }
+    await stepTo(app, 'changes');
+    await type(app.id('setup-inflation'), '30');
+    await changesOf(app, 'Kira').getByRole('checkbox', { name: 'Her yıl zamlanır' }).click();
+    await changesOf(app, 'Kira').getByRole('radio', { name: 'Ocak' }).click();
+    await stepTo(app, 'total');
+    const shown = await app.id('setup-total').innerText();
+    await finish(app);
+    expect(await page.evaluate(() => globalThis.taps)).toBe(13);
+
+    // October's electricity and water are two months of 30% a year dearer in December.
+    await expect(app.id('forecast-total')).toContainText('₺28.408,01');
+    expect(shown).toContain('₺28.408,01');
+    await expect(app.id('coming-up')).toContainText('Ocak ayında ₺10.700 ek gider var');
+    await expect(app.id('coming-up')).toContainText('Kira zamlanıyor · MTV ödemesi');
+    await expect(app.id('check-line')).toBeHidden();
+  });
+});
+
+test.describe('in Britain', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('the home starts in pounds, and a second run edits its bills', async ({ app }) => {
+    await app.open('2026-11-12');
+    await app.id('setup-open').click();
+    await amountOf(app, 'Council tax').fill('194');
+    await amountOf(app, 'Car insurance').fill('540');
+    await app.id('setup-next').click();
+    await expect(app.words(app.t('setup.needsMonth'))).toBeVisible();
+    await rowOf(app, 'Car insurance').getByRole('radio', { name: 'February' }).click();
+    await stepTo(app, 'changes');
+    await stepTo(app, 'total');
+    await finish(app);
+    await expect(app.id('forecast-total')).toContainText('£194.00');
+    await expect(app.id('coming-up')).toContainText('February brings £540 more');
+
+    await app.openSetting('setup.again');
+    await expect(amountOf(app, 'Council tax')).toHaveValue('194.00');
+    await amountOf(app, 'Council tax').fill('203');
+    await stepTo(app, 'changes');
+    await stepTo(app, 'total');
+    await finish(app);
+    await expect(app.id('forecast-total')).toContainText('£203.00');
+    await app.tab('records');
+    await expect(app.id('record-row')).toHaveCount(2);
+  });
+});
+
+test('going back keeps what was typed, and leaving asks and stores nothing', async ({ app }) => {
+  await app.open('2026-11-12');
+  await app.id('setup-open').click();
+  await amountOf(app, 'Rent').fill('1200');
+  await stepTo(app, 'changes');
+  await stepTo(app, 'total');
+  await expect(app.id('setup-total')).toContainText('$1,200.00');
+  await app.back();
+  await expect(app.id('setup-inflation')).toBeVisible();
+  await app.back();
+  await expect(amountOf(app, 'Rent')).toHaveValue('1200');
+  await app.back();
+  await app.answer('common.discard');
+  await app.open();
+  await expect(app.id('setup-open')).toBeVisible();
+});
+
+test('a double tap on Next goes one step', async ({ app }) => {
+  await app.open('2026-11-12');
+  await app.id('setup-open').click();
+  await amountOf(app, 'Rent').fill('1200');
+  await app.id('setup-next').dblclick();
+  await app.id('setup-inflation').fill('10');
+  await app.id('setup-next').dblclick();
+  await expect(app.id('setup-total')).toBeVisible();
+  await app.id('setup-next').dblclick();
+  await expect(app.id('forecast-total')).toContainText('$1,200.00');
+  await app.tab('records');
+  await expect(app.id('record-row')).toHaveCount(1);
+});

@@ -1,0 +1,188 @@
+// Rising prices, yearly rises, endings, and what is said of them in advance.
+import { comingUp } from '@/core/forecast/comingUp';
+import { yearAhead } from '@/core/forecast/yearAhead';
+import { remindersFor } from '@/core/month/reminders';
+import { monthOf } from '@/core/periods';
+import { patchForKind, patchForMonths, patchWithPrice } from '@/core/plan/patches';
+import { answerQuestions, setInflation } from '@/storage/plans';
+import { textFor } from '@/text';
+import { comingUpText } from '@/text/comingUp';
+import { explainForecast } from '@/text/explanation';
+import { questionText } from '@/text/questions';
+import { reminderText } from '@/text/reminders';
+import { repeated } from '../support/categories';
+import { openHousehold } from '../support/household';
+
+const text = textFor('en');
+let home;
+beforeEach(async () => (home = await openHousehold('2027-01-20')));
+
+const asked = async (name) => questionText(await home.question(name), text);
+const coming = async () => {
+  const found = comingUp(await home.forecast());
+  return found && comingUpText(found, text);
+};
+async function addFixed(name, amountMinor, change) {
+  await home.addMonths(name, '2026-10', repeated(4, amountMinor));
+  await home.change(name, (plan, calendar) => patchForKind(plan, 'fixed', calendar));
+  if (change) await home.change(name, (plan) => patchWithPrice(plan, plan.lines[0].id, change));
+}
+async function addYearly(name, period, amountMinor) {
+  await home.add(name, period, amountMinor);
+  await home.change(name, (plan) => patchForMonths(plan, [monthOf(period)]));
+}
+
+describe('rising prices', () => {
+  const rising = (minor, pct) =>
+    Array.from({ length: 16 }, (_, at) => Math.round(minor * (1 + pct / 100) ** (at / 12)));
+  async function addRising(pct) {
+    await home.addMonths('Water', '2025-10', rising(60_000, pct));
+    await home.addMonths('Electricity', '2025-10', rising(90_000, pct));
+  }
+  const aboutPrices = async () =>
+    (await home.forecast()).questions.filter(({ kind }) => kind === 'risingPrices');
+
+  test('are asked about once for the home, counted once, and undone', async () => {
+    await addRising(35);
+    const before = await home.nextAmount('Water');
+    const [question, ...others] = await aboutPrices();
+    expect(others).toEqual([]);
+    expect(questionText(question, text)).toContain('by about 35% a year');
+
+    const takeBack = await home.undoable(answerQuestions, home.profileId, [
+      { question, answer: 'rising' },
+    ]);
+    expect(await home.nextAmount('Water')).toBeCloseTo(60_000 * 1.35 ** (16 / 12), -2);
+    expect((await home.forecast()).questions).toEqual([]);
+    await takeBack();
+    expect(await home.nextAmount('Water')).toBe(before);
+  });
+
+  test('are not asked about at 8% a year', async () => {
+    await addRising(8);
+    expect(await aboutPrices()).toEqual([]);
+  });
+
+  test('are asked about again, after half a year, if the bills have stopped rising', async () => {
+    await home.openOn('2026-06-20');
+    const amounts = Array.from({ length: 16 }, (_, at) => 60_000 + 3000 * (at % 2));
+    await home.addMonths('Water', '2025-03', amounts);
+    await home.addMonths('Electricity', '2025-03', amounts);
+    await home.store.write(setInflation, home.profileId, 4000);
+    expect(await aboutPrices()).toEqual([]);
+    await home.openOn('2027-01-20');
+    for (const name of ['Water', 'Electricity']) {
+      await home.addMonths(name, '2026-07', amounts.slice(0, 7));
+    }
+    expect((await aboutPrices())[0].options.rising.home).toEqual({ inflationBasisPoints: 0 });
+  });
+});
+
+describe('a yearly rise', () => {
+  const ROSE_IN_JULY = [...repeated(6, 100_000), ...repeated(7, 106_000)];
+
+  test('is asked about after a rent’s first, and not after a phone’s', async () => {
+    await home.addMonths('Rent', '2026-01', ROSE_IN_JULY);
+    await home.addMonths('Phone', '2026-01', ROSE_IN_JULY);
+    expect(await asked('Rent')).toContain('Rent rose by 6% in July 2026.');
+    expect((await home.question('Phone')).options.rise).toBeUndefined();
+    await home.accept();
+    const { projection } = (await home.entry('Rent')).outlook;
+    expect(projection.slice(4, 6)).toMatchObject([
+      { period: '2027-06', forecastMinor: 106_000 },
+      { period: '2027-07', forecastMinor: 112_360 },
+    ]);
+  });
+
+  test('carries insurance of 540, 612 and 655 on', async () => {
+    await home.addMonths('Rent', '2024-01', repeated(37, 100_000));
+    for (const [at, minor] of [54_000, 61_200, 65_500].entries()) {
+      await home.add('Insurance', `${2024 + at}-03`, minor);
+    }
+    expect(await asked('Insurance')).toContain('by 13.3% and then 7%');
+    await home.accept();
+    expect(await home.nextAmount('Insurance')).toBe(70_105);
+  });
+});
+
+describe('a deal whose new price is unknown', () => {
+  beforeEach(() =>
+    addFixed('Internet', 3000, { period: '2027-03', kind: 'dealEnds', amountMinor: null }),
+  );
+
+  test('is a caution, and is announced a month ahead', async () => {
+    expect((await home.entry('Internet')).outlook.caveats).toEqual(['unknownPrice']);
+    expect(await coming()).toEqual({
+      title: 'March may cost more',
+      detail: 'Internet deal ends, new price unknown',
+    });
+    const now = { period: '2027-01', day: 20, hour: 12 };
+    const endings = remindersFor(await home.forecast(), now).filter(
+      ({ kind }) => kind === 'ending',
+    );
+    expect(endings).toMatchObject([{ at: { period: '2027-02', day: 1 } }]);
+    expect(reminderText(endings[0], text).title).toBe('Internet: the deal ends this month');
+  });
+
+  test.each([5500, 3000])(
+    'is not entered in one tap, and a bill of %i settles it',
+    async (minor) => {
+      await home.openOn('2027-03-20');
+      await home.add('Internet', '2027-02', 3000);
+      expect(await home.oneTapPicks()).toEqual([]);
+      await home.add('Internet', '2027-03', minor);
+      expect(await asked('Internet')).toContain('The deal on Internet has ended');
+      await home.accept();
+      expect((await home.entry('Internet')).outlook).toMatchObject({
+        forecast: { forecastMinor: minor },
+        caveats: [],
+      });
+    },
+  );
+});
+
+describe('what is coming up', () => {
+  test('is the first month of the next three with a yearly bill or a rise', async () => {
+    await addFixed('Rent', 100_000, { period: '2027-04', kind: 'yearly', basisPoints: 500 });
+    await addYearly('Car tax', '2026-05', 19_000);
+    expect(await coming()).toEqual({ title: 'April brings $50 more', detail: 'Rent goes up' });
+    await addYearly('Insurance', '2026-04', 64_000);
+    expect(await coming()).toEqual({
+      title: 'April brings $690 more',
+      detail: 'Insurance is due · Rent goes up',
+    });
+  });
+
+  test('is nothing when prices only fall, stop or stay', async () => {
+    await addFixed('Rent', 100_000, { period: '2027-03', kind: 'percent', basisPoints: -500 });
+    await addFixed('Gym', 3000, { period: '2027-03', kind: 'stop' });
+    await addYearly('Car tax', '2026-05', 19_000);
+    expect(await coming()).toBeNull();
+  });
+});
+
+test.each([
+  ['2026-03', { amountMinor: 100_000, period: '2027-03' }],
+  ['2027-01', null],
+])('a yearly $1,200 last paid in %s needs %j in hand', async (period, inHand) => {
+  await addYearly('Insurance', period, 120_000);
+  const { entries, calendar } = await home.forecast();
+  expect(yearAhead(entries, calendar)).toMatchObject({ setAsideMinor: 10_000, inHand });
+});
+
+test('five quarterly bills are called bills, not months', async () => {
+  const amounts = [9000, null, null, 9900, null, null, 9400, null, null, 8700, null, null, 9600];
+  await home.addMonths('Water', '2026-01', amounts);
+  await home.addMonths('Rent', '2026-01', repeated(13, 100_000));
+  expect(explainForecast(await home.entry('Water'), text).summary).toContain('5 bills that are');
+});
+
+test('a line that has joined a fixed bill is named in its question', async () => {
+  await addFixed('Subscriptions', 1599);
+  for (const period of ['2027-02', '2027-03', '2027-04']) {
+    await home.openOn(`${period}-20`);
+    await home.oneTap();
+    await home.add('Subscriptions', period, 499, 'Music');
+  }
+  expect(await asked('Subscriptions')).toContain('Music $4.99 now comes each time too.');
+});
