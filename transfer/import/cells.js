@@ -52,7 +52,8 @@ export const mostly = (values, test, share = 0.5) =>
   values.length > 0 && values.filter(test).length >= share * values.length;
 
 /** The indexes of the values that pass. */
-export const placesOf = (values, test) => values.flatMap((each, at) => (test(each, at) ? at : []));
+export const placesOf = (values, test) =>
+  [...values.keys()].filter((at) => at in values && test(values[at], at));
 
 /** A column can begin years into the file, so its values are counted and not the rows. */
 export function firstValues(rows, column) {

@@ -7,6 +7,7 @@ import { mostly, oncePerValue } from './cells';
 import { defaultInHeader, defaultNamedBy } from './names';
 import { isClose, isLabelOf } from './rows/sift';
 import { tickPayees } from './statement';
+import { wordsOf } from './words';
 
 const LONGEST_KEY = 100;
 
@@ -59,18 +60,21 @@ const shortened = (label, length = MAX_CATEGORY_NAME_LENGTH) =>
   [...tidyName(label)].slice(0, length).join('').trim();
 
 // Two labels never fall into one category unasked: each keeps its own words, or gets a number.
+// "Gas." and "GAS" are one spelling.
 function keepApart(labels) {
-  const counts = new Map();
-  const count = (name) => counts.get(labelKey(name)) ?? 0;
-  const take = (name) => counts.set(labelKey(name), count(name) + 1);
-  for (const { suggestedName } of labels) take(suggestedName);
+  const spellings = new Map();
+  const takersOf = (name) => spellings.get(labelKey(name)) ?? new Set();
+  const take = (name, label) =>
+    spellings.set(labelKey(name), takersOf(name).add(wordsOf(label).join('')));
+  for (const { suggestedName, label } of labels) take(suggestedName, label);
   return labels.map((each, at) => {
-    if (count(each.suggestedName) === 1 || labelKey(each.suggestedName) === each.key) return each;
-    const own = shortened(each.label);
-    const isFree = labelKey(own) === each.key || count(own) === 0;
-    take(own);
-    const numbered = `${shortened(own, MAX_CATEGORY_NAME_LENGTH - String(at + 1).length - 1)} ${at + 1}`;
-    return { ...each, suggestedName: isFree ? own : numbered };
+    const { key, label, suggestedName } = each;
+    if (takersOf(suggestedName).size === 1 || labelKey(suggestedName) === key) return each;
+    const own = shortened(label);
+    const isFree = labelKey(own) === key || takersOf(own).size === 0;
+    take(own, label);
+    const room = MAX_CATEGORY_NAME_LENGTH - ` ${at + 1}`.length;
+    return { ...each, suggestedName: isFree ? own : `${shortened(own, room)} ${at + 1}` };
   });
 }
 

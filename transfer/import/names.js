@@ -29,7 +29,11 @@ export function defaultMentionedIn(text) {
 /** The words of `text` as written, without those at either end that are `isIdle`. */
 function trimmed(text, isIdle) {
   const parts = tidyName(text.replaceAll('_', ' ')).split(' ');
-  const isKept = (part) => !termsOf(withoutCurrency(part)).every(isIdle);
+  function isKept(part) {
+    const bare = withoutCurrency(part);
+    const terms = termsOf(bare);
+    return terms.length > 0 ? !terms.every(isIdle) : /[^\s!-/:-@[-`–—]/.test(bare);
+  }
   const kept = parts.slice(parts.findIndex(isKept), parts.findLastIndex(isKept) + 1);
   return kept.join(' ').replace(/[,:]$/, '');
 }

@@ -168,6 +168,8 @@ describe('names', () => {
     ['a title with "home" in it', 'Home insurance history / Date,Amount / 2026-01,50', 'a.csv', ['Home insurance']],
     ['two spellings of one bill', 'Date,Category,Amount / 2026-01,Electric,1 / 2026-01,Elec,2', 'a.csv', ['Electric', 'Elec']],
     ['one name in two languages', 'Date,Category,Amount / 2026-01,SU,1 / 2026-02,water,2', 'a.csv', ['Water']],
+    ['one name written two ways', 'Date,Category,Amount / 2026-01,Doğalgaz,1 / 2026-02,dogal gaz.,2', 'a.csv', ['Gas']],
+    ['a header, less its currency', 'Date,Rent 🏠 (£) / 2026-01,900', 'a.csv', ['Rent 🏠']],
     ['shares of one bill', ',Gas, / Month,Flat,Shed / 2026-01,60.10,7.25', 'a.csv', ['Gas (Flat)', 'Gas (Shed)']],
     ['long names that start alike', 'Date,Insurance for the house and garden,Insurance for the house and garage / 2026-01,1,2', 'a.csv', ['Insurance for the house and 1', 'Insurance for the house and 2']],
   ])('come from %s', async (_, rows, name, names) => {

@@ -94,17 +94,21 @@ export function climbOf({ numbers }, isNewestFirst) {
 /** The columns by whose figures this one moves from row to row, as a balance does. Or null. */
 export function moversOf(column, others) {
   const { series } = column;
-  const size = (movers, at) => sum(movers.map((mover) => Math.abs(mover.series[at] ?? 0)));
+  const stepsFrom = (before) =>
+    placesOf(series, (value, at) => value && series[at + before]).slice(0, PROBED_ROWS);
+  const stepped = new Map([-1, 1].map((before) => [before, stepsFrom(before)]));
   function moves(movers, before) {
-    const rows = placesOf(series, (value, at) => value && series[at + before] && size(movers, at));
-    const fits = (at) => isClose(Math.abs(series[at] - series[at + before]), size(movers, at));
-    const opens = series.some((value, at) => value && isClose(value, size(movers, at)));
-    const sizes = distinct(rows.map((at) => size(movers, at)));
-    const evidence = sizes + (opens ? rows.length / 2 : 0) + (column.isWhole ? 0 : 1);
-    return evidence >= ROWS_BEYOND_CHANCE - 0.5 && agree(rows, fits);
+    const sizeAt = (at) => sum(movers.map((mover) => Math.abs(mover.series[at] ?? 0)));
+    const fits = (at) => isClose(Math.abs(series[at] - series[at + before]), sizeAt(at));
+    const rows = stepped.get(before).filter(sizeAt);
+    if (!agree(rows, fits)) return false;
+    const opens = series.some((value, at) => value && isClose(value, sizeAt(at)));
+    const evidence =
+      distinct(rows.map(sizeAt)) + (opens ? rows.length / 2 : 0) + (column.isWhole ? 0 : 1);
+    return evidence >= ROWS_BEYOND_CHANCE - 0.5;
   }
   // Money out and money in take turns.
-  const takesTurns = (a, b) => b && sharedRows(a, b).length === 0;
+  const takesTurns = (a, b) => b && !a.series.some((value, at) => value && b.series[at]);
   const candidates = [
     ...others.flatMap((each, at) =>
       takesTurns(each, others[at + 1]) ? [[each, others[at + 1]]] : [],

@@ -1,5 +1,6 @@
 // Turns a plain table's rows into bills by its columns' jobs, and accounts for every other row.
 import { periodFault } from '@/core/bills';
+import { MAX_AMOUNT_MINOR } from '@/core/limits';
 import { amountFault } from '@/core/money';
 import { FORMULA_ZERO, isFilled, isNoBill, oncePerValue } from '../cells';
 import { isStatement } from '../statement';
@@ -27,9 +28,11 @@ function amountFaultIn(cell, minor) {
 
 function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
   const { rows, periods, days, money, repeating } = read;
-  const hasCategory = at.category !== undefined;
+  const [hasCategory, hasNote] = [at.category, at.note].map(Number.isInteger);
   const readCategory = categoryReader(table, read.isStatement);
-  const faultOf = oncePerValue((period) => periodFault(period, currentPeriod));
+  const faults = new Map(
+    [...new Set(periods)].map((each) => [each, periodFault(each, currentPeriod)]),
+  );
   const isUnbilledZero = unbilledZeroTest(read, hasCategory, currentPeriod);
   const [isUnbilled, marksOf] = [isNoBill, marksIn].map(oncePerValue);
   const mayLeaveAny = money.isForeign || repeating.size > 0;
@@ -54,8 +57,8 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
     const { cells, context } = row;
     const period = periods[place];
     const named = hasCategory ? readCategory(cells[at.category]) : null;
-    const note = cells[at.note] ? readNote(table, cells[at.note]) : null;
-    const badPeriod = faultOf(period);
+    const note = hasNote && cells[at.note] ? readNote(table, cells[at.note]) : null;
+    const badPeriod = faults.get(period);
     const rowFault =
       (cells.length > context.width && table.kind === 'text' && shiftFault(row, sources)) ||
       (badPeriod && dateFault(badPeriod, cells, at)) ||
@@ -75,7 +78,8 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
         continue;
       }
       const category = named ?? labelIn(context);
-      const fault = rowFault || amountFaultIn(cell, amountMinor);
+      const isInRange = amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR;
+      const fault = rowFault || (!isInRange && amountFaultIn(cell, amountMinor));
       const { sheet } = context;
       if (fault) {
         // A fault of the whole row is reported once, and holds for each of its bills.

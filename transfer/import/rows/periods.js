@@ -61,12 +61,14 @@ function addYears({ periods, days }, rows, at, job) {
 function fromDates(rows, at, job) {
   const cells = rows.map((row) => row.cells[at.date]);
   const dayOf = readDays(cells, { ...job, rowOf: (cell) => rows[cells.indexOf(cell)] });
-  const periodOf = oncePerValue(periodOfDay);
+  const dates = new Map();
+  for (const [cell, day] of dayOf)
+    dates.set(cell, { period: periodOfDay(day), day: day % 100 || null });
   const [periods, days] = [[], []];
   for (let place = 0; place < cells.length; place += 1) {
-    const day = dayOf.get(cells[place]);
-    periods.push(day && periodOf(day - (day % 100)));
-    days.push(day % 100 || null);
+    const date = dates.get(cells[place]);
+    periods[place] = date.period;
+    days[place] = date.day;
   }
   if (periods.includes(null)) addYears({ periods, days }, rows, at, job);
   if (at.day === undefined) return { periods, days };

@@ -100,9 +100,11 @@ export function siftRows(table, at, sources, included = []) {
     return isMoneyIn ? ['income', cells[at.moneyIn]] : null;
   }
 
+  const mayBeMarked = 'direction' in at || 'moneyIn' in at;
   for (let place = 0; place < table.rows.length; place += 1) {
     const row = table.rows[place];
-    const reason = reasonFor(row);
+    const isPlain = !mayBeMarked && !row.context.isIncome && isMonth(row.cells[at.date]);
+    const reason = isPlain ? null : reasonFor(row);
     if (reason === null || included.includes(reason[0])) rows.push(row);
     else leftOut.push(leftOutRow(row.number, row.context, ...reason));
   }
