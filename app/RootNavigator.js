@@ -16,6 +16,8 @@ import { RhythmSheet } from './plan/RhythmSheet';
 import { proOnly } from './pro/proOnly';
 import { ProScreen } from './pro/ProScreen';
 import { BillSheet } from './records/BillSheet';
+import { MergeSheet } from './regroup/MergeSheet';
+import { MoveSheet } from './regroup/MoveSheet';
 import { ReminderService } from './reminders/ReminderService';
 import { RemindersScreen } from './reminders/RemindersScreen';
 import { CategorySheet } from './settings/CategorySheet';
@@ -62,6 +64,8 @@ const RootStack = stackOf(
     PriceSheet,
     RhythmSheet,
     CategorySheet,
+    MergeSheet,
+    MoveSheet,
     HomeSheet: proOnly(HomeSheet),
     ProfileSheet,
     BudgetSheet: proOnly(BudgetSheet),

@@ -26,8 +26,8 @@ const withActual = (plan, { period, forecastMinor }) => ({
 
 /**
  * Every forecast whose month has been billed or is over, oldest first. A scored month has the
- * score as of then, and any other has `leftOut`: noBill or zeroBill. The month in progress is
- * not listed until all of its bills are in.
+ * score as of then, and any other has `leftOut`: setAside, noBill or zeroBill. The month in
+ * progress is not listed until all of its bills are in.
  */
 export function accuracyOverTime(snapshots, plan) {
   const scored = [];
@@ -38,6 +38,7 @@ export function accuracyOverTime(snapshots, plan) {
     )
     .map((snapshot) => {
       const month = withActual(plan, snapshot);
+      if (snapshot.setAside) return { ...month, actualMinor: null, leftOut: 'setAside' };
       if (month.actualMinor === null) return { ...month, leftOut: 'noBill' };
       if (month.actualMinor === 0) return { ...month, leftOut: 'zeroBill' };
       scored.push(month);
@@ -52,5 +53,6 @@ export const accuracyOf = (plan) =>
 /** The month whose bill will give the first score: the next forecast from now on that awaits one. */
 export const firstScoredPeriod = (snapshots, plan) =>
   snapshots.find(
-    ({ dormant, period }) => !dormant && period >= plan.currentPeriod && !isScorable(plan, period),
+    ({ dormant, setAside, period }) =>
+      !dormant && !setAside && period >= plan.currentPeriod && !isScorable(plan, period),
   )?.period;

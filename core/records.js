@@ -92,8 +92,12 @@ export const SNAPSHOT = {
   dormant: is.flag,
   /** Open, but no longer refreshed: its month was over before a setting that would change it. */
   sealed: is.flag,
+  /** Frozen, but not scored: a merge or a move of bills changed what its month holds. */
+  setAside: is.flag,
   createdAt: time,
 };
+
+export const SNAPSHOT_PLACE = { id, categoryId: id, setAside: SNAPSHOT.setAside };
 
 export const BUDGET = {
   id,

@@ -90,7 +90,7 @@ const isMoved = (old, bill) => bill.period !== old.period || bill.categoryId !==
 export async function readSavedForecast(db, categoryId, period) {
   const snapshot = await db.first(
     `SELECT forecast_minor AS minor FROM snapshots
-     WHERE category_id = ? AND period = ? AND (frozen OR sealed)`,
+     WHERE category_id = ? AND period = ? AND (frozen OR sealed) AND NOT set_aside`,
     categoryId,
     period,
   );

@@ -25,7 +25,7 @@ const HAS_USUAL_BILL = `EXISTS (SELECT 1 FROM bills WHERE ${OF_CATEGORY}
 const FROZEN = `
   SELECT json_group_array(${jsonOf(['period', 'forecastMinor'])} ORDER BY period)
   FROM (SELECT period, forecast_minor FROM snapshots JOIN monthly_totals USING (category_id, period)
-    WHERE ${OF_CATEGORY} AND frozen AND total_minor > 0 AND ${HAS_USUAL_BILL}
+    WHERE ${OF_CATEGORY} AND frozen AND NOT set_aside AND total_minor > 0 AND ${HAS_USUAL_BILL}
     ORDER BY snapshots.period DESC LIMIT ${SCORED_MONTHS + 1})`;
 
 // Packed as JSON, since every row that crosses from SQLite to JavaScript has a price.

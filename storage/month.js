@@ -16,7 +16,7 @@ export async function readRecentSnapshots(db, profileId) {
   const { packed } = await db.first(
     `SELECT json_group_object(id, json((
        SELECT json_group_object(period, iif(frozen OR sealed, forecast_minor, NULL)) FROM snapshots
-       WHERE category_id = categories.id AND period >= ? AND NOT dormant))) AS packed
+       WHERE category_id = categories.id AND period >= ? AND NOT (dormant OR set_aside)))) AS packed
      FROM categories WHERE profile_id = ?`,
     recentPeriods(db.currentPeriod)[0],
     profileId,

@@ -5,8 +5,9 @@ import { newId } from './ids';
 import { readHome } from './ledgers';
 import { profiles, snapshots } from './tables';
 
-const OPEN_BUT_BILLED = `NOT frozen AND profile_id = ? AND EXISTS (SELECT 1 FROM monthly_totals AS total
+export const IS_BILLED = `EXISTS (SELECT 1 FROM monthly_totals AS total
   WHERE total.category_id = snapshots.category_id AND total.period = snapshots.period)`;
+const OPEN_BUT_BILLED = `NOT frozen AND profile_id = ? AND ${IS_BILLED}`;
 
 /** Freezes the snapshots whose month now has a bill. A dormant one was not on show, so it goes. */
 export async function freezeBilledMonths(db, profileId) {

@@ -130,7 +130,9 @@ export const profiles = table('profiles', records.PROFILE, UNDOABLE);
 export const categories = table('categories', records.CATEGORY, UNDOABLE);
 export const bills = table('bills', records.BILL, UNDOABLE);
 export const snapshots = table('snapshots', records.SNAPSHOT);
-export const budgets = table('budgets', records.BUDGET);
-export const importMappings = table('import_mappings', records.IMPORT_MAPPING);
-export const payees = table('payees', records.PAYEE);
-export const lastImports = table('last_imports', records.LAST_IMPORT);
+/** All that a merge, and its undo, may change of a frozen snapshot. */
+export const snapshotPlaces = table('snapshots', records.SNAPSHOT_PLACE, UNDOABLE);
+export const budgets = table('budgets', records.BUDGET, UNDOABLE);
+export const importMappings = table('import_mappings', records.IMPORT_MAPPING, UNDOABLE);
+export const payees = table('payees', records.PAYEE, UNDOABLE);
+export const lastImports = table('last_imports', records.LAST_IMPORT, UNDOABLE);

@@ -1,10 +1,33 @@
 // The one way that a change is taken back. While a job runs, the tables note what it adds, changes
 // and removes. Undo goes through those steps backwards, and leaves alone whatever has changed since.
+import { MAX_CATEGORIES } from '@/core/limits';
+import { holderOfName } from '@/core/names';
 import { Refusal } from '@/core/refusal';
+import { readCategories } from './categories';
 import { changeBills } from './changes';
-import { bills, categories, idsOf, profiles } from './tables';
+import { putBackOpenSnapshots } from './movedSnapshots';
+import {
+  bills,
+  budgets,
+  categories,
+  idsOf,
+  importMappings,
+  lastImports,
+  payees,
+  profiles,
+  snapshotPlaces,
+} from './tables';
 
-const TABLES = { bills, categories, profiles };
+const TABLES = {
+  bills,
+  budgets,
+  categories,
+  import_mappings: importMappings,
+  last_imports: lastImports,
+  payees,
+  profiles,
+  snapshots: snapshotPlaces,
+};
 
 /**
  * Runs `job(db, ...args)`, and returns its `result` with the `steps` that `undo` takes. They are
@@ -59,8 +82,15 @@ async function putBackBills(db, removed) {
   return kept.length;
 }
 
+async function putBackCategory(db, category) {
+  const others = await readCategories(db, category.profileId);
+  if (holderOfName(category.name, others)) throw new Refusal('categoryName.taken');
+  if (others.length >= MAX_CATEGORIES) throw new Refusal('refused.tooManyCategories');
+  await categories.insert(db, [category]);
+}
+
 const movesMoney = ({ addedIds, removed, after }) =>
-  addedIds || removed || after?.some((patch) => 'amountMinor' in patch);
+  addedIds || removed || after?.some((patch) => 'amountMinor' in patch || 'categoryId' in patch);
 
 /** Refuses if all that it had to do was to put back bills whose category has gone. */
 export async function undo(db, profileId, steps) {
@@ -70,6 +100,9 @@ export async function undo(db, profileId, steps) {
       if (step.addedIds) await bills.removeAll(db, step.addedIds);
       else if (step.added) await removeUntouchedCategories(db, step.added);
       else if (step.before) await revertFields(db, TABLES[step.table], step);
+      else if (step.open) await putBackOpenSnapshots(db, step);
+      else if (step.table === 'categories') await putBackCategory(db, ...step.removed);
+      else if (step.table !== 'bills') await TABLES[step.table].insert(db, step.removed);
       else if ((await putBackBills(db, step.removed)) === 0 && steps.length === 1) {
         throw new Refusal('refused.categoryGone');
       }

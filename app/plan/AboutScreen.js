@@ -15,6 +15,7 @@ import { useBudgets } from '@/hooks/useBudgets';
 import { usePlanChange } from '@/hooks/usePlanChange';
 import { ofCategory } from '../ofCategory';
 import { ProBadge } from '../pro/proOnly';
+import { RegroupRows } from '../regroup/RegroupRows';
 import { Lines } from './Lines';
 import { OneOffs } from './OneOffs';
 import { Varying } from './Varying';
@@ -81,6 +82,7 @@ function AboutPage({ category, plan, outlook, navigation }) {
           label={t('about.looks')}
           onPress={() => open('CategorySheet')}
         />
+        <RegroupRows categoryId={category.id} open={navigation.navigate} />
         {category.kind !== null && (
           <Button
             kind="plain"

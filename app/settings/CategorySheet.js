@@ -8,9 +8,10 @@ import { Sheet } from '@/components/Sheet';
 import { iconOf } from '@/constants/categoryIcons';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
+import { RegroupRows } from '../regroup/RegroupRows';
 import { useCategoryForm } from './useCategoryForm';
 
-export function CategorySheet({ route }) {
+export function CategorySheet({ route, navigation }) {
   const { categoryId } = route.params;
   const { t } = useText();
   const form = useCategoryForm(categoryId);
@@ -46,6 +47,7 @@ export function CategorySheet({ route }) {
         color={form.values.color}
         onChange={form.set('icon')}
       />
+      <RegroupRows categoryId={categoryId} open={navigation.replace} />
     </Sheet>
   );
 }

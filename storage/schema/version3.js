@@ -36,12 +36,44 @@ const COPY_BILLS = `INSERT INTO new_bills (${KEPT_COLUMNS}, role)
   SELECT ${KEPT_COLUMNS}, CASE WHEN NOT is_one_off THEN 'usual'
     WHEN period < ? AND NOT ${HAS_USUAL_BILL} THEN 'inPlace' ELSE 'extra' END FROM bills`;
 
+const REFUSE_CHANGE = `BEGIN SELECT RAISE(ABORT, 'A frozen snapshot cannot change'); END`;
+
+// A merge gives a frozen snapshot another category, and may set it aside. Nothing else of it can
+// change, and a month has at most one that is not set aside.
+const NEW_SNAPSHOTS = `
+CREATE TABLE new_snapshots (
+  id TEXT NOT NULL PRIMARY KEY,
+  profile_id TEXT NOT NULL,
+  category_id TEXT NOT NULL,
+  period ${PERIOD},
+  forecast_minor INTEGER NOT NULL CHECK (forecast_minor >= 0),
+  confidence INTEGER NOT NULL CHECK (confidence BETWEEN 0 AND 100),
+  method TEXT NOT NULL,
+  trend_pct REAL NOT NULL CHECK (trend_pct BETWEEN -20 AND 20),
+  ${flag('frozen')},
+  created_at TEXT NOT NULL,
+  ${flag('dormant')},
+  ${flag('sealed')},
+  ${flag('set_aside')},
+  ${IN_CATEGORY}
+) STRICT;
+INSERT INTO new_snapshots SELECT *, 0, 0 FROM snapshots;
+DROP TABLE snapshots;
+ALTER TABLE new_snapshots RENAME TO snapshots;
+CREATE UNIQUE INDEX snapshots_by_month ON snapshots (category_id, period, iif(set_aside, id, ''));
+CREATE INDEX open_snapshots ON snapshots (profile_id) WHERE NOT frozen;
+CREATE TRIGGER frozen_on_update BEFORE UPDATE OF id, profile_id, period, forecast_minor, confidence,
+  method, trend_pct, frozen, created_at, dormant, sealed ON snapshots WHEN old.frozen ${REFUSE_CHANGE};
+CREATE TRIGGER frozen_on_delete BEFORE DELETE ON snapshots
+  WHEN old.frozen AND EXISTS (SELECT 1 FROM categories WHERE id = old.category_id)
+  ${REFUSE_CHANGE};`;
+
 const CHANGES = `
 ALTER TABLE profiles ADD COLUMN inflation_basis_points INTEGER;
 ALTER TABLE profiles ADD COLUMN payday INTEGER;
 ALTER TABLE profiles ADD COLUMN share TEXT;
 
-ALTER TABLE snapshots ADD COLUMN ${flag('sealed')};
+${NEW_SNAPSHOTS}
 
 ALTER TABLE categories DROP COLUMN is_stopped;
 ALTER TABLE categories DROP COLUMN heats_home;

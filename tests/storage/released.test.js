@@ -54,7 +54,12 @@ describe.each([1, 2])('version %i', (version) => {
       })),
     );
     expect(frozenOf(now)).toEqual(
-      frozenOf(released).map((each) => ({ ...each, dormant: false, sealed: false })),
+      frozenOf(released).map((each) => ({
+        ...each,
+        dormant: false,
+        sealed: false,
+        setAside: false,
+      })),
     );
     expect(now.budgets).toEqual(released.budgets);
     expect(now.importMappings).toEqual(released.importMappings ?? []);

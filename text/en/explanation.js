@@ -194,6 +194,7 @@ export const accuracy = {
   actual: 'Actual',
   miss: 'Miss',
   noBill: 'Left out: no bill',
+  setAside: 'Left out: bills moved',
   zeroBill: 'Left out: bill of zero',
   nothingToScore: 'This bill is not forecast, so there is nothing to score.',
 };

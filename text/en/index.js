@@ -18,6 +18,7 @@ export * from './plan';
 export * from './pro';
 export * from './questions';
 export * from './records';
+export * from './regroup';
 export * from './reminders';
 export * from './settings';
 export * from './setup';

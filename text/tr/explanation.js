@@ -197,6 +197,7 @@ export const accuracy = {
   actual: 'Gerçek',
   miss: 'Sapma',
   noBill: 'Sayılmadı: fatura yok',
+  setAside: 'Sayılmadı: faturalar taşındı',
   zeroBill: 'Sayılmadı: fatura sıfır',
   nothingToScore: 'Bu fatura tahmin edilmediği için puanlanacak bir şey yok.',
 };

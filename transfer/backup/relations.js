@@ -8,7 +8,7 @@ const monthKey = ({ categoryId, period }) => `${categoryId} ${period}`;
 // What no two records of a list may share, besides an id.
 const UNIQUE_KEYS = {
   categories: ({ profileId, name }) => `${profileId} ${name}`,
-  snapshots: monthKey,
+  snapshots: (snapshot) => (snapshot.setAside ? snapshot.id : monthKey(snapshot)),
   budgets: ({ profileId, categoryId }) => `${profileId} ${categoryId ?? ''}`,
   importMappings: ({ profileId, headers }) => `${profileId} ${headers}`,
   payees: ({ profileId, payeeKey }) => `${profileId} ${payeeKey}`,

@@ -69,7 +69,7 @@ function toVersion3(file) {
         bill.isOneOff && bill.period < currentPeriod && !usualMonths.has(monthKey(bill)),
       ),
     ),
-    snapshots: file.snapshots.map((snapshot) => ({ ...snapshot, sealed: false })),
+    snapshots: file.snapshots.map((snapshot) => ({ ...snapshot, sealed: false, setAside: false })),
     payees: [],
   };
 }

@@ -1,0 +1,68 @@
+// Moves the ticked groups of a category's bills to another.
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/Button';
+import { CheckField } from '@/components/fields/CheckField';
+import { Field } from '@/components/fields/Field';
+import { Sheet } from '@/components/Sheet';
+import { useDatabase } from '@/context/database';
+import { useText } from '@/context/text';
+import { groupsOf } from '@/core/regroup/groups';
+import { moveGroups, readBills } from '@/storage/regroup';
+import { groupText } from '@/text/regroup';
+import { ofCategory } from '../ofCategory';
+import { Confirm, OtherCategory, Preview } from './Parts';
+import { useRegroup } from './useRegroup';
+
+const AT_A_TIME = 12;
+
+function Groups({ plan, keys, onChange }) {
+  const { read } = useDatabase();
+  const text = useText();
+  const [count, setCount] = useState(AT_A_TIME);
+  const { data: bills } = useQuery({
+    queryKey: ['categoryBills', plan.category.id],
+    queryFn: () => read(readBills, plan.category.id),
+  });
+  const groups = useMemo(() => groupsOf(plan, bills ?? []), [plan, bills]);
+  const tick = (key) => (isTicked) =>
+    onChange(isTicked ? [...keys, key] : keys.filter((each) => each !== key));
+  return (
+    <Field label={text.t('regroup.which')}>
+      {groups.slice(0, count).map((group) => (
+        <CheckField
+          key={group.key}
+          {...groupText(group, text)}
+          value={keys.includes(group.key)}
+          onChange={tick(group.key)}
+        />
+      ))}
+      {groups.length > count && (
+        <Button
+          kind="plain"
+          small
+          label={text.t('regroup.more')}
+          onPress={() => setCount(count + AT_A_TIME)}
+        />
+      )}
+    </Field>
+  );
+}
+
+function MoveForm({ category, plan }) {
+  const { t } = useText();
+  const [keys, setKeys] = useState([]);
+  const form = useRegroup(category, { job: moveGroups, keys, doneKey: 'regroup.moved' });
+  return (
+    <Sheet
+      title={t('regroup.moveTitle', { name: form.names.from })}
+      footer={<Confirm label={t('regroup.move')} form={form} />}
+    >
+      <Groups plan={plan} keys={keys} onChange={setKeys} />
+      <OtherCategory label={t('regroup.moveTo')} form={form} />
+      <Preview leadKey="regroup.moves" form={form} />
+    </Sheet>
+  );
+}
+
+export const MoveSheet = ofCategory(MoveForm);

@@ -1,0 +1,125 @@
+// What becomes of a category's plan when another's bills join it.
+import { recordOf } from '../fields';
+import { ALL_MONTHS } from '../periods';
+import { unpaidIn } from '../plan/due';
+import { PLAN } from '../plan/fields';
+import { billedMonths, isBilled, latestBilled } from '../plan/ledger';
+import { nextLineId } from '../plan/lines';
+import { ABSENCES_TO_END_A_LINE } from '../plan/observed';
+import { answersWith, markOf, patchToFixed } from '../plan/patches';
+import { isDue } from '../plan/plan';
+import { periodsBetween } from '../plan/timing';
+
+/** Whether more of its bills are expected. */
+function goesOn(plan, { currentPeriod, hasBills }) {
+  if (plan.kind === 'fixed') return plan.lines.length > 0;
+  const latest = latestBilled(plan.category);
+  if (plan.kind !== 'varies' || !latest) return false;
+  const absences = periodsBetween(latest, currentPeriod).filter(
+    (period) => isDue(plan, period) && hasBills(period),
+  );
+  return absences.length < ABSENCES_TO_END_A_LINE;
+}
+
+/** Whether `from` is a bill of `into` under another name, so that it must not be expected twice. */
+function fillsGapIn(into, { category, kind, months }) {
+  if (kind === 'fixed') return false;
+  if (into.kind === 'fixed') {
+    const period = latestBilled(category);
+    return unpaidIn(into, period).some((charge) => charge.amountMinor === category.actuals[period]);
+  }
+  const sharesMonths = months.some((month) => into.months.includes(month));
+  return sharesMonths && !billedMonths(category).some((period) => isBilled(into.category, period));
+}
+
+const canBeLines = ({ kind, looksFixed, category }) =>
+  kind === 'fixed' || looksFixed || billedMonths(category).length === 1;
+
+/** Without a word from the user, steady bills stay with the formula, as they were. */
+const isToldPrice = ({ kind, category }) => kind === 'fixed' || category.priceChanges.length > 0;
+
+const asFixed = (plan) =>
+  plan.kind === 'fixed' ? { lines: plan.category.lines, marks: [] } : patchToFixed(plan);
+
+const asStranger = (bill) => markOf(bill, bill.role === 'newPrice' ? 'usual' : bill.role);
+
+/** The `lines` with ids from `firstId` on, and the `markFor` that keeps their bills with them. */
+function carried({ lines, marks }, firstId, name) {
+  const ids = new Map(lines.map(({ id }, at) => [id, firstId + at]));
+  const marked = new Map(marks.map((mark) => [mark.id, mark]));
+  return {
+    lines: lines.map((line) => ({ ...line, id: ids.get(line.id), name: line.name ?? name })),
+    markFor(bill) {
+      const { role, lineId } = marked.get(bill.id) ?? bill;
+      return ids.has(lineId) ? markOf(bill, role, ids.get(lineId)) : asStranger(bill);
+    },
+  };
+}
+
+function takingOver(from, into, name) {
+  const stored = { lines: from.category.lines, marks: [] };
+  const { lines, markFor } = carried(stored, nextLineId(into.category), name);
+  const heating = from.category.heating ?? into.category.heating;
+  return {
+    patch: { ...recordOf(PLAN, from.category), lines, heating },
+    markFor: (bill) => (bill.lineId === null ? markOf(bill, bill.role) : markFor(bill)),
+    addedLines: from.kind === 'fixed' ? lines : [],
+  };
+}
+
+function addingLines(from, into, name) {
+  const own = asFixed(into);
+  const firstId = nextLineId({ ...into.category, lines: own.lines });
+  const { lines, markFor } = carried(asFixed(from), firstId, name);
+  const answers = answersWith(into, 'lines');
+  return {
+    patch: { kind: 'fixed', lines: [...own.lines, ...lines], marks: own.marks, answers },
+    markFor,
+    addedLines: lines,
+  };
+}
+
+const teachesPrice = ({ role }) => role === 'newPrice';
+const hasPriceChanges = ({ category }) =>
+  category.priceChanges.length > 0 || category.bills.some(teachesPrice);
+
+/** A price that was given for one of the two would be taken for the price of both. */
+function varyingTogether(from, into) {
+  const isRhythmSaid = [from, into].some(({ category }) => category.billingMonths !== null);
+  const months = ALL_MONTHS.filter((month) => [...from.months, ...into.months].includes(month));
+  return {
+    patch: {
+      ...(into.kind === 'fixed' && { kind: null }),
+      billingMonths: isRhythmSaid ? months : null,
+      priceChanges: [],
+      marks: into.category.bills.filter(teachesPrice).map(asStranger),
+    },
+    startsToVary: [from, into].some(({ kind }) => kind === 'fixed'),
+    dropsPrices: [from, into].some(hasPriceChanges),
+  };
+}
+
+function outcomeOf(from, into, calendar, name) {
+  const isUnused = into.category.billCount === 0 && into.lines.length === 0;
+  if (isUnused && (from.category.billCount > 0 || from.lines.length > 0)) {
+    return takingOver(from, into, name);
+  }
+  if (!goesOn(from, calendar)) return {};
+  if (!goesOn(into, calendar)) return takingOver(from, into, name);
+  if (fillsGapIn(into, from)) return { dropsPrices: hasPriceChanges(from) };
+  const areLines = [from, into].every(canBeLines) && [from, into].some(isToldPrice);
+  return areLines ? addingLines(from, into, name) : varyingTogether(from, into);
+}
+
+/**
+ * The `patch` for `into`, and the `markFor` each bill of `from`. A line with no name of its own is
+ * called `name`. `addedLines`, `startsToVary` and `dropsPrices` are for telling the user.
+ */
+export const joinPlans = (from, into, calendar, name) => ({
+  patch: {},
+  markFor: asStranger,
+  addedLines: [],
+  startsToVary: false,
+  dropsPrices: false,
+  ...outcomeOf(from, into, calendar, name),
+});
