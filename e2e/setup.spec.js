@@ -1,4 +1,5 @@
 // From a fresh install to a forecast, through the set-up.
+import { periodsFrom } from '@/core/periods';
 import { expect, test } from './support/test';
 
 const amountOf = (app, name) => app.named('textbox', name);
@@ -99,6 +100,67 @@ test('going back keeps what was typed, and leaving asks and stores nothing', asy
   await app.answer('common.discard');
   await app.open();
   await expect(app.id('setup-open')).toBeVisible();
+});
+
+test('a rent typed in the month of its rise does not rise twice', async ({ app }) => {
+  await app.open('2027-07-20');
+  await app.id('setup-open').click();
+  await amountOf(app, 'Rent').fill('1100');
+  await stepTo(app, 'changes');
+  const rent = changesOf(app, 'Rent');
+  await rent.getByRole('checkbox', { name: 'Goes up each year' }).click();
+  await rent.getByRole('radio', { name: 'July' }).click();
+  await rent.getByRole('textbox').fill('10');
+  await stepTo(app, 'total');
+  await expect(app.id('setup-total')).toContainText('$1,100.00');
+  await app.back();
+  await rent.getByRole('checkbox', { name: 'already has this month’s rise' }).click();
+  await stepTo(app, 'total');
+  await expect(app.id('setup-total')).toContainText('$1,210.00');
+});
+
+test('a yearly bill of this month can still be to come', async ({ app }) => {
+  await app.open('2026-11-12');
+  await app.id('setup-open').click();
+  await amountOf(app, 'Car insurance').fill('540');
+  await rowOf(app, 'Car insurance').getByRole('radio', { name: 'November' }).click();
+  await app.named('checkbox', 'This is the bill of November 2026').click();
+  await stepTo(app, 'changes');
+  await stepTo(app, 'total');
+  await finish(app);
+  await expect(app.words('about $540 to come')).toBeVisible();
+});
+
+test('among imported bills, what the list shows is what is forecast', async ({ app }) => {
+  await app.open('2026-10-12');
+  const rents = periodsFrom('2025-10', 12).map((period, at) => [
+    period,
+    'Rent',
+    at < 6 ? 900 : 950,
+  ]);
+  await app.importRows([...rents, ['2026-09', 'Home insurance', 240]]);
+  await app.openSetting('setup.again');
+  await expect(amountOf(app, 'Rent')).toHaveValue('950.00');
+  await expect(app.words('Yearly, in September')).toBeVisible();
+  await stepTo(app, 'changes');
+  await stepTo(app, 'total');
+  await finish(app);
+  await expect(app.id('forecast-total')).toContainText('$950.00');
+});
+
+test('another currency keeps what was typed, and the subscriptions together', async ({ app }) => {
+  await app.open('2026-11-12');
+  await app.id('setup-open').click();
+  await amountOf(app, 'Mortgage').fill('950');
+  await amountOf(app, 'Subscriptions').fill('10');
+  await app.button('setup.anotherLine').click();
+  await amountOf(app, 'Subscriptions').last().fill('16');
+  await app.page.getByRole('radio', { name: 'TRY' }).click();
+  await expect(amountOf(app, 'DASK')).toBeVisible();
+  await expect(app.button('setup.anotherLine')).toHaveCount(1);
+  await stepTo(app, 'changes');
+  await stepTo(app, 'total');
+  await expect(app.id('setup-total')).toContainText('₺976.00');
 });
 
 test('a double tap on Next goes one step', async ({ app }) => {

@@ -36,7 +36,7 @@ async function storeCategory(db, categoryId, rows) {
   await bills.insert(db, made);
 }
 
-/** `rows` are all the rows of each category in which the user changed anything: see core/setup/rows.js. */
+/** `rows` are all the rows of each category that has one to store: see core/setup/rows.js. */
 export async function storeSetup(db, profileId, { rows, currency, inflationBasisPoints }) {
   await profiles.update(db, profileId, { currency });
   const owned = [];
@@ -44,8 +44,8 @@ export async function storeSetup(db, profileId, { rows, currency, inflationBasis
 
   const storeAll = async () => {
     for (const [id, own] of groupBy(owned, (each) => each.id)) {
-      const filled = own.map(({ row }) => row).filter(({ amountMinor }) => amountMinor !== null);
-      if (id) await storeCategory(db, id, filled);
+      const ownRows = own.map(({ row }) => row);
+      if (id) await storeCategory(db, id, ownRows);
     }
   };
   await changeBills(db, profileId, null, storeAll, 'setting');

@@ -10,7 +10,7 @@ import { layout } from '@/constants/layout';
 import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { periodsFrom } from '@/core/periods';
+import { monthOf, periodsFrom } from '@/core/periods';
 import { RowIcon, rowName } from './RowIcon';
 
 const MONTHS_OFFERED = 36;
@@ -63,7 +63,7 @@ function Ending({ ending, errorOf, onChange }) {
       />
       {!ending.stops && (
         <FigureField
-          label={t('priceSheet.afterDeal')}
+          label={t('setup.thenAmount')}
           placeholder={text.symbol}
           value={ending.amount}
           error={errorOf('thenAmount')}
@@ -82,7 +82,15 @@ function Ending({ ending, errorOf, onChange }) {
 function RowChanges({ typed, row, errorOf, inflation, onChange }) {
   const text = useText();
   const { rise, ending, months } = typed;
+  const { currentPeriod } = useHousehold();
   const name = rowName(row, text);
+  // An amount typed in the month of its rise has likely had that rise, which must not count twice.
+  const mayHaveRisen = (month) =>
+    month === monthOf(currentPeriod) && months.includes(month) && !typed.hasBills && !typed.weekly;
+  function changeRise(value) {
+    const isNewlyNow = value.month !== rise.month && mayHaveRisen(value.month);
+    onChange({ rise: value, ...(isNewlyNow && { isPaidThisMonth: true }) });
+  }
   const isYearly = months.length === 1;
   const toggle = (field, initial) => (
     <Chip
@@ -105,8 +113,13 @@ function RowChanges({ typed, row, errorOf, inflation, onChange }) {
         {toggle('rise', { month: isYearly ? months[0] : null, percent: inflation })}
         {toggle('ending', { lastPeriod: null, stops: false, amount: '' })}
       </View>
-      {rise && (
-        <Rise {...{ rise, isYearly, errorOf }} onChange={(value) => onChange({ rise: value })} />
+      {rise && <Rise {...{ rise, isYearly, errorOf }} onChange={changeRise} />}
+      {mayHaveRisen(rise?.month) && (
+        <CheckField
+          label={text.t('setup.hasRisen', { amount: text.money(row.amountMinor) })}
+          value={typed.isPaidThisMonth}
+          onChange={(isPaidThisMonth) => onChange({ isPaidThisMonth })}
+        />
       )}
       {ending && (
         <Ending {...{ ending, errorOf }} onChange={(value) => onChange({ ending: value })} />

@@ -11,28 +11,42 @@ import { ALL_MONTHS, monthOf } from '@/core/periods';
 
 const KINDS = ['fixed', 'varies'];
 
-/** For a yearly bill, whose month is never guessed. */
-export function LastPaid({ typed: { months }, error, onChange }) {
-  const { t } = useText();
+/** For a bill that is due this month: whether the amount is that bill's, or an earlier one's. */
+function PaidThisMonth({ typed: { months, weekly, hasBills, isPaidThisMonth }, onChange }) {
+  const text = useText();
   const { currentPeriod } = useHousehold();
+  if (hasBills || weekly || !months?.includes(monthOf(currentPeriod))) return null;
   return (
-    <MonthField
-      label={t('setup.lastPaid')}
-      value={months?.length === 1 ? months[0] : null}
-      error={error}
-      onChange={(month) =>
-        onChange({ months: [month], isPaidThisMonth: month === monthOf(currentPeriod) })
-      }
+    <CheckField
+      label={text.t('setup.paidThisMonth', { month: text.period(currentPeriod) })}
+      value={isPaidThisMonth}
+      onChange={(value) => onChange({ isPaidThisMonth: value })}
     />
   );
 }
 
-export function RowTerms({ typed, isAlone, onChange }) {
-  const { kind, months, weekly, heats, hasBills, isPaidThisMonth } = typed;
-  const text = useText();
-  const { t } = text;
+/** For a yearly bill, whose month is never guessed. */
+export function LastPaid({ typed, error, onChange }) {
+  const { t } = useText();
   const { currentPeriod } = useHousehold();
-  const isDueNow = !weekly && months?.includes(monthOf(currentPeriod));
+  return (
+    <>
+      <MonthField
+        label={t('setup.lastPaid')}
+        value={typed.months?.length === 1 ? typed.months[0] : null}
+        error={error}
+        onChange={(month) =>
+          onChange({ months: [month], isPaidThisMonth: month === monthOf(currentPeriod) })
+        }
+      />
+      <PaidThisMonth {...{ typed, onChange }} />
+    </>
+  );
+}
+
+export function RowTerms({ typed, isAlone, onChange }) {
+  const { kind, months, weekly, heats } = typed;
+  const { t } = useText();
   return (
     <View style={layout.close}>
       {isAlone && (
@@ -54,13 +68,7 @@ export function RowTerms({ typed, isAlone, onChange }) {
             : undefined
         }
       />
-      {isDueNow && !hasBills && (
-        <CheckField
-          label={t('setup.paidThisMonth', { month: text.periodMonth(currentPeriod) })}
-          value={isPaidThisMonth}
-          onChange={(value) => onChange({ isPaidThisMonth: value })}
-        />
-      )}
+      <PaidThisMonth {...{ typed, onChange }} />
       {kind === 'varies' && (
         <CheckField
           label={t('about.heats')}

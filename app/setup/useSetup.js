@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { groupBy } from '@/core/lists';
 import { parseTypedInflation } from '@/core/percent';
 import { blankRow, setupRows } from '@/core/setup/rows';
 import { useAction } from '@/hooks/useAction';
@@ -62,7 +63,9 @@ export function useSetup() {
     readings.some(({ faults }) => Object.values(faults[step] ?? {}).some(Boolean));
 
   function setup() {
-    const changed = new Set(values.rows.filter(({ isChanged }) => isChanged).map(ownerOf));
+    const changed = new Set(
+      values.rows.filter(({ isChanged, isProposed }) => isChanged || isProposed).map(ownerOf),
+    );
     return {
       rows: readings.map(({ row }) => row).filter((row) => changed.has(ownerOf(row))),
       currency: values.currency,
@@ -100,18 +103,15 @@ export function useSetup() {
     })),
     inflationError: inflationFault && text.t(inflationFault),
     setInflation: (inflation) => setValues((current) => ({ ...current, inflation })),
-    /** Another currency has other common bills. What has been typed stays. */
+    /** Another currency has other common bills. What has been typed stays, with a category's rows together. */
     setCurrency: (currency) =>
       setValues((current) => {
         const kept = current.rows.filter(({ isChanged }) => isChanged);
         const listed = rowsFor(currency).map(
           (row) => kept.find(({ key }) => key === row.key) ?? row,
         );
-        return {
-          ...current,
-          currency,
-          rows: [...listed, ...kept.filter((row) => !listed.includes(row))],
-        };
+        const rows = [...listed, ...kept.filter((row) => !listed.includes(row))];
+        return { ...current, currency, rows: [...groupBy(rows, ownerOf).values()].flat() };
       }),
     changeRow: (key, changes) =>
       setRows((rows) =>

@@ -25,6 +25,9 @@ export function movedPast(change, period) {
   return { ...change, period: addMonths(change.period, 12 * years) };
 }
 
+export const onlyOnce = (change) =>
+  change.kind === 'yearly' ? { ...change, kind: 'percent' } : change;
+
 /** The list with one more change. It replaces any other of its month, but a yearly one only for that year. */
 export function withChange(changes, change) {
   const others = changes.filter(({ period }) => period !== change.period);

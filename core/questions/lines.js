@@ -10,7 +10,7 @@ import { planOf } from '../plan/plan';
 import { withChange } from '../plan/prices';
 import { absenceOf, newcomersTo, otherPriceOf } from './findings';
 import { yearlyRiseOf } from './rises';
-import { billedSince, BILLS_TO_ASK_AGAIN } from './timing';
+import { billedSince, BILLS_TO_ASK_AGAIN, wasNeverEntered } from './timing';
 
 // Past this, even a fixed bill is likelier to have had a mishap than a new price.
 export const NEW_PRICE_AT_MOST_TIMES = 4;
@@ -78,7 +78,8 @@ function isMishap({ bills, priceMinor, isExpected }) {
   return bills.length === 1 && isFarOff && !isExpected;
 }
 
-function likeliestAnswer(plan, { prices, othersRecur }, rises) {
+function likeliestAnswer(plan, { prices, gone, othersRecur }, rises) {
+  if (gone.length > 0 && prices.length === 0 && wasNeverEntered(plan.category)) return 'keep';
   const isUnsteady = plan.kind === 'fixed' ? othersRecur : !plan.looksFixed;
   if (isUnsteady || prices.some(({ varies }) => varies)) return 'varies';
   if (prices.length > 0 && prices.every(isMishap)) return 'once';
@@ -145,7 +146,8 @@ export function askAboutLines(present, calendar) {
     evidence: { ...findings, rises, strays, lines: isNew && !isUpToDate ? plan.lines : [] },
     options,
     answer,
-    isMinor: (isNew && answer === 'varies') || (isUpToDate && answer === 'update'),
+    isMinor:
+      answer === 'keep' || (isNew && answer === 'varies') || (isUpToDate && answer === 'update'),
     billIds: [...bills, ...strays].map(({ id }) => id),
   };
 }

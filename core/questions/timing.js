@@ -22,6 +22,10 @@ const BILLS_NAMED = 4;
 export const billedSince = (category, topic) =>
   billedMonths(category).filter((period) => !(period <= category.answers[topic]));
 
+/** A bill that the user described but has yet to enter is likelier to be unrecorded than gone. */
+export const wasNeverEntered = ({ bills, billCount }) =>
+  bills.filter(({ source }) => source === 'setup').length === billCount;
+
 const everyNth = (plan, interval) =>
   patchForMonths(plan, everyNthMonth(interval, monthOf(latestBilled(plan.category))));
 const keeping = (plan, topic) => ({ answers: answersWith(plan, topic) });
@@ -146,8 +150,9 @@ export function askAboutSilence(plan, { currentPeriod, latest: latestOfAll, hasB
 
   const areRecordsKept = monthsBetween(latestOfAll, currentPeriod) <= MISSED_TO_HAVE_STOPPED;
   const hasStopped =
-    absences.length >= BILLS_TO_ASK_AGAIN ||
-    (missed.length >= MISSED_TO_HAVE_STOPPED && areRecordsKept);
+    !wasNeverEntered(category) &&
+    (absences.length >= BILLS_TO_ASK_AGAIN ||
+      (missed.length >= MISSED_TO_HAVE_STOPPED && areRecordsKept));
   const isOnlyBill = plan.kind === 'varies' && billedMonths(category).length === 1;
   const options = {
     stop: patchForKind(plan, 'stopped'),

@@ -4,23 +4,34 @@ import { latestBilled } from '../plan/ledger';
 import { firstPeriodOf, nextLineId } from '../plan/lines';
 import {
   answersWith,
+  editedPeriodOf,
   newLine,
   patched,
   patchForHeating,
   patchForKind,
   patchWithLine,
+  patchWithoutLine,
 } from '../plan/patches';
 import { planOf } from '../plan/plan';
-import { withChange } from '../plan/prices';
-import { hasOwnBills, isEnding, lastPaidPeriod } from './rows';
+import { changesUpTo, givesAmount, onlyOnce, withChange } from '../plan/prices';
+import { hasOwnBills, lastPaidPeriod, whatIsComing } from './rows';
+
+/** `changes` with no yearly rise after `last`. Those that have happened stay in the price. */
+const withRisesEnded = (changes, last) =>
+  changesUpTo(changes, [], last)
+    .map(onlyOnce)
+    .reduce(
+      withChange,
+      changes.filter(({ kind }) => kind !== 'yearly'),
+    );
 
 /** `changes` with the row's rise and ending in place of those that it was shown. */
 function withWhatIsComing(changes, { rise, ending }, after, currentPeriod) {
-  const shown = changes.filter(({ kind }) => kind === 'yearly').at(-1);
+  const shown = whatIsComing(changes, currentPeriod);
   const isSameRise =
-    rise?.basisPoints === shown?.basisPoints && rise?.month === (shown && monthOf(shown.period));
-  const kept = changes.filter(
-    (change) => !isEnding(change, currentPeriod) && (isSameRise || change !== shown),
+    rise?.basisPoints === shown.rise?.basisPoints && rise?.month === shown.rise?.month;
+  const kept = (isSameRise ? changes : withRisesEnded(changes, after)).filter(
+    (change) => change !== shown.ending,
   );
   const added = [
     rise &&
@@ -81,33 +92,52 @@ function madeAnew(plan, rows) {
   return { patch: { kind: 'fixed', lines }, bills };
 }
 
+/** A line whose amount was cleared is no longer paid, from its next bill on. */
+function patchToEnd(plan, lineId) {
+  const line = plan.lines.find(({ id }) => id === lineId);
+  const period = editedPeriodOf(plan, line);
+  if (period === firstPeriodOf(line)) return patchWithoutLine(plan, lineId);
+  const earlier = line.priceChanges.filter((change) => change.period < period);
+  return patchWithLine(plan, { id: lineId, priceChanges: [...earlier, { period, kind: 'stop' }] });
+}
+
 /** A category with bills of its own keeps them, and only its plan changes. */
-function amended(plan, rows, calendar) {
+function amended(plan, rows, cleared, calendar) {
   const { currentPeriod } = plan;
   const after = laterOf(addMonths(currentPeriod, -1), latestBilled(plan.category));
-  if (rows.length === 0) return {};
-  if (rows[0].kind === 'varies') return varyingPatch(plan, rows[0], after);
+  if (rows.length + cleared.length === 0) return {};
+  if (rows[0]?.kind === 'varies') return varyingPatch(plan, rows[0], after);
 
   const patch = patchForKind(plan, 'fixed', calendar);
   const planSoFar = () => planOf(patched(plan.category, patch), calendar);
+  const take = ({ lines, marks = [] }) =>
+    Object.assign(patch, { lines, marks: [...(patch.marks ?? []), ...marks] });
   for (const row of rows) {
     // A bill that varied until now has just been given its line.
     const id = row.lineId ?? (plan.lines.length === 0 ? patch.lines?.[0]?.id : undefined);
     const { amountMinor, lineName: name, months, weekly } = row;
+    const before = planSoFar().lines.flatMap((line) => line.priceChanges);
     const edit = patchWithLine(planSoFar(), { id, amountMinor, name, months, weekly });
     const edited = edit.lines.find((line) => line.id === id) ?? edit.lines.at(-1);
-    const start = laterOf(after, firstPeriodOf(edited));
+    // A rise starts after an amount that was just typed, so that it cannot replace it.
+    const typed = edited.priceChanges.filter((change) => !before.includes(change));
+    const start = laterOf(after, (typed.find(givesAmount) ?? edited.priceChanges[0]).period);
     const priceChanges = withWhatIsComing(edited.priceChanges, row, start, currentPeriod);
-    patch.lines = edit.lines.map((line) => (line === edited ? { ...line, priceChanges } : line));
-    patch.marks = [...(patch.marks ?? []), ...(edit.marks ?? [])];
+    const lines = edit.lines.map((line) => (line === edited ? { ...line, priceChanges } : line));
+    take({ ...edit, lines });
   }
+  for (const { lineId } of cleared) take(patchToEnd(planSoFar(), lineId));
   return patch;
 }
 
-/** `rows` are the category's that have an amount. `bills`, if given, replace the set-up's earlier ones. */
-export function setupOutcome(plan, rows, calendar) {
+/** `bills`, if given, replace the set-up's earlier ones. */
+export function setupOutcome(plan, allRows, calendar) {
+  const rows = allRows.filter(({ amountMinor }) => amountMinor !== null);
+  const cleared = allRows.filter(
+    ({ amountMinor, lineId }) => amountMinor === null && lineId !== null,
+  );
   const { patch, bills } = hasOwnBills(plan)
-    ? { patch: amended(plan, rows, calendar) }
+    ? { patch: amended(plan, rows, cleared, calendar) }
     : madeAnew(plan, rows);
   const settled = rows.length > 0 ? ['timing', 'stopped', 'lines', 'rise'] : [];
   return { patch: { ...patch, answers: answersWith(plan, ...settled) }, bills };

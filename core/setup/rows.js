@@ -1,8 +1,9 @@
 // The set-up's list: a row for each bill that the home has, and for each common one that it lacks.
+import { isMonthlyByDefault } from '../forecast/caveats';
 import { monthsBefore } from '../forecast/past';
 import { holderOfName } from '../names';
 import { addMonths, ALL_MONTHS, monthOf, periodsFrom } from '../periods';
-import { billedMonths } from '../plan/ledger';
+import { billedMonths, latestBilled } from '../plan/ledger';
 import { firstPeriodOf, isRunning, priceIn } from '../plan/lines';
 import { editedPeriodOf } from '../plan/patches';
 import { planOf } from '../plan/plan';
@@ -25,6 +26,8 @@ import { commonBills } from './commonBills';
  * @property {object | null} ending A price change whose kind is dealEnds or stop.
  * @property {boolean} hasBills Whether its category has bills of the user's own. The set-up never
  *   adds to or changes those.
+ * @property {boolean} isProposed Whether it shows other terms than the forecast goes by, so that it
+ *   is stored even if the user leaves it as it is.
  */
 
 export const blankRow = (key, fields) => ({
@@ -42,6 +45,7 @@ export const blankRow = (key, fields) => ({
   rise: null,
   ending: null,
   hasBills: false,
+  isProposed: false,
   ...fields,
 });
 
@@ -51,10 +55,10 @@ export function lastPaidPeriod({ months, isPaidThisMonth }, currentPeriod) {
   return year.filter((period) => months.includes(monthOf(period))).at(-1);
 }
 
-export const isEnding = ({ kind, period }, currentPeriod) =>
+const isEnding = ({ kind, period }, currentPeriod) =>
   (kind === 'dealEnds' || kind === 'stop') && period > currentPeriod;
 
-function whatIsComing(changes, currentPeriod) {
+export function whatIsComing(changes, currentPeriod) {
   const rise = changes.filter(({ kind }) => kind === 'yearly').at(-1);
   return {
     rise: rise ? { month: monthOf(rise.period), basisPoints: rise.basisPoints } : null,
@@ -66,18 +70,23 @@ function whatIsComing(changes, currentPeriod) {
 export function hasOwnBills({ category: { bills, billCount, lines }, months, currentPeriod }) {
   const isStillLast = ({ period, lineId }) =>
     period >= lastPaidPeriod(lines.find(({ id }) => id === lineId) ?? { months }, currentPeriod);
+  // The set-up gives a weekly line no bill, so its age tells instead.
+  if (lines.some((line) => line.weekly && firstPeriodOf(line) < currentPeriod)) return true;
   return bills.filter((bill) => bill.source === 'setup' && isStillLast(bill)).length < billCount;
 }
 
-function rowsOfPlan(plan, name) {
+/** `isYearly` if bills of this name usually are, which says more than a lone bill does. */
+function rowsOfPlan(plan, name, isYearly) {
   const { category, currentPeriod } = plan;
   const hasBills = hasOwnBills(plan);
   const shared = { categoryId: category.id, name, hasBills };
   if (plan.kind === 'varies' && !plan.looksFixed) {
+    const isProposed = isYearly && isMonthlyByDefault(plan);
     return blankRow(category.id, {
       ...shared,
       kind: 'varies',
-      months: plan.months,
+      months: isProposed ? [monthOf(latestBilled(category))] : plan.months,
+      isProposed,
       isPaidThisMonth: billedMonths(category).includes(currentPeriod),
       heats: plan.mayHeatHome,
       amountMinor: monthsBefore(plan, addMonths(currentPeriod, 1)).at(-1)?.amountMinor ?? null,
@@ -85,10 +94,11 @@ function rowsOfPlan(plan, name) {
     });
   }
   return plan.lines
-    .filter((line) => isRunning(line, editedPeriodOf(plan, line)))
+    .filter((line) => !hasBills || isRunning(line, editedPeriodOf(plan, line)))
     .map((line) =>
       blankRow(`${category.id} ${line.id}`, {
         ...shared,
+        isProposed: plan.looksFixed,
         lineId: line.id,
         lineName: line.name,
         months: line.months,
@@ -103,7 +113,8 @@ function rowsOfPlan(plan, name) {
 /** `nameOf(category)` is its name as it is shown. */
 export function setupRows({ categories, calendar, currency }, language, nameOf) {
   const isInUse = ({ billCount, lines }) => billCount + lines.length > 0;
-  const rowsOf = (category) => rowsOfPlan(planOf(category, calendar), nameOf(category));
+  const rowsOf = (category, isYearly = false) =>
+    [rowsOfPlan(planOf(category, calendar), nameOf(category), isYearly)].flat();
   const listed = new Set();
   const common = commonBills(language, currency).flatMap(({ names, hasSeveral, ...terms }) => {
     const category = Object.values(names)
@@ -112,9 +123,13 @@ export function setupRows({ categories, calendar, currency }, language, nameOf) 
     listed.add(category);
     const name = category ? nameOf(category) : names[language];
     const blank = blankRow(names.en, { ...terms, categoryId: category?.id ?? null, name });
-    const rows = [category && isInUse(category) ? rowsOf(category) : blank].flat();
+    if (!category || !isInUse(category)) return { ...blank, hasSeveral };
+    const rows = rowsOf(category, terms.months === null);
+    // A fixed bill whose lines have all ended can be given a new one.
+    if (rows.length === 0 && category.kind === 'fixed')
+      rows.push({ ...blank, kind: 'fixed', hasBills: true });
     return rows.map((row) => ({ ...row, hasSeveral }));
   });
   const others = categories.filter((category) => !listed.has(category) && isInUse(category));
-  return [...common, ...others.flatMap(rowsOf)];
+  return [...common, ...others.flatMap((category) => rowsOf(category))];
 }

@@ -9,13 +9,18 @@ import { openHousehold } from '../support/household';
 let home;
 beforeEach(async () => (home = await openHousehold('2026-10-12')));
 
-/** The listed rows that `changes` names, with those changes. */
-async function setupOf(changes, more) {
+async function allRows() {
   const { calendar } = await home.forecast();
   const { categories } = await home.store.read(readHome, home.profileId);
-  const listed = setupRows({ categories, calendar, currency: 'TRY' }, 'en', ({ name }) => name);
+  return setupRows({ categories, calendar, currency: 'TRY' }, 'en', ({ name }) => name);
+}
+const listed = async (name) => (await allRows()).find((row) => row.name === name);
+
+/** The listed rows that `changes` names, with those changes. */
+async function setupOf(changes, more) {
+  const all = await allRows();
   const rows = Object.entries(changes).map(([name, fields]) => ({
-    ...(listed.find((row) => row.name === name) ?? blankRow(name, { name })),
+    ...(all.find((row) => row.name === name) ?? blankRow(name, { name })),
     ...fields,
   }));
   return { rows, currency: 'TRY', ...more };
@@ -103,6 +108,45 @@ describe('a second run', () => {
     expect(await home.nextAmount('Rent')).toBe(3_375_000);
   });
 
+  test.each([
+    [{ month: 7, basisPoints: 2000 }, 4_050_000],
+    [null, 3_375_000],
+  ])('that changes a rise to %j keeps the one that has happened', async (rise, nextJuly) => {
+    await home.openOn('2027-09-10');
+    await setUp({ Rent: { rise } });
+    const { projection } = (await home.entry('Rent')).outlook;
+    expect(projection.slice(8, 10)).toMatchObject([
+      { period: '2028-06', forecastMinor: 3_375_000 },
+      { period: '2028-07', forecastMinor: nextJuly },
+    ]);
+  });
+
+  test('in the month of a rise keeps a typed amount beside a new percent', async () => {
+    await home.openOn('2027-07-03');
+    await setUp({ Rent: { amountMinor: 3_200_000, rise: { month: 7, basisPoints: 2500 } } });
+    const { projection } = (await home.entry('Rent')).outlook;
+    expect(projection[0].forecastMinor).toBe(3_200_000);
+    expect(projection.at(-1).forecastMinor).toBe(4_000_000);
+  });
+
+  test('months later ends a cleared bill, keeps its records, and can start it again', async () => {
+    await home.openOn('2027-01-10');
+    await setUp({ Rent: { amountMinor: null } });
+    expect(await home.nextAmount('Rent')).toBeUndefined();
+    expect(await billsOf('Rent')).toEqual([['2026-09', 2_500_000]]);
+    expect(await listed('Rent')).toMatchObject({ amountMinor: null, hasBills: true });
+    await setUp({ Rent: { amountMinor: 3_000_000 } });
+    expect(await home.nextAmount('Rent')).toBe(3_000_000);
+  });
+
+  test('months later shows a weekly bill at the price that it has risen to', async () => {
+    const weekly = { weeks: 1, date: '2026-10-12' };
+    await setUp({ Cleaner: { amountMinor: 4000, weekly, rise: { month: 1, basisPoints: 1000 } } });
+    await home.openOn('2027-03-10');
+    await setUp({ Cleaner: {} });
+    expect((await listed('Cleaner')).amountMinor).toBe(4400);
+  });
+
   test('never touches a bill that the user entered', async () => {
     await home.add('Rent', '2026-10', 2_500_000);
     const { bills } = await home.dump();
@@ -110,6 +154,17 @@ describe('a second run', () => {
     expect((await home.dump()).bills).toEqual(bills);
     expect(await home.nextAmount('Rent')).toBe(2_700_000);
   });
+});
+
+test('a bill that was set up and never entered is asked about, but not dropped unseen', async () => {
+  const weekly = { weeks: 1, date: '2026-10-12' };
+  await setUp({ ...ISTANBUL, Cleaner: { amountMinor: 4000, weekly } });
+  await home.openOn('2027-01-20');
+  await home.addMonths('Electricity', '2026-10', [90_000, 99_000, 80_000, 95_000]);
+  const names = ['Rent', 'Water', 'Cleaner'];
+  for (const name of names) expect((await home.question(name)).answer).toBe('keep');
+  await home.accept();
+  expect(await Promise.all(names.map(home.nextAmount))).toEqual([2_500_000, 40_000, 16_000]);
 });
 
 test('a first bill is scored against what the set-up led to', async () => {

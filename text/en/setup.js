@@ -27,9 +27,11 @@ export const setup = {
   inflation: 'If prices are rising, by what percent a year?',
   has: { rise: 'Goes up each year', ending: 'Contract ends' },
   riseMonth: 'In which month?',
+  hasRisen: 'The {{amount}} already has this month’s rise in it',
   risePercent: 'By about what percent?',
   lastMonth: 'Its last month at this price',
   choose: 'Choose a month',
+  thenAmount: 'The price after that, if you know it',
   stops: 'I will stop paying it then',
   totalHint:
     'The amounts that you typed are saved as bills. The forecast gets closer with each one that you add.',
@@ -39,8 +41,10 @@ export const setup = {
 
 export const comingUp = {
   adds: '{{month}} brings {{amount}} more',
+  addsAtLeast: '{{month}} brings at least {{amount}} more',
   mayAdd: '{{month}} may cost more',
   due: '{{name}} is due',
+  resumes: '{{name}} starts again',
   rise: '{{name}} goes up',
   dealEnds: '{{name}} deal ends',
   dealEndsUnknown: '{{name}} deal ends, new price unknown',
