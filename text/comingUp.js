@@ -10,8 +10,9 @@ function eventText({ kind, category, line, addsMinor }, text) {
 export function comingUpText({ period, addsMinor, events }, text) {
   const count = events.length - MOST_NAMED;
   const named = events.slice(0, MOST_NAMED).map((event) => eventText(event, text));
+  const adds = events.some((event) => event.addsMinor === null) ? 'addsAtLeast' : 'adds';
   return {
-    title: text.t(addsMinor > 0 ? 'comingUp.adds' : 'comingUp.mayAdd', {
+    title: text.t(`comingUp.${addsMinor > 0 ? adds : 'mayAdd'}`, {
       month: text.periodMonth(period),
       amount: text.roughMoney(addsMinor),
     }),

@@ -3,6 +3,7 @@ import { allowanceOf } from '@/core/forecast/yearAhead';
 import { monthsBetween } from '@/core/periods';
 import { fullHistory, usualHistory } from '@/core/plan/ledger';
 import { priceChangeText } from './plan';
+import { derivedFigure } from './working/lines';
 
 /** `{ percent, month }` of the change. The year is named once the month alone could mislead. */
 export function changeFigures({ period, direction, changePct, working: { latest } }, text) {
@@ -88,7 +89,7 @@ export function briefLines(forecast, text) {
     {
       text: text.t('detail.confidenceInputs', {
         count: months.length,
-        mean: text.amount(meanMinor),
+        mean: derivedFigure(text, meanMinor, months),
         spread: text.amount(spreadMinor),
       }),
     },

@@ -21,6 +21,13 @@ function lineText(plan, line, text, minor = priceIn(line, plan.currentPeriod)) {
   return isPlain ? figure : `${figure} (${lineRhythmText(line, null, text)})`;
 }
 
+/** A price that begins in this very month has never been the usual one. */
+function priceKey(line, period, priceMinor) {
+  if (!isPriceKnown(line, period)) return 'question.dealEnded';
+  const wasUsual = priceIn(line, addMonths(period, -1)) === priceMinor;
+  return wasUsual ? 'question.otherPrice' : 'question.otherThanExpected';
+}
+
 function linesSentences({ kind, plan, evidence }, text) {
   const { t } = text;
   const {
@@ -35,6 +42,10 @@ function linesSentences({ kind, plan, evidence }, text) {
   const nameOf = (line) => line?.name ?? text.name(plan.category);
   // A lone line's usual amount is in the sentence about its new one.
   const listsLines = lines.length > Number(prices.length > 0);
+  // So is a first rise that has only just come.
+  const toldRises = rises.filter(
+    ({ line, earlier }) => earlier.length > 1 || !prices.some((each) => each.line.id === line.id),
+  );
   return [
     listsLines &&
       t('question.sameEachTime', {
@@ -51,7 +62,7 @@ function linesSentences({ kind, plan, evidence }, text) {
     ),
     ...added.map((line) => t('question.added', { line: lineText(plan, line, text) })),
     othersRecur && t('question.othersRecur'),
-    ...rises.map(({ line, change, earlier: [first, last] }) =>
+    ...toldRises.map(({ line, change, earlier: [first, last] }) =>
       t(last ? 'question.rose' : 'question.roseOnce', {
         name: nameOf(line),
         month: text.periodMonth(change.period),
@@ -61,7 +72,7 @@ function linesSentences({ kind, plan, evidence }, text) {
       }),
     ),
     ...prices.map(({ line, bills, priceMinor }) =>
-      t(isPriceKnown(line, bills[0].period) ? 'question.otherPrice' : 'question.dealEnded', {
+      t(priceKey(line, bills[0].period, priceMinor), {
         name: nameOf(line),
         amount: text.money(bills[0].amountMinor),
         usual: text.money(priceMinor),

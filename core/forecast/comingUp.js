@@ -1,15 +1,18 @@
-// The next thing to prepare for: a yearly bill, a rise or the end of a deal.
+// The next thing to prepare for: a yearly bill, one back after a break, a rise or the end of a deal.
 import { sum } from '../exact';
-import { addMonths, periodsFrom } from '../periods';
+import { addMonths, monthOf, periodsFrom } from '../periods';
 import { stepsUpTo } from '../plan/lines';
 import { changesOf, isDue, lineCharges } from '../plan/plan';
-import { isUnknownPrice } from '../plan/prices';
+import { isUnknownPrice, onlyOnce } from '../plan/prices';
 import { forecastFor } from './forecast';
 
 const MONTHS_AHEAD = 3;
 const MOST_TIMES_A_YEAR = 2;
 
 const isRare = ({ months }) => months.length <= MOST_TIMES_A_YEAR;
+// Such as council tax, which is paid in ten months of the twelve.
+const isBackAfterBreak = ({ months }, period) =>
+  months.length > 6 && !months.includes(monthOf(addMonths(period, -1)));
 const kindOf = (change) => (change.kind === 'dealEnds' ? 'dealEnds' : 'rise');
 
 function lineEvents(plan, line, period) {
@@ -17,6 +20,7 @@ function lineEvents(plan, line, period) {
   if (count === 0) return [];
   const step = stepsUpTo(line, period).at(-1);
   if (isRare(line)) return { kind: 'due', line, addsMinor: step.toMinor };
+  if (isBackAfterBreak(line, period)) return { kind: 'resumes', line, addsMinor: step.toMinor };
   // A change in a month with no bill is felt with the next one.
   const lastDue = periodsFrom(addMonths(period, -12), 12)
     .filter((month) => lineCharges(plan, month).some((charge) => charge.line === line))
@@ -31,6 +35,7 @@ function varyingEvents(plan, period) {
   const forecast = isDue(plan, period) && forecastFor(plan, period);
   if (!forecast) return [];
   if (isRare(plan)) return { kind: 'due', addsMinor: forecast.forecastMinor };
+  if (isBackAfterBreak(plan, period)) return { kind: 'resumes', addsMinor: forecast.forecastMinor };
   const change = changesOf(plan, period).at(-1);
   const lastDue = periodsFrom(addMonths(period, -12), 12)
     .filter((month) => isDue(plan, month))
@@ -43,8 +48,6 @@ function varyingEvents(plan, period) {
   const addsMinor = forecast.forecastMinor - forecastFor(asBefore, period).forecastMinor;
   return addsMinor > 0 ? { kind: kindOf(change), addsMinor } : [];
 }
-
-const onlyOnce = (change) => (change.kind === 'yearly' ? { ...change, kind: 'percent' } : change);
 
 function eventsIn({ category, plan }, period) {
   const goesByLines = plan.kind === 'fixed' || plan.looksFixed;

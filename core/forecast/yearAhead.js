@@ -55,13 +55,13 @@ function comparisonOf(entries, currentPeriod) {
 
 const roundedUp = (minor) => Math.ceil(minor / MINOR_IN_UNIT) * MINOR_IN_UNIT;
 
-/** `{ amountMinor, period }`: the most by which the bills get ahead of what is saved for them, and when. */
+/** `{ amountMinor, period }`: the most by which the bills get ahead of what is saved for them, and when they first do. */
 function inHandFor(months, savedMinor) {
   let [shortMinor, worst] = [0, null];
   for (const { period, forecastMinor } of months) {
     shortMinor += forecastMinor - savedMinor;
     if (roundedUp(shortMinor) > (worst?.amountMinor ?? 0))
-      worst = { amountMinor: roundedUp(shortMinor), period };
+      worst = { amountMinor: roundedUp(shortMinor), period: worst?.period ?? period };
   }
   return worst;
 }

@@ -43,7 +43,10 @@ function laggingEvidence(plan, target) {
   const past = period && pastFor(plan, period);
   if (!past || past.price || !steadinessOf(past.months, plan.mayHeatHome)) return null;
   const standardMinor = figureBy(plan, 'standard', period).minor;
-  const lags = !isWithinPct(standardMinor, past.months.at(-1).amountMinor, FLAT_WITHIN_PCT);
+  // The question names the bill as it came, so that must be off too, and not just its scaled amount.
+  const lags = [past.latest, past.months.at(-1)].every(
+    ({ amountMinor }) => !isWithinPct(standardMinor, amountMinor, FLAT_WITHIN_PCT),
+  );
   return lags ? { latest: past.latest, standardMinor } : null;
 }
 

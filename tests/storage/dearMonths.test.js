@@ -3,11 +3,12 @@ import { comingUp } from '@/core/forecast/comingUp';
 import { yearAhead } from '@/core/forecast/yearAhead';
 import { remindersFor } from '@/core/month/reminders';
 import { monthOf } from '@/core/periods';
-import { patchForKind, patchForMonths, patchWithPrice } from '@/core/plan/patches';
+import { patchForKind, patchForMonths, patchWithLine, patchWithPrice } from '@/core/plan/patches';
 import { answerQuestions, setInflation } from '@/storage/plans';
 import { textFor } from '@/text';
 import { comingUpText } from '@/text/comingUp';
 import { explainForecast } from '@/text/explanation';
+import { briefLines } from '@/text/outlook';
 import { questionText } from '@/text/questions';
 import { reminderText } from '@/text/reminders';
 import { repeated } from '../support/categories';
@@ -58,6 +59,20 @@ describe('rising prices', () => {
     expect(await home.nextAmount('Water')).toBe(before);
   });
 
+  test('do not make a forecast that equals the last bill look behind it', async () => {
+    await home.store.write(setInflation, home.profileId, 3500);
+    await home.addMonths('Electricity', '2026-11', [90_000, 92_300, 99_800]);
+    expect(await home.nextAmount('Electricity')).toBe(99_676);
+    expect(await home.question('Electricity')).toBeUndefined();
+  });
+
+  test('are named beside the scaled amount that confidence rests on', async () => {
+    await home.store.write(setInflation, home.profileId, 3500);
+    await home.add('Water', '2026-02', 10_000);
+    const { forecast } = (await home.entry('Water')).outlook;
+    expect(briefLines(forecast, text).at(-1).text).toContain('135.00 at the new prices');
+  });
+
   test('are not asked about at 8% a year', async () => {
     await addRising(8);
     expect(await aboutPrices()).toEqual([]);
@@ -92,6 +107,22 @@ describe('a yearly rise', () => {
       { period: '2027-06', forecastMinor: 106_000 },
       { period: '2027-07', forecastMinor: 112_360 },
     ]);
+  });
+
+  test('that turns out smaller is set against what was expected, and counts once', async () => {
+    await addFixed('Rent', 100_000, { period: '2027-02', kind: 'yearly', basisPoints: 3500 });
+    await home.openOn('2027-02-20');
+    await home.add('Rent', '2027-02', 128_000);
+    expect(await asked('Rent')).toContain('$1,280.00, where $1,350.00 was expected.');
+    await home.accept();
+    expect(await home.nextAmount('Rent')).toBe(128_000);
+  });
+
+  test('that has only just come is said once', async () => {
+    await home.addMonths('Rent', '2026-10', [50_000, 50_000, 50_000, 55_000]);
+    expect(await asked('Rent')).toBe(
+      'Rent came to $550.00, not the usual $500.00. Is that the price now?',
+    );
   });
 
   test('carries insurance of 540, 612 and 655 on', async () => {
@@ -153,6 +184,24 @@ describe('what is coming up', () => {
     });
   });
 
+  test('is the whole of a bill that is back after a break', async () => {
+    await addFixed('Council tax', 20_000, { period: '2027-04', kind: 'yearly', basisPoints: 500 });
+    const months = [1, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+    await home.change('Council tax', (plan) =>
+      patchWithLine(plan, { id: plan.lines[0].id, months }),
+    );
+    expect(await coming()).toEqual({
+      title: 'April brings $210 more',
+      detail: 'Council tax starts again',
+    });
+  });
+
+  test('is only the least that it adds beside an unknown price', async () => {
+    await addFixed('Internet', 3000, { period: '2027-03', kind: 'dealEnds', amountMinor: null });
+    await addYearly('Car tax', '2026-03', 19_000);
+    expect((await coming()).title).toBe('March brings at least $190 more');
+  });
+
   test('is nothing when prices only fall, stop or stay', async () => {
     await addFixed('Rent', 100_000, { period: '2027-03', kind: 'percent', basisPoints: -500 });
     await addFixed('Gym', 3000, { period: '2027-03', kind: 'stop' });
@@ -168,6 +217,13 @@ test.each([
   await addYearly('Insurance', period, 120_000);
   const { entries, calendar } = await home.forecast();
   expect(yearAhead(entries, calendar)).toMatchObject({ setAsideMinor: 10_000, inHand });
+});
+
+test('the month in which the savings run short is the first, not the worst', async () => {
+  await addYearly('Insurance', '2026-03', 60_000);
+  await addYearly('Car tax', '2026-06', 60_000);
+  const { entries, calendar } = await home.forecast();
+  expect(yearAhead(entries, calendar).inHand).toEqual({ amountMinor: 70_000, period: '2027-03' });
 });
 
 test('five quarterly bills are called bills, not months', async () => {

@@ -170,8 +170,8 @@ export const caveat = {
     full: 'This repeats an amount that has come only once. If it will not come every month, say so under “About this bill”.',
   },
   unknownPrice: {
-    short: 'A deal ends, new price unknown',
-    full: 'A deal ends and its new price is not known yet, so the old one is counted.',
+    short: 'Price after the deal unknown',
+    full: 'The price after the deal is not known yet, so the old one is counted.',
   },
 };
 

@@ -111,7 +111,7 @@ export const projection = {
     oldBills: 'No recent bill for {{names}}, so prices may have changed.',
     seenOnce: 'Seen only once, but counted here every month: {{names}}.',
     unknownPrice:
-      'A deal ends for {{names}}, and the old price is counted until the new one is known.',
+      'The price after the deal is not known yet for {{names}}, so the old one is counted.',
   },
   rest: 'The rest',
   tapHint: 'Tap a month below to see its bills.',
@@ -131,6 +131,6 @@ export const projection = {
   emptyHint:
     'Every bill has stopped or was a one-off. Resume one from its card on Forecast, or add a new bill.',
   occasional: 'As much as in the last 12 months',
-  inHand: 'Have {{amount}} in hand now, or it runs short by {{month}}.',
+  inHand: 'Have {{amount}} in hand now, or it runs short in {{month}}.',
   neverShort: 'That is enough from the first month on.',
 };

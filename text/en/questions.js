@@ -7,6 +7,7 @@ export const question = {
   sameEachTime: 'Lately it has been the same each time: {{lines}}.',
   stray: 'The {{amount}} of {{period}} is not part of that.',
   otherPrice: '{{name}} came to {{amount}}, not the usual {{usual}}.',
+  otherThanExpected: '{{name}} came to {{amount}}, where {{usual}} was expected.',
   gone: '{{line}} has not come from {{period}} on.',
   added: '{{line}} now comes each time too.',
   othersRecur: 'Other bills keep coming beside what you pay.',

@@ -28,9 +28,9 @@ export const summary = {
   repeat:
     'Mevsim etkisini görmek için bir yıllık fatura gerekiyor; şimdilik {{period}} tutarı ({{amount}}) aynen alındı.',
   level: {
-    own: 'Ortalama bir ay şu sıralar yaklaşık {{level}} tutuyor; faturalarınıza göre {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
+    own: 'Ortalama bir ay şu sıralar {{level}} civarında tutuyor; faturalarınıza göre {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
     heating:
-      'Ortalama bir ay yaklaşık {{level}} tutuyor; tipik bir ısınma faturasında {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
+      'Ortalama bir ay {{level}} civarında tutuyor; tipik bir ısınma faturasında {{month}} ayı bunun {{share}} kadarı oluyor. Tahmin {{history}} dayanıyor.',
     even: 'Son bir yıldaki faturaların ortalaması ({{level}}) baz alındı; tahmin {{history}} dayanıyor.',
   },
   price: '{{period}} ve sonrası için girdiğiniz fiyat.',
@@ -173,8 +173,8 @@ export const caveat = {
     full: 'Bu tahmin, yalnızca bir kez gelmiş bir tutarı yineliyor. Her ay gelmeyecekse “Bu fatura hakkında” sayfasında belirtin.',
   },
   unknownPrice: {
-    short: 'Kampanya bitiyor, yeni fiyat belirsiz',
-    full: 'Bir kampanya ya da sözleşme bitiyor; yeni fiyat henüz belli olmadığı için eskisi sayılıyor.',
+    short: 'Kampanya sonrası fiyat belirsiz',
+    full: 'Kampanya ya da taahhüt sonrasındaki fiyat henüz belli olmadığı için eskisi sayılıyor.',
   },
 };
 

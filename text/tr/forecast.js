@@ -113,8 +113,7 @@ export const projection = {
       '{{names}} için henüz kış faturası yok; soğuk aylarda fatura çok daha yüksek gelebilir.',
     oldBills: '{{names}} için yakın tarihli fatura yok; fiyatlar değişmiş olabilir.',
     seenOnce: 'Yalnızca bir kez geldiği hâlde burada her ay sayılıyor: {{names}}.',
-    unknownPrice:
-      '{{names}} için bir kampanya bitiyor; yeni fiyat belli olana kadar eskisi sayılıyor.',
+    unknownPrice: '{{names}} için kampanya sonrası fiyat belli olana kadar eskisi sayılıyor.',
   },
   rest: 'Diğerleri',
   tapHint: 'Faturalar için aşağıdan bir ay seçin.',
@@ -134,6 +133,6 @@ export const projection = {
   emptyHint:
     'Bütün faturalar sona ermiş ya da tek seferlik. Birini Tahmin sekmesindeki kartından yeniden başlatın ya da yeni bir fatura ekleyin.',
   occasional: 'Son 12 aydaki kadar',
-  inHand: 'Şimdiden {{amount}} kenarda olsun; yoksa {{month}} ayına kadar yetmez.',
+  inHand: 'Şimdiden {{amount}} kenarda olsun; yoksa {{month}} ayında açık verirsiniz.',
   neverShort: 'Bu tutar ilk aydan itibaren yeter.',
 };

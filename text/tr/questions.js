@@ -9,6 +9,7 @@ export const question = {
   sameEachTime: 'Son zamanlarda hep aynı geliyor: {{lines}}.',
   stray: '{{period}} ayındaki {{amount}} buna dâhil değil.',
   otherPrice: '{{name}} bu kez {{amount}} tuttu; normali {{usual}}.',
+  otherThanExpected: '{{name}} bu kez {{amount}} tuttu; {{usual}} bekleniyordu.',
   gone: '{{line}}, {{period}} ayından beri gelmiyor.',
   added: 'Artık her seferinde şu da geliyor: {{line}}.',
   othersRecur: 'Yazdığınız kalemlerin yanında başka faturalar da gelip duruyor.',
