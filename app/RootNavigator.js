@@ -27,9 +27,10 @@ import { InflationSheet } from './settings/InflationSheet';
 import { MethodSheet } from './settings/MethodSheet';
 import { ProfileSheet } from './settings/ProfileSheet';
 import { SetupScreen } from './setup/SetupScreen';
+import { ShareSheet } from './settings/ShareSheet';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
-import { useMonthTurnover } from './useMonthTurnover';
+import { useDayTurnover } from './useDayTurnover';
 
 const navigatorTheme = ({ colors, isDark }) => ({
   ...DefaultTheme,
@@ -68,6 +69,7 @@ const RootStack = stackOf(
     MoveSheet,
     HomeSheet: proOnly(HomeSheet),
     ProfileSheet,
+    ShareSheet,
     BudgetSheet: proOnly(BudgetSheet),
   },
 );
@@ -76,7 +78,7 @@ export function RootNavigator() {
   const theme = useTheme();
   const forNavigator = useMemo(() => navigatorTheme(theme), [theme]);
   const { t } = useText();
-  useMonthTurnover();
+  useDayTurnover();
   return (
     <NavigationContainer
       onReady={hideSplashScreen}

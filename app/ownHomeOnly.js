@@ -9,7 +9,8 @@ import { useText } from '@/context/text';
 import { useSampleHome } from '@/hooks/useSampleHome';
 
 function LeaveSample({ isSheet }) {
-  const { t } = useText();
+  const { t, name } = useText();
+  const { profile } = useHousehold();
   const sample = useSampleHome();
   const Frame = isSheet ? Sheet : Screen;
   const leave = (
@@ -21,7 +22,7 @@ function LeaveSample({ isSheet }) {
     />
   );
   return (
-    <Frame title={t('sample.name')} back footer={leave}>
+    <Frame title={name(profile)} back footer={leave}>
       <EmptyState icon="home-outline" title={t('sample.ownTitle')} hint={t('sample.ownHint')} />
     </Frame>
   );

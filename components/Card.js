@@ -29,9 +29,14 @@ export function SummaryCard({
 }) {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(fontScale, LARGEST_TEXT_SCALE);
-  // A long amount shrinks, since it is never shortened or wrapped.
+  // A long amount shrinks, since it is never shortened or broken. A word before it may stand above it.
+  const longest = Math.max(...figure.split(' ').map((word) => word.length));
   const room = Math.min(width, size.widestContent) - 4 * space.lg - (aside ? ASIDE_WIDTH : 0);
-  const fontSize = Math.min(type.figure.fontSize, room / (figure.length * DIGIT_WIDTH * scale));
+  const fitting = (length) => Math.min(type.figure.fontSize, room / (length * DIGIT_WIDTH * scale));
+  const fontSize = Math.max(
+    fitting(figure.length),
+    Math.min(type.title.fontSize, fitting(longest)),
+  );
   return (
     <Card ground={ground}>
       <View style={layout.row}>
@@ -42,13 +47,7 @@ export function SummaryCard({
             </Text>
             {badge}
           </View>
-          <Text
-            variant="figure"
-            style={{ fontSize }}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            testID={testID}
-          >
+          <Text variant="figure" style={{ fontSize }} testID={testID}>
             {figure}
           </Text>
         </View>

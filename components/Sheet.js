@@ -37,8 +37,11 @@ function SaveRow({ form, saveTestID, secondAction }) {
   );
 }
 
-/** With a `form` the footer is Save, after any `secondAction`. Otherwise it is `footer`, if any. */
-export function Sheet({ title, footer, testID, children, ...saving }) {
+/**
+ * With a `form` the footer is Save, after any `secondAction`. Otherwise it is `footer`, if any.
+ * A `notice` stands above it.
+ */
+export function Sheet({ title, footer, notice, testID, children, ...saving }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
@@ -81,7 +84,12 @@ export function Sheet({ title, footer, testID, children, ...saving }) {
           <IconButton icon="close" label={t('common.close')} onPress={close} />
         </View>
         <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
-        {actions && <View style={styles.footer}>{actions}</View>}
+        {actions && (
+          <View style={styles.footer}>
+            {notice}
+            {actions}
+          </View>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,5 @@
-// Draws the newest toasts: above the tab bar and the "+", or at the top while a sheet is open.
+// Draws the newest toasts: above the tab bar and the "+", clear of the buttons that end a list's
+// rows, or at the top while a sheet is open.
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,14 +16,14 @@ import { Touchable } from './Touchable';
 
 function Toast({ id, message, isError, action, answers, isOverSheet }) {
   const styles = useStyles();
-  const { hide } = useToasts();
+  const { dismiss } = useToasts();
   // A second tap can land before the toast has gone.
   const used = useRef(false);
 
   function act(onPress) {
     if (used.current) return;
     used.current = true;
-    hide(id);
+    dismiss(id);
     onPress();
   }
 
@@ -54,19 +55,24 @@ function Toast({ id, message, isError, action, answers, isOverSheet }) {
   );
 }
 
+const MOST_SHOWN = { screen: 3, rows: 1, sheet: 1 };
+
 function Toasts() {
   const styles = useStyles();
-  const { toasts, isOverSheet } = useShownToasts();
+  const { toasts, over } = useShownToasts();
   const { top, bottom } = useSafeAreaInsets();
   if (toasts.length === 0) return null;
-  // The tallest sheet loses only its title, and keeps its Close button.
-  const place = isOverSheet
-    ? { top: top + space.sm, paddingRight: size.touch + space.sm }
-    : { bottom: bottom + size.tabBar + ADD_BUTTON_CLEARANCE - space.sm };
+  const aboveTabs = bottom + size.tabBar;
+  const place = {
+    screen: { bottom: aboveTabs + ADD_BUTTON_CLEARANCE - space.sm },
+    rows: { bottom: aboveTabs + space.sm, paddingRight: space.lg + size.touch + space.sm },
+    // The tallest sheet loses only its title, and keeps its Close button.
+    sheet: { top: top + space.sm, paddingRight: size.touch + space.sm },
+  }[over];
   return (
     <View style={[styles.stack, layout.column, place]}>
-      {toasts.slice(isOverSheet ? -1 : -2).map((toast) => (
-        <Toast key={toast.id} {...toast} isOverSheet={isOverSheet} />
+      {toasts.slice(-MOST_SHOWN[over]).map((toast) => (
+        <Toast key={toast.id} {...toast} isOverSheet={over === 'sheet'} />
       ))}
     </View>
   );

@@ -1,9 +1,10 @@
-// A year's figures. Averages, minimums and maximums use only months that have bills.
+// A year's figures. Averages, minimums and maximums use only months that have bills, and
+// leave out the month in progress until all of its bills are in, unless there is no other.
 import { divide, sum } from './exact';
 import { amountsOf, monthlyActuals, toHistory } from './forecast/history';
 import { missingIn } from './month/overview';
 import { addMonths, periodsFrom, toPeriod, yearOf } from './periods';
-import { isScorable } from './plan/due';
+import { isComplete, isScorable } from './plan/due';
 
 /** The years that have bills, newest first. */
 export function billedYears(categories) {
@@ -11,36 +12,54 @@ export function billedYears(categories) {
   return [...years].sort((a, b) => b - a);
 }
 
-function summarise(months) {
-  const amounts = amountsOf(months);
+/** `openPeriod` is the current month if it still awaits a bill. */
+function summarise(months, openPeriod) {
+  const whole = months.filter(({ period }) => period !== openPeriod);
+  const amounts = amountsOf(whole.length > 0 ? whole : months);
   return {
-    totalMinor: sum(amounts),
+    totalMinor: sum(amountsOf(months)),
     averageMinor: divide(sum(amounts), amounts.length),
+    averagedCount: amounts.length,
     minMinor: Math.min(...amounts),
     maxMinor: Math.max(...amounts),
   };
 }
+
+/** A `{ category, period }` for each of `periods` in which a category lacks a bill. */
+const missingAmong = ({ category, plan }, periods, calendar) =>
+  periods
+    .filter((period) => missingIn(plan, period, calendar).length > 0)
+    .map((period) => ({ category, period }));
 
 function totalIn(categories, period) {
   const billed = categories.filter(({ actuals }) => period in actuals);
   return billed.length > 0 ? sum(billed.map(({ actuals }) => actuals[period])) : null;
 }
 
-/** `year` is one of `billedYears`. Of equally expensive months, the earliest is named. */
-export function analyseYear(categories, year) {
+/**
+ * `year` is one of `billedYears`. Of equally expensive months, the earliest is named. `openPeriod`
+ * is the month in progress if it has only some of its bills, and `missing` is about finished ones.
+ */
+export function analyseYear({ entries, calendar }, year) {
+  const { currentPeriod, hasBills } = calendar;
+  const categories = entries.map(({ category }) => category);
   const periods = periodsFrom(toPeriod(year, 1), 12);
-  const billed = categories
-    .map((category) => ({
-      category,
+  const openOf = ({ plan }) => (isComplete(plan, currentPeriod) ? null : currentPeriod);
+  const billed = entries
+    .map((entry) => ({
+      ...entry,
       months: periods
-        .filter((period) => period in category.actuals)
-        .map((period) => ({ period, amountMinor: category.actuals[period] })),
+        .filter((period) => period in entry.category.actuals)
+        .map((period) => ({ period, amountMinor: entry.category.actuals[period] })),
     }))
     .filter(({ months }) => months.length > 0);
 
   const totals = monthlyActuals(billed.flatMap(({ months }) => months));
   const months = toHistory(totals);
-  const { totalMinor, averageMinor, maxMinor } = summarise(months);
+  const openPeriod = currentPeriod in totals && entries.some(openOf) ? currentPeriod : null;
+  const { totalMinor, averageMinor, averagedCount } = summarise(months, openPeriod);
+  const highestMinor = Math.max(...amountsOf(months));
+  const finished = periods.filter((period) => period < currentPeriod && hasBills(period));
   return {
     months: periods.map((period) => ({
       period,
@@ -50,8 +69,14 @@ export function analyseYear(categories, year) {
     billedMonthCount: months.length,
     totalMinor,
     averageMinor,
-    costliest: months.find((month) => month.amountMinor === maxMinor),
-    categories: billed.map(({ category, months }) => ({ category, ...summarise(months) })),
+    averagedCount,
+    openPeriod,
+    missing: entries.flatMap((entry) => missingAmong(entry, finished, calendar)),
+    costliest: months.find((month) => month.amountMinor === highestMinor),
+    categories: billed.map((each) => ({
+      category: each.category,
+      ...summarise(each.months, openOf(each)),
+    })),
   };
 }
 
@@ -79,7 +104,7 @@ function changeBetween(earlierMinor, amountMinor) {
 /**
  * A year against the one before, over the months that have bills in both, or null if none has. In
  * the current month a category counts only once all of its bills are in. `changes` are largest
- * first, and `missing` has a `{ category, period }` for each compared month that lacks a bill.
+ * first, each with its compared `periods`, and `missing` has a `{ category, period }` for each compared month that lacks a bill.
  */
 export function compareYears({ entries, calendar }, year) {
   const { currentPeriod, hasBills } = calendar;
@@ -98,10 +123,8 @@ export function compareYears({ entries, calendar }, year) {
     const [earlierMinor, amountMinor] = [-12, 0].map((shift) =>
       sum(counted.map((period) => category.actuals[addMonths(period, shift)] ?? 0)),
     );
-    const missing = counted
-      .filter((period) => missingIn(plan, period, calendar).length > 0)
-      .map((period) => ({ category, period }));
-    return { category, earlierMinor, amountMinor, missing };
+    const missing = missingAmong({ category, plan }, counted, calendar);
+    return { category, plan, periods: counted, earlierMinor, amountMinor, missing };
   });
   const [earlierMinor, amountMinor] = ['earlierMinor', 'amountMinor'].map((side) =>
     sum(sides.map((each) => each[side])),
@@ -111,7 +134,7 @@ export function compareYears({ entries, calendar }, year) {
     total: { earlierMinor, amountMinor, ...changeBetween(earlierMinor, amountMinor) },
     changes: sides
       .map((each) => ({
-        category: each.category,
+        ...each,
         ...changeBetween(each.earlierMinor, each.amountMinor),
       }))
       .filter(({ kind }) => kind !== 'same')

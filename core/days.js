@@ -1,5 +1,13 @@
 // Days with no time zone. A date is a 'YYYY-MM-DD' string, so dates compare and sort as text.
-import { daysInMonth, isPeriod, monthOf, yearOf } from './periods';
+import {
+  addMonths,
+  daysInMonth,
+  isPeriod,
+  monthOf,
+  monthsBetween,
+  periodOfDate,
+  yearOf,
+} from './periods';
 
 export const LAST_DUE_DAY = 31;
 export const DAYS_IN_WEEK = 7;
@@ -11,6 +19,18 @@ export const dayIn = (period, day) => day && Math.min(day, daysIn(period));
 
 export const toDate = (period, day) => `${period}-${String(dayIn(period, day)).padStart(2, '0')}`;
 export const dayOf = (date) => Number(date.slice(8));
+
+export const periodOf = (date) => date.slice(0, 7);
+
+/** The day that a Date falls on, in local time. */
+export const dateOf = (moment) => toDate(periodOfDate(moment), moment.getDate());
+
+export const datesIn = (period) =>
+  Array.from({ length: daysIn(period) }, (_, at) => toDate(period, at + 1));
+
+/** The date of a bill that is moved from one month to another. */
+export const movedDate = (date, from, to) =>
+  toDate(addMonths(periodOf(date), monthsBetween(from, to)), dayOf(date));
 
 export const isDate = (value) =>
   typeof value === 'string' &&

@@ -55,8 +55,8 @@ export function amountFault(minor) {
   return Number.isInteger(minor) ? null : 'invalid';
 }
 
-/** Returns `{ minor }`, or `{ fault }`: empty, invalid, negative, decimals or tooLarge. */
-export function parseTypedAmount(typed, language) {
+/** Returns `{ units }`, counted in the last of `decimals` places, or a `{ fault }` other than tooLarge. */
+export function parseTypedNumber(typed, language, decimals) {
   const { figure, negative } = bareAmount(typed);
   if (figure === '' && !negative) return { fault: 'empty' };
 
@@ -64,10 +64,13 @@ export function parseTypedAmount(typed, language) {
   const whole = ungroup(grouped);
   if (whole === null || !/^\d+$/.test(whole + fraction)) return { fault: 'invalid' };
   if (negative) return { fault: 'negative' };
-  if (fraction.length > 2) return { fault: 'decimals' };
+  if (fraction.length > decimals) return { fault: 'decimals' };
+  return { units: Number(whole + fraction.padEnd(decimals, '0')) };
+}
 
-  const minor = Number(whole + fraction.padEnd(2, '0'));
-  const fault = amountFault(minor);
+/** Returns `{ minor }`, or `{ fault }`: empty, invalid, negative, decimals or tooLarge. */
+export function parseTypedAmount(typed, language) {
+  const { units: minor, fault = amountFault(minor) } = parseTypedNumber(typed, language, 2);
   return fault ? { fault } : { minor };
 }
 

@@ -16,7 +16,11 @@ export const DEFAULT_CATEGORIES = Object.entries(DEFAULT_CATEGORY_NAMES).map(
   ([builtInName, { en }]) => ({ name: en, builtInName }),
 );
 
-export const BUILT_IN_NAMES = { ...DEFAULT_CATEGORY_NAMES, home: { en: 'Home', tr: 'Ev' } };
+export const BUILT_IN_NAMES = {
+  ...DEFAULT_CATEGORY_NAMES,
+  home: { en: 'Home', tr: 'Ev' },
+  sample: { en: 'Sample home', tr: 'Örnek ev' },
+};
 
 /** A category or profile with a `builtInName` follows the language until it is renamed. */
 export const displayName = ({ name, builtInName }, language) =>

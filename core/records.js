@@ -27,7 +27,7 @@ const inflation = is.optional(is.between(0, MAX_INFLATION_BASIS_POINTS));
 export const PROFILE = {
   id,
   name: is.nameUpTo(MAX_PROFILE_NAME_LENGTH),
-  builtInName: is.optional(is.oneOf(['home'])),
+  builtInName: is.optional(is.oneOf(['home', 'sample'])),
   currency: is.oneOf(CURRENCIES),
   /** The method that its new categories get. */
   method: is.oneOf(METHOD_NAMES, DEFAULT_METHOD),

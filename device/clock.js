@@ -1,22 +1,22 @@
-// The time, and the turn of the month.
+// The time, and the turn of the day.
 import { AppState } from 'react-native';
-import { periodOfDate } from '@/core/periods';
+import { dateOf } from '@/core/days';
 
 const MINUTE = 60_000;
 
 export const now = () => new Date();
 
-/** Calls `listener` on a return to the foreground, and when the month turns while open. */
+/** Calls `listener` on a return to the foreground, and when the day turns while open. */
 export function watchCalendar(listener) {
-  let period = periodOfDate(now());
+  let today = dateOf(now());
   let timer;
 
   // One long timer would miss a clock or time zone that is changed by hand.
   function tick() {
-    const previous = period;
-    period = periodOfDate(now());
+    const previous = today;
+    today = dateOf(now());
     timer = setTimeout(tick, MINUTE - (now().getTime() % MINUTE));
-    if (period !== previous) listener();
+    if (today !== previous) listener();
   }
 
   tick();

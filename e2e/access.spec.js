@@ -198,6 +198,44 @@ function declareTests() {
     await inspect(app, 'one-off');
   });
 
+  test('due days, a shared home and usage', async ({ app }) => {
+    await openExtremeHome(app);
+    await app.openSetting('share.title');
+    await app.named('radio', app.t('share.equally')).click();
+    await inspect(app, 'share');
+    await app.id('share-save').click();
+    await app.sheetClosed();
+    await app.row('reminders.title');
+    for (const [at, day] of ['2', '20', '28'].entries()) {
+      await app.id('due-day').nth(at).selectOption(day);
+    }
+    await app.id('payday').selectOption('5');
+    await inspect(app, 'due days');
+    await app.back();
+
+    await app.tab('records');
+    for (const at of [1, 0]) {
+      await app
+        .id('record-row')
+        .filter({ hasText: LONG_NAME })
+        .filter({ hasText: /^.?W/ })
+        .nth(at)
+        .click();
+      if (at === 1) await app.id('bill-add-usage').click();
+      await app.id('bill-usage').fill(String(999_999_999 - at));
+      await app.named('checkbox', app.t('pay.notYet')).click();
+      await inspect(app, 'an unpaid bill with usage');
+      await app.id('bill-save').click();
+      await app.sheetClosed();
+    }
+    await app.tab('forecast');
+    await inspect(app, 'forecast, with bills to pay');
+    await visit(app, app.id('this-month'), 'this month by date');
+    await app.openCard(LONG_NAME);
+    await expect(app.id('change-use')).toBeVisible();
+    await inspect(app, 'usage');
+  });
+
   test('records, analytics and settings', async ({ app }) => {
     await openExtremeHome(app);
     await openFolds(app);

@@ -113,9 +113,7 @@ inBothLanguages(() => {
     await expect(
       app.words(app.t('editor.otherCurrency', { foreign: 'GBP', amount: app.text.money(845_000) })),
     ).toBeVisible();
-    await expect(
-      app.words(app.t('editor.unusual.high', { usual: `${app.text.symbol}80` })),
-    ).toBeVisible();
+    await expect(app.words(app.t('editor.unexpected.high'))).toBeVisible();
     await app.named('radio', app.text.period('2026-02')).click();
     await expect(
       app.words(app.t('editor.together', { sum: app.text.money(853_000) })),

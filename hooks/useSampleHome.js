@@ -2,7 +2,6 @@
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { usePreferences } from '@/context/preferences';
-import { useText } from '@/context/text';
 import { addSampleHome, removeSampleHome } from '@/storage/sample';
 import { useAction } from './useAction';
 
@@ -10,14 +9,10 @@ export function useSampleHome() {
   const { profile, profiles, categories } = useHousehold();
   const { setPreference } = usePreferences();
   const { write } = useDatabase();
-  const { t } = useText();
   const { run, busy } = useAction();
 
   async function open() {
-    const sample = await write(addSampleHome, {
-      name: t('sample.name'),
-      currency: profile.currency,
-    });
+    const sample = await write(addSampleHome, { currency: profile.currency });
     await setPreference('activeProfileId', sample.id);
   }
 

@@ -1,5 +1,6 @@
 // Returns `writeUndoably(messageOf, job, ...args)`: a write, and then a toast that can take it back.
-// `messageOf` gets the job's result, and may give nothing where nothing was done.
+// `messageOf` gets the job's result, and may give nothing where nothing was done. Where taking it
+// back would be easy to miss, it gives `{ done, undone }`, and the second is said then.
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
@@ -17,8 +18,12 @@ export function useUndoable() {
   return async (messageOf, job, ...args) => {
     const { result, steps } = await write(undoably, job, ...args);
     const message = messageOf(result);
-    const onPress = () => attempt(() => write(undo, profileId, steps));
-    if (message) toasts.offerUndo(message, { label: t('records.undo'), onPress });
+    const onPress = () =>
+      attempt(async () => {
+        await write(undo, profileId, steps);
+        if (message.undone) toasts.tell(message.undone);
+      });
+    if (message) toasts.offerUndo(message.done ?? message, { label: t('records.undo'), onPress });
     return result;
   };
 }

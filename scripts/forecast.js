@@ -10,6 +10,7 @@ import { runCommand, UsageError } from './lib/command';
 import { FORECAST_HELP, FORECAST_OPTIONS, forecastWith } from './lib/forecastOptions';
 import { importLines, importReport } from './lib/importReport';
 import { reportOf } from './lib/report';
+import { usageReport } from './lib/usageReport';
 
 const usage = `Usage: npm run -s forecast -- FILE [options]\n\n${OPTIONS_HELP}\n${FORECAST_HELP}`;
 const options = { ...READING_OPTIONS, ...FORECAST_OPTIONS };
@@ -80,6 +81,7 @@ runCommand({ usage, options }, async ({ files, values, text, currentPeriod }) =>
       isDue: entry.outlook.isDue,
       suggestions: questions.filter((each) => each.plan === entry.plan).map(({ kind }) => kind),
       ...reportOf(entry.outlook),
+      ...usageReport(entry.plan),
     })),
   };
   return values.json ? JSON.stringify(result, null, 2) : asTable(result, questions, text);

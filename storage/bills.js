@@ -1,6 +1,6 @@
 // Writing single bills.
 import { checkBill, tidyNote } from '@/core/bills';
-import { dayOf, toDate } from '@/core/days';
+import { movedDate } from '@/core/days';
 import { recordOf } from '@/core/fields';
 import { awaitedIn, isComplete, isScorable } from '@/core/plan/due';
 import { isOneOff, withoutBill } from '@/core/plan/ledger';
@@ -31,7 +31,7 @@ export const newBill = (db, category, draft, source) =>
     updatedAt: db.timestamp,
   });
 
-async function readBill(db, id) {
+export async function readBill(db, id) {
   const [bill] = await bills.select(db, 'WHERE id = ?', id);
   if (!bill) throw new Refusal('refused.billGone');
   return bill;
@@ -48,7 +48,7 @@ const removeBill = (db, bill) =>
 
 /** A bill keeps its day in another month. In another category, it pays no line and teaches no price. */
 function carriedOver(old, { period, categoryId }) {
-  const date = old.date && period !== old.period ? toDate(period, dayOf(old.date)) : old.date;
+  const date = old.date && movedDate(old.date, old.period, period);
   if (categoryId === old.categoryId) return { ...old, date };
   return { ...old, date, lineId: null, role: old.role === 'newPrice' ? 'usual' : old.role };
 }
@@ -100,7 +100,7 @@ export async function readSavedForecast(db, categoryId, period) {
 /**
  * Adds or, given an `id`, edits, keeping whatever the draft leaves out. Returns the `bill`, with its
  * category's `plan` and its home's `calendar` as they now stand. The bill that makes its month whole
- * also has the `result` of that month's forecast.
+ * also has the `result` of that month's forecast. A draft's `usageUnit` becomes its category's.
  */
 export async function saveBill(db, profileId, draft) {
   const old = draft.id && (await readBill(db, draft.id));
@@ -108,6 +108,7 @@ export async function saveBill(db, profileId, draft) {
     ? await takeOutEdited(db, old, draft)
     : newBill(db, await categoryFor(db, profileId, draft), draft, 'manual');
   const { categoryId, period } = bill;
+  if (draft.usageUnit) await categories.update(db, categoryId, { usageUnit: draft.usageUnit });
   const isWhole = ({ plan }) => isScorable(plan, period) && isComplete(plan, period);
   const isCorrection = old && !isMoved(old, bill);
   const wasWhole = isCorrection || isWhole(await readPlan(db, categoryId));

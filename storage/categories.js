@@ -1,5 +1,6 @@
 // Categories: their names and looks. Their plans are in plans.js.
 import { colorAt } from '@/constants/categoryColors';
+import { iconOf } from '@/constants/categoryIcons';
 import { recordOf } from '@/core/fields';
 import { DEFAULT_METHOD } from '@/core/forecast/methods';
 import { MAX_CATEGORIES, MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
@@ -57,9 +58,14 @@ export async function addCategories(db, profileId, drafts) {
 
 /** What is left out is kept. So is a built-in name's translation, unless a `name` is given. */
 export async function updateCategory(db, id, { name, color, icon }) {
-  const { profileId } = await readCategory(db, id);
-  const others = (await readCategories(db, profileId)).filter((other) => other.id !== id);
-  const renamed = name !== undefined && { name: checkedName(name, others), builtInName: null };
+  const old = await readCategory(db, id);
+  const others = (await readCategories(db, old.profileId)).filter((other) => other.id !== id);
+  const renamed = name !== undefined && {
+    name: checkedName(name, others),
+    builtInName: null,
+    // The icon that the old name suggested stays.
+    icon: icon ?? iconOf(old),
+  };
   await categories.update(db, id, { color, icon, ...renamed });
 }
 

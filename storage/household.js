@@ -22,5 +22,6 @@ export async function readHousehold(db, activeProfileId) {
     budgets: await readBudgets(db, profile.id),
     futureBill,
     currentPeriod: db.currentPeriod,
+    today: db.today,
   };
 }

@@ -18,6 +18,11 @@ const LISTED_BILLS = `
     UNION ALL
     SELECT * FROM bills INDEXED BY marked_bills WHERE ${OF_CATEGORY} AND role != 'usual')`;
 
+const UNPAID_BILLS = `
+  SELECT json_group_array(${jsonOf(LISTED.fields)} ORDER BY period, id) FROM (
+    SELECT * FROM bills INDEXED BY unpaid_bills WHERE ${OF_CATEGORY} AND is_unpaid
+    ORDER BY period DESC, id DESC LIMIT ${LISTED.unpaid})`;
+
 const HAS_USUAL_BILL = `EXISTS (SELECT 1 FROM bills WHERE ${OF_CATEGORY}
   AND profile_id = categories.profile_id AND period = snapshots.period AND role != 'extra')`;
 
@@ -35,6 +40,7 @@ const LEDGERS = `
     'billCounts', json((SELECT json_group_object(period, bill_count) ${TOTALS} AND bill_count > 1)),
     'billCount', (SELECT coalesce(sum(bill_count), 0) ${TOTALS}),
     'bills', json((${LISTED_BILLS})),
+    'unpaid', json((${UNPAID_BILLS})),
     'frozen', json((${FROZEN}))
   )) AS packed FROM categories WHERE id IN (SELECT value FROM json_each(?))`;
 

@@ -1,6 +1,7 @@
 // What This month reads beyond the plans, and the bills that its taps enter.
 import { toDate } from '@/core/days';
 import { groupBy } from '@/core/lists';
+import { paymentFor } from '@/core/month/dues';
 import { recentPeriods } from '@/core/month/overview';
 import { awaitedIn } from '@/core/plan/due';
 import { newBill } from './bills';
@@ -35,19 +36,25 @@ const isSameCharge = (a, b) =>
   a.amountMinor === b.amountMinor && a.day === b.day && a.line?.name === b.line?.name;
 
 /** The bill that pays a line's charge. An observed line has no id to keep, so its name goes along. */
-const draftFor = ({ kind }, period, { line, amountMinor, day }) => ({
-  period,
-  amountMinor,
-  note: line.name,
-  lineId: kind === 'fixed' ? line.id : null,
-  date: line.weekly && toDate(period, day),
-});
+function draftFor(plan, period, charge, { today, isPaid }) {
+  const { line, amountMinor, day } = charge;
+  const isUnpaid = !isPaid && paymentFor(plan, period, charge, today).isUnpaid;
+  return {
+    period,
+    amountMinor,
+    note: line.name,
+    lineId: plan.kind === 'fixed' ? line.id : null,
+    date: isUnpaid || line.weekly ? toDate(period, day) : null,
+    isUnpaid,
+  };
+}
 
 /**
  * Enters each `{ category, charge }` that `period` still awaits, and returns the new bills. One that
- * is in already is passed over, so no tap can enter a bill twice.
+ * is in already is passed over, so no tap can enter a bill twice. Before its due day a bill is
+ * unpaid, unless the tap says that it `isPaid`.
  */
-export async function enterFixedBills(db, period, picks) {
+export async function enterFixedBills(db, period, picks, { isPaid } = {}) {
   const entered = [];
   const byCategory = groupBy(picks, ({ category }) => category.id);
   for (const [categoryId, own] of byCategory) {
@@ -58,7 +65,8 @@ export async function enterFixedBills(db, period, picks) {
       const found = alike.find(({ line }) => line.id === charge.line.id) ?? alike[0];
       if (!found) continue;
       awaited.splice(awaited.indexOf(found), 1);
-      entered.push(newBill(db, plan.category, draftFor(plan, period, found), 'manual'));
+      const draft = draftFor(plan, period, found, { today: db.today, isPaid });
+      entered.push(newBill(db, plan.category, draft, 'manual'));
     }
   }
   if (entered.length > 0) {

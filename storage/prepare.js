@@ -1,15 +1,22 @@
-// Brings an open database up to date for this version and this month.
+// Brings an open database up to date for this version and for today.
 import { logError } from '@/device/log';
 import { isDamage } from './damage';
 import { migrate } from './migrations';
+import { settleSelfPaying } from './payments';
 import { ensureFirstProfile } from './profiles';
 import { refreshEverySnapshot } from './snapshots';
+
+/** Stores what the passing of time has changed. */
+export async function catchUp(db) {
+  await settleSelfPaying(db);
+  await refreshEverySnapshot(db);
+}
 
 export async function prepareStore(store, firstCurrency) {
   await store.read(migrate);
   await store.write(ensureFirstProfile, firstCurrency);
   // With storage full this fails, but the records can still be read. The next write catches up.
-  await store.write(refreshEverySnapshot).catch((error) => {
+  await store.write(catchUp).catch((error) => {
     if (isDamage(error)) throw error;
     logError(error);
   });

@@ -29,15 +29,22 @@ export async function ensureFirstProfile(db, currency) {
 }
 
 /** `draft` has a `name`, a `currency` and any other fields. */
-export const addProfile = async (db, draft) =>
-  insertProfile(db, { ...draft, ...(await checkedName(db, draft.name)) });
+export const addProfile = async (db, { name, ...draft }) =>
+  insertProfile(db, { ...(await checkedName(db, name)), ...draft });
 
-/** Leave `name` out to keep it, and with it a built-in name's translation. */
-export const updateProfile = async (db, id, { name, currency }) =>
-  profiles.update(db, id, {
-    currency,
-    ...(name !== undefined && (await checkedName(db, name, id))),
-  });
+const HOMES_BEHIND_SAMPLE = `SELECT id FROM profiles AS home
+  WHERE (SELECT is_sample FROM profiles WHERE id = ?)
+    AND NOT EXISTS (SELECT 1 FROM bills WHERE profile_id = home.id)`;
+
+/** What is left out is kept. So is a built-in name's translation, unless a `name` is given. */
+export async function updateProfile(db, id, { name, ...changes }) {
+  const renamed = name !== undefined && (await checkedName(db, name, id));
+  await profiles.update(db, id, { ...changes, ...renamed });
+  // A currency that is chosen in the sample is meant for the home that has yet to get a bill.
+  for (const home of changes.currency ? await db.all(HOMES_BEHIND_SAMPLE, id) : []) {
+    await profiles.update(db, home.id, { currency: changes.currency });
+  }
+}
 
 export async function deleteProfile(db, id) {
   await profiles.remove(db, id);

@@ -19,12 +19,13 @@ function patternFor(word) {
 const AMONG = 'IN (SELECT value FROM json_each(?))';
 
 /** A search term as the `[sql, ...values]` of each way in which a bill can match it. */
-const waysToMatch = ({ word, categoryIds, amounts, months, year }) =>
+const waysToMatch = ({ word, categoryIds, amounts, months, year, period }) =>
   [
     // The plus keeps SQLite on the index that is already in order.
     categoryIds.length > 0 && [`+category_id ${AMONG}`, JSON.stringify(categoryIds)],
     amounts && ['amount_minor BETWEEN ? AND ?', ...amounts],
     months.length > 0 && [`CAST(substr(period, 6) AS INTEGER) ${AMONG}`, JSON.stringify(months)],
+    period && ['+period = ?', period],
     year && ['substr(period, 1, 4) = ?', year],
     ['note GLOB ?', patternFor(word)],
   ].filter(Boolean);

@@ -1,8 +1,10 @@
 // The sample home: a profile of its own, so that its bills never mix with the user's.
+import { MAX_CATEGORIES } from '@/core/limits';
+import { BUILT_IN_NAMES, holderOfName } from '@/core/names';
 import { addMonths, periodsFrom } from '@/core/periods';
 import { sampleBills } from '@/core/sample';
 import { newBill } from './bills';
-import { readCategories } from './categories';
+import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { addProfile, deleteProfile, readProfiles } from './profiles';
 import { bills } from './tables';
@@ -10,15 +12,29 @@ import { bills } from './tables';
 // These are entered in turn, as a user would have, so that the sample has accuracy scores.
 const MONTHS_LIVED = 5;
 
+/** The categories that the user added to the sample move to `home`, without their made-up bills. */
+async function handOverCategories(db, sample, home) {
+  const own = await readCategories(db, home.id);
+  const drafts = (await readCategories(db, sample.id))
+    .filter(({ isDefault, name }) => !isDefault && !holderOfName(name, own))
+    .slice(0, MAX_CATEGORIES - own.length)
+    .map(({ name, color, icon, billingMonths }) => ({ name, color, icon, billingMonths }));
+  await addCategories(db, home.id, drafts);
+}
+
 export async function removeSampleHome(db) {
-  for (const { id, isSample } of await readProfiles(db)) {
-    if (isSample) await deleteProfile(db, id);
+  const all = await readProfiles(db);
+  const home = all.find(({ isSample }) => !isSample);
+  for (const sample of all.filter(({ isSample }) => isSample)) {
+    await handOverCategories(db, sample, home);
+    await deleteProfile(db, sample.id);
   }
 }
 
-export async function addSampleHome(db, { name, currency }) {
+export async function addSampleHome(db, { currency }) {
   await removeSampleHome(db);
-  const profile = await addProfile(db, { name, currency, isSample: true });
+  const named = { name: BUILT_IN_NAMES.sample.en, builtInName: 'sample' };
+  const profile = await addProfile(db, { ...named, currency, isSample: true });
   const categories = await readCategories(db, profile.id);
   const all = sampleBills(db.currentPeriod, currency).map(({ builtInName, ...draft }) =>
     newBill(

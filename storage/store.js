@@ -1,5 +1,6 @@
 // One connection behind one queue. On expo-sqlite, any query joins whatever transaction is open,
 // and two overlapping transactions both fail yet leave rows, so nothing may run side by side.
+import { dateOf } from '@/core/days';
 import { periodOfDate } from '@/core/periods';
 
 const CONNECTION_SETTINGS = `
@@ -23,6 +24,7 @@ const handleOn = (connection, moment) => ({
   cache: caches.get(connection),
   timestamp: moment.toISOString(),
   currentPeriod: periodOfDate(moment),
+  today: dateOf(moment),
 });
 
 function rollBack(db) {

@@ -14,6 +14,7 @@ export function monthFormats(language) {
     periodMonth,
     monthName,
     shortMonthName,
+    ordinal: (day) => localize.ordinalNumber(day),
     weekdayName: (weekday) => localize.day(weekday, { width: 'wide' }),
     period: (period) => `${periodMonth(period)} ${yearOf(period)}`,
     date: (date) => `${date.getDate()} ${monthName(date.getMonth() + 1)} ${date.getFullYear()}`,

@@ -2,6 +2,7 @@
 // 12.5 to 12, and on Hermes it writes "TRY" for ₺ and is slow.
 import { LANGUAGE } from '@/core/languages';
 import { CURRENCY_SYMBOLS } from '@/core/money';
+import { MILLI_IN_UNIT } from '@/core/usage';
 
 // Halves round up. The product is tidied first, since 1.005 × 100 is 100.49999… in floating point.
 const inLastPlace = (size, decimals) => Math.round(Number((size * 10 ** decimals).toFixed(6)));
@@ -36,5 +37,25 @@ export function numberFormats(language, currency) {
   const money = (minor) => symbol + amount(minor);
   // For an estimate, whose cents would claim more than is known.
   const roughMoney = (minor) => symbol + number(minor / 100);
-  return { number, amount, money, roughMoney, symbol, percent, signedPercent };
+  const signedMoney = (minor) => [minus, '', '+'][Math.sign(minor) + 1] + money(Math.abs(minor));
+
+  /** The cost of one unit, which may be a few cents and then needs their fractions. */
+  function unitMoney(minor) {
+    const exact = Number(minor.toPrecision(3));
+    return minor >= 100 || Number.isInteger(exact) ? money(minor) : symbol + number(exact / 100, 5);
+  }
+
+  const quantity = (milli, unit) => number(milli / MILLI_IN_UNIT, 3) + (unit ? ` ${unit}` : '');
+  return {
+    number,
+    amount,
+    money,
+    roughMoney,
+    signedMoney,
+    unitMoney,
+    quantity,
+    symbol,
+    percent,
+    signedPercent,
+  };
 }

@@ -31,14 +31,14 @@ export function timingText(plan, text) {
   return plan.isApplied ? text.t('forecast.applied', { rhythm }) : rhythm;
 }
 
-/** Such as "Monthly, on day 3" or "Weekly, on Monday". */
+/** Such as "Monthly, on the 3rd" or "Weekly, on Monday". */
 export function lineRhythmText({ months, weekly }, day, text) {
   if (weekly) {
     const rhythm = text.t('rhythm.weeks', { count: weekly.weeks });
     return text.t('line.onWeekday', { rhythm, weekday: text.weekdayName(weekdayOf(weekly.date)) });
   }
   const rhythm = rhythmText(months, text);
-  return day ? text.t('line.onDay', { rhythm, day }) : rhythm;
+  return day ? text.t('line.onDay', { rhythm, day: text.ordinal(day) }) : rhythm;
 }
 
 /** Such as "Films 15.99", or with no name just the figure. */

@@ -1,28 +1,24 @@
 // A reminder as the title and body of a notification.
-import { dayText } from './month';
+import { dayText, dueText, figureText } from './month';
 import { partName } from './plan';
 
-function billText({ category, line, expectedMinor }, text) {
-  return {
-    name: partName(category, line, text),
-    amount: line
-      ? text.money(expectedMinor)
-      : text.t('month.about', { amount: text.roughMoney(expectedMinor) }),
-  };
-}
-
-function dueText({ period, day, bills }, text) {
+function dueDayText({ period, day, bills }, text) {
   const date = dayText(period, day, text);
-  const each = bills.map((bill) => billText(bill, text));
-  if (each.length === 1) {
+  if (bills.length > 1) {
     return {
-      title: text.t('reminders.dueOne', { name: each[0].name, date }),
-      body: text.t('reminders.expected', each[0]),
+      title: text.t('reminders.dueSeveral', { bills: bills.length, date }),
+      body: bills.map((due) => dueText(due, text)).join('\n'),
     };
   }
+  const [{ category, line, bill, expectedMinor, isExact, paysItself }] = bills;
+  const body = paysItself
+    ? 'reminders.paysItself'
+    : bill
+      ? 'reminders.toPay'
+      : 'reminders.expected';
   return {
-    title: text.t('reminders.dueSeveral', { bills: each.length, date }),
-    body: each.map((bill) => text.t('reminders.bill', bill)).join('\n'),
+    title: text.t('reminders.dueOne', { name: partName(category, line, text), date }),
+    body: text.t(body, { amount: figureText(expectedMinor, isExact, text) }),
   };
 }
 
@@ -42,7 +38,7 @@ function endingText({ category, change }, text) {
   };
 }
 
-const TEXTS = { due: dueText, ending: endingText, nudge: nudgeText };
+const TEXTS = { due: dueDayText, ending: endingText, nudge: nudgeText };
 
 /** `home` is the profile, for a user who has several. */
 export function reminderText(reminder, text, home) {

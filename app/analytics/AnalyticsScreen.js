@@ -12,7 +12,7 @@ import { useText } from '@/context/text';
 import { analyseYear, billedYears, compareYears } from '@/core/analytics';
 import { useWhileInView } from '@/hooks/useWhileInView';
 import { NoBillsYet } from '../NoBillsYet';
-import { Changes, TotalChange } from './Changes';
+import { Changes, Gaps, TotalChange } from './Changes';
 import { Shares } from './Shares';
 import { YearBars } from './YearBars';
 
@@ -33,10 +33,18 @@ const Figure = ({ label, figure, remark, testID }) => (
   </Tile>
 );
 
-function Year({ year, categories, forecast }) {
+function averageRemark({ averagedCount, billedMonthCount, openPeriod }, text) {
+  const month = openPeriod && text.periodMonth(openPeriod);
+  if (!openPeriod) return text.t('analytics.averageOver', { count: averagedCount });
+  return billedMonthCount > averagedCount
+    ? text.t('analytics.averageWithout', { count: averagedCount, month })
+    : text.t('analytics.averageSoFar', { month });
+}
+
+function Year({ year, forecast }) {
   const text = useText();
   const { t } = text;
-  const figures = analyseYear(categories, year);
+  const figures = analyseYear(forecast, year);
   const comparison = compareYears(forecast, year);
   return (
     <>
@@ -48,12 +56,13 @@ function Year({ year, categories, forecast }) {
         {comparison && (
           <TotalChange comparison={comparison} totalMinor={figures.totalMinor} year={year} />
         )}
+        <Gaps figures={figures} />
       </SummaryCard>
       <View style={layout.tiles}>
         <Figure
           label={t('analytics.average')}
           figure={text.money(figures.averageMinor)}
-          remark={t('analytics.averageOver', { count: figures.billedMonthCount })}
+          remark={averageRemark(figures, text)}
           testID="analytics-average"
         />
         <Figure
@@ -104,7 +113,7 @@ function HomeAnalytics({ categories, forecast }) {
       }
     >
       {year ? (
-        <Year {...{ year, categories, forecast }} />
+        <Year {...{ year, forecast }} />
       ) : (
         <>
           <SummaryCard

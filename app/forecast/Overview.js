@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SummaryCard } from '@/components/Card';
 import { ShareBar } from '@/components/ShareBar';
 import { Text } from '@/components/Text';
+import { YourShare } from '@/components/YourShare';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
@@ -49,6 +50,7 @@ function Total({ total, due }) {
           </Text>
         )}
       </View>
+      <YourShare minor={total.forecastMinor} />
     </SummaryCard>
   );
 }

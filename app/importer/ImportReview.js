@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Hint, Text } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
+import { useTitleWithHome } from '@/hooks/useHomeName';
 import { SETTLEABLE } from '@/transfer/import';
 import { Duplicates, ReplacedBills, SkippedChanges } from './Duplicates';
 import { Findings } from './Findings';
@@ -87,6 +88,7 @@ function Result({ job }) {
 
 /** A new question, or the last answer, starts the page from its top. */
 export function ImportReview({ job }) {
+  const title = useTitleWithHome('importScreen.title');
   const { t } = useText();
   const { draft, preview } = job;
   const asked = askedNow(preview.doubts);
@@ -121,7 +123,7 @@ export function ImportReview({ job }) {
   return (
     <Screen
       key={SETTLEABLE.includes(asked[0]?.kind) ? 'look' : asked[0]?.kind}
-      title={t('importScreen.title')}
+      title={title}
       subtitle={draft.file.name}
       back
       action={chooseAnother}

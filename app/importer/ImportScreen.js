@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { useText } from '@/context/text';
+import { useTitleWithHome } from '@/hooks/useHomeName';
 import { useImport } from './useImport';
 import { ImportReview } from './ImportReview';
 import { ImportSummary } from './ImportSummary';
@@ -15,9 +16,10 @@ import { UndoImport } from './UndoImport';
 function Choosing({ job }) {
   const text = useText();
   const { t } = text;
+  const title = useTitleWithHome('importScreen.title');
   const { problem, file } = job;
   return (
-    <Screen title={t('importScreen.title')} subtitle={file?.name} back>
+    <Screen title={title} subtitle={file?.name} back>
       <EmptyState
         icon="download-outline"
         title={t('importScreen.intro')}

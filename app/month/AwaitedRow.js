@@ -1,21 +1,18 @@
 // A category's bills that are still to enter in one month.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { useTheme } from '@/context/theme';
 import { isMonthlyByDefault } from '@/core/forecast/caveats';
 import { ALL_MONTHS } from '@/core/periods';
-import { plannedIn } from '@/core/plan/plan';
 import { comesNowAndThen } from '@/core/plan/timing';
 import { dayText, shortDayText } from '@/text/month';
 import { namedFigure, rhythmText } from '@/text/plan';
-import { MonthRow } from './MonthRow';
+import { FormulaDiffers } from './FormulaDiffers';
+import { MonthRow, RowButton, RowLink } from './MonthRow';
 import { useMonthActions } from './useMonthActions';
 
 function whenText({ plan, period, charges }, text) {
@@ -66,25 +63,6 @@ function FixedChips({ row: { period, fixed }, tapFor }) {
   );
 }
 
-const Link = (props) => <Button kind="plain" small style={styles.link} {...props} />;
-
-/** The forecast, where it differs from the lines that the bills show, and a way to go by those. */
-function FormulaDiffers({ row: { category, plan, period, expectedMinor } }) {
-  const text = useText();
-  const { makeFixed } = useMonthActions();
-  return (
-    <View testID="formula-differs">
-      <Hint variant="caption">
-        {text.t('month.formulaSays', { amount: text.money(expectedMinor) })}
-      </Hint>
-      <Link
-        label={text.t('month.makePlan', { amount: text.money(plannedIn(plan, period)) })}
-        onPress={() => makeFixed(category)}
-      />
-    </View>
-  );
-}
-
 /** Why a missing bill may not be missing: it never came, or it does not come every month. */
 function Excuses({ row: { category, plan, period, enteredMinor } }) {
   const { navigate } = useNavigation();
@@ -93,12 +71,12 @@ function Excuses({ row: { category, plan, period, enteredMinor } }) {
   const { calendar } = useHousehold().forecast;
   return (
     <View style={styles.links}>
-      <Link
+      <RowLink
         label={t(enteredMinor === undefined ? 'month.noBill' : 'month.noOtherBill')}
         onPress={() => markNoBill(category, period)}
       />
       {(isMonthlyByDefault(plan) || comesNowAndThen(category, calendar)) && (
-        <Link
+        <RowLink
           label={t('month.notMonthly')}
           onPress={() => navigate('About', { categoryId: category.id })}
         />
@@ -109,14 +87,12 @@ function Excuses({ row: { category, plan, period, enteredMinor } }) {
 
 /** `row` is an `Awaited`, of a month that is over if it `isMissing`. */
 export function AwaitedRow({ row, isMissing }) {
-  const navigation = useNavigation();
-  const { colors } = useTheme();
   const text = useText();
   const actions = useMonthActions();
   const { category, period, restMinor, charges, fixed } = row;
   const about = { name: text.name(category), period: text.period(period) };
 
-  const openEditor = () => navigation.navigate('BillSheet', { categoryId: category.id, period });
+  const openEditor = () => actions.openEditor({ categoryId: category.id, period });
   const tapFor = (charge, amount = text.money(charge.amountMinor)) => ({
     label: text.t('month.enterAmount', { ...about, amount }),
     onPress: () => actions.enterFixed(period, [{ category, charge }]),
@@ -136,13 +112,7 @@ export function AwaitedRow({ row, isMissing }) {
       qualifier={!isExact && text.t('month.roughly')}
       figure={text.money(restMinor)}
       onPress={openEditor}
-      end={
-        <IconButton
-          {...button}
-          tone="good"
-          style={{ borderRadius: radius.round, backgroundColor: colors.goodTint }}
-        />
-      }
+      end={<RowButton {...button} />}
     >
       {fixed.length > 0 && !hasTick && <FixedChips row={row} tapFor={tapFor} />}
       {row.linesDiffer && !isMissing && <FormulaDiffers row={row} />}
@@ -154,5 +124,4 @@ export function AwaitedRow({ row, isMissing }) {
 const styles = StyleSheet.create({
   chips: { maxWidth: '100%', paddingTop: space.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: space.lg },
-  link: { paddingHorizontal: 0, justifyContent: 'flex-start', alignItems: 'flex-start' },
 });

@@ -1,16 +1,9 @@
 // A category's bills of this month, with what was expected and any question that they raise.
-import { useNavigation } from '@react-navigation/native';
-import { BillMarks } from '@/components/BillMarks';
-import { BillQuestion } from '@/components/BillQuestion';
-import { useDatabase } from '@/context/database';
-import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { isComplete } from '@/core/plan/due';
-import { isOneOff } from '@/core/plan/ledger';
-import { isAboutBill, questionFor } from '@/core/questions';
-import { useAttempt } from '@/hooks/useAction';
-import { readOnlyBill } from '@/storage/month';
-import { MonthRow } from './MonthRow';
+import { BillRemarks } from './BillRemarks';
+import { MonthRow, RowMark } from './MonthRow';
+import { useMonthActions } from './useMonthActions';
 
 function comparison(amountMinor, frozenMinor, text) {
   if (typeof frozenMinor !== 'number') return null;
@@ -18,39 +11,33 @@ function comparison(amountMinor, frozenMinor, text) {
   return text.t('month.expected', { amount: text.money(frozenMinor) });
 }
 
-export function EnteredRow({ category, plan, amountMinor, period, frozenMinor }) {
-  const navigation = useNavigation();
-  const { read } = useDatabase();
-  const attempt = useAttempt();
+/** `unpaid` are the category's bills that are listed elsewhere, and are no part of `amountMinor`. */
+export function EnteredRow({
+  category,
+  plan,
+  amountMinor,
+  period,
+  date,
+  unpaid = [],
+  frozenMinor,
+}) {
   const text = useText();
-  const { calendar } = useHousehold().forecast;
-  const categoryId = category.id;
-
-  const open = () =>
-    attempt(async () => {
-      const bill = await read(readOnlyBill, category, period);
-      if (bill) navigation.navigate('BillSheet', { bill });
-      else navigation.navigate('records', { screen: 'Records', params: { categoryId } });
-    });
-
-  const isWhole = isComplete(plan, period);
-  const bills = category.bills.filter((bill) => bill.period === period);
-  const asked = questionFor(plan, calendar);
-  const question = bills.some((bill) => isAboutBill(asked, bill)) && asked;
-  const role = bills.find(isOneOff)?.role ?? 'usual';
+  const { openBillsOf } = useMonthActions();
+  const isWhole = unpaid.length === 0 && isComplete(plan, period);
+  const bills = category.bills.filter(
+    (bill) => bill.period === period && !unpaid.some(({ id }) => id === bill.id),
+  );
   return (
     <MonthRow
       testID="month-entered"
       category={category}
+      date={date}
       detail={isWhole && comparison(amountMinor, frozenMinor, text)}
       figure={text.money(amountMinor)}
-      onPress={open}
+      onPress={() => openBillsOf(category, period)}
+      end={date !== undefined && <RowMark icon="checkmark-done" />}
     >
-      {question ? (
-        <BillQuestion question={question} isQuiet />
-      ) : (
-        <BillMarks {...{ plan, period, role }} />
-      )}
+      <BillRemarks {...{ plan, period, bills }} />
     </MonthRow>
   );
 }

@@ -1,4 +1,6 @@
-// The one-tap actions on a month's bills. Each says what it did, and can be undone.
+// What the rows of This month do. Each change says what it did, and can be undone.
+import { useNavigation } from '@react-navigation/native';
+import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
@@ -6,9 +8,14 @@ import { patchForKind, patchForNoBill } from '@/core/plan/patches';
 import { useAttempt } from '@/hooks/useAction';
 import { usePlanChange } from '@/hooks/usePlanChange';
 import { useUndoable } from '@/hooks/useUndoable';
-import { enterFixedBills } from '@/storage/month';
+import { readBill } from '@/storage/bills';
+import { enterFixedBills, readOnlyBill } from '@/storage/month';
+import { markPaid } from '@/storage/payments';
+import { partName } from '@/text/plan';
 
 export function useMonthActions() {
+  const { navigate } = useNavigation();
+  const { read } = useDatabase();
   const attempt = useAttempt();
   const writeUndoably = useUndoable();
   const change = usePlanChange();
@@ -24,12 +31,41 @@ export function useMonthActions() {
       const { category } = picks.find((pick) => pick.category.id === entered[0].categoryId);
       const key = entered.length === 1 ? 'editor.saved' : 'month.savedSeveral';
       const details = { bills: entered.length, amount: text.money(sum(amountsOf(entered))) };
-      return say(key, category, period, details);
+      return {
+        done: say(key, category, period, details),
+        undone: text.t('month.removedAgain', { count: entered.length }),
+      };
     }
     return attempt(() => writeUndoably(receiptFor, enterFixedBills, period, picks));
   }
 
+  /** Marks a `Due` as paid, which also enters it if that has yet to be done. */
+  function pay({ category, period, line, charge, bill, expectedMinor }) {
+    const about = { name: partName(category, line, text), amount: text.money(expectedMinor) };
+    const receiptFor = (paid) =>
+      paid.length > 0 && {
+        done: text.t('pay.marked', about),
+        undone: text.t('pay.unmarked', about),
+      };
+    const job = bill
+      ? [markPaid, [bill.id]]
+      : [enterFixedBills, period, [{ category, charge }], { isPaid: true }];
+    return attempt(() => writeUndoably(receiptFor, ...job));
+  }
+
+  const openEditor = (opening) => navigate('BillSheet', { ...opening, isOverMonth: true });
+
+  async function openBillsOf(category, period) {
+    const bill = await read(readOnlyBill, category, period);
+    if (bill) openEditor({ bill });
+    else navigate('records', { screen: 'Records', params: { categoryId: category.id } });
+  }
+
   return {
+    openEditor,
+    openBill: (id) => attempt(async () => openEditor({ bill: await read(readBill, id) })),
+    openBillsOf: (category, period) => attempt(() => openBillsOf(category, period)),
+    pay,
     enterFixed,
     markNoBill: (category, period) =>
       change(

@@ -4,21 +4,26 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { monthOverview } from '@/core/month/overview';
+import { monthPayments } from '@/core/month/payments';
 import { readRecentSnapshots } from '@/storage/month';
 import { openCurrentMonth } from '@/storage/snapshots';
 import { useAttempt } from '@/hooks/useAction';
 
-/** `monthOverview`, with the `snapshots` that it rests on, which are undefined until read. */
+/** `monthOverview`, with `monthPayments` and the `snapshots`, which are undefined until read. */
 export function useMonthOverview() {
   const { read } = useDatabase();
-  const { profile, forecast } = useHousehold();
+  const { profile, forecast, today } = useHousehold();
   const { data: snapshots } = useQuery({
     queryKey: ['recentSnapshots', profile.id],
     queryFn: () => read(readRecentSnapshots, profile.id),
   });
   return useMemo(
-    () => ({ ...monthOverview(forecast, snapshots), snapshots }),
-    [forecast, snapshots],
+    () => ({
+      ...monthOverview(forecast, snapshots),
+      payments: monthPayments(forecast, profile, today, snapshots),
+      snapshots,
+    }),
+    [forecast, profile, today, snapshots],
   );
 }
 

@@ -1,7 +1,7 @@
 // One line of a fixed bill: its name, its amount, when it comes, and its price changes.
 import { Button } from '@/components/Button';
 import { AmountField } from '@/components/fields/AmountField';
-import { DueDayField } from '@/components/fields/DueDayField';
+import { DueDayField, PaysItselfField } from '@/components/fields/DueDayField';
 import { RhythmField } from '@/components/fields/RhythmField';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/Sheet';
@@ -54,6 +54,9 @@ function LineForm({ plan, line }) {
         onWeekly={form.set('weekly')}
       />
       {!weekly && <DueDayField value={dueDay} onChange={form.set('dueDay')} />}
+      {(weekly || dueDay) && (
+        <PaysItselfField value={form.values.paysItself} onChange={form.set('paysItself')} />
+      )}
       {line && <PriceChanges plan={plan} line={line} />}
     </Sheet>
   );

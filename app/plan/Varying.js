@@ -1,7 +1,7 @@
 // The plan of a bill that varies: when it comes, what is changing, and how it is forecast.
 import { View } from 'react-native';
 import { CheckField } from '@/components/fields/CheckField';
-import { DueDayField } from '@/components/fields/DueDayField';
+import { DueDayField, PaysItselfField } from '@/components/fields/DueDayField';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Screen';
 import { layout } from '@/constants/layout';
@@ -15,6 +15,7 @@ import { usePlanChange } from '@/hooks/usePlanChange';
 import { timingText } from '@/text/plan';
 import { MethodChoices } from './MethodChoices';
 import { PriceChanges } from './PriceChanges';
+import { UsageUnit } from './UsageUnit';
 
 export function Varying({ plan, open }) {
   const { category, method, heatsHome } = plan;
@@ -50,6 +51,13 @@ export function Varying({ plan, open }) {
         value={category.dueDay}
         onChange={(dueDay) => change(category, () => ({ dueDay }))}
       />
+      {category.dueDay !== null && (
+        <PaysItselfField
+          value={category.paysItself}
+          onChange={(paysItself) => change(category, () => ({ paysItself }))}
+        />
+      )}
+      <UsageUnit category={category} />
       <PriceChanges plan={plan} />
       <Section title={t('homeSettings.method')}>
         <MethodChoices

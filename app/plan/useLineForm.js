@@ -23,8 +23,9 @@ export function useLineForm(plan, line) {
     months: line?.months ?? ALL_MONTHS,
     weekly: line?.weekly ?? null,
     dueDay: line?.dueDay ?? null,
+    paysItself: line?.paysItself ?? false,
   });
-  const { name, typed, months, weekly, dueDay } = form.values;
+  const { name, typed, months, weekly, dueDay, paysItself } = form.values;
   const amount = typed ?? priced;
   const { minor, fault: amountFault } = parseTypedAmount(amount, text.language);
   const fault = nameFault(name, MAX_CATEGORY_NAME_LENGTH);
@@ -37,6 +38,7 @@ export function useLineForm(plan, line) {
     months: weekly ? ALL_MONTHS : months,
     weekly,
     dueDay,
+    paysItself,
   };
 
   async function remove() {

@@ -12,9 +12,13 @@ import { Hint } from '@/components/Text';
 import { layout } from '@/constants/layout';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
+import { useTitleWithHome } from '@/hooks/useHomeName';
 import { OneOff, PaidLine } from './BillRole';
 import { CategoryField } from './CategoryField';
+import { MonthMoved } from './MonthMoved';
+import { PaymentFields } from './PaymentFields';
 import { SavedSoFar } from './SavedSoFar';
+import { UsageField } from './UsageField';
 import { useBillForm } from './useBillForm';
 import { useBillHints } from './useBillHints';
 
@@ -32,7 +36,7 @@ function BillAmount({ form, bill, ...props }) {
       value={values.amount}
       minor={form.amountMinor}
       error={form.errors.amount}
-      onChange={form.set('amount')}
+      onChange={form.setAmount}
       hint={expected}
       shortcut={
         repeatMinor !== undefined && (
@@ -64,23 +68,31 @@ export function BillSheet({ route }) {
   const { bill } = route.params ?? {};
   const { currentPeriod } = useHousehold();
   const { t } = useText();
+  const title = useTitleWithHome(bill ? 'editor.edit' : 'editor.add');
   const form = useBillForm(route.params ?? {});
   const { values, errors, saving } = form;
   const nameInput = useRef(null);
   const amountInput = useRef(null);
+  const usageInput = useRef(null);
   const noteInput = useRef(null);
 
   // Focus brings a faulty field into view.
-  function submit(action) {
+  function submit(action, nextField) {
     action();
-    const inputs = { categoryName: nameInput, amount: amountInput, note: noteInput };
-    inputs[form.faultyField]?.current?.focus();
+    const inputs = {
+      categoryName: nameInput,
+      amount: amountInput,
+      usage: usageInput,
+      note: noteInput,
+    };
+    inputs[form.faultyField ?? nextField]?.current?.focus();
   }
   const save = () => submit(form.save);
 
   return (
     <Sheet
-      title={t(bill ? 'editor.edit' : 'editor.add')}
+      title={title}
+      notice={<MonthMoved form={form} />}
       form={{ ...form, save }}
       saveTestID="bill-save"
       secondAction={
@@ -96,21 +108,14 @@ export function BillSheet({ route }) {
             kind="soft"
             small
             label={t('editor.saveAndAdd')}
-            onPress={() => submit(form.saveAndAddAnother)}
+            onPress={() => submit(form.saveAndAddAnother, 'amount')}
             style={layout.shrink}
             testID="bill-save-another"
           />
         )
       }
     >
-      {/* Each bill has an input of its own, so no late keystroke can bring the last one's digits. */}
-      <BillAmount
-        key={saving.queued.length}
-        ref={amountInput}
-        form={form}
-        bill={bill}
-        onSubmitEditing={save}
-      />
+      <BillAmount ref={amountInput} form={form} bill={bill} onSubmitEditing={save} />
       <CategoryField value={values.categoryId} onChange={form.setCategory} testID="bill-category" />
       {form.isNewCategory && (
         <>
@@ -131,6 +136,8 @@ export function BillSheet({ route }) {
       )}
       <PaidLine form={form} />
       <PeriodField value={values.period} latest={currentPeriod} onChange={form.setPeriod} />
+      <PaymentFields form={form} />
+      <UsageField key={`usage ${saving.queued.length}`} ref={usageInput} form={form} />
       <TextField
         key={`note ${saving.queued.length}`}
         ref={noteInput}

@@ -6,7 +6,7 @@ import { radius, space } from '@/constants/theme';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { themedStyles, useTheme } from '@/context/theme';
-import { NEW_CATEGORY } from './useBillForm';
+import { NEW_CATEGORY } from './billValues';
 import { CategoryIcon } from '@/components/CategoryIcon';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';

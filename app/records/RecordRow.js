@@ -15,6 +15,7 @@ import { useTheme } from '@/context/theme';
 import { changeSinceLastTime } from '@/core/lastTime';
 import { monthsBetween } from '@/core/periods';
 import { planOf } from '@/core/plan/plan';
+import { unpaidText } from '@/text/month';
 
 const SMALLEST_SHOWN_PCT = 0.05;
 // Past this the largest amount would break in two.
@@ -67,6 +68,14 @@ function Row({ bill, look, change, mark, onEdit, onDelete }) {
           )}
         </View>
         {mark && <Mark {...mark} />}
+        {bill.isUnpaid && (
+          <Mark
+            icon="time-outline"
+            tone="caution"
+            label={unpaidText(bill, text)}
+            testID="unpaid-mark"
+          />
+        )}
         {bill.note && (
           <Text variant="small" tone="muted" numberOfLines={2}>
             {bill.note}

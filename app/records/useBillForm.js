@@ -1,70 +1,45 @@
 // The bill editor's form, for adding and for editing.
-import { useMemo, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
 import { noteFault, tidyNote } from '@/core/bills';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { parseTypedAmount } from '@/core/money';
-import { nextPlace, placeAfter } from '@/core/month/nextBill';
-import { typedOneOffRole } from '@/core/month/typedBill';
+import { nextPlace } from '@/core/month/nextBill';
 import { holderOfName, nameFault } from '@/core/names';
-import { isComplete } from '@/core/plan/due';
-import { isOneOff, withoutBill } from '@/core/plan/ledger';
+import { withoutBill } from '@/core/plan/ledger';
 import { planOf } from '@/core/plan/plan';
+import { likelyUnit, parseTypedUsage } from '@/core/usage';
+import { createLateKeyGuard } from '@/device/lateKeys';
 import { useAnswers } from '@/hooks/useAnswers';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import { useToasts } from '@/hooks/useToasts';
 import { questionText } from '@/text/questions';
+import {
+  BLANK,
+  changesForPeriod,
+  draftOf,
+  initialValues,
+  NEW_CATEGORY,
+  paymentOf,
+  roleOf,
+} from './billValues';
 import { useBillSaving } from './useBillSaving';
 import { useDeleteBill } from './useDeleteBill';
 
-export const NEW_CATEGORY = 'new';
+const TYPED_FIELDS = ['amount', 'usage', 'note', 'newCategoryName'];
+// More would make a toast too tall, so the rest are a tap away.
+const MOST_TOAST_ANSWERS = 3;
 
-const BLANK = {
-  newCategoryName: '',
-  billingMonths: null,
-  amount: '',
-  note: '',
-  lineId: null,
-  isOneOff: false,
-  oneOffRole: null,
-};
-
-function initialValues({ bill, categoryId, period }, household, text) {
-  if (bill) {
-    const typed = { amount: text.amount(bill.amountMinor), note: bill.note ?? '' };
-    const oneOff = isOneOff(bill) && { isOneOff: true, oneOffRole: bill.role };
-    return { ...BLANK, ...bill, ...typed, ...oneOff };
-  }
-  const { categories, categoriesById, forecast, currentPeriod } = household;
-  const due = forecast.entries.find(({ plan }) => !isComplete(plan, currentPeriod));
-  return {
-    ...BLANK,
-    categoryId:
-      (categoriesById.get(categoryId) ?? due?.category ?? categories[0])?.id ?? NEW_CATEGORY,
-    period: period ?? currentPeriod,
-  };
-}
-
-/** `plan` is that of the chosen category without the `edited` bill. A new category has none. */
-function roleOf(values, plan, edited, currentPeriod) {
-  if (values.isOneOff)
-    return values.oneOffRole ?? typedOneOffRole(plan?.category, values.period, currentPeriod);
-  return edited?.role === 'newPrice' && edited.categoryId === values.categoryId
-    ? 'newPrice'
-    : 'usual';
-}
-
-function draftOf(values, amountMinor, role) {
-  const { id, categoryId, newCategoryName, billingMonths, period, note, lineId } = values;
-  const draft = { id, categoryId, period, amountMinor, note, role, lineId };
-  return categoryId === NEW_CATEGORY ? { ...draft, newCategoryName, billingMonths } : draft;
-}
-
-/** `opening` is `{ bill }` to edit one, or else an optional `categoryId` and `period`. */
+/**
+ * `opening` is `{ bill }` to edit one, or else an optional `categoryId`, `period` and `lineId`. It
+ * says `isOverMonth` where the page below asks this month's questions itself.
+ */
 export function useBillForm(opening) {
+  const navigation = useNavigation();
   const household = useHousehold();
-  const { categories, categoriesById, currentPeriod, forecast } = household;
+  const { categories, categoriesById, currentPeriod, today, forecast } = household;
   const text = useText();
   const toasts = useToasts();
   const deleteBill = useDeleteBill();
@@ -76,6 +51,7 @@ export function useBillForm(opening) {
   const form = useSheetForm(initialValues(opening, household, text), { isWriting, hasUnsaved });
   // Two taps can land before the next render, and would both see the same values.
   const handedOver = useRef(null);
+  const [lateKeys] = useState(createLateKeyGuard);
 
   const { values } = form;
   const category = categoriesById.get(values.categoryId);
@@ -86,12 +62,18 @@ export function useBillForm(opening) {
   const role = roleOf(values, plan, opening.bill, currentPeriod);
   const isNewCategory = values.categoryId === NEW_CATEGORY;
   const { minor: amountMinor, fault: amountFault } = parseTypedAmount(values.amount, text.language);
+  const payment = paymentOf(values, { plan, role, amountMinor, today });
+  const usage = {
+    ...parseTypedUsage(values.usage, text.language),
+    unit: category?.usageUnit ?? values.usageUnit ?? likelyUnit(category),
+  };
   // Once written, a new category would be taken for its own duplicate.
   const checksName = isNewCategory && !form.busy && !isWriting;
   const faults = {
     amount: amountFault,
     categoryName:
       checksName && nameFault(values.newCategoryName, MAX_CATEGORY_NAME_LENGTH, categories),
+    usage: usage.fault,
     note: noteFault(tidyNote(values.note)),
   };
   const errors = Object.fromEntries(
@@ -102,26 +84,23 @@ export function useBillForm(opening) {
     errors.categoryName = text.t('categories.taken', { name });
   }
 
-  const savedBills = queued.map(({ draft, bill }) => ({ ...draft, ...bill }));
-
-  function choose(choice) {
-    const proposed = { categoryId: form.saved.categoryId, period: form.saved.period };
-    const isProposal =
-      queued.length > 0 && Object.keys(proposed).every((name) => values[name] === proposed[name]);
-    const isChange = Object.keys(choice).some((name) => choice[name] !== values[name]);
-    form.change(
-      isProposal && isChange ? placeAfter(choice, proposed, savedBills, forecast.entries) : choice,
-    );
-  }
+  const draft = draftOf(values, {
+    amountMinor,
+    role,
+    ...payment,
+    usageMilli: usage.milli,
+    ...(usage.milli !== null && { usageUnit: usage.unit }),
+  });
 
   /** Empties the form at once, so that nothing typed from here on can join the bill just saved. */
   function saveAndAddAnother() {
     if (handedOver.current === values || form.busy || !form.validate(Object.values(faults))) return;
     handedOver.current = values;
-    const draft = draftOf(values, amountMinor, role);
-    const next = nextPlace([...savedBills, draft], forecast.entries, currentPeriod);
-    const { newCategoryName } = values;
-    form.restart({ ...BLANK, newCategoryName, ...next });
+    const earlier = queued.map((each) => ({ ...each.draft, ...each.bill }));
+    const next = nextPlace([...earlier, draft], forecast.entries, currentPeriod);
+    const movedFrom = next.period === values.period ? null : values.period;
+    lateKeys.emptied(values.amount);
+    form.restart({ ...BLANK, newCategoryName: draft.newCategoryName ?? '', ...next, movedFrom });
     saving.queue(draft);
   }
 
@@ -135,24 +114,34 @@ export function useBillForm(opening) {
     );
   }
 
+  function ask(receipt, question, calendar) {
+    const all = answersTo(question, calendar);
+    const more = {
+      label: text.t('editor.moreAnswers'),
+      onPress: () => navigation.navigate('Check'),
+    };
+    const answers = all.length > MOST_TOAST_ANSWERS ? [...all.slice(0, 2), more] : all;
+    toasts.ask(`${receipt}\n${questionText(question, text)}`, answers);
+  }
+
   async function saveAndClose() {
     // Closing would lose an earlier bill that could not be stored.
     if (!(await saving.settled())) return saveAndAddAnother();
-    const { receipt, question, calendar } = await saving.store(draftOf(values, amountMinor, role));
+    const { receipt, question, calendar } = await saving.store(draft);
     form.finish();
-    if (question)
-      toasts.ask(`${receipt}\n${questionText(question, text)}`, answersTo(question, calendar));
+    const isAskedBelow = opening.isOverMonth && draft.period === currentPeriod;
+    if (question && !isAskedBelow) ask(receipt, question, calendar);
     else toasts.tell(receipt);
   }
 
   async function closeOnceStored() {
-    for (const { draft } of queued) saving.retry(draft);
+    for (const each of queued) saving.retry(each.draft);
     if (await saving.settled()) form.finish();
   }
 
   function save() {
-    const isBlank = queued.length > 0 && values.amount === '' && values.note === '';
-    if (isBlank) form.run(closeOnceStored);
+    const isUntyped = (field) => values[field] === form.saved[field];
+    if (queued.length > 0 && TYPED_FIELDS.every(isUntyped)) form.run(closeOnceStored);
     else if (handedOver.current !== values) form.submit(Object.values(faults), saveAndClose);
   }
 
@@ -164,13 +153,17 @@ export function useBillForm(opening) {
     role,
     isNewCategory,
     amountMinor,
+    payment,
+    usage,
     errors,
     faultyField: Object.keys(faults).find((field) => faults[field]),
-    setCategory(categoryId) {
-      choose({ categoryId });
-      form.set('lineId')(categoryId === opening.bill?.categoryId ? opening.bill.lineId : null);
-    },
-    setPeriod: (period) => choose({ period }),
+    setCategory: (categoryId) =>
+      form.change({
+        categoryId,
+        lineId: categoryId === opening.bill?.categoryId ? opening.bill.lineId : null,
+      }),
+    setPeriod: (period) => form.change(changesForPeriod(values, period)),
+    setAmount: (typed) => form.set('amount')(lateKeys.ownText(typed)),
     save,
     saveAndAddAnother,
     remove: () =>

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
+import { judgeAgainst } from '@/core/forecast/unusual';
 import { awaitedRow, expectedIn } from '@/core/month/overview';
 import { amountToRepeat, judgeTyped } from '@/core/month/typedBill';
 import { awaitedIn, isComplete } from '@/core/plan/due';
@@ -33,15 +34,29 @@ function sameMonthText(category, period, amountMinor, text) {
   return `${billed} ${text.t('editor.together', { sum: text.money(totalMinor + amountMinor) })}`;
 }
 
-/** What This month says is to come. A month that awaits nothing gives its forecast. */
-function expectedText(plan, period, saved, text) {
+/** What This month says is to come, as `{ minor, bills }`. A month that awaits nothing gives its forecast. */
+function expectedFor(plan, period, saved) {
   const awaited = awaitedIn(plan, period);
   const monthMinor = expectedIn(plan, period, saved);
   if (monthMinor === null) return null;
   const minor =
     awaited.length > 0 ? awaitedRow(plan, period, awaited, saved).restMinor : monthMinor;
-  const key = awaited.length > 1 ? 'editor.expectedOver' : 'month.expected';
-  return text.t(key, { amount: text.money(minor), bills: awaited.length });
+  return { minor, bills: awaited.length };
+}
+
+const expectedText = ({ minor, bills }, text) =>
+  text.t(bills > 1 ? 'editor.expectedOver' : 'month.expected', {
+    amount: text.money(minor),
+    bills,
+  });
+
+/** The editor gives one normal, so beside what is `expected` a warning has no figure of its own. */
+function warningText({ direction, expectedMinor, amountMinor }, expected, text) {
+  if (!expected) {
+    return text.t(`editor.unusual.${direction}`, { usual: text.roughMoney(expectedMinor) });
+  }
+  const isAsExpected = expected.minor > 0 && !judgeAgainst(expected.minor, amountMinor);
+  return !isAsExpected && text.t(`editor.unexpected.${direction}`);
 }
 
 export function useBillHints({ plan, values, role, amountMinor, busy, saving }) {
@@ -57,8 +72,9 @@ export function useBillHints({ plan, values, role, amountMinor, busy, saving }) 
   const hasPaused = useHasSettled(amountMinor);
   if (!plan) return {};
 
+  const expected = role !== 'extra' && expectedFor(plan, period, { [period]: savedMinor });
   const hints = {
-    expected: role !== 'extra' && expectedText(plan, period, { [period]: savedMinor }, text),
+    expected: expected && expectedText(expected, text),
     repeatMinor: amountToRepeat(plan, period, lineId),
   };
   // Once written, the bill would be taken for its own duplicate.
@@ -74,11 +90,7 @@ export function useBillHints({ plan, values, role, amountMinor, busy, saving }) 
   const tellsOfOthers = period in category.actuals && !(isOnReceipt && values.amount === '');
   return {
     ...hints,
-    unusual:
-      warns &&
-      text.t(`editor.unusual.${unusual.direction}`, {
-        usual: text.roughMoney(unusual.expectedMinor),
-      }),
+    unusual: warns && warningText(unusual, expected, text),
     sameMonth: tellsOfOthers && sameMonthText(category, period, amountMinor, text),
     awaitsAnother: !isComplete(plan, period) || role === 'extra' || plan.kind === 'occasional',
   };

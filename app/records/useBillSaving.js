@@ -10,6 +10,7 @@ import { confirm } from '@/device/confirm';
 import { useAttempt } from '@/hooks/useAction';
 import { saveBill } from '@/storage/bills';
 import { changePlan } from '@/storage/plans';
+import { unpaidText } from '@/text/month';
 import { rhythmText } from '@/text/plan';
 import { resultSentence } from '@/text/trust';
 
@@ -58,15 +59,18 @@ export function useBillSaving(edited, onCategoryMade) {
     });
     if (draft.newCategoryName) madeIds.current.set(draft.newCategoryName, bill.categoryId);
     await offerToResume(plan, bill.period);
-    const saved = text.t('editor.saved', describe(draft));
     const isNews = ['categoryId', 'period', 'amountMinor'].some(
       (key) => bill[key] !== edited?.[key],
     );
     const asked = isNews && questionFor(plan, calendar);
     const question = isAboutBill(asked, bill) && asked;
     // A question compares the amounts itself, and must not be buried.
-    const receipt = result && !question ? `${saved} ${resultSentence(result, text)}` : saved;
-    return { bill, receipt, question, calendar };
+    const sentences = [
+      text.t('editor.saved', describe(draft)),
+      unpaidText(bill, text),
+      result && !question && resultSentence(result, text),
+    ];
+    return { bill, receipt: sentences.filter(Boolean).join(' '), question, calendar };
   }
 
   /** Stores a bill while the next one is typed. One that fails is kept, and can be queued again. */

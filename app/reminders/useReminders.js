@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
-import { remindersFor } from '@/core/month/reminders';
+import { DAYS_AHEAD, remindersFor } from '@/core/month/reminders';
 import { periodOfDate } from '@/core/periods';
 import { now, watchCalendar } from '@/device/clock';
 import { askPermission, createScheduler, isAllowed } from '@/device/notifications';
@@ -13,22 +13,28 @@ import { readRecentSnapshots } from '@/storage/month';
 import { reminderText } from '@/text/reminders';
 import { useAction, useAttempt } from '@/hooks/useAction';
 
-const STATE_KEY = 'remindersOn';
+const IS_ON = 'remindersOn';
+const DAYS = 'reminderDaysAhead';
 // Long enough for a save's own redraw to go first.
 const SYNC_DELAY_MS = 300;
 
-/** Undefined until it is read. */
-function useIsOn() {
+const readSettings = async (db) => ({
+  isOn: (await readState(db, IS_ON)) === true,
+  daysAhead: (await readState(db, DAYS)) ?? DAYS_AHEAD.initial,
+});
+
+/** Each is undefined until it is read. */
+function useSettings() {
   const { read } = useDatabase();
-  const queryFn = async () => (await read(readState, STATE_KEY)) === true;
-  return useQuery({ queryKey: [STATE_KEY], queryFn }).data;
+  return useQuery({ queryKey: ['reminderSettings'], queryFn: () => read(readSettings) }).data ?? {};
 }
 
 export function useReminderSwitch() {
   const { write } = useDatabase();
   const { t } = useText();
   const action = useAction('reminders.failed');
-  const isOn = useIsOn();
+  const attempt = useAttempt();
+  const { isOn, daysAhead } = useSettings();
   const [wasRefused, setRefused] = useState(false);
   // Read again after every write, and a return from the phone's settings makes one.
   const { data: mayNotify } = useQuery({
@@ -40,11 +46,13 @@ export function useReminderSwitch() {
   return {
     isOn: Boolean(isOn),
     isBlocked: (isOn || wasRefused) && mayNotify === false,
+    daysAhead,
+    setDaysAhead: (days) => attempt(() => write(writeState, DAYS, days)),
     setOn: (wanted) =>
       action.run(async () => {
         const isGranted = wanted && (await askPermission(t('reminders.title')));
         setRefused(wanted && !isGranted);
-        await write(writeState, STATE_KEY, isGranted);
+        await write(writeState, IS_ON, isGranted);
       }),
   };
 }
@@ -54,7 +62,7 @@ export function useReminderSync() {
   const household = useHousehold();
   const text = useText();
   const attempt = useAttempt('reminders.failed');
-  const isOn = useIsOn();
+  const { isOn, daysAhead } = useSettings();
   const [schedule] = useState(createScheduler);
   const [returns, setReturns] = useState(0);
 
@@ -65,7 +73,7 @@ export function useReminderSync() {
     const date = now();
     const moment = { period: periodOfDate(date), day: date.getDate(), hour: date.getHours() };
     const home = profiles.filter(({ isSample }) => !isSample).length > 1 ? profile : null;
-    return remindersFor(forecast, moment, snapshots).map((reminder) => ({
+    return remindersFor(forecast, moment, snapshots, daysAhead).map((reminder) => ({
       at: reminder.at,
       ...reminderText(reminder, text, home),
     }));
@@ -89,5 +97,5 @@ export function useReminderSync() {
       clearTimeout(timer);
       run.isOvertaken = true;
     };
-  }, [isOn, household, text, returns]);
+  }, [isOn, daysAhead, household, text, returns]);
 }

@@ -5,7 +5,6 @@ import { IconField } from '@/components/fields/IconField';
 import { RhythmField } from '@/components/fields/RhythmField';
 import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/Sheet';
-import { iconOf } from '@/constants/categoryIcons';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
 import { RegroupRows } from '../regroup/RegroupRows';
@@ -42,11 +41,7 @@ export function CategorySheet({ route, navigation }) {
         <RhythmField value={form.values.billingMonths} onChange={form.set('billingMonths')} />
       )}
       <ColorField value={form.values.color} onChange={form.set('color')} />
-      <IconField
-        value={iconOf(form.values)}
-        color={form.values.color}
-        onChange={form.set('icon')}
-      />
+      <IconField value={form.icon} color={form.values.color} onChange={form.set('icon')} />
       <RegroupRows categoryId={categoryId} open={navigation.replace} />
     </Sheet>
   );

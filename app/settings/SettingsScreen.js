@@ -25,6 +25,7 @@ import { usePurchases } from '@/hooks/usePurchases';
 import { updateProfile } from '@/storage/profiles';
 import { ProBadge } from '../pro/proOnly';
 import { HomeForecasts } from './HomeForecasts';
+import { ShareRow } from './ShareSheet';
 
 // Each language is named in itself, so that it can be found from the other.
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE[value].ownName }));
@@ -72,6 +73,7 @@ export function SettingsScreen({ navigation }) {
             {link('Setup', 'list', 'setup.again', { detail: t('setup.againHint') })}
             {link('Categories', 'pricetags-outline', 'categories.title')}
             {link('Reminders', 'notifications-outline', 'reminders.title')}
+            <ShareRow />
             {link('Budgets', 'wallet-outline', 'budgets.title', pro)}
             {link('Profiles', 'home-outline', 'profiles.title', pro)}
           </Section>

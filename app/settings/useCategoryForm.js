@@ -1,5 +1,6 @@
 // The form that adds, changes and deletes a category.
 import { colorAt } from '@/constants/categoryColors';
+import { iconOf } from '@/constants/categoryIcons';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { useText } from '@/context/text';
@@ -51,6 +52,8 @@ export function useCategoryForm(categoryId) {
 
   return {
     ...form,
+    /** Only a new category's icon follows the name that is typed. */
+    icon: iconOf({ icon, name: category?.name ?? name }),
     nameError: holder
       ? text.t('categories.taken', { name: text.name(holder) })
       : form.messageFor('categoryName', fault),

@@ -2,6 +2,7 @@
 // its bar, and `draw(month, column)` fills it.
 import { BarChart } from 'react-native-chart-kit/v2';
 import { useText } from '@/context/text';
+import { monthOf } from '@/core/periods';
 import { ChartFrame, OWN_SELECTION } from './ChartFrame';
 
 // Left to itself, the axis of tiny or all-zero amounts would count in parts of a cent.
@@ -32,6 +33,9 @@ export function MonthColumns({ months, highestMinor, draw, onTap, label, ...prop
           yKey="topMinor"
           yTickCount={4}
           barWidthRatio={0.85}
+          formatXLabel={(period) =>
+            `${text.shortMonthName(monthOf(period))} ’${period.slice(2, 4)}`
+          }
           formatYLabel={(minor) => text.number(minor / 100, 2)}
           {...OWN_SELECTION}
           interaction={{ onSelect: ({ raw }) => onTap(raw.period) }}

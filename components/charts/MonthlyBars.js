@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { useText } from '@/context/text';
-import { monthOf } from '@/core/periods';
 import { rangeEnds } from '@/text/trust';
 import { Announced } from '../Announced';
 import { Legend, LEGEND_SIZE } from './Legend';
@@ -57,7 +56,6 @@ export function MonthlyBars({ months, color, range, describe }) {
             isTapped={month === tapped}
           />
         )}
-        formatXLabel={(period) => `${text.shortMonthName(monthOf(period))} ’${period.slice(2, 4)}`}
         onTap={setTappedPeriod}
         label={text.t('detail.chart', { first, last })}
         testID="monthly-bars"

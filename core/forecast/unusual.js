@@ -2,7 +2,7 @@
 import { memoizedPer } from '../memo';
 import { plannedIn } from '../plan/plan';
 import { figureBy } from './forecast';
-import { actualIn } from './history';
+import { actualIn, amountsOf } from './history';
 import { historyOf, monthsBefore } from './past';
 import { likelyRange } from './range';
 import { replay } from './replay';
@@ -12,6 +12,8 @@ import { knowsSeasons } from './seasons';
 const PCT_OF_FORECAST = 150;
 const PCT_OF_RANGE = 120;
 const PCT_WITH_NO_RANGE = 500;
+const PCT_OF_ALL_SEEN = 200;
+const LEAST_SEEN = 3;
 
 const asJudged = memoizedPer((plan) =>
   plan.mayHeatHome && !plan.heatsHome ? { ...plan, heatsHome: true } : plan,
@@ -26,6 +28,13 @@ export function judgeAgainst(expectedMinor, amountMinor) {
   return { direction: amountMinor > expectedMinor ? 'high' : 'low', expectedMinor, amountMinor };
 }
 
+/** Before there is a range, a few bills still show how far a bill goes. */
+function isBeyondAllSeen({ direction, amountMinor }, months) {
+  const end = (direction === 'high' ? Math.max : Math.min)(...amountsOf(months));
+  const isOutside = direction === 'high' ? amountMinor > end : amountMinor < end;
+  return months.length >= LEAST_SEEN && isOutside && isBeyond(amountMinor, PCT_OF_ALL_SEEN, end);
+}
+
 /** As `judgeAgainst`, for a month's bills coming to `amountMinor`. It reads only the months before. */
 export function judgeAmount(plan, period, amountMinor) {
   const judged = asJudged(plan);
@@ -34,9 +43,13 @@ export function judgeAmount(plan, period, amountMinor) {
   if (!unusual || plan.kind === 'fixed') return unusual;
 
   // Until a heating bill has had a whole year, its range says nothing of the next season.
-  const hasRange = !judged.heatsHome || knowsSeasons(monthsBefore(judged, period));
+  const months = monthsBefore(judged, period);
+  const hasRange = !judged.heatsHome || knowsSeasons(months);
   const range = hasRange && likelyRange(expected, replay(judged, 'adaptive', period));
-  if (!range) return isBeyond(amountMinor, PCT_WITH_NO_RANGE, expected.minor) ? unusual : null;
+  if (!range) {
+    const isSlip = isBeyond(amountMinor, PCT_WITH_NO_RANGE, expected.minor);
+    return isSlip || (hasRange && isBeyondAllSeen(unusual, months)) ? unusual : null;
+  }
   const isOutside = amountMinor > range.highMinor || amountMinor < range.lowMinor;
   const end = unusual.direction === 'high' ? range.highMinor : range.lowMinor;
   return isOutside && isBeyond(amountMinor, PCT_OF_RANGE, end) ? unusual : null;

@@ -1,9 +1,9 @@
 // Where "Save and add another" goes next. It follows what the user is doing, and where that is not
-// clear yet it stays put, since a month that moves unasked is how bills land in the wrong one.
+// clear yet it stays put. Nothing else ever moves the editor's month, and the editor says when this does.
 import { addMonths, ALL_MONTHS, FIRST_PERIOD, monthOf, periodsFrom } from '../periods';
-import { awaitedIn, isComplete } from '../plan/due';
+import { awaitedIn, chargesIn, isComplete } from '../plan/due';
 import { isBilled as hasBill } from '../plan/ledger';
-import { recentPeriods } from './overview';
+import { firstDayOf, recentPeriods } from './overview';
 
 /** @typedef {{ categoryId: string, period: string }} Place */
 
@@ -12,6 +12,24 @@ const billedIn = (entries, saved) => (categoryId, period) =>
   saved.some((bill) => bill.categoryId === categoryId && bill.period === period) ||
   entries.some(({ category }) => category.id === categoryId && hasBill(category, period));
 
+/** As This month lists them: by due day, and then in the categories' order. */
+const inDueOrder = (entries, period) =>
+  [...entries].sort(
+    (a, b) => firstDayOf(chargesIn(a.plan, period)) - firstDayOf(chargesIn(b.plan, period)),
+  );
+
+/** The first category that a month awaits, going round from the one with `fromId`, or undefined. */
+export function firstAwaiting(entries, period, fromId, isPassedOver = () => false) {
+  const ordered = inDueOrder(entries, period);
+  const from = Math.max(
+    0,
+    ordered.findIndex(({ category }) => category.id === fromId),
+  );
+  return [...ordered.slice(from), ...ordered.slice(0, from)].find(
+    ({ category, plan }) => !isComplete(plan, period) && !isPassedOver(category.id, period),
+  )?.category;
+}
+
 /**
  * The `Place` of the next bill. `saved` are the editor's bills so far, and the last of them is not
  * in the household's `entries` yet.
@@ -19,20 +37,15 @@ const billedIn = (entries, saved) => (categoryId, period) =>
 export function nextPlace(saved, entries, currentPeriod) {
   const [last, previous] = [saved.at(-1), saved.at(-2)];
   const { categoryId, period } = last;
-  const indexOf = (bill) => entries.findIndex(({ category }) => category.id === bill.categoryId);
-  const at = indexOf(last);
-  const own = entries[at];
+  const own = entries.find(({ category }) => category.id === categoryId);
   const here = { categoryId, period };
 
   const paysOne = last.role !== 'extra';
   if (own && awaitedIn(own.plan, period).length > Number(paysOne)) return here;
 
-  function nextDueIn(month, from = at + 1) {
-    const wasSaved = billedIn([], saved);
-    const due = [...entries.slice(from), ...entries.slice(0, from)].find(
-      ({ category, plan }) => !isComplete(plan, month) && !wasSaved(category.id, month),
-    );
-    return due && { categoryId: due.category.id, period: month };
+  function nextDueIn(month, fromId = categoryId) {
+    const due = firstAwaiting(entries, month, fromId, billedIn([], saved));
+    return due && { categoryId: due.id, period: month };
   }
 
   const isBilled = (month) => billedIn(entries, saved)(categoryId, month);
@@ -52,23 +65,11 @@ export function nextPlace(saved, entries, currentPeriod) {
   }
   if (previous?.period === period) {
     // The next month begins as this one did, since the same bills are likely to follow in order.
-    const first = Math.max(0, indexOf(saved.find((bill) => bill.period === period)));
+    const first = saved.find((bill) => bill.period === period).categoryId;
     const onward = period < currentPeriod && nextDueIn(addMonths(period, 1), first);
     return nextDueIn(period) || onward || here;
   }
   const isRecent = period >= recentPeriods(currentPeriod)[0];
   const following = periodsFrom(addMonths(period, 1), 12).find(isDue);
   return (isRecent && nextDueIn(period)) || freeIn(following) || here;
-}
-
-/**
- * The place that the user means by making `choice`, a category or a month, at the `proposed` one.
- * Choosing what the proposal had kept shows that it moved the wrong one, so that move is taken back.
- */
-export function placeAfter(choice, proposed, saved, entries) {
-  const chosen = { ...proposed, ...choice };
-  const { categoryId, period } = saved.at(-1);
-  const meant = { categoryId, period, ...choice };
-  const isBilled = (place) => billedIn(entries, saved)(place.categoryId, place.period);
-  return !isBilled(meant) && ('categoryId' in choice || isBilled(chosen)) ? meant : chosen;
 }

@@ -1,4 +1,5 @@
 // This month at a glance: what is entered, what is to come, and what recent months still lack.
+import { toDate } from '../days';
 import { sum } from '../exact';
 import { isMonthlyByDefault } from '../forecast/caveats';
 import { forecastFor } from '../forecast/forecast';
@@ -95,7 +96,16 @@ export function awaitedRow(plan, period, awaited, saved = {}) {
 
 export const countBills = (rows) => sum(rows.map(({ charges }) => charges.length));
 
-const firstDayOf = ({ charges }) => Math.min(...charges.map(({ day }) => day ?? Infinity), 32);
+/** The `{ category, charge }` that one button enters for `rows`. A week that is still to come waits. */
+export const oneTapPicks = (rows, today) =>
+  rows.flatMap(({ category, period, fixed }) =>
+    fixed
+      .filter(({ line, day }) => !line.weekly || toDate(period, day) <= today)
+      .map((charge) => ({ category, charge })),
+  );
+
+/** For sorting: charges with no due day come after the 31st. */
+export const firstDayOf = (charges) => Math.min(...charges.map(({ day }) => day ?? Infinity), 32);
 
 /** `saved` holds `expectedIn`'s by category id. */
 export function monthOverview({ entries, calendar }, saved = {}) {
@@ -106,7 +116,7 @@ export function monthOverview({ entries, calendar }, saved = {}) {
         const awaited = chargesOf(plan, period, calendar);
         return awaited.length > 0 ? awaitedRow(plan, period, awaited, saved[category.id]) : [];
       })
-      .sort((a, b) => firstDayOf(a) - firstDayOf(b));
+      .sort((a, b) => firstDayOf(a.charges) - firstDayOf(b.charges));
 
   const recent = recentPeriods(currentPeriod);
   const toCome = rowsOf(currentPeriod, awaitedIn);
@@ -117,8 +127,21 @@ export function monthOverview({ entries, calendar }, saved = {}) {
       plan,
       amountMinor: category.actuals[currentPeriod],
     }));
+  const byCategory = entries.flatMap(({ category }) => {
+    const rest = toCome.find((row) => row.category === category);
+    const enteredMinor = category.actuals[currentPeriod];
+    if (!rest && enteredMinor === undefined) return [];
+    return {
+      category,
+      amountMinor: (enteredMinor ?? 0) + (rest?.restMinor ?? 0),
+      isExact: rest?.fixed.length === rest?.charges.length,
+    };
+  });
   return {
     period: currentPeriod,
+    byCategory,
+    totalMinor: sum(amountsOf(byCategory)),
+    isExact: byCategory.every(({ isExact }) => isExact),
     missing: recent
       .map((period) => ({ period, rows: rowsOf(period, missingIn) }))
       .filter(({ rows }) => rows.length > 0),

@@ -1,13 +1,13 @@
 // Which reminders a household should have waiting. A moment is `{ period, day, hour }` on the
 // phone's own clock, so they are the same in every time zone and on either side of summer time.
-import { daysIn } from '../days';
+import { dayOf, daysIn } from '../days';
 import { priceChangesIn } from '../forecast/chart';
 import { byPeriod, groupBy } from '../lists';
 import { addMonths, periodsFrom } from '../periods';
-import { awaitedIn } from '../plan/due';
-import { awaitedRow, missingIn, recentPeriods } from './overview';
+import { datedIn } from './dues';
+import { missingIn, recentPeriods } from './overview';
 
-const DAYS_BEFORE = 2;
+export const DAYS_AHEAD = { choices: [0, 1, 2, 3, 5, 7], initial: 2 };
 const REMINDER_HOUR = 9;
 const NUDGE = { day: 3, hour: 18 };
 // iOS drops whatever is waiting beyond this many.
@@ -16,24 +16,19 @@ const MONTHS_AHEAD = 12;
 
 const compare = (a, b) => byPeriod(a, b) || a.day - b.day || a.hour - b.hour;
 
-function beforeDueDay(period, dueDay) {
-  const day = dueDay - DAYS_BEFORE;
+function beforeDueDay(period, dueDay, daysAhead) {
+  const day = dueDay - daysAhead;
   if (day >= 1) return { period, day, hour: REMINDER_HOUR };
   const earlier = addMonths(period, -1);
   return { period: earlier, day: daysIn(earlier) + day, hour: REMINDER_HOUR };
 }
 
 /** One reminder for each due day of a month, however many bills share it. */
-function dueReminders(entries, period, saved) {
-  const dated = entries.flatMap(({ category, plan }) => {
-    const awaited = awaitedIn(plan, period);
-    if (!awaited.some(({ day }) => day)) return [];
-    const { charges } = awaitedRow(plan, period, awaited, saved[category.id]);
-    return charges.filter(({ day }) => day).map((charge) => ({ ...charge, category }));
-  });
-  return [...groupBy(dated, ({ day }) => day)].map(([day, bills]) => ({
+function dueReminders(entries, period, saved, daysAhead) {
+  const dated = datedIn(entries, period, saved);
+  return [...groupBy(dated, ({ date }) => dayOf(date))].map(([day, bills]) => ({
     kind: 'due',
-    at: beforeDueDay(period, day),
+    at: beforeDueDay(period, day, daysAhead),
     period,
     day,
     bills,
@@ -68,13 +63,13 @@ function nudgeIn({ entries, calendar }, period) {
 
 /**
  * The reminders after `now`, soonest first: `{ kind: 'due', at, period, day, bills }`, whose bills
- * are an `Awaited`'s charges with their `category`, `{ kind: 'ending', at, category, change }`, and
+ * are each a `Due`, `{ kind: 'ending', at, category, change }`, and
  * `{ kind: 'nudge', at, count, periods }`.
  */
-export function remindersFor(forecast, now, saved = {}) {
+export function remindersFor(forecast, now, saved = {}, daysAhead = DAYS_AHEAD.initial) {
   const reminders = [];
   for (const period of periodsFrom(now.period, MONTHS_AHEAD + 1)) {
-    const all = dueReminders(forecast.entries, period, saved).concat(
+    const all = dueReminders(forecast.entries, period, saved, daysAhead).concat(
       endingsIn(forecast.entries, period),
       nudgeIn(forecast, period),
     );

@@ -1,7 +1,7 @@
 // A category's bills as the engine reads them: every month's sum, and the recent bills one by one.
 import { sum } from '../exact';
 import { amountsOf, toHistory } from '../forecast/history';
-import { groupBy } from '../lists';
+import { byPeriod, groupBy } from '../lists';
 import { memoizedPer } from '../memo';
 
 /**
@@ -23,6 +23,7 @@ export const oneOffRole = ({ hasUsualBill, isFinished }) =>
  * @property {number} billCount
  * @property {object[]} bills Those of the last billed months, unless a month has very many, and any
  *   other whose role is not `usual`. Oldest first, each with the fields of `LISTED`.
+ * @property {object[]} unpaid The last bills that are not paid yet, with the same fields.
  * @property {{ period: string, forecastMinor: number }[]} frozen The last frozen forecasts whose
  *   month has an actual above zero, oldest first.
  */
@@ -30,6 +31,7 @@ export const oneOffRole = ({ hasUsualBill, isFinished }) =>
 export const LISTED = {
   months: 26,
   billsInMonth: 24,
+  unpaid: 100,
   fields: ['id', 'period', 'date', 'amountMinor', 'note', 'role', 'lineId', 'source'],
 };
 
@@ -57,7 +59,8 @@ export function ledgerOf(bills) {
       if (isListed || bill.role !== 'usual') ledger.bills.push(bill);
     }
   });
-  return ledger;
+  const unpaid = bills.filter(({ isUnpaid }) => isUnpaid).sort(byPeriod);
+  return { ...ledger, unpaid: unpaid.slice(-LISTED.unpaid).map(asListed) };
 }
 
 const listedMonths = memoizedPer(({ bills }) => groupBy(bills, ({ period }) => period));

@@ -49,10 +49,11 @@ export const newLine = (id, amountMinor, period, fields) => ({
 /** Lines for a bill that the user calls fixed: those that its bills show, or else its last month's bills. */
 function firstLines({ category, lines, linesExplainAll, months }) {
   if (linesExplainAll) return lines.map(storedLine);
+  const { dueDay, paysItself } = category;
   const period = latestBilled(category);
   const bills = (period && billsIn(category, period)?.filter(({ role }) => role !== 'extra')) ?? [];
   return amountsOf(bills).map((minor, at) =>
-    newLine(nextLineId(category) + at, minor, period, { months, dueDay: category.dueDay }),
+    newLine(nextLineId(category) + at, minor, period, { months, dueDay, paysItself }),
   );
 }
 
@@ -160,8 +161,12 @@ export function patchWithLine(plan, { id, amountMinor, ...fields }) {
   return patchWithPrice({ category: { ...category, lines } }, id, change);
 }
 
-export const patchForDueDay = (plan, lineId, dueDay) =>
-  lineId === undefined ? { dueDay } : patchWithLine(plan, { id: lineId, dueDay });
+/** For a line, or with no `lineId` for the bill itself. */
+const patchForPart = (field) => (plan, lineId, value) =>
+  lineId === undefined ? { [field]: value } : patchWithLine(plan, { id: lineId, [field]: value });
+
+export const patchForDueDay = patchForPart('dueDay');
+export const patchForPaysItself = patchForPart('paysItself');
 
 export const patchWithoutLine = (plan, lineId) => ({
   lines: plan.category.lines.filter(({ id }) => id !== lineId),

@@ -5,6 +5,7 @@ import { planImport } from '@/core/importPlan';
 import { DEFAULT_CATEGORIES } from '@/core/names';
 import { firstPlan } from '@/core/plan/fields';
 import { ledgerOf } from '@/core/plan/ledger';
+import { usageOf } from '@/core/usage';
 import {
   allDoubts,
   checkImportSize,
@@ -39,6 +40,8 @@ function categoriesOf(bills, currentPeriod) {
       isDefault: Boolean(category.builtInName),
       ...firstPlan(category.name),
       ...ledgerOf(own),
+      usageUnit: plan.newUnits.get(category) ?? null,
+      usage: usageOf(own),
     }));
 }
 

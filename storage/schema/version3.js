@@ -89,7 +89,7 @@ ALTER TABLE categories ADD COLUMN ${json('answers', '{}')};
 ALTER TABLE categories ADD COLUMN answered_at TEXT;
 
 CREATE INDEX marked_bills ON bills (category_id, period) WHERE role != 'usual';
-CREATE INDEX unpaid_bills ON bills (profile_id) WHERE is_unpaid;
+CREATE INDEX unpaid_bills ON bills (category_id, period, id) WHERE is_unpaid;
 
 CREATE TABLE payees (
   id TEXT NOT NULL PRIMARY KEY,

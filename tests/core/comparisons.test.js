@@ -48,7 +48,7 @@ describe('a year against the one before', () => {
   });
 
   test('gives each month last year’s total too', () => {
-    const { months } = analyseYear([phone, gas], 2026);
+    const { months } = analyseYear(forecastHousehold([phone, gas], '2026-08'), 2026);
     expect(months[0]).toEqual({ period: '2026-01', amountMinor: 330, earlierMinor: 240 });
     expect(months[5]).toEqual({ period: '2026-06', amountMinor: null, earlierMinor: 900 });
   });
@@ -57,7 +57,10 @@ describe('a year against the one before', () => {
 test('shares are largest first, with the small ones together and none for zero', () => {
   const year = (amounts) =>
     analyseYear(
-      amounts.map((minor) => named('', { '2026-01': minor })),
+      forecastHousehold(
+        amounts.map((minor) => named('', { '2026-01': minor })),
+        '2026-08',
+      ),
       2026,
     );
   expect(sharesOf(year([10, 50, 0, 25, 15]), 2)).toMatchObject([
@@ -86,4 +89,28 @@ test('a bill is compared with its last ordinary month, when it is alone in its o
     null,
     null,
   ]);
+});
+
+describe('a month that is partly entered', () => {
+  const rent = named('Rent', { '2026-01': 100_000, '2026-02': 100_000 });
+  const water = named('Water', { '2026-01': 12_500, '2026-02': 12_500, '2026-03': 11_000 });
+  const yearIn = (today) => analyseYear(forecastHousehold([rent, water], today), 2026);
+
+  test('is in the total, but not in the average', () => {
+    expect(yearIn('2026-03')).toMatchObject({
+      totalMinor: 236_000,
+      averageMinor: 112_500,
+      averagedCount: 2,
+      openPeriod: '2026-03',
+      missing: [],
+    });
+  });
+
+  test('counts as it stands once it is over, and its missing bill is named', () => {
+    expect(yearIn('2026-04')).toMatchObject({
+      averageMinor: 78_667,
+      openPeriod: null,
+      missing: [{ category: rent, period: '2026-03' }],
+    });
+  });
 });

@@ -109,7 +109,7 @@ describe('budgets', () => {
 test('analytics use only the months that have bills', () => {
   const gas = categoryWith({ '2025-12': 7, '2026-01': 100, '2026-02': 0, '2026-07': 401 });
   const categories = [gas, single, categoryWith({ '2025-01': 5 })];
-  const year = analyseYear(categories, 2026);
+  const year = analyseYear(forecastHousehold(categories, '2026-12'), 2026);
   expect(billedYears(categories)).toEqual([2026, 2025]);
   expect(year).toMatchObject({
     totalMinor: 1501,

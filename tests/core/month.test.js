@@ -1,6 +1,6 @@
 import { forecastFor } from '@/core/forecast/forecast';
 import { forecastHousehold } from '@/core/forecast/household';
-import { nextPlace, placeAfter } from '@/core/month/nextBill';
+import { firstAwaiting, nextPlace } from '@/core/month/nextBill';
 import { monthOverview } from '@/core/month/overview';
 import { amountToRepeat, judgeTyped, typedOneOffRole } from '@/core/month/typedBill';
 import { ALL_MONTHS, periodsFrom } from '@/core/periods';
@@ -286,15 +286,23 @@ describe('the next bill', () => {
     expect(nextPlace(bills, entriesOf(categories, OCTOBER), OCTOBER)).toEqual(placeOf(next));
   });
 
-  test.each([
-    ['power 2026-05', 'power 2026-06', { categoryId: 'gas' }, 'gas 2026-05'],
-    ['gas 2026-10', 'power 2026-10', { period: '2026-09' }, 'gas 2026-09'],
-    ['power 2026-10', 'water 2026-10', { categoryId: 'net' }, 'net 2026-10'],
-    ['power 2026-10', 'water 2026-10', { period: '2025-12' }, 'water 2025-12'],
-  ])('after %s, with %s proposed, choosing %j means %s', (saved, proposed, choice, meant) => {
-    const entries = entriesOf(usual, OCTOBER);
-    expect(placeAfter(choice, placeOf(proposed), [placeOf(saved)], entries)).toEqual(
-      placeOf(meant),
-    );
+  test('follows the due days, and then the categories that have none', () => {
+    const dated = usual.map((each) => ({
+      ...each,
+      dueDay: { net: 5, water: 20 }[each.id] ?? null,
+    }));
+    const entries = entriesOf(dated, OCTOBER);
+    const after = (...ids) =>
+      nextPlace(
+        ids.map((categoryId) => ({ categoryId, period: OCTOBER })),
+        entries,
+        OCTOBER,
+      ).categoryId;
+    expect(firstAwaiting(entries, OCTOBER).id).toBe('net');
+    expect([after('net'), after('net', 'water'), after('power')]).toEqual([
+      'water',
+      'power',
+      'net',
+    ]);
   });
 });

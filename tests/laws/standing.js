@@ -1,6 +1,7 @@
 // The laws that can be read off a household as it stands. Each calls `holds(isTrue, details)`.
 import { compareYears } from '@/core/analytics';
 import { budgetStanding } from '@/core/budgets';
+import { toDate } from '@/core/days';
 import { sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
 import { expectedIn, monthOverview } from '@/core/month/overview';
@@ -108,12 +109,16 @@ export function oneAnswer(state, holds) {
     }
     const toCome = overview.toCome.find((row) => row.category === category);
     const dated = toCome?.charges.filter(({ day }) => day) ?? [];
-    const figuresOf = (charges) =>
-      charges.map(({ day, expectedMinor }) => `${day} ${expectedMinor}`).sort();
-    holds(
-      isSame(figuresOf(reminded.filter((bill) => bill.category === category)), figuresOf(dated)),
-      `${name} reminders`,
-    );
+    const toPay = [
+      ...dated.map(({ day, expectedMinor }) => `${toDate(currentPeriod, day)} ${expectedMinor}`),
+      ...records
+        .filter(({ isUnpaid, date }) => isUnpaid && date.startsWith(currentPeriod))
+        .map(({ date, amountMinor }) => `${date} ${amountMinor}`),
+    ];
+    const inReminders = reminded
+      .filter((due) => due.category === category)
+      .map(({ date, expectedMinor }) => `${date} ${expectedMinor}`);
+    holds(isSame(inReminders.sort(), toPay.sort()), `${name} reminders`);
 
     if (!toCome || usualOf(records, currentPeriod).length === 0) continue;
     holds(

@@ -91,6 +91,9 @@ test('they follow a bill, its undo and the language, and a tap opens this month'
   await wait();
   await tap(screen.getByTestId('enter-fixed'));
   await settle();
+  expect(firstWaiting().slice(0, 2)).toEqual(['Dues is due on 31 March', '$150.00 to pay.']);
+  await tapButton('Mark Dues as paid, $150.00');
+  await settle();
   expect(firstWaiting()[0]).toBe('Dues is due on 30 April');
   await tap(screen.getByRole('button', { name: 'Undo' }));
   await settle();
@@ -162,4 +165,15 @@ test('a failure to schedule is shown, and mended on the next return', async () =
   await returnToApp();
   expect(firstWaiting()[0]).toBe('Dues is due on 31 March');
   log.mockRestore();
+});
+
+test('they come as many days ahead as is chosen', async () => {
+  await launch(withReminders);
+  await openReminders();
+  await tap(screen.getByRole('radio', { name: '7 days' }));
+  await settle();
+  expect(firstWaiting()[2]).toEqual(new Date('2026-03-24T09:00'));
+  await tap(screen.getByRole('radio', { name: 'On the day' }));
+  await settle();
+  expect(firstWaiting()[2]).toEqual(new Date('2026-03-31T09:00'));
 });

@@ -1,3 +1,4 @@
+import { judgeTyped } from '@/core/month/typedBill';
 import { deleteBill, saveBill } from '@/storage/bills';
 import { enterFixedBills } from '@/storage/month';
 import { answerQuestions } from '@/storage/plans';
@@ -71,10 +72,16 @@ describe('one tap', () => {
     for (const day of ['07', '14', '21', '28']) {
       await home.add('Cleaner', '2026-12', 6000, { date: `2026-12-${day}` });
     }
-    const weeks = async () => (await home.oneTapPicks()).filter(({ charge }) => charge.line.weekly);
-    const [, second] = await weeks();
-    expect(await write(enterFixedBills, NOW, [second])).toMatchObject([{ date: '2027-01-11' }]);
-    expect((await weeks()).map(({ charge }) => charge.day)).toEqual([4, 18, 25]);
+    home.setClock('2027-01-11');
+    const weeks = (await home.oneTap()).filter(({ date }) => date !== null);
+    expect(weeks).toMatchObject([
+      { date: '2027-01-04', isUnpaid: false },
+      { date: '2027-01-11', isUnpaid: false },
+    ]);
+    const [rest] = (await home.overview()).toCome.filter(
+      ({ category }) => category.name === 'Cleaner',
+    );
+    expect(rest.charges.map(({ day }) => day)).toEqual([18, 25]);
   });
 
   test('is undone, and the figure then on show is still the one that is scored', async () => {
@@ -154,4 +161,11 @@ describe('a different amount for a fixed bill', () => {
     await write(editBill, bill, { amountMinor: 20_100 });
     expect((await home.question('Dues'))?.kind).not.toBe('newPrice');
   });
+});
+
+test('before a bill has a range, over twice its highest is unusual', async () => {
+  await home.addMonths('Sewer', '2026-08', [3000, 4000, 3400, 3800, 3200]);
+  const { plan } = await home.entry('Sewer');
+  const judged = (amountMinor) => judgeTyped(plan, NOW, { amountMinor })?.direction;
+  expect([9500, 7500, 1400].map(judged)).toEqual(['high', undefined, 'low']);
 });

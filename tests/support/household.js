@@ -1,6 +1,7 @@
 // A household on the real repositories, with a clock that the test moves.
 import { forecastHousehold } from '@/core/forecast/household';
-import { monthOverview } from '@/core/month/overview';
+import { monthOverview, oneTapPicks } from '@/core/month/overview';
+import { monthPayments } from '@/core/month/payments';
 import { periodsFrom } from '@/core/periods';
 import { saveBill } from '@/storage/bills';
 import { importBills } from '@/storage/imports';
@@ -82,10 +83,11 @@ export async function openHousehold(firstDay = '2026-03-20', file = undefined) {
     overview: async () =>
       monthOverview(await home.forecast(), await store.read(readRecentSnapshots, home.profileId)),
     /** What This month's one-tap button would enter. */
-    oneTapPicks: async () =>
-      (await home.overview()).toCome.flatMap(({ category, fixed }) =>
-        fixed.map((charge) => ({ category, charge })),
-      ),
+    oneTapPicks: async () => oneTapPicks((await home.overview()).toCome, today),
+    async payments() {
+      const { profile } = await store.read(readHome, home.profileId);
+      return monthPayments(await home.forecast(), profile, today);
+    },
     oneTap: async () => store.write(enterFixedBills, today.slice(0, 7), await home.oneTapPicks()),
     /** Runs a job as the screens do where they offer Undo, and returns that Undo. */
     async undoable(job, ...args) {

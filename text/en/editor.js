@@ -15,6 +15,13 @@ export const editor = {
     high: 'Unusually high: about {{usual}} would be normal. Check the amount.',
     low: 'Unusually low: about {{usual}} would be normal. Check the amount.',
   },
+  unexpected: {
+    high: 'Unusually high. Check the amount.',
+    low: 'Unusually low. Check the amount.',
+  },
+  moved: 'Now in {{period}}',
+  moveBack: 'Back to {{month}}',
+  moreAnswers: 'More…',
   otherCurrency: 'This home is not in {{foreign}}. Nothing is converted: it counts as {{amount}}.',
   new: 'New',
   all: 'All',

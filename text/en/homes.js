@@ -1,7 +1,6 @@
 export const homes = { title: 'Your homes', switch: 'Switch home' };
 
 export const sample = {
-  name: 'Sample home',
   open: 'Look around a sample home',
   label: 'Sample home, made-up bills',
   remove: 'Remove sample',

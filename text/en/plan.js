@@ -5,7 +5,7 @@ export const line = {
   name: 'Name (optional)',
   amount: 'Amount from {{period}}',
   dueOn: 'One of its due days',
-  onDay: '{{rhythm}}, on day {{day}}',
+  onDay: '{{rhythm}}, on the {{day}}',
   onWeekday: '{{rhythm}}, on {{weekday}}',
   up: 'Up from {{amount}} in {{period}}',
   down: 'Down from {{amount}} in {{period}}',

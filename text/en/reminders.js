@@ -1,7 +1,11 @@
 export const reminders = {
   title: 'Reminders',
   remindMe: 'Remind me of bills',
-  what: 'At 9:00, two days before a bill is due, unless you have entered it. Also a month before a contract ends, and on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
+  what: 'At 9:00 before a bill is due, unless it is paid. Also a month before a contract ends, and on the 3rd of each month while bills are missing. Reminders are made on this phone, and nothing is sent anywhere.',
+  daysAhead: 'How far ahead?',
+  onTheDay: 'On the day',
+  days_one: '1 day',
+  days_other: '{{count}} days',
   openHomeOnly: 'They cover only the home in use.',
   notForSample: 'There are none while the sample home is open.',
   blocked:
@@ -16,6 +20,8 @@ export const reminders = {
   dueOne: '{{name}} is due on {{date}}',
   dueSeveral: '{{bills}} bills are due on {{date}}',
   expected: 'Expect {{amount}}.',
+  toPay: '{{amount}} to pay.',
+  paysItself: 'It pays itself: {{amount}}.',
   bill: '{{name}}: {{amount}}',
   nudge: 'Tap to catch up, and keep your forecast current.',
   inHome: '{{home}} · {{body}}',

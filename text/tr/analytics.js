@@ -4,6 +4,11 @@ export const analytics = {
   average: 'Aylık ortalama',
   averageOver_one: 'Faturası olan tek ay üzerinden',
   averageOver_other: 'Faturası olan {{count}} ay üzerinden',
+  averageWithout_one: '{{month}} hariç, tek ay üzerinden',
+  averageWithout_other: '{{month}} hariç, faturası olan {{count}} ay üzerinden',
+  averageSoFar: 'Şimdilik yalnızca {{month}}',
+  partlyEntered: '{{month}} faturalarının hepsi henüz girilmedi.',
+  notEntered: '{{months}} için girilmedi.',
   costliest: 'En pahalı ay',
   chart: '{{year}} yılının aylık toplamları',
   tapHint: 'Tutarı görmek için bir çubuğa dokunun.',
@@ -13,6 +18,11 @@ export const analytics = {
     more: '{{year}} yılının aynı aylarından {{percent}} fazla',
     less: '{{year}} yılının aynı aylarından {{percent}} az',
     same: '{{year}} yılının aynı aylarıyla hemen hemen aynı',
+  },
+  againstSoFar: {
+    more: 'Girilen faturalar {{year}} yılındakinden {{percent}} fazla',
+    less: 'Girilen faturalar {{year}} yılındakinden {{percent}} az',
+    same: 'Girilen faturalar {{year}} yılındakiyle hemen hemen aynı',
   },
   changes: 'En çok değişenler',
   comparedOver_one:

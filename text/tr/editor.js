@@ -16,6 +16,13 @@ export const editor = {
     high: 'Çok yüksek görünüyor: normalde {{usual}} civarında gelir. Tutarı kontrol edin.',
     low: 'Çok düşük görünüyor: normalde {{usual}} civarında gelir. Tutarı kontrol edin.',
   },
+  unexpected: {
+    high: 'Çok yüksek görünüyor. Tutarı kontrol edin.',
+    low: 'Çok düşük görünüyor. Tutarı kontrol edin.',
+  },
+  moved: 'Ay değişti: {{period}}',
+  moveBack: '{{month}} kalsın',
+  moreAnswers: 'Diğer…',
   otherCurrency: 'Bu evin para birimi {{foreign}} değil. Tutar çevrilmez, {{amount}} sayılır.',
   new: 'Yeni',
   all: 'Tümü',

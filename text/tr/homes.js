@@ -1,7 +1,6 @@
 export const homes = { title: 'Evleriniz', switch: 'Ev değiştir' };
 
 export const sample = {
-  name: 'Örnek ev',
   open: 'Örnek bir eve göz at',
   label: 'Örnek ev (temsilî)',
   remove: 'Örneği kaldır',

@@ -5,7 +5,7 @@ export const line = {
   name: 'Ad (isteğe bağlı)',
   amount: '{{period}} itibarıyla tutar',
   dueOn: 'Ödendiği günlerden biri',
-  onDay: '{{rhythm}}, ayın {{day}}. günü',
+  onDay: '{{rhythm}}, ayın {{day}} günü',
   onWeekday: '{{rhythm}}, {{weekday}} günü',
   up: '{{period}} zammından önce {{amount}}',
   down: '{{period}} indiriminden önce {{amount}}',

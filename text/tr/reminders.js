@@ -1,7 +1,11 @@
 export const reminders = {
   title: 'Hatırlatmalar',
   remindMe: 'Faturaları hatırlat',
-  what: 'Girmediğiniz faturalar, son ödeme gününden iki gün önce saat 09.00’da hatırlatılır. Bir sözleşme bitmeden bir ay önce ve eksik fatura varsa her ayın 3’ünde de bildirim gelir. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
+  what: 'Ödenmemiş faturalar, son gün gelmeden saat 09.00’da hatırlatılır. Bir sözleşme bitmeden bir ay önce ve eksik fatura varsa her ayın 3’ünde de bildirim gelir. Hatırlatmalar bu telefonda hazırlanır; hiçbir yere veri gönderilmez.',
+  daysAhead: 'Ne kadar önce?',
+  onTheDay: 'Aynı gün',
+  days_one: '1 gün',
+  days_other: '{{count}} gün',
   openHomeOnly: 'Yalnızca kullanımdaki ev için hatırlatma yapılır.',
   notForSample: 'Örnek ev açıkken hatırlatma yapılmaz.',
   blocked:
@@ -16,6 +20,8 @@ export const reminders = {
   dueOne: '{{name}} için son gün {{date}}',
   dueSeveral: '{{bills}} fatura için son gün {{date}}',
   expected: 'Beklenen tutar {{amount}}.',
+  toPay: 'Ödenecek tutar {{amount}}.',
+  paysItself: 'Otomatik ödenecek: {{amount}}.',
   bill: '{{name}}: {{amount}}',
   nudge: 'Tahmininizin güncel kalması için eksikleri tamamlayın.',
   inHome: '{{home}} · {{body}}',

@@ -24,6 +24,7 @@ import { Headline } from './Headline';
 import { InBrief } from './InBrief';
 import { Projection } from './Projection';
 import { ChartTable, Steps, Trust } from './Reasons';
+import { Usage } from './Usage';
 
 function Explanation({ summary, notes = [], caveats = [] }) {
   return (
@@ -82,6 +83,7 @@ function CategoryPage({ category, plan, outlook, navigation }) {
       {questionFor(plan, forecast.calendar) && <CheckLine />}
       <RhythmLine plan={plan} style={styles.rhythm} />
       {explanation && <InBrief outlook={outlook} />}
+      <Usage plan={plan} />
       <View style={layout.close}>
         {explanation && (
           <Disclosure icon="calculator-outline" label={t('detail.how')}>

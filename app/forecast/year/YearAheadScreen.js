@@ -18,6 +18,7 @@ import { fewNames } from '@/text/outlook';
 import { useSwitchHome } from '../../settings/useSwitchHome';
 import { CheckLine, QuestionsLine } from '../LeadLine';
 import { MonthRow, OccasionalRow } from './MonthRow';
+import { SetAsideShare } from './SetAsideShare';
 import { useYearAhead } from './useYearAhead';
 
 function comparisonText(comparison, text) {
@@ -84,6 +85,7 @@ function Year({ year, forecasts, nameOf }) {
         figure={wholeMoney(year.setAsideMinor, text)}
         testID="set-aside"
       >
+        <SetAsideShare {...{ year, forecasts }} />
         <Text variant="label" testID="in-hand">
           {inHandText(year.inHand, text)}
         </Text>

@@ -1,0 +1,20 @@
+// Usage in words: the cost per unit, and why a bill changed.
+import { monthsBetween } from '@/core/periods';
+import { unitCostOf } from '@/core/usage';
+
+/** Such as "$0.111 per kWh". `month` has used something. */
+export const unitCostText = (month, unit, text) =>
+  text.t('usage.perUnit', { cost: text.unitMoney(unitCostOf(month)), unit });
+
+/** Such as "Why Gas is $32.00 more than last January". It takes what `priceAndUse` gives. */
+export function whyText({ month, earlier }, name, text) {
+  const byMinor = month.amountMinor - earlier.amountMinor;
+  const isYearApart = monthsBetween(earlier.period, month.period) === 12;
+  return text.t(`usage.why.${['less', 'same', 'more'][Math.sign(byMinor) + 1]}`, {
+    name,
+    amount: text.money(Math.abs(byMinor)),
+    earlier: isYearApart
+      ? text.t('usage.yearBefore', { month: text.periodMonth(earlier.period) })
+      : text.t('usage.billBefore', { period: text.period(earlier.period) }),
+  });
+}
