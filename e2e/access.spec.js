@@ -155,6 +155,11 @@ function declareTests() {
     await app.id('category-settings').click();
     await inspect(app, 'about a bill that varies');
     await visitSheet(app, rowNamed(app, 'howOften.label'), 'how often');
+    await app.row('regroup.moveRow');
+    await app.page.getByRole('dialog').getByRole('checkbox').first().click();
+    await app.id('regroup-into').selectOption({ index: 1 });
+    await expect(app.id('regroup-confirm')).toBeEnabled();
+    await inspect(app, 'moving bills');
   });
 
   test('a fixed bill’s plan, and its bills in the editor', async ({ app }) => {

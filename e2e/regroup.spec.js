@@ -32,7 +32,7 @@ inBothLanguages(() => {
     await app.openAbout(into);
     await expect(app.id('plan-line')).toContainText(['Films', 'Music', 'Newspaper', 'Spotify']);
     await app.row('regroup.moveRow');
-    await app.named('checkbox', 'Newspaper').click();
+    await app.page.getByRole('checkbox', { name: 'Newspaper' }).click();
     await app.id('regroup-into').selectOption({ label: other });
     await app.id('regroup-confirm').dblclick();
     await expect(app.toast(t('regroup.moved', { count: 6, into: other }))).toBeVisible();

@@ -11,6 +11,7 @@ export function effectsText(preview, names, text) {
       before: money(beforeMinor),
       after: money(afterMinor),
     }),
+    preview.becomesFixed && t('regroup.becomesFixed', names),
     lineNames.length > 0 && t('regroup.addsLines', { ...names, names: text.list(lineNames) }),
     ...['startsToVary', 'dropsPrices', 'dropsUsage', 'dropsBudget'].map(
       (effect) => preview[effect] && t(`regroup.${effect}`, names),
@@ -19,14 +20,14 @@ export function effectsText(preview, names, text) {
   ].filter(Boolean);
 }
 
-/** A group's `label`, and a `hint` of how many bills it has and when. */
+/** A group's `label`, and a `detail` of how many bills it has and when. */
 export function groupText({ line, bills }, text) {
   const [first, last] = [bills[0], bills.at(-1)];
   const name = line ? line.name : last.note;
   const amount = text.money(last.amountMinor);
   const months = [...new Set([first.period, last.period])].map(text.shortPeriod).join(' – ');
   return {
-    label: name ? text.isolate(name) : amount,
-    hint: [text.t('common.bills', { count: bills.length }), months].join(' · '),
+    label: name ? `${text.isolate(name)} · ${amount}` : amount,
+    detail: [text.t('common.bills', { count: bills.length }), months].join(' · '),
   };
 }

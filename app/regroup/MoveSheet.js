@@ -2,8 +2,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
-import { CheckField } from '@/components/fields/CheckField';
 import { Field } from '@/components/fields/Field';
+import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useDatabase } from '@/context/database';
 import { useText } from '@/context/text';
@@ -14,7 +14,19 @@ import { ofCategory } from '../ofCategory';
 import { Confirm, OtherCategory, Preview } from './Parts';
 import { useRegroup } from './useRegroup';
 
-const AT_A_TIME = 12;
+const AT_A_TIME = 8;
+
+const GroupRow = ({ group, isTicked, onPress }) => (
+  <ListRow
+    {...groupText(group, useText())}
+    role="checkbox"
+    aria-checked={isTicked}
+    icon={isTicked ? 'checkbox' : 'square-outline'}
+    iconColor={isTicked ? 'progress' : 'muted'}
+    end={null}
+    onPress={onPress}
+  />
+);
 
 function Groups({ plan, keys, onChange }) {
   const { read } = useDatabase();
@@ -25,16 +37,16 @@ function Groups({ plan, keys, onChange }) {
     queryFn: () => read(readBills, plan.category.id),
   });
   const groups = useMemo(() => groupsOf(plan, bills ?? []), [plan, bills]);
-  const tick = (key) => (isTicked) =>
-    onChange(isTicked ? [...keys, key] : keys.filter((each) => each !== key));
+  const toggle = (key) =>
+    onChange(keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key]);
   return (
     <Field label={text.t('regroup.which')}>
       {groups.slice(0, count).map((group) => (
-        <CheckField
+        <GroupRow
           key={group.key}
-          {...groupText(group, text)}
-          value={keys.includes(group.key)}
-          onChange={tick(group.key)}
+          group={group}
+          isTicked={keys.includes(group.key)}
+          onPress={() => toggle(group.key)}
         />
       ))}
       {groups.length > count && (

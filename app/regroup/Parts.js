@@ -39,11 +39,11 @@ export function Preview({ leadKey, form: { preview, names } }) {
   );
 }
 
-export const Confirm = ({ label, form: { preview, busy, confirm } }) => (
+export const Confirm = ({ label, form: { isReady, busy, confirm } }) => (
   <Button
     label={label}
     busy={busy}
-    disabled={!preview || Boolean(preview.refusal)}
+    disabled={!isReady}
     onPress={confirm}
     testID="regroup-confirm"
   />

@@ -1,5 +1,5 @@
 // The form that a merge and a move share: the other category, a preview, and the write with its Undo.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
@@ -21,9 +21,11 @@ export function useRegroup(category, { job, keys, doneKey }) {
   const names = { from: text.name(category), into: into && text.name(into) };
   const request = { fromId: category.id, intoId, name: names.from, keys };
   const isChosen = into !== undefined && keys?.length !== 0;
-  const { data: preview } = useQuery({
+  const { data: preview, isPlaceholderData: isStale } = useQuery({
     queryKey: ['regroupPreview', request],
     queryFn: () => read(previewOf, job, request),
+    // Otherwise the sheet would shrink and grow under the finger at each tick.
+    placeholderData: keepPreviousData,
     enabled: isChosen && !form.busy,
   });
 
@@ -37,8 +39,9 @@ export function useRegroup(category, { job, keys, doneKey }) {
     intoId,
     setIntoId,
     names,
-    preview,
-    busy: form.busy || (isChosen && !preview),
+    preview: isChosen && preview,
+    isReady: isChosen && !isStale && preview !== undefined && !preview.refusal,
+    busy: form.busy || (isChosen && (isStale || !preview)),
     confirm: () => form.run(store),
   };
 }

@@ -16,7 +16,7 @@ const totalOf = (period, forecasts) => ({
   confidence: forecasts.length > 0 ? combinedConfidence(forecasts) : null,
 });
 
-const isInUse = ({ billCount, kind, lines }) =>
+export const isInUse = ({ billCount, kind, lines }) =>
   billCount > 0 || (kind === 'fixed' && lines.length > 0);
 
 /**

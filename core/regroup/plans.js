@@ -1,5 +1,6 @@
 // What becomes of a category's plan when another's bills join it.
 import { recordOf } from '../fields';
+import { isInUse } from '../forecast/household';
 import { ALL_MONTHS } from '../periods';
 import { unpaidIn } from '../plan/due';
 import { PLAN } from '../plan/fields';
@@ -22,8 +23,7 @@ function goesOn(plan, { currentPeriod, hasBills }) {
 }
 
 /** Whether `from` is a bill of `into` under another name, so that it must not be expected twice. */
-function fillsGapIn(into, { category, kind, months }) {
-  if (kind === 'fixed') return false;
+function fillsGapIn(into, { category, months }) {
   if (into.kind === 'fixed') {
     const period = latestBilled(category);
     return unpaidIn(into, period).some((charge) => charge.amountMinor === category.actuals[period]);
@@ -32,8 +32,7 @@ function fillsGapIn(into, { category, kind, months }) {
   return sharesMonths && !billedMonths(category).some((period) => isBilled(into.category, period));
 }
 
-const canBeLines = ({ kind, looksFixed, category }) =>
-  kind === 'fixed' || looksFixed || billedMonths(category).length === 1;
+const canBeLines = ({ kind, looksFixed }) => kind === 'fixed' || looksFixed;
 
 /** Without a word from the user, steady bills stay with the formula, as they were. */
 const isToldPrice = ({ kind, category }) => kind === 'fixed' || category.priceChanges.length > 0;
@@ -56,14 +55,25 @@ function carried({ lines, marks }, firstId, name) {
   };
 }
 
+const teachesPrice = ({ role }) => role === 'newPrice';
+const hasPriceChanges = ({ category }) =>
+  category.priceChanges.length > 0 || category.bills.some(teachesPrice);
+
+// What the user said of these holds, unless the bills that arrive have their own.
+const KEPT_UNLESS_SAID = ['billingMonths', 'method', 'heating', 'dueDay'];
+
 function takingOver(from, into, name) {
   const stored = { lines: from.category.lines, marks: [] };
   const { lines, markFor } = carried(stored, nextLineId(into.category), name);
-  const heating = from.category.heating ?? into.category.heating;
+  const kept = KEPT_UNLESS_SAID.map((field) => [
+    field,
+    from.category[field] ?? into.category[field],
+  ]);
   return {
-    patch: { ...recordOf(PLAN, from.category), lines, heating },
+    patch: { ...recordOf(PLAN, from.category), ...Object.fromEntries(kept), lines },
     markFor: (bill) => (bill.lineId === null ? markOf(bill, bill.role) : markFor(bill)),
     addedLines: from.kind === 'fixed' ? lines : [],
+    dropsPrices: into.category.priceChanges.length > 0,
   };
 }
 
@@ -76,12 +86,9 @@ function addingLines(from, into, name) {
     patch: { kind: 'fixed', lines: [...own.lines, ...lines], marks: own.marks, answers },
     markFor,
     addedLines: lines,
+    becomesFixed: into.kind !== 'fixed',
   };
 }
-
-const teachesPrice = ({ role }) => role === 'newPrice';
-const hasPriceChanges = ({ category }) =>
-  category.priceChanges.length > 0 || category.bills.some(teachesPrice);
 
 /** A price that was given for one of the two would be taken for the price of both. */
 function varyingTogether(from, into) {
@@ -100,26 +107,27 @@ function varyingTogether(from, into) {
 }
 
 function outcomeOf(from, into, calendar, name) {
-  const isUnused = into.category.billCount === 0 && into.lines.length === 0;
-  if (isUnused && (from.category.billCount > 0 || from.lines.length > 0)) {
-    return takingOver(from, into, name);
-  }
-  if (!goesOn(from, calendar)) return {};
+  const staying = { dropsPrices: hasPriceChanges(from) };
+  const isFixed = from.kind === 'fixed';
+  if (into.category.kind === 'occasional' && !isFixed) return staying;
+  if (!isInUse(into.category) && isInUse(from.category)) return takingOver(from, into, name);
+  if (!goesOn(from, calendar)) return staying;
   if (!goesOn(into, calendar)) return takingOver(from, into, name);
-  if (fillsGapIn(into, from)) return { dropsPrices: hasPriceChanges(from) };
+  // What was seen once is not expected again unasked.
+  const isSeenOnce = billedMonths(from.category).length === 1;
+  if (!isFixed && (isSeenOnce || fillsGapIn(into, from))) return staying;
   const areLines = [from, into].every(canBeLines) && [from, into].some(isToldPrice);
   return areLines ? addingLines(from, into, name) : varyingTogether(from, into);
 }
 
 /**
  * The `patch` for `into`, and the `markFor` each bill of `from`. A line with no name of its own is
- * called `name`. `addedLines`, `startsToVary` and `dropsPrices` are for telling the user.
+ * called `name`. The rest is for telling the user: `addedLines`, and whether the category
+ * `becomesFixed`, `startsToVary` or `dropsPrices`.
  */
 export const joinPlans = (from, into, calendar, name) => ({
   patch: {},
   markFor: asStranger,
   addedLines: [],
-  startsToVary: false,
-  dropsPrices: false,
   ...outcomeOf(from, into, calendar, name),
 });

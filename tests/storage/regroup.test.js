@@ -87,13 +87,27 @@ describe('the plan after a merge', () => {
 
   test.each([
     ['has ended', '2026-01', repeated(6, 999)],
-    ['is the one that the line lacked', '2027-01', [1099]],
+    ['is the one that the line lacked', '2026-11', [1099, 1099]],
+    ['was seen only once', '2026-12', [500]],
   ])('a bill under another name that %s is not expected twice', async (_, first, amounts) => {
-    await addFixed('Spotify', 1099);
+    await home.addMonths('Spotify', '2026-07', repeated(4, 1099));
+    await setKind('Spotify', 'fixed');
     await home.addMonths('SPOTIFY 8271', first, amounts);
     await merge('SPOTIFY 8271', 'Spotify');
     expect(await home.category('Spotify')).toMatchObject({ kind: 'fixed', lines: [{ id: 1 }] });
     expect(await home.nextAmount('Spotify')).toBe(1099);
+  });
+
+  test('what the user said of the survivor holds', async () => {
+    await home.addMonths('Plumber', '2026-11', [9000, 4000]);
+    await home.change('Other', () => ({ kind: 'occasional' }));
+    await merge('Plumber', 'Other');
+    expect(await home.category('Other')).toMatchObject({ kind: 'occasional' });
+
+    await home.addMonths('Power', '2026-11', [9000, 4000]);
+    await home.change('Electricity', () => ({ method: 'adaptive', dueDay: 9 }));
+    await merge('Power', 'Electricity');
+    expect(await home.category('Electricity')).toMatchObject({ method: 'adaptive', dueDay: 9 });
   });
 
   test('a fixed bill beside a varying one varies', async () => {

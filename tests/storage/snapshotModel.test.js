@@ -46,7 +46,7 @@ function settleModel({ categories, today }, cause = 'bills') {
 
       const forecast = forecastFor(plan, period, target);
       const { forecastMinor, confidence, method, trendPct } = forecast ?? {};
-      const state = { frozen: false, sealed: false, dormant: !isDue(period) };
+      const state = { frozen: false, sealed: false, setAside: false, dormant: !isDue(period) };
       const fresh = { period, forecastMinor, confidence, method, trendPct, ...state };
       if (cause === 'setting' && period < today)
         saved.sealed = Object.keys(fresh).some((name) => fresh[name] !== saved[name]);

@@ -18,7 +18,8 @@ export const regroup = {
   forecastChanges:
     'The {{period}} forecast for the two together goes from {{before}} to {{after}}.',
   forecastStays: 'The {{period}} forecast for the two together stays at {{after}}.',
-  addsLines: '{{into}} will list {{names}} under what you pay.',
+  becomesFixed: '{{into}} becomes “Same each time”, at its latest prices.',
+  addsLines: '{{into}} will list {{names}} under “What you pay”.',
   startsToVary: 'As some of these bills vary, {{into}} will be forecast from its earlier bills.',
   dropsPrices: 'Price changes that were for only one of the two are removed.',
   dropsUsage: 'The units differ, so the moved bills lose their usage.',

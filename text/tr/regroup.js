@@ -17,6 +17,7 @@ export const regroup = {
   moves_other: '{{count, number}} fatura {{into}} kategorisine taşınır.',
   forecastChanges: 'İkisinin toplam {{period}} tahmini {{before}} yerine {{after}} olur.',
   forecastStays: 'İkisinin toplam {{period}} tahmini değişmez: {{after}}.',
+  becomesFixed: '{{into}}, son fiyatlarıyla “Hep aynı” olur.',
   addsLines: '{{names}}, {{into}} kalemlerine eklenir.',
   startsToVary:
     'Bu faturaların bazıları değişken olduğu için {{into}}, önceki faturalarına bakılarak tahmin edilir.',
