@@ -45,7 +45,7 @@ describe('the database itself', () => {
     return home;
   }
   const copyOf = (frozen) =>
-    `INTO snapshots SELECT 'copy', profile_id, category_id, period, 1, 1, method, 0, 0, created_at, 0, 0 FROM snapshots WHERE frozen = ${frozen}`;
+    `INTO snapshots SELECT 'copy', profile_id, category_id, period, 1, 1, method, 0, 0, created_at, 0, 0, 0 FROM snapshots WHERE frozen = ${frozen}`;
 
   test.each([
     [`INSERT ${copyOf(0)}`, 'UNIQUE'],
