@@ -1,6 +1,7 @@
 // What an import will do to a profile: the categories it makes, and what it skips or replaces.
 import { sum } from './exact';
 import { MAX_CATEGORIES } from './limits';
+import { byPeriod, groupBy } from './lists';
 import { nameKey, tidyName } from './names';
 import { billDetailsFor } from './plan/imported';
 import { isOneOff } from './plan/ledger';
@@ -17,16 +18,6 @@ const LIKENESSES = [
   isOneOff,
   () => 'any',
 ];
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** Returns the test of whether a stored bill is dated before or after all of the file's rows. */
 function outsideTest(rows) {
@@ -189,7 +180,7 @@ export function planImport(
     isSkipped,
     newCategories,
     newUnits,
-    months: months.sort((a, b) => (a.period < b.period) - (a.period > b.period)),
+    months: months.sort((a, b) => byPeriod(b, a)),
     duplicateCount: duplicates.length,
     skipped: duplicates.filter(isSkipped),
     written,

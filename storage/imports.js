@@ -1,5 +1,6 @@
 // Writing a file's rows, all in the caller's one transaction, and taking the last import back.
 import { planImport } from '@/core/importPlan';
+import { byPeriod, groupBy } from '@/core/lists';
 import { Refusal } from '@/core/refusal';
 import { newBill } from './bills';
 import { readRoom } from './capacity';
@@ -33,13 +34,10 @@ export const readImportTarget = async (db, profileId, policy) => ({
 
 // One statement for each set of fields, so that undo takes back only those that changed.
 async function updateBills(db, changed) {
-  const byFields = new Map();
-  for (const { bill, changes } of changed) {
-    const fields = Object.keys(changes).join();
-    if (!byFields.has(fields)) byFields.set(fields, []);
-    byFields.get(fields).push({ id: bill.id, ...changes, updatedAt: db.timestamp });
+  const patchOf = ({ bill, changes }) => ({ id: bill.id, ...changes, updatedAt: db.timestamp });
+  for (const alike of groupBy(changed, ({ changes }) => Object.keys(changes).join()).values()) {
+    await bills.updateAll(db, alike.map(patchOf));
   }
-  for (const patches of byFields.values()) await bills.updateAll(db, patches);
 }
 
 const forgetLastImport = (db, profileId) =>
@@ -54,7 +52,7 @@ async function writePlan(db, profileId, plan, onProgress) {
   const stored = new Map(plan.newCategories.map((draft, index) => [draft, added[index]]));
 
   // In month order, each index grows at its end, which SQLite does about a quarter faster.
-  const inOrder = [...plan.added].sort((a, b) => (a.period > b.period) - (a.period < b.period));
+  const inOrder = [...plan.added].sort(byPeriod);
   const records = inOrder.map((row) => {
     const category = plan.categoryOf(row);
     return newBill(db, stored.get(category) ?? category, plan.detailsOf(row), 'import');

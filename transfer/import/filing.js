@@ -2,6 +2,7 @@
 // `{ key: name }`, with null for a label that is left out.
 import { sum } from '@/core/exact';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
+import { groupBy } from '@/core/lists';
 import { nameKey, tidyName } from '@/core/names';
 import { mostly, oncePerValue } from './cells';
 import { defaultInHeader, defaultNamedBy } from './names';
@@ -38,13 +39,13 @@ function groupByLabel(bills) {
 
 /** Returns the function that says why a label of a sheet starts unticked, if it does. */
 function reasonReader(groups, { isOwnExport, jobs }) {
-  const months = new Map();
-  for (const month of groups.flatMap((group) => [...group.months.values()])) {
-    if (!months.has(month.period)) months.set(month.period, []);
-    months.get(month.period).push(month.sumMinor);
-  }
+  const months = groupBy(
+    groups.flatMap((group) => [...group.months.values()]),
+    ({ period }) => period,
+  );
+  const sumIn = oncePerValue((period) => sum(months.get(period).map(({ sumMinor }) => sumMinor)));
   const isSumOfRest = ({ period, sumMinor }) =>
-    months.get(period).length > 2 && isClose(sum(months.get(period)), 2 * sumMinor);
+    months.get(period).length > 2 && isClose(sumIn(period), 2 * sumMinor);
   return ({ label, months: own }) => {
     const saysTotal = isLabelOf(label, 'total');
     const amounts = new Set([...own.values()].map(({ sumMinor }) => sumMinor));

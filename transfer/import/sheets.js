@@ -1,5 +1,7 @@
 // Which of a workbook's sheets are read when the user has not said: by the bills that each gives.
 import { sum } from '@/core/exact';
+import { groupBy } from '@/core/lists';
+import { oncePerValue } from './cells';
 import { labelKey } from './filing';
 import { readTitle } from './layout/titles';
 import { defaultInHeader, isKnownBill } from './names';
@@ -12,20 +14,18 @@ const billKey = (label) => (isKnownBill(label) ? labelKey(defaultInHeader(label)
 
 /** `months` maps each period to the sheet's `{ bill, amountMinor }` there, other than 0. */
 function summaryOf(sheet, { bills, doubts }) {
-  const [months, keys] = [new Map(), new Map()];
-  for (const { period, category, amountMinor } of bills) {
-    if (!keys.has(category)) keys.set(category, billKey(category));
-    if (amountMinor === 0) continue;
-    if (!months.has(period)) months.set(period, []);
-    months.get(period).push({ bill: keys.get(category), amountMinor });
-  }
+  const keyOf = oncePerValue(billKey);
+  const paid = bills.flatMap((each) =>
+    each.amountMinor > 0 ? { ...each, bill: keyOf(each.category) } : [],
+  );
+  const months = groupBy(paid, ({ period }) => period);
   const isSure = doubts.every(({ kind }) => SHARED_DOUBTS.includes(kind));
   const { bill, isUsage } = readTitle([sheet.name]);
   // A sheet with a name of its own, such as "Cottage", may be another home's.
   const hasOwnName = Boolean(
     isUsage || (bill && !isKnownBill(bill)) || meaningsOf(sheet.name).derived,
   );
-  const isNamed = [...keys.values()].some(Boolean);
+  const isNamed = paid.some((each) => each.bill);
   const merit = (isSure ? 4 : 0) + (isNamed ? 2 : 0) + (hasOwnName ? 0 : 1);
   return { sheet, months, isSure, hasOwnName, merit, count: bills.length };
 }

@@ -67,12 +67,16 @@ function partsOf(whole, others, mostTries) {
   return { whole, parts: found.sort((a, b) => a.index - b.index), isProven };
 }
 
-/** `{ whole, parts, isProven }` for each column that others add up to. `likely` parts go first. */
-export const findSums = (columns, likely) =>
-  columns.flatMap((whole) => {
+/** `{ whole, parts, isProven }` for each column that others add up to. */
+export const findSums = (columns) =>
+  columns.flatMap((whole, at) => {
     const others = columns.filter((each) => each !== whole);
+    // The likeliest parts go first: the named bills, then the group that a total ends.
+    const groupStart = columns.findLastIndex(({ says }, place) => place < at && says.total) + 1;
+    const group = whole.says.total ? columns.slice(groupStart, at) : [];
+    const named = others.filter(({ says }) => says.bill && !says.unit);
     const among = (some) => partsOf(whole, some, MOST_TRIES / columns.length);
-    return among(others.filter(likely)) ?? among(others) ?? [];
+    return among(named) ?? among(group) ?? among(others) ?? [];
   });
 
 /** 'long' or 'short' for a column that only climbs, as a meter does, or else null. */

@@ -57,7 +57,7 @@ function explain(found, all, { hasCategory, titleBill }) {
  * `pot` with its `remainder`, an `income`, a `quantity`, or has a balance `carried` into it.
  */
 export const explainSums = (figures, setting) =>
-  findSums(figures, ({ says }) => says.bill && !says.unit)
+  findSums(figures)
     .filter(isPlausible)
     .map((found, _, all) => ({
       ...found,

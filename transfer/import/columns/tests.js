@@ -91,7 +91,7 @@ export const TESTS = {
   climbs: test('meter', NAMED, ({ climb, hasCents, numbers }) => climb === 'long' ? !hasCents || HINT : climb && !hasCents && numbers.length > 3 && HINT),
   climbsOutsideTotal: test('meter', NAMED, (column, sheet) => column.climb && isOutsideTotal(column, sheet)),
   countsRows: test('id', MARKED, countsRows),
-  isLongNumber: test('id', STATED, ({ holds }) => holds(isLongNumber, 1)),
+  isLongNumber: test('id', STATED, ({ holds }) => holds(isLongNumber, CLEAR_SHARE)),
   repeatsDate: test('date', NAMED, repeatsDate),
   isTiny: test('rate', MARKED, isTiny),
   isAllZero: test('zero', STATED, ({ holds, says }, { figures }) => figures.length > 1 && !says.bill && holds((cell) => !/[1-9]/.test(cell), 1)),
