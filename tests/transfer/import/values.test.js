@@ -37,6 +37,8 @@ const SURE = [
   ['a bill’s name on a running total', { Gas: upTo(A), Ka: A }, ['Ka'], ['Gas: running']],
   ['a share with no total', { Gas: A, Water: B, Ka: each((at) => (A[at] + B[at]) / 2) }, ['Gas', 'Water'], ['Ka: part']],
   ['a fixed bill in changing parts', { Mortgage: 900, Ka: A, Lo: each((at) => 900 - A[at]) }, ['Mortgage'], ['Ka: part', 'Lo: part']],
+  ['last year beside the saving', { Gas: A, 'Gas last year': each((at) => A[at] + B[at]), Saving: B }, ['Gas'], ['Gas last year: derived', 'Saving: income']],
+  ['a total of quantities', { 'Ka kWh': A, 'Lo kWh': B, Total: each((at) => A[at] + B[at]), Gas: 20 }, ['Gas'], ['Ka kWh: unit', 'Lo kWh: unit']],
   ['an only column that climbs', { 'Dues cost': upTo(B) }, ['Dues'], []],
   ['an unfamiliar bill beside known ones', { Gas: A, Rent: 900, Utilities: B, Lo: 30 }, ['Gas', 'Rent', 'Utilities', 'Lo'], []],
   ['a plan beside its bill', { 'Gas budget': 80, Gas: A }, ['Gas'], ['Gas budget: derived']],
@@ -88,6 +90,7 @@ test.each([
   ['changing figures beside a single bill', table({ Gas: A, Ka: B }), 'columns'],
   ['a second table of the same months', text('Date,Category,Amount / 2026-01,Gas,81.5 /  / Planned / Date,Category,Amount / 2026-01,Gas,80'), 'tables'],
   ['a summary beside the bills', text('Month,Gas,Water,,Category,Total / 2026-01,81.5,30,,Gas,158.75 / 2026-02,77.25,31,,Water,61'), 'columns'],
+  ['a bill that adds up to another of its name', table({ Gas: A, 'Gas ka': each((at) => A[at] + B[at]), Lo: B }), 'columns'],
   ['a house number', text('2019 Elm Road / Month,Gas / Jan,9'), 'firstYear'],
   ['an old year among unknown words', text('Storgatan 1995 / Month,Gas / Jan,9'), 'firstYear'],
 ])('%s is asked about', async (_, file, kind) => {

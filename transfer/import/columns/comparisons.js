@@ -44,7 +44,11 @@ export function isOutranked(column, sheet) {
   const rivals = otherBills(column, sheet).filter((each) => hasCategory || areRivals(column, each));
   const isPlainAmount = ({ subject, says }) => !subject && (says.amount || says.spent);
   const rank = (each) => verdicts.get(each).weight + (hasCategory && isPlainAmount(each) ? 0.5 : 0);
-  const merit = (each) => (each.says.total ? 2 : 0) + (each.hasCents ? 1 : 0) - each.index / 1000;
+  const merit = (each) =>
+    (verdicts.get(each).isSure ? 4 : 0) +
+    (each.says.total ? 2 : 0) +
+    (each.hasCents ? 1 : 0) -
+    each.index / 1000;
   const betters = rivals.filter((rival) => rank(rival) > rank(column));
   const equals = rivals.filter(
     (each) => rank(each) === rank(column) && merit(each) > merit(column),

@@ -27,16 +27,16 @@ function explain(found, all, { hasCategory, titleBill }) {
   const { whole, parts } = found;
   const members = [whole, ...parts];
   const isProven = found.isProven || Boolean(whole.says.total);
-  if (members.some((each) => saysQuantity(each) || each.climb === 'long') && !whole.says.total) {
-    return { kind: 'quantity' };
-  }
-  if (saysQuantity(whole)) return { kind: 'quantity' };
+  if (parts.every(saysQuantity)) return { kind: 'quantity', isSure: isProven };
+  const isOfMeter = members.some((each) => saysQuantity(each) || each.climb === 'long');
+  if (saysQuantity(whole) || (isOfMeter && !whole.says.total)) return { kind: 'other' };
   const remainder = remainderOf(found, all);
   if (remainder) {
     const isSpentToo = all.some((each) => each.parts.includes(whole));
     const mayBeBill = isSpentToo || ((saysMoney(whole) || whole.says.bill) && !whole.says.derived);
     return { kind: 'pot', remainder, isSure: (isProven || remainder.says.remainder) && !mayBeBill };
   }
+  if (whole.says.derived) return { kind: 'other' };
   if (saysIncome(whole)) return { kind: 'income', isSure: isProven };
   if (members.some(({ says }) => says.running)) return { kind: 'carried', isSure: isProven };
 
@@ -45,7 +45,11 @@ function explain(found, all, { hasCategory, titleBill }) {
   const areAspects = parts.every(({ subject, says }) => !subject || says.tax || says.percent);
   const isOneBill = whole.says.bill || titleBill || areAspects;
   const isSure = isProven && members.some(isOfMoney);
-  if (hasCategory || (isOneBill && others.size === 0)) return { kind: 'bill', isSure };
+  if (hasCategory || (isOneBill && others.size === 0)) {
+    // What the plain "Gas" adds up to under another name may be last year's, or a plan.
+    const isPlainer = ({ subject, says }) => subject === says.builtIn && subject !== whole.subject;
+    return { kind: 'bill', isSure: isSure && !parts.some(isPlainer) };
+  }
   // A first column that nothing names may be an income, and the last one what is left of it.
   const isNamed = whole.says.total || saysMoney(whole);
   const mayBePot = whole.index < parts.at(-1).index && !parts.at(-1).says.bill;
@@ -54,7 +58,7 @@ function explain(found, all, { hasCategory, titleBill }) {
 
 /**
  * Each `{ whole, parts, kind, isSure }`. The whole is a `total` of bills, one `bill` in parts, a
- * `pot` with its `remainder`, an `income`, a `quantity`, or has a balance `carried` into it.
+ * `pot` with its `remainder`, an `income`, a `quantity`, has a balance `carried` into it, or is any `other`.
  */
 export const explainSums = (figures, setting) =>
   findSums(figures)

@@ -81,6 +81,7 @@ export const TESTS = {
   isPaidFromIncome: test(BILL, MARKED, inSum('pot', 'part')),
   isWhatIsLeft: test('remainder', PROVEN, inSum('pot', 'remainder')),
   addsToIncome: test('income', STATED, inSum('income', 'part')),
+  totalsQuantities: test('unit', PROVEN, inSum('quantity', 'whole')),
   carriesBalance: test('running', PROVEN, inSum('carried', 'whole')),
   isOutsideTotal: test('outside', LOOKS, isOutsideTotal),
   addsUpRows: test('running', PROVEN, (column) => isOneWay(column) && moves(column)),

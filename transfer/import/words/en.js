@@ -24,7 +24,7 @@ export const en = {
   wages: 'income salary wage wages paycheck paychecks payroll earnings net_pay take_home',
   received: 'credit credits money_in paid_in inflow deposit deposits refund refunds',
   transfer: 'transfer transfers xfer saving savings',
-  total: 'total totals subtotal subtotals sum combined overall all_bills',
+  total: 'total totals subtotal subtotals sum combined overall all',
   statistic: 'average avg mean median minimum maximum',
   extreme: 'min max highest lowest',
   remainder: 'left leftover left_over remaining remainder surplus diff difference variance',
@@ -39,7 +39,7 @@ export const en = {
     forecast estimate estimated projected predicted target`,
   tax: 'vat gst hst',
   id: '# id no nr num number ref reference account code zip',
-  filler: 'monthly per_month in of for the and net gross grand sub all money transaction new',
+  filler: 'monthly per_month in of for the and net gross grand sub money transaction new',
   place: 'home house',
   document: `my our household home house utilities history tracker tracking summary data export
     report statement table list log yearly annual sheet book untitled copy download analysis`,
