@@ -121,6 +121,7 @@ test.describe('pointing at the sheet', () => {
     await app.button('importScreen.startAt', { row: 3 }).click();
     await expect(app.words('The table starts in row 3')).toBeVisible();
     await app.named('radio', 'Across').click();
+    await expect(app.named('radio', 'Across')).toBeChecked();
     await giveJob(app, 'Woda', 'skip');
     await app.id('import-settle').click();
     await app.named('button', 'Jan').click();

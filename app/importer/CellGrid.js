@@ -47,7 +47,6 @@ function Line({ head, children, ...props }) {
   return (
     <Touchable
       aria-label={`${head.title}: ${head.name}`}
-      aria-expanded={head.isChosen}
       testID="import-column"
       onPress={head.onPress}
       {...props}
