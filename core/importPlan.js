@@ -1,11 +1,11 @@
 // What an import will do to a profile: the categories it makes, and what it skips or replaces.
 import { sum } from './exact';
-import { MAX_CATEGORIES } from './limits';
+import { categoryFinder, changesTo } from './importedRows';
 import { byPeriod, groupBy } from './lists';
-import { nameKey, tidyName } from './names';
+import { nameKey } from './names';
 import { billDetailsFor } from './plan/imported';
 import { isOneOff } from './plan/ledger';
-import { Refusal } from './refusal';
+import { planStatement } from './statement/importPlan';
 
 export const DUPLICATE_POLICIES = ['skip', 'replace', 'add'];
 
@@ -46,21 +46,6 @@ function matchMonth(rows, stored, isOutside) {
     added,
     removed: stored.filter((bill) => !pairs.has(bill) && isInside(bill)),
   };
-}
-
-/** The fields of a stored bill that a row changes. What was typed or marked in the app stays. */
-function changesTo(bill, row) {
-  const isAsImported = bill.source === 'import' && bill.updatedAt === bill.createdAt;
-  const details = ['date', 'note', 'usageMilli'].filter(
-    (field) =>
-      field in bill && (row[field] ?? null) !== null && (isAsImported || bill[field] === null),
-  );
-  const marks = row.role !== 'usual' && bill.role === 'usual' ? ['role'] : [];
-  const fields = ['amountMinor', ...details, ...marks];
-  const differing = fields.filter(
-    (field) => row[field] !== undefined && row[field] !== bill[field],
-  );
-  return Object.fromEntries(differing.map((field) => [field, row[field]]));
 }
 
 /** Returns the function that gives the errors which may be rows of one category and month. */
@@ -110,24 +95,6 @@ function unitsOf(rows, categoryOf) {
   return units;
 }
 
-/** Returns `categoryOf(row)`: an existing category, or one of the `newCategories`. */
-function categoryFinder(categories) {
-  const byKey = new Map(categories.map((category) => [nameKey(category.name), category]));
-  const [bySpelling, newCategories] = [new Map(), []];
-  function categoryOf({ category: spelling }) {
-    if (bySpelling.has(spelling)) return bySpelling.get(spelling);
-    const key = nameKey(spelling);
-    if (!byKey.has(key)) {
-      if (byKey.size >= MAX_CATEGORIES) throw new Refusal('refused.importedCategories');
-      newCategories.push({ name: tidyName(spelling) });
-      byKey.set(key, newCategories.at(-1));
-    }
-    bySpelling.set(spelling, byKey.get(key));
-    return byKey.get(key);
-  }
-  return { categoryOf, newCategories };
-}
-
 /**
  * `rows` are `{ period, category, ... }` with the category's name as written. `billedMonths` is
  * `{ categoryId: { period: sumMinor } }` from before the import, so rows never duplicate each other,
@@ -136,14 +103,11 @@ function categoryFinder(categories) {
  *
  * Rows are `written` or `skipped`. Of the written, the `added` become bills through
  * `detailsOf`, and the others are stored bills, which may be `changed`. `months` are those that had
- * a bill already.
+ * a bill already. A statement's rows are planned by payment, and not by month.
  */
-export function planImport(
-  rows,
-  { categories, billedMonths = {}, storedBills = [], currentPeriod },
-  policy,
-  errors = [],
-) {
+export function planImport(rows, target, policy, errors = []) {
+  if (rows[0]?.payee) return planStatement(rows, target, policy);
+  const { categories, billedMonths = {}, storedBills = [], currentPeriod } = target;
   const { categoryOf, newCategories } = categoryFinder(categories);
   const isDuplicate = (row) => billedMonths[categoryOf(row).id]?.[row.period] !== undefined;
   const keyOf = (row) => `${categoryOf(row).id} ${row.period}`;
@@ -176,10 +140,11 @@ export function planImport(
   return {
     categoryOf,
     detailsOf,
-    isDuplicate,
     isSkipped,
     newCategories,
     newUnits,
+    patches: new Map(),
+    paid: [],
     months: months.sort((a, b) => byPeriod(b, a)),
     duplicateCount: duplicates.length,
     skipped: duplicates.filter(isSkipped),

@@ -85,6 +85,7 @@ export function categoryTo3(old, { latest, latestUsual }) {
     heating: heatingTo3(old),
     priceChanges,
     paysItself: false,
+    partMonths: [],
     answers: answersTo3(old, latest),
     answeredAt: null,
   };

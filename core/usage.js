@@ -5,7 +5,7 @@ import { MAX_USAGE_MILLI } from './limits';
 import { groupBy } from './lists';
 import { parseTypedNumber } from './money';
 import { addMonths } from './periods';
-import { partlyBilledPeriod } from './plan/due';
+import { partlyBilledPeriods } from './plan/due';
 
 export const MILLI_IN_UNIT = 1000;
 const DECIMALS = 3;
@@ -37,7 +37,9 @@ export const usageOf = (bills) =>
 /** Each `{ period, amountMinor, milli }`, oldest first. A month that awaits a bill is no whole month. */
 export const meteredMonths = (plan, usage = {}) =>
   Object.keys(usage)
-    .filter((period) => period in plan.category.actuals && period !== partlyBilledPeriod(plan))
+    .filter(
+      (period) => period in plan.category.actuals && !partlyBilledPeriods(plan).includes(period),
+    )
     .sort()
     .map((period) => ({
       period,

@@ -122,7 +122,7 @@ test('a new category takes the home’s method, a guessed icon, and no taken nam
 }) => {
   await app.open('2026-03-20');
   await app.openSetting('homeSettings.method');
-  await page.getByRole('radio', { name: /^Adaptive/ }).click();
+  await page.getByRole('radio', { name: /^Recent bills/ }).click();
   await save(app);
   await app.row('categories.title');
   await app.button('categories.add').click();
@@ -137,7 +137,7 @@ test('a new category takes the home’s method, a guessed icon, and no taken nam
   await app.button('common.close').click();
   await app.back();
   await expect(page.getByRole('button', { name: /^Forecast method/ })).toContainText(
-    /methodAdaptive\W*$/,
+    /followsRecent bills\W*$/,
   );
 });
 

@@ -228,13 +228,13 @@ test('one payee among hundreds is found, ticked and filed', async ({ app }) => {
     lines(
       'Date,Payee,Amount',
       ...shops,
-      '2026-11-20,VODAFONE 88213,-30.00',
+      '2026-11-20,LOOPTEL 88213,-30.00',
       '2026-11-25,ACME,2400.00',
     ),
   );
   await expect(app.id('import-confirm')).toBeDisabled();
   await expect(app.words(app.t('importing.negativePayments'))).toBeVisible();
-  await app.field('importScreen.search').fill('voda');
+  await app.field('importScreen.search').fill('loop');
   await app.id('import-label').getByRole('button').click();
   await app.field('importScreen.fileUnder').selectOption({ label: 'Phone' });
   await app.id('import-confirm').click();

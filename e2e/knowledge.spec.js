@@ -106,9 +106,9 @@ test('a method chosen by hand stands, and is not suggested against', async ({ ap
   await expect(app.named('radio', app.t('answer.adaptive'))).toBeChecked();
   await app.back();
   await app.openAbout('Dues');
-  await app.named('radio', 'Adaptive').click();
+  await app.page.getByRole('radio', { name: /^Recent bills/ }).click();
   await expect(app.words(/Dues · Feb 2027: \$42\d/)).toBeVisible();
-  await app.named('radio', 'Standard').click();
+  await app.page.getByRole('radio', { name: /^The same month/ }).click();
   await app.back();
   await expect(app.id('detail-forecast')).toHaveText('$302.00');
   await expect(app.id('check-line')).toBeHidden();

@@ -55,7 +55,7 @@ inBothLanguages(() => {
       await app.openAbout('Garden');
     }
     await app.button('about.automatic').click();
-    await expect(app.words(money(23_333))).toBeVisible();
+    await expect(app.words(money(23_333)).first()).toBeVisible();
     await expect(app.button('about.automatic')).toBeHidden();
   });
 });
@@ -156,7 +156,7 @@ test('a varying bill’s new price keeps its method, and holds after a bill conf
   await app.named('radio', 'January 2027').click();
   await app.id('price-save').click();
   await app.sheetClosed();
-  await expect(app.named('radio', 'Standard')).toBeChecked();
+  await expect(app.page.getByRole('radio', { name: /^The same month/ })).toBeChecked();
   await app.addBill('Phone', '70');
   await app.open();
   expect(Math.abs((await app.minorIn('forecast-total')) - 7000)).toBeLessThan(700);

@@ -7,6 +7,9 @@ import { readRoom } from './capacity';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
 import { newId } from './ids';
+import { readPayees } from './payees';
+import { markPaid } from './payments';
+import { storePatch } from './plans';
 import { bills, categories, idsOf, lastImports } from './tables';
 import { undo, undoably } from './undo';
 
@@ -23,11 +26,14 @@ async function readBilledMonths(db, profileId) {
 
 const ALL_BILLS = { rows: 'SELECT * FROM bills WHERE profile_id = ?', orderBy: 'id' };
 
-/** What `planImport` needs to know of a profile under a policy, and the `room` left for bills. */
-export const readImportTarget = async (db, profileId, policy) => ({
+/** What `planImport` needs to know of a profile, and the `room` left. Replace and a statement `needsBills`. */
+export const readImportTarget = async (db, profileId, needsBills) => ({
   categories: await readCategories(db, profileId),
   billedMonths: await readBilledMonths(db, profileId),
-  storedBills: policy === 'replace' ? await bills.selectMany(db, ALL_BILLS, profileId) : undefined,
+  ...(needsBills && {
+    storedBills: await bills.selectMany(db, ALL_BILLS, profileId),
+    payees: await readPayees(db, profileId),
+  }),
   room: await readRoom(db),
   currentPeriod: db.currentPeriod,
 });
@@ -43,7 +49,7 @@ async function updateBills(db, changed) {
 const forgetLastImport = (db, profileId) =>
   db.run('DELETE FROM last_imports WHERE profile_id = ?', profileId);
 
-async function writePlan(db, profileId, plan, onProgress) {
+async function writePlan(db, profileId, plan, { onProgress, remember }) {
   const withUnit = (category) => ({ ...category, usageUnit: plan.newUnits.get(category) });
   const added = await addCategories(db, profileId, plan.newCategories.map(withUnit));
   for (const [{ id }, usageUnit] of plan.newUnits) {
@@ -60,23 +66,36 @@ async function writePlan(db, profileId, plan, onProgress) {
   await changeBills(db, profileId, null, async () => {
     await bills.removeAll(db, idsOf(plan.removed));
     await updateBills(db, plan.changed);
+    await markPaid(db, idsOf(plan.paid));
     await bills.insert(db, records, onProgress);
+    for (const [category, patch] of plan.patches) {
+      await storePatch(db, stored.get(category) ?? category, patch);
+    }
   });
+  await remember?.(db);
   return { count: records.length, replacedCount: plan.changed.length + plan.removed.length };
 }
 
 /**
  * `rows` are the reader's bills, each with its `category`'s name, and `errors` the rows that could
- * not be read. Returns the plan that was carried out.
+ * not be read. What `remember(db)` stores is taken back with the bills. Returns the plan that was
+ * carried out.
  */
 export async function importBills(
   db,
   profileId,
-  { rows, errors, policy, fileName = '', onProgress },
+  { rows, errors, policy, fileName = '', onProgress, remember },
 ) {
-  const plan = planImport(rows, await readImportTarget(db, profileId, policy), policy, errors);
-  if (plan.added.length + plan.changed.length + plan.removed.length === 0) return plan;
-  const { result: counts, steps } = await undoably(db, writePlan, profileId, plan, onProgress);
+  const target = await readImportTarget(db, profileId, policy === 'replace' || rows[0]?.payee);
+  const plan = planImport(rows, target, policy, errors);
+  if ([plan.added, plan.changed, plan.removed, plan.paid].every(({ length }) => length === 0)) {
+    await remember?.(db);
+    return plan;
+  }
+  const { result: counts, steps } = await undoably(db, writePlan, profileId, plan, {
+    onProgress,
+    remember,
+  });
   const details = { fileName, ...counts, createdAt: db.timestamp, steps };
   await forgetLastImport(db, profileId);
   await lastImports.insert(db, [{ id: newId(), profileId, details }]);

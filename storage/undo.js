@@ -36,9 +36,11 @@ const TABLES = {
 export async function undoably(db, job, ...args) {
   const journal = [];
   const result = await job({ ...db, journal }, ...args);
-  // An added bill goes again whether or not it was edited, so its id is all that is needed.
+  // An added bill or payee goes again whether or not it was edited, so its id is all that is needed.
   const steps = journal.map((step) =>
-    step.table === 'bills' && step.added ? { table: 'bills', addedIds: idsOf(step.added) } : step,
+    step.added && step.table !== 'categories'
+      ? { table: step.table, addedIds: idsOf(step.added) }
+      : step,
   );
   return { result, steps };
 }
@@ -97,7 +99,7 @@ export async function undo(db, profileId, steps) {
   const cause = steps.some(movesMoney) ? 'bills' : 'setting';
   const takeBack = async () => {
     for (const step of [...steps].reverse()) {
-      if (step.addedIds) await bills.removeAll(db, step.addedIds);
+      if (step.addedIds) await TABLES[step.table].removeAll(db, step.addedIds);
       else if (step.added) await removeUntouchedCategories(db, step.added);
       else if (step.before) await revertFields(db, TABLES[step.table], step);
       else if (step.open) await putBackOpenSnapshots(db, step);

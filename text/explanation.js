@@ -23,7 +23,7 @@ function historyPhrase(plan, outlook, text) {
     return text.t('summary.history.old', { period: text.period(latest.period) });
   }
   const unit = plan.months.length < ALL_MONTHS.length ? 'bills' : 'history';
-  return text.t(`summary.${unit}.${stabilityOf(outlook)}`, { count });
+  return text.t(`summary.${unit}.${stabilityOf(plan, outlook)}`, { count });
 }
 
 function changeLines({ forecastMinor, changePct, direction, working: { latest } }, text) {

@@ -3,6 +3,7 @@ import { LANGUAGE } from '@/core/languages';
 
 /** Where a row, column, sheet or label is. */
 export function placeText({ kind = 'row', ...place }, { t }) {
+  if (place.row === null) return t('importing.place.earlier');
   if (kind === 'row') return t(`importing.place.${place.sheet ? 'rowOnSheet' : 'row'}`, place);
   // With months across, a column of the plain table is a row of the sheet.
   if (place.isAcross) return t(`importing.place.${place.name ? 'namedRow' : 'unnamedRow'}`, place);

@@ -13,11 +13,11 @@ export const confidenceText = (score, text) =>
   `${score}\u00a0·\u00a0${text.t(`confidence.${confidenceLabel(score)}`)}`;
 
 /** One word for why a confidence is low or held down, or null if it is neither. */
-export function confidenceReason(outlook, text) {
+export function confidenceReason(plan, outlook, text) {
   const { confidence, working } = outlook.forecast;
   const isShort = working.confidence.months.length < SHORT_HISTORY.months;
   if (!isShort && confidenceLabel(confidence) !== 'low') return null;
-  return text.t(`confidence.why.${stabilityOf(outlook)}`);
+  return text.t(`confidence.why.${stabilityOf(plan, outlook)}`);
 }
 
 /** A range's ends as text, rounded outward to whole units, or null if it has no width. */
@@ -33,6 +33,12 @@ export function rangeSentence(range, text) {
   return (
     ends && text.t('range.usually', { low: text.symbol + ends.low, high: text.symbol + ends.high })
   );
+}
+
+/** "Usually $185–230", or null. */
+export function briefRange(range, text) {
+  const ends = rangeEnds(range, text);
+  return ends && text.t('range.brief', { ...ends, low: text.symbol + ends.low });
 }
 
 export function explainConfidence({ confidence, charges }, text) {

@@ -16,7 +16,7 @@ import { recentAmounts } from '@/core/forecast/cards';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { caveatTexts } from '@/text/explanation';
 import { changeFigures, restingText } from '@/text/outlook';
-import { confidenceReason, confidenceText, rangeSentence } from '@/text/trust';
+import { briefRange, confidenceReason, confidenceText } from '@/text/trust';
 import { OverrunBadges } from '../budgets/Overruns';
 import { Change } from './Change';
 import { RhythmLine } from './RhythmLine';
@@ -53,8 +53,8 @@ function CategoryCard({ category, plan, outlook, budget }) {
   const { forecast, isDue, accuracy } = outlook;
   const barCount = useIsNarrow() ? BILLS_DRAWN.narrow : BILLS_DRAWN.wide;
   const isDrawn = useIsDrawn(outlook);
-  const usually = isDrawn && isDue && rangeSentence(outlook.range, text);
-  const reason = isDrawn && forecast && confidenceReason(outlook, text);
+  const usually = isDrawn && isDue && briefRange(outlook.range, text);
+  const reason = isDrawn && forecast && confidenceReason(plan, outlook, text);
 
   return (
     <Card ground={tintOf(category.color)} style={styles.card} testID="forecast-card">
@@ -76,13 +76,14 @@ function CategoryCard({ category, plan, outlook, budget }) {
               )}
             </View>
             <View style={styles.middle}>
-              {usually ? (
-                <Text variant="caption" style={layout.shrink} testID="card-range">
-                  {usually}
-                </Text>
-              ) : (
-                <Standing plan={plan} outlook={outlook} />
-              )}
+              <View style={styles.standing}>
+                {usually && (
+                  <Text variant="caption" testID="card-range">
+                    {usually}
+                  </Text>
+                )}
+                <Standing plan={plan} outlook={outlook} isBrief={Boolean(usually)} />
+              </View>
               <View style={styles.chart}>
                 <Sparkline
                   amounts={recentAmounts(plan, barCount)}
@@ -94,8 +95,7 @@ function CategoryCard({ category, plan, outlook, budget }) {
             </View>
           </View>
         </View>
-        <View style={styles.facts}>
-          {usually && <Standing plan={plan} outlook={outlook} isBrief />}
+        <View style={layout.ends}>
           {forecast && (
             <Fact>
               {text.t('forecast.confidence', { value: confidenceText(forecast.confidence, text) })}
@@ -143,12 +143,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  standing: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   chart: { marginTop: 2 },
   caveat: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   amount: { marginLeft: 'auto', fontSize: 18 },

@@ -118,6 +118,7 @@ export function ImportReview({ job }) {
     />
   );
   const sheets = <SheetChoices job={job} onShow={showSheet} />;
+  const leadsWithPayees = preview.reading.isStatement && !isAsking;
   const isAboutSheets = asked.some(({ kind }) => kind === 'sheets');
 
   return (
@@ -130,6 +131,7 @@ export function ImportReview({ job }) {
       footer={chooser ?? <Footer job={job} asked={asked} />}
     >
       {isAsking ? <Question job={job} doubts={asked} /> : <Result job={job} />}
+      {leadsWithPayees && <LabelList job={job} />}
       {isAboutSheets && sheets}
       <SheetView job={job} sheetName={shownSheet} chosen={chosen} onChoose={setTapped} />
       {!isAboutSheets && sheets}
@@ -137,7 +139,7 @@ export function ImportReview({ job }) {
       <Disclosure icon="options-outline" label={t('importScreen.formats')} testID="import-formats">
         <FormatChoices job={job} />
       </Disclosure>
-      <LabelList job={job} />
+      {!leadsWithPayees && <LabelList job={job} />}
       {preview.plan && preview.bills.length > 0 && <Duplicates job={job} />}
       <LeftOut job={job} />
       <FirstBills preview={preview} />

@@ -17,8 +17,10 @@ import { monthOf, yearOf } from '@/core/periods';
 import { reasonText } from '@/text/importReport';
 import { FileUnder } from './FileUnder';
 import { MoreList } from './MoreList';
+import { PayeeFacts, SinceLastStatement } from './PayeeFacts';
 
 const FIRST_SHOWN = 12;
+const MOST_NEWS = 40;
 
 /** Such as "12 bills · Jan – Dec 2026". */
 export function storedText({ count, first, last }, { t, shortPeriod, shortMonthName }) {
@@ -42,7 +44,9 @@ function LabelRow({ group, groups, onFile }) {
   const existing = isTicked && holderOfName(name, categories);
   const isUnnamed = group.unnamedColumn >= 0;
   const ownName = isUnnamed ? t('importScreen.unnamed') : label;
-  const shownName = existing ? text.name(existing) : name && name !== label ? name : ownName;
+  const placeName = existing ? text.name(existing) : name && name !== label ? name : ownName;
+  const isElsewhere = !isUnnamed && nameKey(label) !== nameKey(placeName);
+  const isPayee = Boolean(group.payments);
 
   function toggle() {
     if (isTicked) setLastName(name);
@@ -67,9 +71,9 @@ function LabelRow({ group, groups, onFile }) {
                   numberOfLines={2}
                   style={layout.shrink}
                 >
-                  {shownName}
+                  {isPayee ? label : placeName}
                 </Text>
-                {isTicked && !existing && (
+                {isTicked && !existing && !isPayee && (
                   <Pill label={t('importScreen.isNew')} tone="link" ground="linkTint" />
                 )}
               </View>
@@ -77,6 +81,7 @@ function LabelRow({ group, groups, onFile }) {
                 {text.money(stored.sumMinor)}
               </Text>
             </View>
+            {isPayee && <PayeeFacts payee={group} place={isElsewhere && placeName} />}
             <Hint>{storedText(stored, text)}</Hint>
             {!isTicked && group.reason && (
               <Hint>{reasonText({ kind: 'label', ...group }, text)}</Hint>
@@ -84,7 +89,7 @@ function LabelRow({ group, groups, onFile }) {
             {stored.count < count && (
               <Hint>{t('importScreen.effect.skip', { count: count - stored.count })}</Hint>
             )}
-            {!isUnnamed && nameKey(label) !== nameKey(shownName) && (
+            {isElsewhere && !isPayee && (
               <Hint numberOfLines={2}>{t('importScreen.writtenAs', { name: label })}</Hint>
             )}
           </View>
@@ -103,10 +108,16 @@ function LabelRow({ group, groups, onFile }) {
   );
 }
 
+/** A statement that has any bill starts with only its news. */
+function firstShown(groups) {
+  const hasBills = groups.some(({ payments, isSuggested }) => payments && isSuggested);
+  return hasBills ? Math.min(MOST_NEWS, groups.filter(({ isNews }) => isNews).length) : FIRST_SHOWN;
+}
+
 export function LabelList({ job }) {
   const { t } = useText();
   const [search, setSearch] = useState('');
-  const { groups, reading } = job.preview;
+  const { groups, reading, silent } = job.preview;
   if (groups.length === 0) return null;
 
   const isLong = groups.length > FIRST_SHOWN;
@@ -123,6 +134,7 @@ export function LabelList({ job }) {
 
   return (
     <Section title={t(reading.isStatement ? 'importScreen.tickBills' : 'importScreen.categories')}>
+      {reading.isStatement && <SinceLastStatement {...{ groups, silent }} />}
       {isLong && (
         <>
           <TextField
@@ -144,7 +156,11 @@ export function LabelList({ job }) {
         </>
       )}
       {found.length === 0 && <Hint>{t('importScreen.noMatch')}</Hint>}
-      <MoreList items={found} first={FIRST_SHOWN}>
+      <MoreList
+        key={Boolean(wanted)}
+        items={found}
+        first={wanted ? FIRST_SHOWN : firstShown(groups)}
+      >
         {(group) => (
           <LabelRow
             key={group.key}

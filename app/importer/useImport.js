@@ -12,17 +12,9 @@ import { logError } from '@/device/log';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { readCategories } from '@/storage/categories';
-import { readImportChoices, saveImportChoices } from '@/storage/importMappings';
-import { importBills } from '@/storage/imports';
-import {
-  checkImportSize,
-  choicesToKeep,
-  headersKey,
-  openBook,
-  recallChoices,
-  tableOf,
-  withJob,
-} from '@/transfer/import';
+import { readImportChoices } from '@/storage/importMappings';
+import { checkImportSize, openBook, recallChoices, tableOf, withJob } from '@/transfer/import';
+import { saveDraft } from '@/transfer/import/save';
 import { useImportPreview } from './useImportPreview';
 import { useImportUndo } from './useImportUndo';
 
@@ -38,15 +30,6 @@ const draftOf = (source, table, kept) => ({
   kept,
   filing: { ...kept.filing, ...source.filing },
 });
-
-async function saveDraft(db, profileId, { draft, preview, onProgress }) {
-  const { bills: rows, errors, reading, groups } = preview;
-  const job = { rows, errors, policy: draft.policy, fileName: draft.file.name, onProgress };
-  const plan = await importBills(db, profileId, job);
-  const choices = choicesToKeep({ ...draft, reading, groups }, await readCategories(db, profileId));
-  await saveImportChoices(db, profileId, headersKey(draft.table), choices);
-  return plan;
-}
 
 export function useImport() {
   const { read, write } = useDatabase();

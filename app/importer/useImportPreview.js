@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useDatabase } from '@/context/database';
 import { useHousehold } from '@/context/household';
 import { readImportTarget } from '@/storage/imports';
-import { labelsOf, orProblem, previewOf, readTable } from '@/transfer/import';
+import { labelsOf, orProblem, previewOf, readTable, silentPayees } from '@/transfer/import';
 
 // A table can be past a limit by one choice of columns, and within it by another.
 function readDraft({ table, choices, kept }, currentPeriod) {
@@ -18,25 +18,25 @@ function readDraft({ table, choices, kept }, currentPeriod) {
 export function useImportPreview(latest) {
   const { read } = useDatabase();
   const { profile, currentPeriod } = useHousehold();
-  const isReplacing = latest?.policy === 'replace';
-  const { data: target, isFetching } = useQuery({
-    queryKey: ['importTarget', profile.id, isReplacing],
-    queryFn: () => read(readImportTarget, profile.id, latest?.policy),
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-  });
   // A large file is read again after the changed control has been drawn.
   const draft = useDeferredValue(latest);
   const { table, choices, kept, filing } = (latest && draft) ?? {};
-  // Replace is planned once the stored bills are here.
-  const policy = draft?.policy === 'replace' && !target?.storedBills ? 'skip' : draft?.policy;
 
   const reading = useMemo(
     () => table && readDraft({ table, choices, kept }, currentPeriod),
     [table, choices, kept, currentPeriod],
   );
+  const needsBills = latest?.policy === 'replace' || Boolean(reading?.isStatement);
+  const { data: target, isFetching } = useQuery({
+    queryKey: ['importTarget', profile.id, needsBills],
+    queryFn: () => read(readImportTarget, profile.id, needsBills),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+  // Replace is planned once the stored bills are here.
+  const policy = draft?.policy === 'replace' && !target?.storedBills ? 'skip' : draft?.policy;
   const labels = useMemo(
-    () => reading && target && labelsOf(reading, target.categories),
+    () => reading && target && (target.payees || !reading.isStatement) && labelsOf(reading, target),
     [reading, target],
   );
   const planned = useMemo(
@@ -49,6 +49,7 @@ export function useImportPreview(latest) {
   return {
     ...planned,
     reading,
+    silent: reading.isStatement ? silentPayees(labels, target) : [],
     table,
     policy,
     problem: reading.problem ?? planned.problem,

@@ -37,7 +37,7 @@ export function SetupScreen() {
         </>
       }
     >
-      <FormScroll key={step} contentContainerStyle={styles.body}>
+      <FormScroll key={step} isReadOnly={step === 'total'} contentContainerStyle={styles.body}>
         <TextProvider language={language} currency={setup.values.currency}>
           <Page setup={setup} />
         </TextProvider>

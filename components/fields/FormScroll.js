@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 export const RevealContext = createContext(null);
 
-export function FormScroll({ contentContainerStyle, children }) {
+export function FormScroll({ isReadOnly, contentContainerStyle, children }) {
   const scroller = useRef(null);
   const content = useRef(null);
   const view = useRef({ offset: 0, height: 0, field: null });
@@ -21,6 +21,8 @@ export function FormScroll({ contentContainerStyle, children }) {
   return (
     <ScrollView
       ref={scroller}
+      // A page with nothing to type can still be scrolled from a keyboard.
+      tabIndex={isReadOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

@@ -4,7 +4,7 @@ import { BASIS_POINTS_IN_WHOLE as WHOLE, prorate, sum } from '../exact';
 import { byPeriod } from '../lists';
 import { memoizedPer } from '../memo';
 import { addMonths } from '../periods';
-import { partlyBilledPeriod } from '../plan/due';
+import { partlyBilledPeriods } from '../plan/due';
 import { usualHistory } from '../plan/ledger';
 import { changesOf, nextDuePeriod } from '../plan/plan';
 import { factorOf, givesAmount, isByPercent, timesFactor } from '../plan/prices';
@@ -17,9 +17,9 @@ const MONTHS_SHOWING_A_RISE = 3;
 
 /** The months that a plan's forecasts can use. */
 export const historyOf = memoizedPer((plan) => {
-  const leftOut = partlyBilledPeriod(plan);
+  const leftOut = partlyBilledPeriods(plan);
   const history = usualHistory(plan.category);
-  return leftOut ? history.filter(({ period }) => period !== leftOut) : history;
+  return leftOut.length > 0 ? history.filter(({ period }) => !leftOut.includes(period)) : history;
 });
 
 export const monthsBefore = (plan, period) =>

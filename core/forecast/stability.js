@@ -1,5 +1,6 @@
 // What kind of history lies behind a forecast's confidence.
 import { confidenceLabel, SHORT_HISTORY } from './confidence';
+import { knowsSeasons } from './seasons';
 
 const SEASONAL_BACKTEST_SCORE = 80;
 
@@ -9,10 +10,14 @@ const followsSeasons = (outlook) =>
     outlook.forecast.working.adaptive?.seasons?.source === 'own') &&
   outlook.backtest?.score >= SEASONAL_BACKTEST_SCORE;
 
+const hasHadHeatingYear = ({ mayHeatHome }, months) => mayHeatHome && knowsSeasons(months);
+
 /** 'short', 'seasonal', or else the label of the history's own score. */
-export function stabilityOf(outlook) {
+export function stabilityOf(plan, outlook) {
   const { months, score } = outlook.forecast.working.confidence;
   if (months.length < SHORT_HISTORY.months) return 'short';
   const label = confidenceLabel(score);
-  return label !== 'high' && followsSeasons(outlook) ? 'seasonal' : label;
+  return label !== 'high' && (hasHadHeatingYear(plan, months) || followsSeasons(outlook))
+    ? 'seasonal'
+    : label;
 }

@@ -4,7 +4,7 @@ import { lowerMedian, sum } from '../exact';
 import { amountsOf } from '../forecast/history';
 import { memoizedPer } from '../memo';
 import { addMonths, ALL_MONTHS } from '../periods';
-import { billedMonths, billsIn, countIn, isBilled } from './ledger';
+import { billedMonths, billsIn, countIn, hasFewerThanUsual, isBilled } from './ledger';
 import { listedMonths } from './observed';
 import { pairUp, unpaired } from './pairing';
 import { isDue, lineCharges } from './plan';
@@ -131,16 +131,29 @@ export function surplusIn(plan, period) {
   return surplus.filter((bill) => !taken.includes(bill));
 }
 
-/** The current month if it has only some of its usual bills, or null. It is not forecast from or scored. */
-export function partlyBilledPeriod(plan) {
-  const { category, currentPeriod } = plan;
-  const isPartly = isBilled(category, currentPeriod) && !isComplete(plan, currentPeriod);
-  return isPartly ? currentPeriod : null;
+function stillPartMonths(category) {
+  const { partMonths } = category;
+  if (partMonths.length === 0) return [];
+  const counts = new Map(billedMonths(category).map((each) => [each, countIn(category, each)]));
+  return partMonths.filter((period) => hasFewerThanUsual(counts, period, partMonths));
 }
 
-/** Whether a month's bills can be set against its forecast. A finished month counts as it stands. */
+/**
+ * The months that have only some of their usual bills, and are not forecast from or scored: the current
+ * one, and any that a statement covered in part. Any other finished month counts as it stands.
+ */
+export const partlyBilledPeriods = memoizedPer((plan) => {
+  const { category, currentPeriod } = plan;
+  const isPartly = isBilled(category, currentPeriod) && !isComplete(plan, currentPeriod);
+  const past = stillPartMonths(category).filter(
+    (period) => period < currentPeriod && !isClosed(plan, period),
+  );
+  return isPartly ? [...past, currentPeriod] : past;
+});
+
+/** Whether a month's bills can be set against its forecast. */
 export const isScorable = (plan, period) =>
-  isBilled(plan.category, period) && period !== partlyBilledPeriod(plan);
+  isBilled(plan.category, period) && !partlyBilledPeriods(plan).includes(period);
 
 /** The awaited charge that a new bill would pay, or undefined. */
 export function chargePaidBy(plan, period, bill) {

@@ -73,6 +73,8 @@ export const PLAN = {
   freshStart: is.optional(is.period),
   /** Due months that the user says had no bill, or no other. */
   noBillMonths: is.setOf(is.period),
+  /** Months that a statement covered in part. One is not read until it has as many bills as is usual. */
+  partMonths: is.setOf(is.period),
   /** For each topic that the user has settled, the last month that they knew of. */
   answers: is.json(
     (answers) =>

@@ -1,5 +1,5 @@
 // A category's bills as the engine reads them: every month's sum, and the recent bills one by one.
-import { sum } from '../exact';
+import { lowerMedian, sum } from '../exact';
 import { amountsOf, toHistory } from '../forecast/history';
 import { byPeriod, groupBy } from '../lists';
 import { memoizedPer } from '../memo';
@@ -68,6 +68,12 @@ const listedIn = (category, period) => listedMonths(category).get(period) ?? [];
 
 export const countIn = ({ actuals, billCounts }, period) =>
   period in actuals ? (billCounts[period] ?? 1) : 0;
+
+/** `counts` maps each billed month to its number of bills. The `doubtful` months do not set what is usual. */
+export function hasFewerThanUsual(counts, period, doubtful) {
+  const others = [...counts].filter(([each]) => !doubtful.includes(each));
+  return counts.get(period) < lowerMedian(others.map(([, count]) => count));
+}
 
 /** A month's bills, or null if they are too many or too old to be listed. */
 export function billsIn(category, period) {

@@ -18,6 +18,14 @@ const MONTHS_BEFORE_ASKING_AGAIN = 6;
 
 const riseOf = (factor) => Math.round(WHOLE * (factor - 1));
 
+/** Whether no one move makes up half of the rise. One that does is this bill's new price. */
+function isGradual(months) {
+  const riseMinor = months.at(-1).amountMinor - months[0].amountMinor;
+  return movesOf(months).every(
+    ({ from, to }) => 2 * (to.amountMinor - from.amountMinor) < riseMinor,
+  );
+}
+
 /** With no earlier year to go by, a bill shows a rise only if it has climbed and never fallen far. */
 function climbOf(months) {
   const [first, last] = [months.slice(0, CLIMB.endBills), months.slice(-CLIMB.endBills)];
@@ -30,7 +38,7 @@ function climbOf(months) {
   const factor = sum(amountsOf(last)) / sum(amountsOf(first));
   if (hasFallen || !hasRisen || !Number.isFinite(factor)) return null;
   const basisPoints = riseOf(factor ** (12 / monthsBetween(first[1].period, last[1].period)));
-  return { basisPoints, isClear: true };
+  return { basisPoints, isClear: isGradual(months) };
 }
 
 /** `{ basisPoints, isClear }`: by how much a bill is dearer than a year before. Null if it cannot tell. */
@@ -45,7 +53,10 @@ function riseShownBy(plan, { target, latest }) {
   if (rises.length < MONTHS_COMPARED.least)
     return plan.mayHeatHome ? null : climbOf(lastYearOf(months));
   // A cold winter makes a heating bill dearer month after month too.
-  const isClear = !plan.mayHeatHome && Math.min(...rises) >= WORTH_ASKING_BASIS_POINTS;
+  const isClear =
+    !plan.mayHeatHome &&
+    isGradual(lastYearOf(months)) &&
+    Math.min(...rises) >= WORTH_ASKING_BASIS_POINTS;
   return { basisPoints: lowerMedian(rises), isClear };
 }
 

@@ -39,6 +39,7 @@ function categoriesOf(bills, currentPeriod) {
       ...category,
       isDefault: Boolean(category.builtInName),
       ...firstPlan(category.name),
+      ...plan.patches.get(category),
       ...ledgerOf(own),
       usageUnit: plan.newUnits.get(category) ?? null,
       usage: usageOf(own),
@@ -51,7 +52,7 @@ function readFiled(file, values, currentPeriod) {
   const choices = choicesFrom(table, values);
   const reading = readTable(table, choices, currentPeriod);
   if (reading.doubts.length > 0) throw reading.doubts[0];
-  const labels = labelsOf(reading, DEFAULT_CATEGORIES);
+  const labels = labelsOf(reading, { categories: DEFAULT_CATEGORIES });
   const filing = filingFrom(labels, table, choices, values);
   const { groups, bills, errors } = fileBills(reading, labels, filing);
   const [doubt] = allDoubts(reading, groups);

@@ -4,7 +4,14 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { foldText, nameFault } from '@/core/names';
 import { ALL_MONTHS } from '@/core/periods';
 import { refuseFault } from '@/core/refusal';
-import { DATE_ORDERS, DECIMAL_MARKS, INCLUDABLE, labelKey, SETTLEABLE } from '@/transfer/import';
+import {
+  DATE_ORDERS,
+  DECIMAL_MARKS,
+  INCLUDABLE,
+  labelKey,
+  payeeReader,
+  SETTLEABLE,
+} from '@/transfer/import';
 import { checkChoice, UsageError } from './command';
 
 const READABLE_ENCODING = /^(?:utf-|windows-|iso-8859-|macintosh)/;
@@ -188,8 +195,10 @@ export function choicesFrom({ columns }, values) {
 
 /** The ticks and merges that the options give. */
 export function filingFrom(labels, { columns }, choices, values) {
+  const payeeIn = payeeReader();
   const findLabel = (name) =>
     labels.find(({ key }) => key === labelKey(name)) ??
+    labels.find(({ key, payments }) => payments && key === labelKey(payeeIn(name))) ??
     labels.find(({ suggestedName }) => labelKey(suggestedName) === labelKey(name));
   function choice(option) {
     const [name, category] = splitOption(option, findLabel);

@@ -86,6 +86,7 @@ ALTER TABLE categories ADD COLUMN method TEXT;
 ALTER TABLE categories ADD COLUMN heating TEXT;
 ALTER TABLE categories ADD COLUMN ${flag('pays_itself')};
 ALTER TABLE categories ADD COLUMN ${json('answers', '{}')};
+ALTER TABLE categories ADD COLUMN ${json('part_months', '[]')};
 ALTER TABLE categories ADD COLUMN answered_at TEXT;
 
 CREATE INDEX marked_bills ON bills (category_id, period) WHERE role != 'usual';

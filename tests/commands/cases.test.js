@@ -3,11 +3,12 @@ import { sum } from '@/core/exact';
 import { addMonths } from '@/core/periods';
 import forecastCases from '../cases/forecast.json';
 import importCases from '../cases/import.json';
+import { ANSWERS, SHEET_ANSWERS } from '../cases/layoutAnswers';
 import layoutCases from '../cases/layouts.json';
 import lives from '../cases/lives.json';
 import sheetCases from '../cases/sheets.json';
 import situations from '../cases/situations.json';
-import { ANSWERS, SHEET_ANSWERS } from '../cases/layoutAnswers';
+import statementCases from '../cases/statements.json';
 import { expectOutcome, rowsOf } from '../support/lives';
 import { csv } from '../transfer/import/files';
 import { actualsOf, jsonOf, REFUSED, run, runOn, runOnRows } from './run';
@@ -33,25 +34,37 @@ test.concurrent.each(layoutCases)('layout: $file', async ({ file, actuals, mayAs
   expect(actualsOf(jsonOf(result))).toEqual(actuals);
 });
 
-test.concurrent.each(sheetCases)('sheet: $file', async ({ file, args, ask, ...expected }) => {
-  const line = [path.join(__dirname, '../cases/sheets', file), '--json', '--today', '2027-01-06'];
-  let result = await run('forecast', [...line, ...args]);
-  const answer = SHEET_ANSWERS[file];
-  expect(ask).not.toBe(answer ? 'never' : 'must');
-  if (answer) {
-    expect(result).toEqual({ ...REFUSED, stderr: expect.stringContaining(answer.args[0]) });
-    result = await run('forecast', [...line, ...answer.args]);
-  }
-  const actuals = Object.values(actualsOf(jsonOf(result)));
-  const months = {};
-  for (const [period, minor] of actuals.flatMap(Object.entries)) {
-    months[period] = (months[period] ?? 0) + minor;
-  }
-  const { categories, months: wanted } = { ...expected, ...answer };
-  expect(months).toEqual(wanted);
-  expect(actuals.length).toBeGreaterThanOrEqual(categories[0]);
-  expect(actuals.length).toBeLessThanOrEqual(categories[1]);
-});
+const summedCases = Object.entries({ sheets: sheetCases, statements: statementCases }).flatMap(
+  ([folder, cases]) => cases.map((each) => ({ ...each, folder })),
+);
+
+test.concurrent.each(summedCases)(
+  '$folder: $file',
+  async ({ folder, file, args, ask, ...expected }) => {
+    const line = [
+      path.join(__dirname, '../cases', folder, file),
+      '--json',
+      '--today',
+      '2027-01-06',
+    ];
+    let result = await run('forecast', [...line, ...args]);
+    const answer = SHEET_ANSWERS[file];
+    expect(ask).not.toBe(answer ? 'never' : 'must');
+    if (answer) {
+      expect(result).toEqual({ ...REFUSED, stderr: expect.stringContaining(answer.args[0]) });
+      result = await run('forecast', [...line, ...answer.args]);
+    }
+    const actuals = Object.values(actualsOf(jsonOf(result)));
+    const months = {};
+    for (const [period, minor] of actuals.flatMap(Object.entries)) {
+      months[period] = (months[period] ?? 0) + minor;
+    }
+    const { categories, months: wanted } = { ...expected, ...answer };
+    expect(months).toEqual(wanted);
+    expect(actuals.length).toBeGreaterThanOrEqual(categories[0]);
+    expect(actuals.length).toBeLessThanOrEqual(categories[1]);
+  },
+);
 
 // The cases that share a month run as one file, each as a category of its own.
 const periods = [...new Set(forecastCases.map(({ forecast }) => forecast.period))];

@@ -73,6 +73,15 @@ describe('rising prices', () => {
     expect(briefLines(forecast, text).at(-1).text).toContain('135.00 at the new prices');
   });
 
+  test('are not read into one bill’s one new price', async () => {
+    await home.addMonths(
+      'Dues',
+      '2026-01',
+      [300, 302, 301, 303, 304, 305, 420, 422, 421, 423, 424, 425],
+    );
+    expect(await aboutPrices()).toEqual([]);
+  });
+
   test('are not asked about at 8% a year', async () => {
     await addRising(8);
     expect(await aboutPrices()).toEqual([]);

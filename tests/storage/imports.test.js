@@ -26,11 +26,11 @@ async function newHome() {
   /** Previews a file as the screen does, with the choices that the home has kept. */
   async function preview(rows, { policy = 'skip', choices = {}, filing: own } = {}) {
     const table = await openTable(text(rows));
-    const target = await write(readImportTarget, policy);
+    const target = await write(readImportTarget, true);
     const kept = recallChoices(await write(readImportChoices), table, target.categories);
     const reading = readTable(table, choices, '2026-03', kept);
     const filing = { ...kept.filing, ...own };
-    const labels = labelsOf(reading, target.categories);
+    const labels = labelsOf(reading, target);
     const planned = previewOf({ reading, labels }, { ...kept, filing, policy }, target);
     return { ...planned, table, reading, choices, filing, kept, policy };
   }
@@ -45,7 +45,7 @@ async function newHome() {
 
   const change = async (name, changes) =>
     home.store.write(updateCategory, (await home.category(name)).id, changes);
-  const storedBills = async () => (await write(readImportTarget, 'replace')).storedBills;
+  const storedBills = async () => (await write(readImportTarget, true)).storedBills;
   return Object.assign(home, { write, importRows, preview, importFile, change, storedBills });
 }
 
@@ -183,7 +183,7 @@ test('the preview refuses bills that the app has no room for', async () => {
   const home = await newHome();
   const { reading } = await home.preview('Month,Gas / 2026-01,1 / 2026-02,2');
   const target = await home.write(readImportTarget);
-  const draft = { reading, labels: labelsOf(reading, []) };
+  const draft = { reading, labels: labelsOf(reading, { categories: [] }) };
   const problemWith = (bills) =>
     previewOf(draft, { filing: {}, policy: 'skip' }, { ...target, room: { ...target.room, bills } })
       .problem;

@@ -154,6 +154,7 @@ export const range = {
   deciding:
     'That factor comes from {{period}}: number {{rank}} of {{count}}, counting from the smallest.',
   narrowed: 'Only months that were forecast in the same way as this one are counted.',
+  brief: 'Usually {{low}}–{{high}}',
 };
 
 export const caveat = {

@@ -8,7 +8,6 @@ export const importScreen = {
   reading: 'Reading the file…',
   readFailed: 'The file could not be read. Nothing was changed.',
   writing: 'Saving the bills…',
-
   willStore: 'Will be stored',
   recalled: 'Your choices from the last file with these columns are filled in.',
   forgetChoices: 'Start without them',
@@ -43,7 +42,6 @@ export const importScreen = {
   errorsLeftOut_other: '{{count, number}} entries have errors, and are left out.',
   preview: 'First bills',
   oneOff: 'one-off',
-
   questions: {
     sheets: 'Which sheets are your bills?',
     noDate: 'Where are the months?',
@@ -91,7 +89,6 @@ export const importScreen = {
     currency: 'Currency',
   },
   moreJobs: 'Something else',
-
   formats: 'Dates, amounts and letters',
   sheets: 'Sheets',
   encoding: 'Text encoding',
@@ -113,7 +110,6 @@ export const importScreen = {
   firstMonth: 'The first month',
   pickOne: 'Choose…',
   automatic: 'Automatic',
-
   policy: 'When a category already has a bill that month',
   policies: { skip: 'Skip', replace: 'Replace', add: 'Add' },
   noDuplicates: 'No bill falls in a month that already has one.',
@@ -142,7 +138,6 @@ export const importScreen = {
   newCategories: 'New categories: {{names}}',
   willSkip: 'skipped',
   confirm: 'Confirm import',
-
   summary: 'Import finished',
   imported: '{{count, number}} imported',
   skipped: '{{count, number}} skipped',
@@ -165,4 +160,16 @@ export const importScreen = {
     gone: 'There is no import to undo.',
   },
   showMore: 'Show more ({{count, number}} left)',
+  payee: {
+    aboutDay: '{{rhythm}}, about day {{day}}',
+    varies: 'varies',
+    now: '{{usual}}, now {{amount}}',
+    ended: 'has stopped',
+    under: 'Under {{name}}',
+    earlier_one: 'With 1 payment from an earlier statement',
+    earlier_other: 'With {{count}} payments from earlier statements',
+    known_one: '1 payee is taken as before.',
+    known_other: '{{count}} payees are taken as before.',
+    silent: '{{name}} has not been paid since {{period}}.',
+  },
 };

@@ -30,7 +30,6 @@ export const importing = {
   oneColumn:
     'This file has only one column. Its values must be separated by tabs, semicolons, commas or |.',
   noSheet: 'There is no sheet named “{{value}}”. The sheets are: {{sheets}}.',
-
   ask: {
     encoding:
       'The text encoding of this file is not UTF-8, so some letters would be garbled. Choose Turkish (windows-1254) or Western (windows-1252).',
@@ -56,7 +55,6 @@ export const importing = {
     name: 'Nothing in the file says what the amounts in column {{column}} are for.',
     ticks: 'Nothing is ticked yet. Tick the ones that are bills.',
   },
-
   row: {
     extraCell:
       '“{{value}}” is one value too many for the columns. Put quotes around any value that contains the separator.',
@@ -76,9 +74,10 @@ export const importing = {
       empty: 'The category is missing.',
       tooLong: 'The category “{{value}}” is longer than 30 characters.',
     },
-    note: { tooLong: 'The note “{{value}}” is longer than 500 characters.' },
+    note: {
+      tooLong: 'The note “{{value}}” is longer than 500 characters.',
+    },
   },
-
   place: {
     row: 'Row {{row}}',
     rowOnSheet: 'Sheet “{{sheet}}”, row {{row}}',
@@ -88,6 +87,7 @@ export const importing = {
     unnamedColumn: 'Column {{number}}',
     sheet: 'Sheet “{{name}}”',
     label: '“{{name}}”',
+    earlier: 'An earlier statement',
   },
   leftOut: {
     label: {
@@ -140,6 +140,5 @@ export const importing = {
   totalDiffers_one: 'The chosen amounts do not add up to the file’s own total ({{place}}).',
   totalDiffers_other:
     'The chosen amounts do not add up to the file’s own total in {{count, number}} places (first: {{place}}).',
-
   billsRead: 'Bills read: {{bills, number}}. Errors: {{errors, number}}.',
 };

@@ -157,6 +157,7 @@ export const range = {
   deciding:
     'Bu oran {{period}} dönemine ait; {{count}} oran küçükten büyüğe dizilince {{rank}}. sırada yer alıyor.',
   narrowed: 'Yalnızca bu ayla aynı yoldan tahmin edilen aylar sayıldı.',
+  brief: 'Genelde {{low}}–{{high}}',
 };
 
 export const caveat = {

@@ -8,7 +8,6 @@ export const importScreen = {
   reading: 'Dosya okunuyor…',
   readFailed: 'Dosya okunamadı. Hiçbir şey değişmedi.',
   writing: 'Faturalar kaydediliyor…',
-
   willStore: 'Kaydedilecek',
   recalled: 'Sütunları aynı olan son dosyadaki seçimleriniz uygulandı.',
   forgetChoices: 'Bu seçimleri kullanma',
@@ -43,7 +42,6 @@ export const importScreen = {
   errorsLeftOut_other: '{{count, number}} kayıt hatalı olduğu için alınmayacak.',
   preview: 'İlk faturalar',
   oneOff: 'tek seferlik',
-
   questions: {
     sheets: 'Faturalar hangi sayfalarda?',
     noDate: 'Aylar nerede?',
@@ -91,7 +89,6 @@ export const importScreen = {
     currency: 'Para birimi',
   },
   moreJobs: 'Başka bir şey',
-
   formats: 'Tarihler, tutarlar ve harfler',
   sheets: 'Sayfalar',
   encoding: 'Metin kodlaması',
@@ -113,7 +110,6 @@ export const importScreen = {
   firstMonth: 'İlk ay',
   pickOne: 'Seçin…',
   automatic: 'Otomatik',
-
   policy: 'O ay için zaten fatura varsa',
   policies: { skip: 'Atla', replace: 'Değiştir', add: 'Ekle' },
   noDuplicates: 'Hiçbir fatura, zaten faturası olan bir aya denk gelmiyor.',
@@ -142,7 +138,6 @@ export const importScreen = {
   newCategories: 'Yeni kategoriler: {{names}}',
   willSkip: 'atlanacak',
   confirm: 'Aktarımı onayla',
-
   summary: 'Aktarım tamamlandı',
   imported: '{{count, number}} aktarıldı',
   skipped: '{{count, number}} atlandı',
@@ -165,4 +160,16 @@ export const importScreen = {
     gone: 'Geri alınacak bir aktarım yok.',
   },
   showMore: 'Daha fazla göster ({{count, number}} kaldı)',
+  payee: {
+    aboutDay: '{{rhythm}}, yaklaşık ayın {{day}}. günü',
+    varies: 'değişiyor',
+    now: '{{usual}} idi, şimdi {{amount}}',
+    ended: 'sona ermiş',
+    under: 'Kategori: {{name}}',
+    earlier_one: 'Önceki bir ekstreden 1 ödemeyle birlikte',
+    earlier_other: 'Önceki ekstrelerden {{count}} ödemeyle birlikte',
+    known_one: '1 alıcı öncekiyle aynı şekilde alınıyor.',
+    known_other: '{{count}} alıcı öncekiyle aynı şekilde alınıyor.',
+    silent: '{{name}} için {{period}} ayından beri ödeme yok.',
+  },
 };

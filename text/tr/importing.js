@@ -28,7 +28,6 @@ export const importing = {
   oneColumn:
     'Bu dosyada tek sütun var. Değerler sekme, noktalı virgül, virgül ya da | ile ayrılmalı.',
   noSheet: '“{{value}}” adında bir sayfa yok. Sayfalar: {{sheets}}.',
-
   ask: {
     encoding:
       'Bu dosyanın metin kodlaması UTF-8 olmadığı için bazı harfler bozuk çıkar. Türkçe (windows-1254) ya da Batı Avrupa (windows-1252) kodlamasını seçin.',
@@ -56,7 +55,6 @@ export const importing = {
     name: '{{column}}. sütundaki tutarların neyin tutarı olduğu dosyada yazmıyor.',
     ticks: 'Henüz hiçbiri işaretli değil. Fatura olanları işaretleyin.',
   },
-
   row: {
     extraCell:
       '“{{value}}” değeri hiçbir sütuna denk gelmiyor. İçinde ayırıcı geçen değerleri tırnak içine alın.',
@@ -76,9 +74,10 @@ export const importing = {
       empty: 'Kategori eksik.',
       tooLong: '“{{value}}” kategori adı 30 karakterden uzun.',
     },
-    note: { tooLong: '“{{value}}” notu 500 karakterden uzun.' },
+    note: {
+      tooLong: '“{{value}}” notu 500 karakterden uzun.',
+    },
   },
-
   place: {
     row: '{{row}}. satır',
     rowOnSheet: '“{{sheet}}” sayfası, {{row}}. satır',
@@ -88,6 +87,7 @@ export const importing = {
     unnamedColumn: '{{number}}. sütun',
     sheet: '“{{name}}” sayfası',
     label: '“{{name}}”',
+    earlier: 'Önceki bir ekstre',
   },
   leftOut: {
     label: {
@@ -140,6 +140,5 @@ export const importing = {
   totalDiffers_one: 'Seçili tutarlar dosyanın kendi toplamını tutmuyor ({{place}}).',
   totalDiffers_other:
     'Seçili tutarlar {{count, number}} yerde dosyanın kendi toplamını tutmuyor (ilki: {{place}}).',
-
   billsRead: 'Okunan fatura: {{bills, number}}. Hata: {{errors, number}}.',
 };

@@ -3,7 +3,7 @@ import { BASIS_POINTS_IN_WHOLE, sum } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
 import { groupBy } from '@/core/lists';
 import { addMonths } from '@/core/periods';
-import { partlyBilledPeriod } from '@/core/plan/due';
+import { partlyBilledPeriods } from '@/core/plan/due';
 import { isOneOff } from '@/core/plan/ledger';
 import { priceChangeText } from '../plan';
 import { step } from './lines';
@@ -49,7 +49,7 @@ function stepNote(
 function historyNotes(plan, forecast, text) {
   const { past } = forecast.working;
   const { freshStart } = plan.category;
-  const awaited = partlyBilledPeriod(plan);
+  const awaited = partlyBilledPeriods(plan).at(-1);
   const steps = past.steps.filter(
     ({ period }) => period > addMonths(past.latest.period, -MONTHS_MENTIONED),
   );

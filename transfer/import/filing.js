@@ -3,17 +3,12 @@
 import { sum } from '@/core/exact';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
 import { groupBy } from '@/core/lists';
-import { nameKey, tidyName } from '@/core/names';
 import { mostly, oncePerValue } from './cells';
+import { labelKey, shortened } from './labels';
 import { defaultInHeader, defaultNamedBy } from './names';
 import { isClose, isLabelOf } from './rows/sift';
-import { tickPayees } from './statement';
+import { payeesOf } from './statement/payees';
 import { wordsOf } from './words';
-
-const LONGEST_KEY = 100;
-
-/** The key of a label in `filing`. The colon keeps a label such as "constructor" a plain key. */
-export const labelKey = (label) => `:${nameKey(label.slice(0, LONGEST_KEY))}`;
 
 /** The label of a column that nothing names. The user must say what its bills are. */
 export const unnamedLabel = (column) => `#${column + 1}`;
@@ -57,9 +52,6 @@ function reasonReader(groups, { isOwnExport, jobs }) {
   };
 }
 
-const shortened = (label, length = MAX_CATEGORY_NAME_LENGTH) =>
-  [...tidyName(label)].slice(0, length).join('').trim();
-
 // Two labels never fall into one category unasked: each keeps its own words, or gets a number.
 // "Gas." and "GAS" are one spelling.
 function keepApart(labels) {
@@ -70,7 +62,8 @@ function keepApart(labels) {
   for (const { suggestedName, label } of labels) take(suggestedName, label);
   return labels.map((each, at) => {
     const { key, label, suggestedName } = each;
-    if (takersOf(suggestedName).size === 1 || labelKey(suggestedName) === key) return each;
+    const isAlone = takersOf(suggestedName).size === 1 || labelKey(suggestedName) === key;
+    if (isAlone || each.isShared) return each;
     const own = shortened(label);
     const isFree = labelKey(own) === key || takersOf(own).size === 0;
     take(own, label);
@@ -79,13 +72,18 @@ function keepApart(labels) {
   });
 }
 
-/** Each label with its bills' `count` and `months`, and where it would be filed. */
-export function labelsOf(reading, categories) {
+/** Each label with its bills' `count`, and where it would be filed in a home with these `categories` and `payees`. */
+export function labelsOf(reading, { categories, payees }) {
   const { bills, hasCategory, isStatement, isOwnExport } = reading;
+  if (isStatement) {
+    const all = payeesOf(reading, { categories, payees });
+    const ticked = all.filter(({ isSuggested }) => isSuggested);
+    return keepApart(ticked).concat(all.slice(ticked.length));
+  }
   const existing = new Set(categories.map(({ name }) => labelKey(name)));
   const groups = groupByLabel(bills);
   const defaultOf = hasCategory ? defaultNamedBy : defaultInHeader;
-  const reasonFor = hasCategory && !isStatement ? reasonReader(groups, reading) : () => null;
+  const reasonFor = hasCategory ? reasonReader(groups, reading) : () => null;
   const labels = groups.map((group) => {
     const { key, label } = group;
     const known = existing.has(key) || isOwnExport ? label : defaultOf(label);
@@ -95,19 +93,32 @@ export function labelsOf(reading, categories) {
       ...group,
       reason,
       unnamedColumn: unnamed ? unnamed[1] - 1 : undefined,
-      isKnown: Boolean(known),
       suggestedName: known ?? shortened(label),
       isSuggested: !reason,
     };
   });
-  return isStatement ? tickPayees(keepApart(labels)) : keepApart(labels);
+  return keepApart(labels);
 }
+
+/** In the file's order. Those of earlier statements have no row, and come last. */
+const paymentsOf = (groups) =>
+  groups
+    .filter(({ name }) => name !== null)
+    .flatMap((payee) =>
+      payee.payments.map((payment) => ({ ...payment, category: payee.name, payee, paid: payment })),
+    )
+    .sort((a, b) => (a.row ?? Number.MAX_VALUE) - (b.row ?? Number.MAX_VALUE));
 
 /**
  * Gives each label its `name`, or null, and returns the ticked labels' bills and errors.
  * `nowCalled` gives the present name of a category that an earlier import filed under.
  */
-export function fileBills({ bills, errors }, labels, filing, nowCalled = (name) => name) {
+export function fileBills(
+  { bills, errors, isStatement },
+  labels,
+  filing,
+  nowCalled = (name) => name,
+) {
   const groups = labels.map((label) => {
     const suggested = label.isSuggested ? label.suggestedName : null;
     const filedAs = label.key in filing ? filing[label.key] : suggested;
@@ -131,5 +142,9 @@ export function fileBills({ bills, errors }, labels, filing, nowCalled = (name) 
     }
     return filed;
   }
-  return { groups, bills: refile(bills), errors: refile(errors) };
+  return {
+    groups,
+    bills: isStatement ? paymentsOf(groups) : refile(bills),
+    errors: refile(errors),
+  };
 }

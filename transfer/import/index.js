@@ -7,11 +7,14 @@ export { DATE_ORDERS } from './dates';
 export { Doubt, SETTLEABLE } from './doubts';
 export { checkImportSize, openBook } from './file/open';
 export { ENCODINGS } from './file/text';
-export { fileBills, labelKey, labelsOf } from './filing';
+export { fileBills, labelsOf } from './filing';
 export { choicesToKeep, headersKey, recallChoices } from './keptChoices';
+export { labelKey } from './labels';
 export { allDoubts, orProblem, previewOf } from './preview';
 export { readTable } from './reading';
 export { INCLUDABLE } from './rows/sift';
+export { payeeReader } from './statement/payee';
+export { silentPayees } from './statement/payees';
 export { tableOf } from './table';
 
 /**

@@ -24,7 +24,9 @@ export function choicesToKeep({ table, reading, groups, choices, filing, kept },
     values.length > 0 ? reading.jobs[index] : null,
   );
   const ids = new Map(categories.map(({ id, name }) => [nameKey(name), id]));
-  const ticked = groups.filter(({ name }) => name !== null).slice(0, MOST_LABELS);
+  // A statement's payees are remembered whatever its columns: see statement/memory.js.
+  const [labels, filed] = reading.isStatement ? [[], {}] : [groups, filing];
+  const ticked = labels.filter(({ name }) => name !== null).slice(0, MOST_LABELS);
   // What a bare "Amount" is may differ in the next file.
   const isNamed = ([key]) => !/^:#\d+$/.test(key);
   return {
@@ -32,7 +34,7 @@ export function choicesToKeep({ table, reading, groups, choices, filing, kept },
     answers: Object.fromEntries(
       ANSWERS.map((kind) => [kind, choices[kind] ?? kept.answers?.[kind]]),
     ),
-    filing: Object.fromEntries(Object.entries(filing).filter(isNamed).slice(0, MOST_LABELS)),
+    filing: Object.fromEntries(Object.entries(filed).filter(isNamed).slice(0, MOST_LABELS)),
     places: ticked.map(({ filedAs, name }) => ({
       name: filedAs,
       categoryId: ids.get(nameKey(name)),

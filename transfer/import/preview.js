@@ -2,6 +2,8 @@
 import { roomFault } from '@/core/capacity';
 import { sum } from '@/core/exact';
 import { planImport } from '@/core/importPlan';
+import { groupBy } from '@/core/lists';
+import { withLazy } from '@/core/memo';
 import { Refusal } from '@/core/refusal';
 import { Doubt } from './doubts';
 import { fileBills } from './filing';
@@ -42,23 +44,35 @@ function totalOf(months) {
   };
 }
 
+const monthsStored =
+  (plan) =>
+  ({ name, months }) =>
+    [...months.values()].filter(
+      ({ period }) => name === null || !plan?.isSkipped({ category: name, period }),
+    );
+
+function paymentsStored(plan) {
+  const written = groupBy(plan?.written ?? [], ({ payee }) => payee.key);
+  return ({ key, name, payments }) =>
+    (name === null || !plan ? payments : (written.get(key) ?? []).map(plan.detailsOf)).map(
+      ({ period, amountMinor }) => ({ period, count: 1, sumMinor: amountMinor }),
+    );
+}
+
 /** Adds the `plan`, what it has `stored` in all, and the same for each label in `groups`. */
 export function previewOf({ reading, labels }, { filing, nowCalled, policy }, target) {
   const { groups, bills, errors } = fileBills(reading, labels, filing, nowCalled);
   const { plan, problem } = orProblem(() => ({ plan: planImport(bills, target, policy, errors) }));
 
-  const storedMonths = groups.map(({ name, months }) =>
-    [...months.values()].filter(
-      ({ period }) => name === null || !plan?.isSkipped({ category: name, period }),
-    ),
-  );
+  const storedOf = (reading.isStatement ? paymentsStored : monthsStored)(plan);
   return {
     bills,
     errors,
     plan,
     doubts: allDoubts(reading, groups),
     problem: problem ?? roomFault(target.room, plan.added, plan.removed) ?? undefined,
-    groups: groups.map((group, at) => ({ ...group, stored: totalOf(storedMonths[at]) })),
-    stored: totalOf(storedMonths.filter((_, at) => groups[at].name !== null).flat()),
+    // Of a statement's thousands of payees, few are ever shown.
+    groups: groups.map((group) => withLazy(group, { stored: () => totalOf(storedOf(group)) })),
+    stored: totalOf(groups.filter(({ name }) => name !== null).flatMap(storedOf)),
   };
 }

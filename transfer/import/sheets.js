@@ -2,7 +2,7 @@
 import { sum } from '@/core/exact';
 import { groupBy } from '@/core/lists';
 import { oncePerValue } from './cells';
-import { labelKey } from './filing';
+import { labelKey } from './labels';
 import { readTitle } from './layout/titles';
 import { defaultInHeader, isKnownBill } from './names';
 import { meaningsOf } from './words';

@@ -75,7 +75,7 @@ function englishName(name) {
  */
 export async function filed(file, { filing = {}, ...choices } = {}) {
   const reading = await guess(file, choices);
-  const result = fileBills(reading, labelsOf(reading, DEFAULT_CATEGORIES), filing);
+  const result = fileBills(reading, labelsOf(reading, { categories: DEFAULT_CATEGORIES }), filing);
   const actuals = {};
   for (const { category, period, amountMinor } of result.bills) {
     const months = (actuals[englishName(category)] ??= {});

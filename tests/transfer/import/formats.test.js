@@ -115,7 +115,8 @@ describe('languages', () => {
     '%s has only lists that English has, in plain letters',
     (language) => {
       expect(Object.keys(WORDS.en)).toEqual(expect.arrayContaining(Object.keys(WORDS[language])));
-      expect(Object.values(WORDS[language]).join(' ')).toMatch(/^[^A-ZÀ-ž]*$/);
+      const { payees = {}, ...lists } = WORDS[language];
+      expect([lists, payees].flatMap(Object.values).join(' ')).toMatch(/^[^A-ZÀ-ž]*$/);
     },
   );
 });

@@ -125,9 +125,9 @@ describe('pointing at the sheet', () => {
   });
 
   test('rows that are left out can be included', async () => {
-    const file = text('Date,Type,Payee,Amount / 2026-01,Debit,Gas,9 / 2026-01,Transfer,Rent,900');
+    const file = text('Date,Type,Payee,Amount / 2026-01,Debit,Gas,9 / 2026-01,Credit,Rent,900');
     expect(Object.keys((await filed(file)).actuals)).toEqual(['Gas']);
-    const { actuals } = await filed(file, { included: ['transfer'] });
+    const { actuals } = await filed(file, { included: ['income'] });
     expect(actuals.Rent).toEqual({ '2026-01': 90000 });
   });
 });

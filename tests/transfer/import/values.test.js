@@ -104,7 +104,9 @@ test('a balance and a serial number in any language leave the amount', async () 
     '903,2026-01-28,-97.50,2507.50,Ka',
     '904,2026-02-15,-12.25,2495.25,Ka',
   ];
-  const { actuals, asks } = await filed(text(['Aa,Bb,Cc,Dd,Ee', ...rows].join(' / ')));
+  const { actuals, asks } = await filed(text(['Aa,Bb,Cc,Dd,Ee', ...rows].join(' / ')), {
+    filing: { ':ka': 'Ka' },
+  });
   expect([actuals, asks]).toEqual([{ Ka: { '2026-01': 19260, '2026-02': 1225 } }, []]);
 });
 

@@ -1,5 +1,5 @@
 // Gives each column of a table its job: the one that the user chose, or else the likeliest.
-import { currencyIn } from '../amounts';
+import { currencyIn, roughAmount } from '../amounts';
 import { cellText, oncePerValue } from '../cells';
 import { isDate } from '../dates';
 import { isWord } from '../layout/kinds';
@@ -28,6 +28,14 @@ export function withJob(jobs, column, job) {
 
 const isUnit = (cell) => /^\D/.test(cell) && onlySays(cell, 'unit');
 const isCurrency = (cell) => cellText(cell).length <= 3 && currencyIn(cellText(cell));
+
+const isNegative = (cell) => roughAmount(cell) < 0;
+
+/** Whether a table has money going both ways, or only out. */
+const isFromBank = (jobs, figures, bills, hasBalance) =>
+  jobs.includes('direction') ||
+  (bills.length === 1 && (hasBalance || figures.some(saysIncome))) ||
+  bills.some(({ values }) => 2 * values.filter(isNegative).length > values.length);
 
 // With nothing that is surely a bill, the columns that may be one are taken, and asked about.
 function likeliestBills(figures) {
@@ -80,13 +88,15 @@ function offerCategory(roster, figures, { titleBill, isCrowded }) {
   const bills = likeliestBills(figures);
   const named = bills.filter(({ subject }) => subject);
   const words = roster.free().filter((column) => !holdsFigures(column));
+  const hasBalance = figures.some(({ verdict }) => verdict.shows === 'running');
   const { category, isSure } = findCategory(words, {
     hasNamedBills:
       named.some(({ says, namedBy }) => says.bill || namedBy) ||
       (named.length > 1 && !bills.some(saysMoney) && !isCrowded),
     isOfOneBill: titleBill || figures.some(({ says }) => says.implies),
     isCrowded,
-    hasBalance: figures.some(({ verdict }) => verdict.shows === 'running'),
+    hasBalance,
+    isFromBank: isFromBank(roster.jobs, figures, bills, hasBalance),
   });
   roster.offer({ category });
   return isSure ? [] : [category];

@@ -1,6 +1,8 @@
 // Which column of words says what each bill is.
 import { cellText } from '../cells';
 import { isWord } from '../layout/kinds';
+import { defaultNamedBy } from '../names';
+import { isOnlyBanking } from '../statement/payee';
 import { meaningsOf, onlySays, wordsOf } from '../words';
 import { pick } from './describe';
 
@@ -14,11 +16,33 @@ const namesKind = ({ header, says, holds }, hasBalance) =>
   !(says.direction && hasBalance) &&
   !holds((cell) => /\d{5}/.test(cell));
 
+// To a bank, "Gas" is fuel.
+const namesUtilities = ({ says, values }) =>
+  says.category &&
+  values.some((cell) => ['Electricity', 'Water'].includes(defaultNamedBy(cellText(cell))));
+
+const namesNoOne = (cell) => isOnlyBanking(cellText(cell));
+
+// A bank's own category is too coarse: it puts the gas and the water under "Bills".
+const findPayee = (columns) =>
+  pick(
+    columns.filter(
+      ({ holds, isMostlyFilled, says }) =>
+        isMostlyFilled && holds(isWord) && !says.id && !holds(namesNoOne),
+    ),
+    ({ says }) => says.payee,
+    ({ says }) => says.description,
+    ({ says }) => says.note && !columns.some((other) => other.says.category),
+  );
+
 /**
  * `{ category, isSure }`. Where the table `hasNamedBills` in its headers, or `isOfOneBill` and not
  * `isCrowded` with several rows a month, it needs no such column.
  */
-export function findCategory(columns, { hasNamedBills, isOfOneBill, isCrowded, hasBalance }) {
+export function findCategory(columns, setting) {
+  const { hasNamedBills, isOfOneBill, isCrowded, hasBalance, isFromBank } = setting;
+  const payee = isFromBank && !columns.some(namesUtilities) && findPayee(columns);
+  if (payee) return { category: payee, isSure: true };
   const headed = columns.find(({ says, values }) => says.category && values.length > 0);
   if (headed || hasNamedBills) return { category: headed, isSure: true };
 

@@ -41,6 +41,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
     const setting = { periods, unitColumn: at.unit, amountSide: money.sides[source].side };
     return usage && usageReader(table, rows, usage, setting);
   });
+  const typeAt = at.direction ?? table.columns.find(({ says }) => says.direction)?.index;
   const [bills, errors, leftOut] = [[], [], []];
 
   /** Why a cell is no bill and no error, or null. */
@@ -48,7 +49,7 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
     if (repeating.has(rows[place].context)) return 'repeated';
     if (minor === 0 && (cell === FORMULA_ZERO || isUnbilledZero(periods[place])))
       return 'notBilled';
-    if (minor < 0 && money.payments === 'negative') return 'positive';
+    if (minor < 0 && (money.payments === 'negative' || read.isStatement)) return 'positive';
     return money.isForeign?.(source, place) ? 'currency' : null;
   }
 
@@ -113,6 +114,9 @@ function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
       };
       if (usageReaders[source]) Object.assign(bill, usageReaders[source](place));
       if (at.oneOff !== undefined) Object.assign(bill, marksOf(cells[at.oneOff]));
+      if (read.isStatement)
+        bill.text =
+          typeAt === undefined ? cells[at.category] : `${cells[at.category]} ${cells[typeAt]}`;
       bills.push(bill);
     }
   }

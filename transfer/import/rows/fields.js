@@ -8,7 +8,7 @@ import { textFor } from '@/text';
 import { columnHeaders } from '../../export/columns';
 import { unguardText } from '../../textGuard';
 import { cellText, excerpt, isFilled, oncePerValue } from '../cells';
-import { payeeIn } from '../statement';
+import { payeeReader } from '../statement/payee';
 import { isOneOf } from '../words';
 
 /** Returned and not thrown, since a wrong job makes one for each of 50,000 rows. */
@@ -48,13 +48,15 @@ export function dateFault(fault, cells, at) {
   return isFilled(written) ? new RowFault(`date.${fault}`, written) : new RowFault('date.empty');
 }
 
-export const categoryReader = (table, isPayee) =>
-  oncePerValue((cell) => {
+export function categoryReader(table, isPayee) {
+  const named = oncePerValue((cell) => {
     const name = textOf(table, cell);
-    if (isPayee && name) return payeeIn(name);
     const fault = nameFault(name, MAX_CATEGORY_NAME_LENGTH);
     return fault ? new RowFault(`category.${fault}`, name) : name;
   });
+  const payeeIn = isPayee && payeeReader();
+  return isPayee ? (cell) => payeeIn(textOf(table, cell)) || named(cell) : named;
+}
 
 export function readNote(table, cell) {
   const note = tidyNote(textOf(table, cell));

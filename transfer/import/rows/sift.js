@@ -94,7 +94,9 @@ export function siftRows(table, at, sources, included = []) {
     if (reason) return reason;
     if (context.isIncome) return ['income', cells[sources[0].index]];
     const type = at.direction === undefined ? null : direction(cells[at.direction]);
-    if (type === 'income' || type === 'transfer') return [type, cells[at.direction]];
+    // With a payee, a transfer may be the rent.
+    const isLeftOut = type === 'income' || (type === 'transfer' && at.category === undefined);
+    if (isLeftOut) return [type, cells[at.direction]];
     const isMoneyIn =
       at.moneyIn !== undefined && hasValue(cells[at.moneyIn]) && !hasValue(cells[sources[0].index]);
     return isMoneyIn ? ['income', cells[at.moneyIn]] : null;

@@ -10,7 +10,8 @@ export const en = {
   paid: 'paid payment',
   category: 'category categories',
   kind: 'type bill bills utility service item expense expenses',
-  payee: 'payee merchant vendor counterparty recipient name provider supplier company',
+  payee:
+    'payee merchant vendor counterparty counter_party recipient name provider supplier company',
   description: 'description details narrative',
   note: 'note notes memo comment comments remark remarks',
   detail: 'status method via with by address plan',
@@ -63,4 +64,30 @@ export const en = {
     trash garbage waste recycling broadband wifi mobile cell tv cable rent mortgage insurance loan
     hoa gym netflix spotify council_tax property_tax income_tax credit_card
     day_care daycare childcare service_charge storage_unit meter_rent meter_fee meter_charge`,
+  payees: {
+    banking: `pos card purchase debit visa mastercard checkcard check chk checking ach web ppd ccd id
+      ref reference payment pymt pmt paid to from on for at recurring authorized online mobile_payment
+      contactless electronic withdrawal transfer xfer faster bill_pay sq tst pp paypal zelle
+      venmo sumup zettle des indn co_id conf confirmation transaction account acct
+      mandate bcc cpm clp`,
+    mandate: 'direct_debit standing_order dd ddr sto autopay auto_pay ppd',
+    invoice: 'billpay',
+    moved: `saving savings pot vault isa ira invest investment investments brokerage vanguard
+      fidelity atm cash credit_card amex barclaycard round_up`,
+    shop: `market mart supermarket grocery groceries grocer greengrocer store stores shop shopping
+      coffee cafe restaurant restaurants food fast_food bakery deli pizza burger grill kitchen pub bar bars
+      tavern pharmacy cinema fuel petrol station haircut barber salon taxi uber lyft rent_a amazon
+      amzn walmart costco tesco sainsburys asda aldi lidl starbucks mcdonalds shell_oil chevron`,
+    subscription: `netflix spotify audible hulu disney youtube icloud dropbox adobe patreon deezer
+      amazon_prime prime_video uber_one`,
+    category: 'rent mortgage council_tax property_tax tv_licence tv_license',
+    biller: 'insurance loan hoa utilities utility lettings comcast verizon vodafone',
+    company: `inc llc ltd plc co corp company dept department services service supply board authority
+      bill billing`,
+    place: `us usa uk gb gbr london dublin stockholm amsterdam luxembourg new_york san_francisco
+      los_gatos seattle ak az ca fl ga il ma mi nc nj nv ny oh pa tn tx ut va wa wi`,
+    electricity: 'power pwr',
+    internet: 'broadband fiber fibre',
+    phone: 'wireless mobile',
+  },
 };

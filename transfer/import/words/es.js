@@ -31,4 +31,11 @@ export const es = {
   water: 'agua',
   phone: 'telefono',
   bill: 'alquiler hipoteca seguro comunidad movil celular expensas basura',
+  payees: {
+    banking: 'compra compra_en pago tarjeta transferencia transferencia_a bizum',
+    mandate: 'recibo adeudo',
+    moved: 'ahorro cajero traspaso',
+    shop: 'supermercado farmacia mercadona',
+    category: 'alquiler hipoteca',
+  },
 };

@@ -25,4 +25,11 @@ export const fr = {
   electricity: 'electricite',
   water: 'eau',
   bill: 'loyer chauffage assurance',
+  payees: {
+    banking: 'cb carte paiement achat vir virement permanent',
+    mandate: 'prlv prelevement',
+    moved: 'epargne livret retrait',
+    shop: 'boulangerie pharmacie carrefour leclerc',
+    category: 'loyer',
+  },
 };

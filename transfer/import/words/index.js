@@ -23,14 +23,15 @@ const NAMING = 'bill builtIn kind payee detail document place street extreme'.sp
 // What the second half of a compound means. "Notebook" is no note.
 const GLUED = 'amount charge price total usage unit bill date'.split(' ');
 
-const listed = (words = '') => words.match(/\S+/g)?.map((word) => word.replaceAll('_', ' ')) ?? [];
+export const listed = (words = '') =>
+  words.match(/\S+/g)?.map((word) => word.replaceAll('_', ' ')) ?? [];
 
 /** One list's words, in all the languages. */
 export const wordsFor = (list) => Object.values(WORDS).flatMap((words) => listed(words[list]));
 
 const MEANINGS = new Map();
 const mean = (word, meaning) => MEANINGS.set(word, { ...MEANINGS.get(word), ...meaning });
-for (const list of Object.keys(en).filter((each) => !WHOLE_CELLS.includes(each))) {
+for (const list of Object.keys(en).filter((each) => ![...WHOLE_CELLS, 'payees'].includes(each))) {
   const meaning = list in DEFAULT_CATEGORY_NAMES ? { bill: true, builtIn: list } : { [list]: true };
   for (const word of wordsFor(list)) mean(word, meaning);
 }

@@ -23,4 +23,13 @@ export const nl = {
   electricity: 'elektriciteit elektra stroom',
   phone: 'telefoon',
   bill: 'huur hypotheek energie verzekering',
+  payees: {
+    banking: 'bea ideal betaalautomaat overboeking',
+    mandate: 'incasso machtiging',
+    moved: 'spaarrekening sparen geldmaat',
+    shop: 'albert_heijn jumbo bakker apotheek',
+    category: 'huur hypotheek',
+    biller: 'verzekering zorgverzekering',
+    company: 'bv b.v',
+  },
 };

@@ -57,4 +57,25 @@ export const tr = {
   subscriptions: 'abonelikler abonelik',
   other: 'diger',
   bill: 'aidati telefonu isinma yakit kira kirasi sigorta sigortasi kredi vergisi gelir_vergisi',
+  payees: {
+    banking: `odeme odemesi tahsilat tahsilati eft havale fast giden islem islemi alisveris sanal
+      ayi donemi abone no iyzico satis cep_sube`,
+    invoice: 'fatura faturasi',
+    mandate: 'otomatik_odeme talimat talimati',
+    moved: 'virman vadeli birikim yatirim altin doviz fon nakit kredi_karti',
+    shop: `bakkal manav kasap firin kahve kafe lokanta restoran yemek eczane akaryakit petrol berber
+      kuafor migros bim a101 sok carrefoursa trendyol hepsiburada getir yemeksepeti`,
+    subscription: 'exxen blutv',
+    category: 'kira kirasi mtv dask',
+    biller: `sigorta sigortasi aidat aidati enerjisa bedas ayedas igdas baskentgaz izgaz bursagaz iski
+      aski izsu buski turknet superonline ttnet turkcell`,
+    company: 'as a.s sti',
+    place: 'tr tur istanbul ankara izmir bursa antalya',
+    electricity: 'enerjisa bedas ayedas',
+    gas: 'igdas baskentgaz izgaz bursagaz',
+    water: 'iski aski izsu buski',
+    internet: 'turknet superonline ttnet',
+    dues: 'aidati',
+    phone: 'turkcell',
+  },
 };

@@ -1,0 +1,100 @@
+// What a statement's payees make of a category's plan. Whatever the user has said there stays.
+import { MAX_CATEGORY_NAME_LENGTH, MAX_LINES, MAX_PRICE_CHANGES } from '../limits';
+import { nameKey } from '../names';
+import { addMonths, laterOf } from '../periods';
+import { firstPeriodOf, nextLineId, priceIn } from '../plan/lines';
+import { newLine } from '../plan/patches';
+import { duePeriodOf } from './terms';
+
+const lineNameOf = (label) => [...label].slice(0, MAX_CATEGORY_NAME_LENGTH).join('').trim();
+
+/** A Map from each series to the line of `lines` that it pays. */
+export function linesPaidBy(lines, payees) {
+  const all = payees.flatMap(({ label, series }) => series.map((each) => ({ label, each })));
+  const isNamed = ({ name }, { label }) => name && nameKey(name) === nameKey(lineNameOf(label));
+  const isPriced = (line, { each: { payments } }) =>
+    payments.some(({ period, amountMinor }) => priceIn(line, period) === amountMinor);
+  const likenesses = [
+    (...pair) => isNamed(...pair) && isPriced(...pair),
+    (line, paid) => isNamed(line, paid) && lines.filter((own) => isNamed(own, paid)).length === 1,
+    (line, paid) => !line.name && isPriced(line, paid),
+    (line) => !line.name && lines.length === 1 && all.length === 1,
+  ];
+  const pairs = new Map();
+  for (const isLike of likenesses) {
+    for (const paid of all.filter(({ each }) => !pairs.has(each))) {
+      const line = lines.find((own) => ![...pairs.values()].includes(own) && isLike(own, paid));
+      if (line) pairs.set(paid.each, line);
+    }
+  }
+  return pairs;
+}
+
+function lineFor(id, { label, paysItself }, { terms, payments, hasStopped }) {
+  const { amountMinor, priceChanges, ...timing } = terms;
+  const period = addMonths(duePeriodOf(payments.at(-1), terms), 1);
+  const changes = [...priceChanges, ...(hasStopped ? [{ period, kind: 'stop' }] : [])];
+  return newLine(id, amountMinor, period, {
+    ...timing,
+    name: lineNameOf(label),
+    paysItself,
+    priceChanges: changes.slice(-MAX_PRICE_CHANGES),
+  });
+}
+
+/** A line learns its due day, and its prices before it began. */
+function extended(line, { terms }) {
+  const earlier = terms.priceChanges.filter(({ period }) => period < firstPeriodOf(line));
+  return {
+    ...line,
+    dueDay: line.weekly ? null : (line.dueDay ?? terms.dueDay),
+    priceChanges: [...earlier, ...line.priceChanges].slice(-MAX_PRICE_CHANGES),
+  };
+}
+
+function asFixed(category, payees) {
+  const lines = new Map(category.lines.map((line) => [line.id, line]));
+  const [known, lineOf] = [linesPaidBy(category.lines, payees), new Map()];
+  let id = nextLineId({ bills: [], ...category });
+  for (const payee of payees) {
+    for (const each of payee.series) {
+      const old = known.get(each);
+      if (!old && !(each.isFixed && lines.size < MAX_LINES)) continue;
+      const line = old ? extended(old, each) : lineFor(id++, payee, each);
+      lines.set(line.id, line);
+      lineOf.set(each, line);
+    }
+  }
+  return { patch: { kind: 'fixed', lines: [...lines.values()] }, lineOf };
+}
+
+/**
+ * `{ patch, termsFor }`. The last gives a series the `id`, `dueDay` and `months` that the plan will
+ * have for it. The `payees` are those filed under the category, which `hasOtherBills` than theirs or not.
+ */
+export function planFromPayees(category, payees, { hasOtherBills, currentPeriod }) {
+  const series = payees.flatMap((payee) => payee.series);
+  const isOpen = category.kind === null && !hasOtherBills;
+  const areAllFixed = series.length > 0 && series.every(({ isFixed }) => isFixed);
+  // A bill that was still coming when the statement ended is not asked about as a silent one.
+  const isRunning = series.some(({ hasStopped }) => !hasStopped);
+  const stopped = laterOf(currentPeriod, category.answers.stopped);
+  const settled = isRunning && { answers: { ...category.answers, stopped } };
+
+  if (category.kind === 'fixed' || (isOpen && areAllFixed)) {
+    const { patch, lineOf } = asFixed(category, payees);
+    return { patch: { ...patch, ...settled }, termsFor: (each) => lineOf.get(each) ?? each.terms };
+  }
+  const [only] = series;
+  const isOneBill = series.length === 1 && payees.length === 1 && !only.pace.weeks && isRunning;
+  if (!isOneBill || !(category.kind === null || category.kind === 'varies')) {
+    return { patch: { ...settled }, termsFor: ({ terms }) => terms };
+  }
+  const dueDay = category.dueDay ?? only.terms.dueDay;
+  const paysItself = category.dueDay === null ? payees[0].paysItself : category.paysItself;
+  const billingMonths = category.billingMonths ?? (hasOtherBills ? null : only.terms.months);
+  return {
+    patch: { dueDay, billingMonths, paysItself, ...settled },
+    termsFor: ({ terms }) => ({ dueDay, months: billingMonths ?? terms.months }),
+  };
+}

@@ -1,0 +1,181 @@
+// A statement's payees, each with its payments, the evidence that it is a bill, and its place.
+import { dayOf, daysBetween, periodOf, toDate } from '@/core/days';
+import { lowerMedian } from '@/core/exact';
+import { amountsOf } from '@/core/forecast/history';
+import { groupBy } from '@/core/lists';
+import { nameKey } from '@/core/names';
+import { FIRST_PERIOD } from '@/core/periods';
+import { missedBy, seriesIn } from '@/core/statement/recurrence';
+import { termsOf } from '@/core/statement/terms';
+import { oncePerValue } from '../cells';
+import { labelKey, shortened } from '../labels';
+import { builtInName, defaultNamedBy } from '../names';
+import { recallPayees } from './memory';
+import { whatPayeeSays } from './payee';
+import { hasMandate, isBill, proposedCategory, standsApart } from './verdict';
+
+const MID_MONTH = 15;
+const MISSED_TO_HAVE_STOPPED = 2;
+const AMOUNTS_SAMPLED = 500;
+
+const startOf = oncePerValue((period) => daysBetween(`${FIRST_PERIOD}-01`, `${period}-01`));
+const byDay = (a, b) => a.at - b.at;
+
+function remembered([date, amountMinor]) {
+  const [period, day] = [periodOf(date), dayOf(date)];
+  return { period, day, date, at: startOf(period) + day, amountMinor, note: null, row: null };
+}
+
+/** Gives each bill its `date`, and the day that it is `at`. In place, since there may be 50,000. */
+function dated(bills) {
+  const datesIn = oncePerValue((period) => oncePerValue((day) => toDate(period, day)));
+  for (const bill of bills) {
+    bill.date = bill.day ? datesIn(bill.period)(bill.day) : null;
+    bill.at = startOf(bill.period) + (bill.day ?? MID_MONTH);
+  }
+  return bills;
+}
+
+/** The remembered payments that the file does not have again. */
+function besides(payments, paid) {
+  const inFile = groupBy(payments, ({ date, amountMinor }) => `${date} ${amountMinor}`);
+  return paid.filter((each) => !inFile.get(each.join(' '))?.pop()).map(remembered);
+}
+
+function spanOf(bills) {
+  let [first, last] = [bills[0], bills[0]];
+  for (const bill of bills) {
+    if (bill.at < first.at) first = bill;
+    if (bill.at > last.at) last = bill;
+  }
+  const middleMinor = lowerMedian(amountsOf(bills.slice(0, AMOUNTS_SAMPLED)));
+  return {
+    first: first.period,
+    last: last.period,
+    firstAt: first.at,
+    lastAt: last.at,
+    middleMinor,
+  };
+}
+
+const holdMost = (series, { length }) =>
+  3 * series.reduce((count, { payments }) => count + payments.length, 0) >= 2 * length;
+
+/** One payee's payments as `{ key, own }`. One amount that recurs among many others is a payee apart. */
+function partsOf(key, payments, memory, wasSplit) {
+  const found = seriesIn(payments);
+  const apart = holdMost(found, payments) ? [] : found.filter(standsApart);
+  const amounts = new Set(amountsOf(apart.flatMap((series) => series.payments)));
+  if (amounts.size === 0 && !wasSplit) return [{ key, own: payments, found }];
+  const keyOf = ({ amountMinor }) =>
+    amounts.has(amountMinor) || memory.has(`${key} =${amountMinor}`)
+      ? `${key} =${amountMinor}`
+      : key;
+  return [...groupBy(payments, keyOf)].map(([partKey, own]) => ({
+    key: partKey,
+    own,
+    isApart: partKey !== key,
+  }));
+}
+
+function payeeOf({ key, own, found, isApart }, label, known, span) {
+  const earlier = known ? besides(own, known.paid) : [];
+  const history = earlier.length > 0 ? [...earlier, ...own].sort(byDay) : own;
+  const all = (history === own && found) || seriesIn(history);
+  const series = (holdMost(all, history) ? all : []).map((each) => ({
+    ...each,
+    terms: termsOf(each),
+    hasStopped: missedBy(each, span.lastAt) >= MISSED_TO_HAVE_STOPPED,
+  }));
+  // Payments that were seen and not taken come in with the one that shows what they are.
+  const isTaken = Boolean(known?.category);
+  const payments = isTaken ? own : history;
+  return {
+    key,
+    label,
+    span,
+    series,
+    history,
+    payments,
+    earlier: isTaken ? earlier : [],
+    count: payments.length,
+    // What stands apart from a shop's other payments is no shopping.
+    says: isApart ? { ...whatPayeeSays(label), shop: false } : whatPayeeSays(label),
+  };
+}
+
+/** Returns the function that gives the home's category which a payee's own name belongs to. */
+function homeFinder(categories) {
+  // A bank's "Other" is whatever it could not place.
+  const named = categories
+    .filter(({ builtInName: key }) => key !== 'other')
+    .flatMap((category) =>
+      [...(category.lines ?? []).flatMap(({ name }) => name ?? []), category.name].map((name) => [
+        nameKey(name),
+        category.name,
+      ]),
+    );
+  const byKey = new Map(named);
+  return ({ key }) => byKey.get(key.slice(1));
+}
+
+/** Whether a taken payee's last payment is at another price than the one before, for the first time. */
+const hasNewPrice = ({ series }) =>
+  series.some(
+    ({ isFixed, terms, payments }) =>
+      isFixed && payments.at(-1).row !== null && payments.at(-1).amountMinor !== terms.amountMinor,
+  );
+
+/** A remembered choice stands. A new payee goes by the home's own names, and then by its payments. */
+function withVerdict(payee, known, homeOf) {
+  const home = known?.category?.name ?? homeOf(payee);
+  const isNew = !known?.category && !known?.isLeftOut;
+  const isSuggested = isNew ? Boolean(home) || isBill(payee) : !known.isLeftOut;
+  const proposed = isSuggested && (defaultNamedBy(payee.label) ?? proposedCategory(payee));
+  const isSubscription = proposed === builtInName('subscriptions');
+  return Object.assign(payee, {
+    isSuggested,
+    wasLeftOut: Boolean(known?.isLeftOut),
+    isShared: Boolean(home) || isSubscription,
+    paysItself: isSuggested && (isSubscription || hasMandate(payee)),
+    isNews: isSuggested && (isNew || hasNewPrice(payee)),
+    suggestedName: home ?? (proposed || shortened(payee.label)),
+  });
+}
+
+/** As `labelsOf`. The ticked come first, led by those that are `isNews`: new, or at a new price. */
+export function payeesOf({ bills, isByCategory }, { categories, payees: records = [] }) {
+  if (bills.length === 0) return [];
+  const memory = recallPayees(records, categories);
+  const split = new Set([...memory.keys()].flatMap((key) => /^(.*) =\d+$/.exec(key)?.[1] ?? []));
+  const payments = dated(bills);
+  const [span, keyOf, homeOf] = [
+    { ...spanOf(payments), isByCategory },
+    oncePerValue(labelKey),
+    homeFinder(categories),
+  ];
+  const payees = [...groupBy(payments, ({ category }) => keyOf(category))].flatMap(([key, all]) =>
+    partsOf(key, all.sort(byDay), memory, split.has(key)).map((part) => {
+      const known = memory.get(part.key);
+      return withVerdict(payeeOf(part, all.at(-1).category, known, span), known, homeOf);
+    }),
+  );
+  const ranks = groupBy(payees, ({ isNews, isSuggested, series }) =>
+    [isNews, isSuggested, series.length > 0, true].indexOf(true),
+  );
+  return [0, 1, 2, 3].flatMap((rank) => ranks.get(rank) ?? []);
+}
+
+/** The `{ label, date }` of each taken payee that was due within the statement, and is not in it. */
+export function silentPayees(payees, { categories, payees: records = [] }) {
+  const memory = recallPayees(records, categories);
+  // Another account's statement has none of them.
+  if (!payees.some(({ key }) => memory.get(key)?.category)) return [];
+  const [present, { span }] = [new Set(payees.map(({ key }) => key)), payees[0]];
+  return [...memory].flatMap(([key, { label, category, paid }]) => {
+    const series = category && !present.has(key) ? seriesIn(paid.map(remembered)) : [];
+    const isNewlySilent = (each) =>
+      missedBy(each, span.firstAt) === 0 && missedBy(each, span.lastAt + each.pace.slack / 2) > 0;
+    return series.some(isNewlySilent) ? { label, date: paid.at(-1)[0] } : [];
+  });
+}
