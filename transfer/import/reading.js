@@ -129,6 +129,6 @@ export function readTable(table, choices, currentPeriod, kept = {}) {
     payments,
     currency,
     isStatement,
-    isByCategory: Boolean(table.columns[at.category]?.says.category),
+    isByCategory: read.isByCategory,
   };
 }

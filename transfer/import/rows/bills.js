@@ -29,7 +29,7 @@ function amountFaultIn(cell, minor) {
 function billsIn(table, sources, read, { at, currentPeriod, included = [] }) {
   const { rows, periods, days, money, repeating } = read;
   const [hasCategory, hasNote] = [at.category, at.note].map(Number.isInteger);
-  const readCategory = categoryReader(table, read.isStatement);
+  const readCategory = categoryReader(table, read.isStatement && !read.isByCategory);
   const faults = new Map(
     [...new Set(periods)].map((each) => [each, periodFault(each, currentPeriod)]),
   );
@@ -132,6 +132,8 @@ export function readRows(table, jobs, sources, job) {
   const money = readMoney(sifted.rows, sources, job);
   const read = { ...sifted, ...readPeriods(sifted.rows, job.at, job), money };
   read.isStatement = isStatement(table, jobs, money);
+  // A category is the user's own word, and is kept as it is written.
+  read.isByCategory = Boolean(table.columns[job.at.category]?.says.category);
   const mayRepeat =
     table.contexts.length > 1 && !read.isStatement && !job.included?.includes('repeated');
   read.repeating = mayRepeat ? repeatingTables(read, sources, job.at.category) : new Set();

@@ -62,14 +62,15 @@ export function isBill({ history: payments, series, says, span }) {
 }
 
 /** The name of the category that it would be filed under, or null for one of its own. */
-export function proposedCategory({ history: payments, series, says, span: { middleMinor } }) {
+export function proposedCategory({ history: payments, series, says, span }) {
+  if (span.isByCategory) return null;
   if (says.builtIn) return builtInName(says.builtIn);
   if (says.category) return says.category;
   const areSmallLines = series.every(
     ({ isFixed, pace, terms }) =>
       isFixed &&
       !pace.weeks &&
-      (says.subscription || terms.amountMinor <= SUBSCRIPTION_AT_MOST_TIMES * middleMinor),
+      (says.subscription || terms.amountMinor <= SUBSCRIPTION_AT_MOST_TIMES * span.middleMinor),
   );
   const mayBeSubscription = series.length > 0 && !says.namesBill && !isBilled(payments);
   return areSmallLines && (says.subscription || mayBeSubscription)
