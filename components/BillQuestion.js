@@ -15,8 +15,8 @@ export function BillQuestion({ question, isQuiet }) {
     <View style={[layout.tight, { alignSelf: 'stretch' }]} testID="bill-question">
       <Announced onlyChanges={isQuiet}>{questionText(question, text)}</Announced>
       <View style={layout.wrap}>
-        {answersTo(question).map((answer) => (
-          <Chip key={answer.label} ground="linkTint" {...answer} />
+        {answersTo(question).map(({ name, ...answer }) => (
+          <Chip key={name} ground="linkTint" {...answer} />
         ))}
       </View>
     </View>

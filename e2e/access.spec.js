@@ -193,7 +193,7 @@ function declareTests() {
     await app.id('this-month').click();
     await inspect(app, 'this month, with lines');
     await app
-      .id('month-to-come')
+      .id('month-due')
       .filter({ hasText: LONG_NAME })
       .getByRole('button')
       .first()

@@ -166,8 +166,8 @@ for (const [answer, forecast] of [
   test(`a fixed bill at another amount is saved first, and "${answer}" forecasts ${forecast}`, async ({
     app,
   }) => {
-    await app.open('2027-01-06');
-    await app.importRows(fixed('Dues', 200));
+    await openMonth(app, fixed('Gym', 200));
+    await app.back();
     await app.button('editor.add').click();
     await saveAmount(app, '250');
     await app.toast('not the usual $200.00').getByRole('button', { name: answer }).click();
@@ -180,8 +180,8 @@ test('the price question is asked in the editor too, without losing the next bil
   app,
   page,
 }) => {
-  await openMonth(app, [...fixed('Dues', 200), ...varying('Power', POWER)]);
-  await figureOf(rowOf(app, 'to-come', 'Dues')).click();
+  await openMonth(app, [...fixed('Gym', 200), ...varying('Power', POWER)]);
+  await figureOf(rowOf(app, 'to-come', 'Gym')).click();
   await app.id('bill-amount').fill('250');
   await app.id('bill-save-another').click();
   await page.keyboard.type('91');
@@ -234,12 +234,12 @@ test('a one-off before the rent is extra, and leaves the rent to come until it i
 });
 
 test('a new price that was a slip follows its bill’s correction', async ({ app }) => {
-  await openMonth(app, fixed('Dues', 200));
-  await figureOf(rowOf(app, 'to-come', 'Dues')).click();
+  await openMonth(app, fixed('Gym', 200));
+  await figureOf(rowOf(app, 'to-come', 'Gym')).click();
   await saveAmount(app, '520');
   await app.id('bill-question').getByRole('button', { name: 'New price' }).click();
   await expect(app.toast('now forecast at $520.00')).toBeVisible();
-  await figureOf(rowOf(app, 'entered', 'Dues')).click();
+  await figureOf(rowOf(app, 'entered', 'Gym')).click();
   await expect(app.words(app.t('editor.isNewPrice'))).toBeVisible();
   await saveAmount(app, '250');
 
@@ -248,7 +248,7 @@ test('a new price that was a slip follows its bill’s correction', async ({ app
   await app.id('this-month').click();
   await expect(app.id('enter-fixed')).toContainText('$250.00');
   await app.back();
-  await app.openAbout('Dues');
+  await app.openAbout('Gym');
   await expect(app.id('plan-line')).toContainText('Up from $200.00 in January 2027');
   await expect(app.words('520')).toHaveCount(0);
 });

@@ -274,3 +274,15 @@ test('a rename keeps the icon, and with two homes the editor and Import name the
   await app.id('import-open').click();
   await expect(app.named('heading', `${app.t('importScreen.title')} · Cottage`)).toBeVisible();
 });
+
+test('a toast offers a question’s likeliest answers, and leads to the rest', async ({ app }) => {
+  await app.open('2027-01-08');
+  await app.importRows(fixed('Rent', 900));
+  await app.button('editor.add').click();
+  await app.id('bill-amount').fill('990');
+  await app.id('bill-save').click();
+  const answers = app.toast('Saved $990.00').getByRole('button');
+  await expect(answers).toHaveCount(3);
+  await answers.last().click();
+  await expect(app.named('radio', 'It varies')).toBeVisible();
+});

@@ -3,7 +3,11 @@ import { periodsFrom } from '@/core/periods';
 import { SMALL_PHONE } from './support/browser';
 import { expect, test } from './support/test';
 
-const YEAR_OF_GAS = periodsFrom('2025-04', 12).map((period, at) => [period, 'Gas', 100 + at]);
+const YEAR_OF_GAS = periodsFrom('2025-04', 12).map((period, at) => [
+  period,
+  'Gas',
+  at === 0 ? 120 : 100 + at,
+]);
 
 async function openRecords(app) {
   await app.open('2026-03-20');

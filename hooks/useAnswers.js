@@ -9,7 +9,7 @@ import { answerLabel } from '@/text/questions';
 import { useAttempt } from './useAction';
 import { useUndoable } from './useUndoable';
 
-/** Returns `answersTo(question)`, which gives a `{ label, onPress }` for each of its options. */
+/** Returns `answersTo(question)`, which gives a `{ name, label, onPress }` for each of its options. */
 export function useAnswers() {
   const { profile, forecast } = useHousehold();
   const text = useText();
@@ -27,6 +27,7 @@ export function useAnswers() {
 
   return (question, calendar = forecast.calendar) =>
     Object.keys(question.options).map((answer) => ({
+      name: answer,
       label: answerLabel(question, answer, text),
       onPress: () =>
         attempt(() =>

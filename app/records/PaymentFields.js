@@ -14,14 +14,17 @@ export function PaymentFields({ form: { values, saved, payment, set } }) {
   const { forecast, profile } = useHousehold();
   const text = useText();
   const { date, isUnpaid } = payment;
-  if (!runsByDate(forecast.entries, profile) && !saved.date && !saved.isUnpaid) return null;
+  const asksIfPaid = runsByDate(forecast.entries, profile) || isUnpaid;
+  if (!asksIfPaid && !saved.date) return null;
 
   // A bill that comes late in its month is often due in the next.
   const periods = isUnpaid ? [values.period, addMonths(values.period, 1)] : [values.period];
   const dates = [...new Set([...periods.flatMap(datesIn), ...(date ? [date] : [])])].sort();
   return (
     <>
-      <CheckField label={text.t('pay.notYet')} value={isUnpaid} onChange={set('isUnpaid')} />
+      {asksIfPaid && (
+        <CheckField label={text.t('pay.notYet')} value={isUnpaid} onChange={set('isUnpaid')} />
+      )}
       <SelectField
         label={text.t(isUnpaid ? 'pay.dueOn' : 'pay.day')}
         options={[

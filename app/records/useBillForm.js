@@ -116,11 +116,13 @@ export function useBillForm(opening) {
 
   function ask(receipt, question, calendar) {
     const all = answersTo(question, calendar);
+    const names = [question.answer, question.answer === 'once' ? 'update' : 'once'];
+    const likeliest = all.filter(({ name }) => names.includes(name));
     const more = {
       label: text.t('editor.moreAnswers'),
       onPress: () => navigation.navigate('Check'),
     };
-    const answers = all.length > MOST_TOAST_ANSWERS ? [...all.slice(0, 2), more] : all;
+    const answers = all.length > MOST_TOAST_ANSWERS ? [...likeliest, more] : all;
     toasts.ask(`${receipt}\n${questionText(question, text)}`, answers);
   }
 
