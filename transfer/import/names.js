@@ -21,7 +21,7 @@ export const defaultInHeader = (header) =>
   defaultNamedBy(header) ?? defaultNamedBy(withoutBrackets(header));
 
 /** The one default category that text such as "THAMES WATER" mentions, or null. */
-export function defaultMentionedIn(text) {
+function defaultMentionedIn(text) {
   const mentioned = new Set(termsOf(text).flatMap(({ is }) => is.builtIn ?? []));
   return mentioned.size === 1 ? builtInName([...mentioned][0]) : null;
 }
