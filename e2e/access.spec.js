@@ -192,12 +192,7 @@ function declareTests() {
 
     await app.id('this-month').click();
     await inspect(app, 'this month, with lines');
-    await app
-      .id('month-due')
-      .filter({ hasText: LONG_NAME })
-      .getByRole('button')
-      .first()
-      .click();
+    await app.id('month-due').filter({ hasText: LONG_NAME }).getByRole('button').first().click();
     await app.named('checkbox', app.t('editor.oneOff')).click();
     await choose('editor.roles.inPlace');
     await inspect(app, 'one-off');

@@ -229,9 +229,7 @@ test('on a slow phone, digits typed right after a save all belong to the next bi
 
 test('a double tap on a low row of Records leaves the bill in its month', async ({ app }) => {
   await app.open('2026-12-20');
-  await app.importRows(
-    periodsFrom('2026-01', 12).map((period, at) => [period, 'Gas', at === 0 ? 120 : 101 + at]),
-  );
+  await app.importRows(periodsFrom('2026-01', 12).map((period, at) => [period, 'Gas', 101 + at]));
   await app.tab('records');
   await rowWith(app, 10_900).dblclick({ delay: 60 });
   await app.id('bill-amount').fill('190');

@@ -3,7 +3,7 @@ import { accuracyOf } from '@/core/accuracy';
 import { isWithinPct, prorate } from '@/core/exact';
 import { hasNoSeasons } from '@/core/forecast/steady';
 import { addMonths, monthOf, periodsFrom } from '@/core/periods';
-import { awaitedIn, chargesIn, partlyBilledPeriod } from '@/core/plan/due';
+import { awaitedIn, chargesIn, partlyBilledPeriods } from '@/core/plan/due';
 import { KINDS } from '@/core/plan/fields';
 import { isRunning, priceIn } from '@/core/plan/lines';
 import * as patches from '@/core/plan/patches';
@@ -26,7 +26,7 @@ const lineIdOf = ({ plan }, period) =>
 export async function typedPriceStays(trial, holds) {
   const { target } = trial;
   const before = await trial.pick(
-    (entry) => isPlain(entry, target) && !partlyBilledPeriod(entry.plan),
+    (entry) => isPlain(entry, target) && partlyBilledPeriods(entry.plan).length === 0,
   );
   if (!before) return;
   const { name } = before.category;

@@ -28,9 +28,9 @@ beforeEach(() => {
 afterEach(() => log.mockRestore());
 
 /** Starts the app with the first page of `table` overwritten, and offers a good backup. */
-async function startDamaged(table, openFile = openConnection, fill = withMarchGas) {
+async function startDamaged(table, openFile = openConnection) {
   const home = await openHousehold();
-  await fill(home);
+  await withMarchGas(home);
   const backup = writeBackup(await home.store.read(readEverything), new Date().toISOString());
   pickFile.mockResolvedValue({ bytes: backup });
 
@@ -83,12 +83,10 @@ describe('a damaged database', () => {
   });
 
   test('is named when a later read first meets the bad page', async () => {
-    // The forecast reads only the sum of a month with this many bills.
-    await startDamaged('bills', openConnection, async (home) => {
-      for (let count = 0; count < 25; count += 1) await home.add('Gas', '2026-03', 800);
-    });
+    await startDamaged('sqlite_autoindex_last_imports_2');
     expectTotal();
     await tap(screen.getByTestId('tab-records'));
+    await tap(screen.getByTestId('import-open'));
     await wait();
     expect(screen.getByText(DAMAGED)).toBeVisible();
     await restore();

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { forecastFor } from '@/core/forecast/forecast';
 import { monthlyActuals } from '@/core/forecast/history';
 import { addMonths, ALL_MONTHS, monthOf, periodsFrom } from '@/core/periods';
-import { partlyBilledPeriod } from '@/core/plan/due';
+import { partlyBilledPeriods } from '@/core/plan/due';
 import { ledgerOf } from '@/core/plan/ledger';
 import { deleteBill } from '@/storage/bills';
 import { addCategories, deleteCategory } from '@/storage/categories';
@@ -60,7 +60,7 @@ function plainScore(category, today) {
   const { bills, snapshots } = category;
   const actuals = monthlyActuals(bills);
   const isAwaited = (period) =>
-    period === partlyBilledPeriod(planOfModel(category, today)) ||
+    partlyBilledPeriods(planOfModel(category, today)).includes(period) ||
     bills.every((bill) => bill.period !== period || bill.role === 'extra');
   const misses = Object.keys(snapshots)
     .sort()

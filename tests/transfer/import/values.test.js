@@ -212,3 +212,9 @@ describe('usage', () => {
     expect(usages).toEqual(['Gas 1200 null', 'Gas 2700 null', 'Gas null null']);
   });
 });
+
+test('a tidy file whose amounts go up by one needs no question', async () => {
+  const rows = Array.from({ length: 9 }, (_, at) => `2026-0${at + 1},Gas,${101 + at}`);
+  const { actuals, asks } = await filed(text(['date,category,amount', ...rows].join(' / ')));
+  expect([actuals.Gas['2026-09'], asks]).toEqual([10_900, []]);
+});

@@ -26,9 +26,11 @@ const CLEAR_SHARE = 0.6;
 const isDay = (cell) => /^(?:[0-2]?\d|3[01])(?:\.0?|st|nd|rd|th)?$/.test(cell) || isDate(cell);
 const isLongNumber = (cell) => /^(?:\d{8,}|0\d{3,})$/.test(cellText(cell));
 
-function countsRows({ series }) {
+function countsRows({ series }, { figures }) {
   const step = series[1] - series[0];
-  const isLong = series.length >= LONG_COUNT || (series.length > 2 && series.includes(1));
+  const isLong =
+    (series.length >= LONG_COUNT && figures.length > 1) ||
+    (series.length > 2 && series.includes(1));
   return (
     isLong && Math.abs(step) === 1 && series.every((each, at) => each === series[0] + at * step)
   );
