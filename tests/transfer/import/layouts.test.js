@@ -70,7 +70,7 @@ test.each([
   ['a group of income across', 'Item,Jan 2026,Feb 2026 / Income / Acme,2400,2450 / Bills / Electricity,81.50,77.25 / Gas,61.25,58.90'],
   ['the days of payment across', 'Bill,Jan 2026,Feb 2026 / Electricity,81.50,77.25 / Paid on,2026-02-03,2026-03-02 / Gas,61.25,58.90'],
   ['balances above a statement', 'Opening,2026-01-01,1000.00 / Closing,2026-02-28,721.10 /  / Date,Payee,Amount / 2026-01-05,Electric,-81.50 / 2026-01-07,Gas,-61.25 / 2026-02-05,Electric,-77.25 / 2026-02-07,Gas,-58.90'],
-  ['labels after the months', 'Jan 2026,Feb 2026,Bill / 81.50,77.25,Electricity / 61.25,58.90,Gas'],
+  ['labels after the months', 'Total,Jan 2026,Feb 2026,Bill / 158.75,81.50,77.25,Electricity / 120.15,61.25,58.90,Gas'],
   ['German', 'Monat;Stromkosten;Verbrauch;Gas;Summe / Jan. 2026;81,50;301;61,25;142,75 / Februar 2026;77,25;288;58,90;136,15'],
   ['French', 'Charges 2026 / ;janv.;févr. / Électricité;81,50 €;77,25 € / Gaz;61,25 €;58,90 €'],
   ['debits under Details', 'Details,Date,Description,Amount / DEBIT,2026-01,Electric #12 01/5,-81.50 / DEBIT,2026-01,Gas JPM99cq4l5s,-61.25 / CREDIT,2026-01,Acme,900 / DEBIT,2026-02,Electric #14 02/5,-77.25 / DEBIT,2026-02,Gas JPM99lj8bsd,-58.90'],

@@ -49,7 +49,8 @@ function labelColumns({ headers, rows }, columns) {
 function labelRows(block, months, others) {
   const yearColumn = others.find((at) => holds(block.rows, at, isBareYear));
   const before = others.filter((at) => at < months[0].column && at !== yearColumn);
-  const columns = labelColumns(block, before.length > 0 ? before : others);
+  const hasLabelsBefore = labelColumns(block, before).length > 0;
+  const columns = labelColumns(block, hasLabelsBefore ? before : others);
   let [year, group, outer] = [undefined, '', []];
   return block.rows.flatMap((row) => {
     const { cells } = row;
