@@ -68,7 +68,10 @@ async function removeUntouchedCategories(db, added) {
 async function revertFields(db, table, { before, after }) {
   const [earlier, patches] = [byId(before), byId(after)];
   const stored = await table.withIds(db, idsOf(before));
-  for (const record of stored) {
+  const gone = new Set(before.flatMap(({ categoryId }) => categoryId ?? []));
+  for (const { id } of await categories.withIds(db, [...gone])) gone.delete(id);
+  // What was in a category that has since gone has nowhere to go back to.
+  for (const record of stored.filter(({ id }) => !gone.has(earlier.get(id).categoryId))) {
     for (const [field, value] of Object.entries(patches.get(record.id))) {
       if (isSame(record[field], value)) record[field] = earlier.get(record.id)[field];
     }
