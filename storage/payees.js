@@ -27,3 +27,21 @@ export async function storePayees(db, profileId, records, toForget) {
   // Undo has no need to bring these back.
   await payees.removeAll({ ...db, journal: null }, [...forgotten]);
 }
+
+/** Returns the test of whether any of `bills` is a remembered payee's. */
+function paidAmong(bills) {
+  const marks = new Set(bills.flatMap((bill) => [bill.note, `${bill.date},${bill.amountMinor}`]));
+  return ({ details: { label, paid } }) =>
+    [label, paid].flat().some((mark) => marks.has(String(mark)));
+}
+
+/** A payee whose bills have all `moved` goes with them, or the next statement would bring them back. */
+export async function followBills(db, { fromId, intoId }, moved, staying) {
+  const [hasMoved, stays] = [moved, staying].map(paidAmong);
+  const filed = await payees.select(db, 'WHERE category_id = ?', fromId);
+  const leaving = filed.filter((payee) => hasMoved(payee) && !stays(payee));
+  await payees.updateAll(
+    db,
+    leaving.map(({ id }) => ({ id, categoryId: intoId })),
+  );
+}

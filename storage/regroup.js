@@ -10,6 +10,7 @@ import { readCategory } from './categories';
 import { changeBills } from './changes';
 import { readHome } from './ledgers';
 import { handOverSnapshots, noteOpenSnapshots, setAsideSnapshots } from './movedSnapshots';
+import { followBills } from './payees';
 import { readPlan, storePatch } from './plans';
 import { rehearse } from './store';
 import { bills, budgets, categories, importMappings, lastImports, payees } from './tables';
@@ -110,6 +111,7 @@ export async function moveGroups(db, { name, keys, ...ids }) {
     effects = await join(db, { ...pair, from: part }, moved, name);
     await setAsideSnapshots(db, id, part);
     await categories.update(db, id, { lines: staying });
+    await followBills(db, ids, moved, await readBills(db, id));
   });
   return effects;
 }

@@ -31,7 +31,11 @@ function planCategory(draft, rows, stored, currentPeriod) {
   const payments = [...earlier, ...rows];
   const series = payees.flatMap((payee) => payee.series);
   function planWith(hasOtherBills) {
-    const { patch, termsFor } = planFromPayees(category, payees, { hasOtherBills, currentPeriod });
+    const { patch, termsFor } = planFromPayees(category, payees, {
+      stored,
+      hasOtherBills,
+      currentPeriod,
+    });
     const termsOf = new Map(
       series.flatMap((each) => each.payments.map((paid) => [paid, termsFor(each)])),
     );

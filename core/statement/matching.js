@@ -15,16 +15,19 @@ const isOnDay = (bill, payment) =>
 
 const isSameAmount = (bill, payment) => bill.amountMinor === payment.amountMinor;
 
+const isAnotherLines = (bill, payment) =>
+  Boolean(bill.lineId && payment.lineId) && bill.lineId !== payment.lineId;
+
 /** Two subscriptions may be paid on one day. */
 const isAnothers = (bill, payment) =>
   bill.lineId && payment.lineId
-    ? bill.lineId !== payment.lineId
+    ? isAnotherLines(bill, payment)
     : bill.source === 'import' && Boolean(bill.date && bill.note) && bill.note !== payment.note;
 
 // From the surest to the least.
 const LIKENESSES = [
   (...pair) => isSameAmount(...pair) && isOnDay(...pair) && !isAnothers(...pair),
-  (...pair) => isSameAmount(...pair) && isOnDay(...pair),
+  (...pair) => isSameAmount(...pair) && isOnDay(...pair) && !isAnotherLines(...pair),
   (...pair) => isOnDay(...pair) && !isAnothers(...pair),
 ];
 

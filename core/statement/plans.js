@@ -1,15 +1,43 @@
 // What a statement's payees make of a category's plan. Whatever the user has said there stays.
+import { sum } from '../exact';
 import { MAX_CATEGORY_NAME_LENGTH, MAX_LINES, MAX_PRICE_CHANGES } from '../limits';
+import { groupBy } from '../lists';
 import { nameKey } from '../names';
 import { addMonths, laterOf } from '../periods';
 import { firstPeriodOf, nextLineId, priceIn } from '../plan/lines';
 import { newLine } from '../plan/patches';
 import { duePeriodOf } from './terms';
 
+// A price that was typed is often a rounded one.
+const ROUNDED_BY_AT_MOST = 0.06;
+
 const lineNameOf = (label) => [...label].slice(0, MAX_CATEGORY_NAME_LENGTH).join('').trim();
 
-/** A Map from each series to the line of `lines` that it pays. */
-export function linesPaidBy(lines, payees) {
+/** Whether a line's imported `bills`, as far as they overlap a series, are that series' payments. */
+function wasPaidBy(bills, { payments }) {
+  const keyOf = ({ date, period, amountMinor }) => `${date ?? period} ${amountMinor}`;
+  const [paid, first, last] = [new Set(payments.map(keyOf)), payments[0], payments.at(-1)];
+  const whenOf = ({ date, period }) => date ?? period;
+  const within = bills.filter(
+    (bill) => whenOf(bill) >= whenOf(first) && whenOf(bill) <= whenOf(last),
+  );
+  return within.length > 0 && within.every((bill) => paid.has(keyOf(bill)));
+}
+
+/** Whether a line's price is about what these series come to. */
+function isAboutPriced(line, series) {
+  const last = series.map(({ payments }) => payments.at(-1));
+  const amountMinor = sum(last.map((payment) => payment.amountMinor));
+  const price = priceIn(line, laterOf(last[0].period, firstPeriodOf(line)));
+  return Math.abs(price - amountMinor) <= ROUNDED_BY_AT_MOST * amountMinor;
+}
+
+/** A Map from each series to the line of `lines` that it pays, whatever the user calls that line. */
+function linesPaidBy(lines, payees, stored) {
+  const imported = groupBy(
+    stored.filter(({ source }) => source === 'import'),
+    ({ lineId }) => lineId,
+  );
   const all = payees.flatMap(({ label, series }) => series.map((each) => ({ label, each })));
   const isNamed = ({ name }, { label }) => name && nameKey(name) === nameKey(lineNameOf(label));
   const isPriced = (line, { each: { payments } }) =>
@@ -17,7 +45,9 @@ export function linesPaidBy(lines, payees) {
   const likenesses = [
     (...pair) => isNamed(...pair) && isPriced(...pair),
     (line, paid) => isNamed(line, paid) && lines.filter((own) => isNamed(own, paid)).length === 1,
-    (line, paid) => !line.name && isPriced(line, paid),
+    (line, { each }) => wasPaidBy(imported.get(line.id) ?? [], each),
+    (line, paid) => !(line.name && imported.has(line.id)) && isPriced(line, paid),
+    (line, { each }) => !imported.has(line.id) && isAboutPriced(line, [each]),
     (line) => !line.name && lines.length === 1 && all.length === 1,
   ];
   const pairs = new Map();
@@ -52,9 +82,17 @@ function extended(line, { terms }) {
   };
 }
 
-function asFixed(category, payees) {
-  const lines = new Map(category.lines.map((line) => [line.id, line]));
-  const [known, lineOf] = [linesPaidBy(category.lines, payees), new Map()];
+/** One figure that was typed for all subscriptions gives way to the lines that it stood for. */
+function isTotalOf(line, series, paidLines) {
+  const parts = series.filter((each) => each.isFixed && !each.hasStopped && each.pace.months === 1);
+  return !line.name && paidLines.size === 0 && parts.length > 1 && isAboutPriced(line, parts);
+}
+
+function asFixed(category, payees, stored) {
+  const [known, lineOf] = [linesPaidBy(category.lines, payees, stored), new Map()];
+  const series = payees.flatMap((payee) => payee.series);
+  const kept = category.lines.filter((line) => !isTotalOf(line, series, known));
+  const lines = new Map(kept.map((line) => [line.id, line]));
   let id = nextLineId({ bills: [], ...category });
   for (const payee of payees) {
     for (const each of payee.series) {
@@ -72,7 +110,7 @@ function asFixed(category, payees) {
  * `{ patch, termsFor }`. The last gives a series the `id`, `dueDay` and `months` that the plan will
  * have for it. The `payees` are those filed under the category, which `hasOtherBills` than theirs or not.
  */
-export function planFromPayees(category, payees, { hasOtherBills, currentPeriod }) {
+export function planFromPayees(category, payees, { stored, hasOtherBills, currentPeriod }) {
   const series = payees.flatMap((payee) => payee.series);
   const isOpen = category.kind === null && !hasOtherBills;
   const areAllFixed = series.length > 0 && series.every(({ isFixed }) => isFixed);
@@ -82,7 +120,7 @@ export function planFromPayees(category, payees, { hasOtherBills, currentPeriod 
   const settled = isRunning && { answers: { ...category.answers, stopped } };
 
   if (category.kind === 'fixed' || (isOpen && areAllFixed)) {
-    const { patch, lineOf } = asFixed(category, payees);
+    const { patch, lineOf } = asFixed(category, payees, stored);
     return { patch: { ...patch, ...settled }, termsFor: (each) => lineOf.get(each) ?? each.terms };
   }
   const [only] = series;

@@ -9,13 +9,14 @@ const DAYS_READ = 6;
 const MONTH_DAYS = 30;
 const DAYS_FROM_DUE = 7;
 
-/** The 30th, the 1st and the 2nd are about the 1st. */
+/** The 30th, the 1st and the 2nd are about the 1st, and so are the 30th and the 1st. */
 function usualDay(payments) {
   const days = payments.slice(-DAYS_READ).flatMap(({ date }) => (date ? dayOf(date) : []));
   if (days.length === 0) return null;
   const wraps = Math.max(...days) - Math.min(...days) > MONTH_DAYS / 2;
   const isEarly = (day) => wraps && day <= MONTH_DAYS / 2;
-  return lowerMedian(days, (a, b) => isEarly(a) - isEarly(b) || a - b);
+  const order = (a, b) => isEarly(a) - isEarly(b) || a - b;
+  return lowerMedian(days, wraps ? (a, b) => order(b, a) : order);
 }
 
 /** The month that a payment is for: the one whose due day is within a week of it, or else its own. */

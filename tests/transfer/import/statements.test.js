@@ -11,12 +11,10 @@ import { openHousehold } from '../../support/household';
 import { importStatement, monthly, previewStatement, statementOf } from '../../support/statements';
 
 const FIRST = '2026-05';
+const dayAfterStart = (days) => new Date(Date.UTC(2026, 4, 2 + days)).toISOString().slice(0, 10);
 const everyWeek = (text, amountAt, count = 34) =>
-  Array.from({ length: count }, (_, at) => [
-    new Date(Date.UTC(2026, 4, 2 + 7 * at)).toISOString().slice(0, 10),
-    text,
-    amountAt(at),
-  ]);
+  Array.from({ length: count }, (_, at) => [dayAfterStart(7 * at), text, amountAt(at)]);
+const visits = (text, days) => days.map((day, at) => [dayAfterStart(day), text, 20 + 3 * at]);
 const GROCERIES = everyWeek('OAKFIELD #', (at) => 40 + ((at * 37) % 53));
 const FILMS = monthly('STREAMLY.COM # CA', FIRST, 5, repeated(8, 17.99));
 const MUSIC = monthly('TUNEBOX #', FIRST, 22, repeated(8, 9.99));
@@ -49,6 +47,10 @@ test.each([
   ['FRESH MART #552', 'Fresh Mart'],
   ['ECZANE İSTANBUL', 'Eczane'],
   ['O2 UK', 'O2'],
+  ['ZORBA6462495', 'Zorba'],
+  ['BT/2169481', 'BT'],
+  ['ZORBA FITNESS/2169481', 'Zorba Fitness'],
+  ['JAN ZORBA', 'Zorba'],
   ['123456', '123456'],
 ])('the payee of %s is %s', (text, payee) => expect(payeeReader()(text)).toBe(payee));
 
@@ -97,11 +99,63 @@ describe('what recurs as a bill', () => {
       ],
       ['Monthly, about day 12 · $8.99'],
     ],
+    [
+      'a yearly fee that rose',
+      [
+        ['2025-06-03', 'KESTREL', 79],
+        ['2026-06-05', 'KESTREL', 85],
+      ],
+      ['Yearly, in June, about day 3 · varies'],
+    ],
+    [
+      'not visits that wander through the month',
+      visits('KESTREL', [0, 24, 49, 74, 110, 147, 184, 220]),
+      [],
+    ],
+    [
+      'not a filling station with gas in its name',
+      visits('KESTREL GAS', [0, 3, 50, 58, 61, 130, 139, 200]),
+      [],
+    ],
+    ['not a card’s repayment', monthly('ZORBA CREDIT CRD AUTOPAY', FIRST, 9, repeated(8, 300)), []],
     ['not a weekly coffee at one price', everyWeek('CORNER COFFEE', () => 3.5), []],
     ['not savings', monthly('TRANSFER TO SAVINGS', FIRST, 26, repeated(8, 200)), []],
     ['not two visits a month apart', monthly('KESTREL', FIRST, 9, [25, 25]), []],
     ['not a shop that is named after a utility', [['2026-06-03', 'WATER STREET BOOKS', 12]], []],
   ])('%s', async (_, payments, evidence) => expect(await evidenceOf(payments)).toEqual(evidence));
+});
+
+describe('texts that begin alike', () => {
+  const ending = (ends, payments) =>
+    payments.map(([date, text, amount], at) => [date, `${text} ${ends[at % ends.length]}`, amount]);
+  const FEES = monthly('ZORBA CLUB', FIRST, 10, repeated(8, 30));
+  async function tickedOf(payments) {
+    const { groups } = await previewOf([...GROCERIES, ...payments]);
+    return groups.flatMap(({ name, label, count }) => (name ? `${label} ${count}` : [])).sort();
+  }
+
+  test.each([
+    ['references of letters', 'QWHZA PLOKE MNBVU TREWS HGFDI XCVBO LKJHA POIUY'.split(' ')],
+    ['changing towns', ['LEEDS', 'SAN JOSE', 'YORK']],
+    ['one odd reference', [...repeated(7, 'A1B2C3D4'), 'QWHZAPLO']],
+  ])('are one payee with %s', async (_, ends) =>
+    expect(await tickedOf(ending(ends, FEES))).toEqual(['Zorba Club 8']),
+  );
+
+  test('stay two if each is a bill by itself', async () => {
+    const films = monthly('ZORBA FILMS', FIRST, 20, repeated(8, 12));
+    expect(await tickedOf([...FEES, ...films])).toEqual(['Zorba Club 8', 'Zorba Films 8']);
+  });
+
+  test('stay two if they name two bills, though they take turns', async () => {
+    const both = monthly('CITY', FIRST, 10, [40, 55, 42, 58, 41, 52, 44, 57]);
+    expect(await tickedOf(ending(['WATER', 'GAS'], both))).toEqual(['City Gas 4', 'City Water 4']);
+  });
+
+  test('are the remembered payee in a statement of one month', async () => {
+    await importStatement(home, FEES.slice(0, 7));
+    expect(await tickedOf(ending(['QWHZA'], FEES.slice(7)))).toEqual(['Zorba Club 1']);
+  });
 });
 
 test('Confirm files the bills, and sets their plans as they were shown', async () => {

@@ -19,10 +19,10 @@ for (const { payees = {} } of Object.values(WORDS)) {
   for (const [list, words] of Object.entries(payees)) mean(listed(words), meaningOf(list));
 }
 
-/** Returns the test of whether a text has one of a list's words. */
-function mentions(list) {
+/** Returns the test of whether a text has one of these lists' words. */
+function mentions(...lists) {
   const words = [...MEANINGS]
-    .filter(([, is]) => is[list])
+    .filter(([, is]) => lists.some((list) => is[list]))
     .map(([word]) => word.replace(' ', '[ _]?'));
   const pattern = new RegExp(`(?:^|[^a-z\\d])(?:${words.join('|')})(?![a-z\\d])`);
   return (text) => pattern.test(unaccented(text));
@@ -37,6 +37,16 @@ const BEFORE_PLACE = /(.)(?:\.(?:com|net|org|co\.uk|de|nl|fr)\b| 000-(?:000-)?00
 
 // A hyphen joins a bank's parts, as in "SALE-4282-SHOP", but not those of "T-Mobile" or a date.
 const JOINT = /(\S\S)-(?=[^\d\s])|([^\d\s]{2})-/g;
+// A number may be glued to a name, as in "ZORBA000" or "ZORBA/000".
+const GLUED = /^(\D+?)(\/?)000$/;
+const SHORTEST_GLUED = { first: 3, later: 4 };
+
+function withoutReference(word, at) {
+  if (word === '000') return '';
+  const glued = GLUED.exec(word);
+  if (glued?.[2] || glued?.[1].length >= SHORTEST_GLUED[at ? 'later' : 'first']) return glued[1];
+  return isReference(word) ? '' : word;
+}
 
 const plain = (word) =>
   /^[A-Za-z]+$/.test(word)
@@ -83,12 +93,9 @@ const saysBill = ({ is }) => is.bill || is.builtIn || is.category || is.biller;
 const isBanking = ({ word, is }) => word === '' || is.banking || is.mandate || is.invoice;
 
 function nameIn(terms) {
-  // The Turkish "Mart" is a month beside a bill's word, and "May" may begin a name.
+  // The Turkish "Mart" is a month beside a bill's word.
   const isAboutBill = terms.some((term) => saysBill(term) || term.is.invoice);
-  const isInName = (term, at) =>
-    !isAboutBill &&
-    (term.is.shop || (at === 0 && term.word.length <= 3 && terms[1] && !isDatePart(terms[1])));
-  const undated = terms.filter((term, at) => !isDatePart(term) || isInName(term, at));
+  const undated = terms.filter((term) => !isDatePart(term) || (term.is.shop && !isAboutBill));
   const own = withoutEnds(undated, isBanking, (term) => isBanking(term) || term.is.place);
   const brand = !own.some(({ is }) => is.shop) && own.find(({ is }) => is.subscription);
   const kept = brand ? [brand] : [own, undated, terms].find(({ length }) => length > 0);
@@ -101,7 +108,7 @@ export function payeeReader() {
   const named = oncePerValue((text) => nameIn(termsIn(text.match(/[^\s*]+/g) ?? [])));
   const read = oncePerValue((text) => {
     const start = text.replace(BEFORE_PLACE, '$1').replace(JOINT, '$1$2 ');
-    return named(start.replace(WITH_DIGIT, (word) => (isReference(word) ? '' : word)));
+    return named(start.replace(WITH_DIGIT, withoutReference));
   });
   // Most texts differ only in their numbers, so the rest is read once.
   return (text) =>
@@ -111,7 +118,8 @@ export function payeeReader() {
 
 /**
  * What a payee's name says of it: that it is a `shop`, money `moved` between the user's own accounts,
- * or a `subscription`, whether it `namesBill`, and the `builtIn` or other `category` that it names.
+ * or a `subscription`, whether it `namesBill` and `isSure` to, and the `builtIn` or other `category`
+ * that it names.
  */
 export function whatPayeeSays(label) {
   const terms = termsIn(label.split(/[\s/&-]+/));
@@ -128,6 +136,7 @@ export function whatPayeeSays(label) {
     moved: Boolean(says.moved || says.wages || terms.every(isBanking)) && sure.length === 0,
     subscription: Boolean(says.subscription),
     namesBill: naming.length > 0 && !says.shop,
+    isSure: sure.length > 0,
     builtIn: builtIns.size === 1 && categories.length === 0 ? [...builtIns][0] : null,
     category: categories.length === 1 ? titled(categories[0].text) : null,
   };
@@ -138,5 +147,5 @@ export const isOnlyBanking = (text) => termsIn(text.split(/[\s_]+/)).every(isBan
 
 /** Such as "Direct debit". */
 export const isByMandate = mentions('mandate');
-/** Such as "Fatura", which says that it is a bill, but not who sends the money. */
-export const isInvoice = mentions('invoice');
+/** That, or such as "Fatura", which says that it is a bill, but not who sends the money. */
+export const isMandateOrInvoice = mentions('mandate', 'invoice');

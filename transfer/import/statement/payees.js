@@ -2,9 +2,11 @@
 import { dayOf, daysBetween, periodOf, toDate } from '@/core/days';
 import { lowerMedian } from '@/core/exact';
 import { amountsOf } from '@/core/forecast/history';
+import { MAX_LINES } from '@/core/limits';
 import { groupBy } from '@/core/lists';
-import { nameKey } from '@/core/names';
-import { FIRST_PERIOD } from '@/core/periods';
+import { holderOfName, nameKey } from '@/core/names';
+import { FIRST_PERIOD, laterOf } from '@/core/periods';
+import { firstPeriodOf, priceIn } from '@/core/plan/lines';
 import { missedBy, seriesIn } from '@/core/statement/recurrence';
 import { termsOf } from '@/core/statement/terms';
 import { oncePerValue } from '../cells';
@@ -12,6 +14,7 @@ import { labelKey, shortened } from '../labels';
 import { builtInName, defaultNamedBy } from '../names';
 import { recallPayees } from './memory';
 import { whatPayeeSays } from './payee';
+import { byDay, withVariantsJoined } from './variants';
 import { hasMandate, isBill, proposedCategory, standsApart } from './verdict';
 
 const MID_MONTH = 15;
@@ -19,7 +22,6 @@ const MISSED_TO_HAVE_STOPPED = 2;
 const AMOUNTS_SAMPLED = 500;
 
 const startOf = oncePerValue((period) => daysBetween(`${FIRST_PERIOD}-01`, `${period}-01`));
-const byDay = (a, b) => a.at - b.at;
 
 function remembered([date, amountMinor]) {
   const [period, day] = [periodOf(date), dayOf(date)];
@@ -119,6 +121,32 @@ function homeFinder(categories) {
   return ({ key }) => byKey.get(key.slice(1));
 }
 
+/**
+ * Returns the function that gives the category, with no payee yet, whose one line is at a payee's
+ * price. So rent that was typed is not doubled under the landlord's name.
+ */
+function pricedFinder(categories, memory) {
+  const paid = new Set([...memory.values()].map(({ category }) => category));
+  const open = categories.filter((category) => category.lines?.length === 1 && !paid.has(category));
+  return ({ series: [only, other], says, span }) => {
+    const isPlaced = says.builtIn || says.subscription || span.isByCategory;
+    if (isPlaced || !only?.isFixed || other) return undefined;
+    const isPriced = ({ lines: [line] }) =>
+      priceIn(line, laterOf(span.last, firstPeriodOf(line))) === only.payments.at(-1).amountMinor;
+    return open.find(isPriced)?.name;
+  };
+}
+
+/** Subscriptions that find no room for a line would be in no forecast, so they get their own categories. */
+function refileSurplus(payees, categories) {
+  const name = builtInName('subscriptions');
+  let room = MAX_LINES - (holderOfName(name, categories)?.lines?.length ?? 0);
+  for (const payee of payees.filter((each) => !each.hasHome && each.suggestedName === name)) {
+    room -= payee.series.length;
+    if (room < 0) Object.assign(payee, { suggestedName: shortened(payee.label), isShared: false });
+  }
+}
+
 /** Whether a taken payee's last payment is at another price than the one before, for the first time. */
 const hasNewPrice = ({ series }) =>
   series.some(
@@ -127,15 +155,17 @@ const hasNewPrice = ({ series }) =>
   );
 
 /** A remembered choice stands. A new payee goes by the home's own names, and then by its payments. */
-function withVerdict(payee, known, homeOf) {
-  const home = known?.category?.name ?? homeOf(payee);
+function withVerdict(payee, known, { homeOf, pricedAs }) {
+  const named = known?.category?.name ?? homeOf(payee);
   const isNew = !known?.category && !known?.isLeftOut;
-  const isSuggested = isNew ? Boolean(home) || isBill(payee) : !known.isLeftOut;
+  const isSuggested = isNew ? Boolean(named) || isBill(payee) : !known.isLeftOut;
+  const home = named ?? (isSuggested ? pricedAs(payee) : undefined);
   const proposed = isSuggested && (defaultNamedBy(payee.label) ?? proposedCategory(payee));
   const isSubscription = proposed === builtInName('subscriptions');
   return Object.assign(payee, {
     isSuggested,
     wasLeftOut: Boolean(known?.isLeftOut),
+    hasHome: Boolean(home),
     isShared: Boolean(home) || isSubscription,
     paysItself: isSuggested && (isSubscription || hasMandate(payee)),
     isNews: isSuggested && (isNew || hasNewPrice(payee)),
@@ -149,17 +179,23 @@ export function payeesOf({ bills, isByCategory }, { categories, payees: records 
   const memory = recallPayees(records, categories);
   const split = new Set([...memory.keys()].flatMap((key) => /^(.*) =\d+$/.exec(key)?.[1] ?? []));
   const payments = dated(bills);
-  const [span, keyOf, homeOf] = [
-    { ...spanOf(payments), isByCategory },
-    oncePerValue(labelKey),
-    homeFinder(categories),
-  ];
-  const payees = [...groupBy(payments, ({ category }) => keyOf(category))].flatMap(([key, all]) =>
-    partsOf(key, all.sort(byDay), memory, split.has(key)).map((part) => {
+  const [span, keyOf] = [{ ...spanOf(payments), isByCategory }, oncePerValue(labelKey)];
+  const homes = { homeOf: homeFinder(categories), pricedAs: pricedFinder(categories, memory) };
+  const written = [...groupBy(payments, ({ category }) => keyOf(category))].map(([key, own]) => ({
+    key,
+    label: own.sort(byDay).at(-1).category,
+    own,
+  }));
+  const recall = (key) => (memory.has(key) ? (own) => besides(own, memory.get(key).paid) : null);
+  const context = { knownKeys: [...memory.keys()], keyOf, recall, span };
+  const joined = isByCategory ? written : withVariantsJoined(written, context);
+  const payees = joined.flatMap(({ key, label, own }) =>
+    partsOf(key, own, memory, split.has(key)).map((part) => {
       const known = memory.get(part.key);
-      return withVerdict(payeeOf(part, all.at(-1).category, known, span), known, homeOf);
+      return withVerdict(payeeOf(part, label, known, span), known, homes);
     }),
   );
+  refileSurplus(payees, categories);
   const ranks = groupBy(payees, ({ isNews, isSuggested, series }) =>
     [isNews, isSuggested, series.length > 0, true].indexOf(true),
   );

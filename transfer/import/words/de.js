@@ -31,7 +31,8 @@ export const de = {
     banking: 'sepa kartenzahlung uberweisung girocard vertrag gutschrift',
     mandate: 'lastschrift folgelastschrift basislastschrift dauerauftrag',
     invoice: 'abschlag',
-    moved: 'sparen sparplan tagesgeld umbuchung bargeld geldautomat kreditkarte',
+    moved: `sparen sparplan sparrate sparkonto tagesgeld tagesgeldkonto umbuchung ubertrag bargeld
+      bargeldauszahlung geldautomat kreditkarte kreditkartenabrechnung`,
     shop: 'supermarkt backerei apotheke tankstelle rewe edeka rossmann',
     category: 'miete rundfunkbeitrag',
     biller: 'stadtwerke versicherung telekom',

@@ -73,7 +73,8 @@ export const en = {
     mandate: 'direct_debit standing_order dd ddr sto autopay auto_pay ppd',
     invoice: 'billpay',
     moved: `saving savings pot vault isa ira invest investment investments brokerage vanguard
-      fidelity atm cash credit_card amex barclaycard round_up`,
+      fidelity atm cash credit_card amex american_express barclaycard round_up sav saver credit_crd
+      crcardpmt card_ending premium_bonds`,
     shop: `market mart supermarket grocery groceries grocer greengrocer store stores shop shopping
       coffee cafe restaurant restaurants food fast_food bakery deli pizza burger grill kitchen pub bar bars
       tavern pharmacy cinema fuel petrol station haircut barber salon taxi uber lyft rent_a amazon

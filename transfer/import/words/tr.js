@@ -62,7 +62,8 @@ export const tr = {
       ayi donemi abone no iyzico satis cep_sube`,
     invoice: 'fatura faturasi',
     mandate: 'otomatik_odeme talimat talimati',
-    moved: 'virman vadeli birikim yatirim altin doviz fon nakit kredi_karti',
+    moved:
+      'virman vadeli birikim yatirim altin doviz fon nakit kredi_karti kart_borcu kk bes hesaplar_arasi',
     shop: `bakkal manav kasap firin kahve kafe lokanta restoran yemek eczane akaryakit petrol berber
       kuafor migros bim a101 sok carrefoursa trendyol hepsiburada getir yemeksepeti`,
     subscription: 'exxen blutv',
