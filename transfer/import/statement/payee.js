@@ -23,9 +23,9 @@ for (const { payees = {} } of Object.values(WORDS)) {
 function mentions(...lists) {
   const words = [...MEANINGS]
     .filter(([, is]) => lists.some((list) => is[list]))
-    .map(([word]) => word.replace(' ', '[ _]?'));
+    .map(([word]) => word.replace(' ', '[ _]*'));
   const pattern = new RegExp(`(?:^|[^a-z\\d])(?:${words.join('|')})(?![a-z\\d])`);
-  return (text) => pattern.test(unaccented(text));
+  return (text) => pattern.test(/^[ -~]*$/.test(text) ? text.toLowerCase() : unaccented(text));
 }
 
 // A word with three digits, a long one with any, a branch's #45, or a day such as 12/6.
@@ -39,12 +39,13 @@ const BEFORE_PLACE = /(.)(?:\.(?:com|net|org|co\.uk|de|nl|fr)\b| 000-(?:000-)?00
 const JOINT = /(\S\S)-(?=[^\d\s])|([^\d\s]{2})-/g;
 // A number may be glued to a name, as in "ZORBA000" or "ZORBA/000".
 const GLUED = /^(\D+?)(\/?)000$/;
-const SHORTEST_GLUED = { first: 3, later: 4 };
+const SHORTEST_GLUED = 3;
 
 function withoutReference(word, at) {
   if (word === '000') return '';
-  const glued = GLUED.exec(word);
-  if (glued?.[2] || glued?.[1].length >= SHORTEST_GLUED[at ? 'later' : 'first']) return glued[1];
+  // Later in a text, letters before a number are more often a reference's own.
+  const glued = (at === 0 || word.includes('/')) && GLUED.exec(word);
+  if (glued && (glued[2] || glued[1].length >= SHORTEST_GLUED)) return glued[1];
   return isReference(word) ? '' : word;
 }
 
