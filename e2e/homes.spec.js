@@ -136,7 +136,7 @@ test('a new category takes the home’s method, a guessed icon, and no taken nam
   await expect(app.named('radio', 'Paw')).toBeChecked();
   await app.button('common.close').click();
   await app.back();
-  await expect(page.getByRole('button', { name: /^Forecast method/ })).toContainText(
+  await expect(page.getByRole('button', { name: /^What the forecast follows/ })).toContainText(
     /followsRecent bills\W*$/,
   );
 });

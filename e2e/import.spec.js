@@ -139,6 +139,7 @@ test.describe('pointing at the sheet', () => {
     await app.previewImport({ ...lines('2026-01,9.50,20.25'), name: 'data.csv' });
     await app.id('import-settle').click();
     await app.id('import-answer').filter({ hasText: 'Water' }).click();
+    await expect(label(app, 'Water')).toBeVisible();
     await app.field('importScreen.newCategoryName').fill('Garage');
     await app.button('importScreen.useName').click();
     await expect(app.id('preview-row')).toContainText(['Water, Jan 2026', 'Garage, Jan 2026']);
@@ -222,7 +223,8 @@ test('the preview opens on what will be stored, and an updated copy is read the 
 });
 
 test('one payee among hundreds is found, ticked and filed', async ({ app }) => {
-  const shops = Array.from({ length: 400 }, (_, at) => `2026-11-09,Shop ${at},-5.00`);
+  const nameOf = (at) => `X${at}`.replace(/\d/g, (digit) => 'bcdfghjklm'[digit]);
+  const shops = Array.from({ length: 400 }, (_, at) => `2026-11-09,${nameOf(at)} Shop,-5.00`);
   await app.open('2027-01-06');
   await app.previewImport(
     lines(

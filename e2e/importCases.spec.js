@@ -93,6 +93,7 @@ const POINTING = {
     await tap(app, 'import-sheet', 'Cargo Fijo');
     await tap(app, 'import-sheet', 'Valor Unitario');
     await expect(app.id('import-so-far')).toContainText('4 bills');
+    await expect(app.id('import-settle')).toBeEnabled();
     await tap(app, 'import-column', 'ID_Servicio');
     await app.named('radio', 'Category').click();
     await app.id('import-settle').click();

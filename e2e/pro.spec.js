@@ -205,7 +205,7 @@ test('Analytics compares a partly entered month by its bills, and names one that
   ]);
   await app.buyPro();
   await expect(app.id('analytics-total')).toHaveText('$35.00');
-  await expect(app.id('analytics-against')).toContainText('About the same');
+  await expect(app.id('analytics-against')).toContainText(/about the same/i);
   await expect(app.id('analytics-compared')).toContainText('$35.00 against $35.00');
   await expect(app.id('analytics-missing')).toBeHidden();
 

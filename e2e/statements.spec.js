@@ -23,7 +23,8 @@ for (const { file, months, categories } of CASES) {
     await app.id('import-confirm').click();
     await expect(app.id('import-summary')).toContainText('0 skipped, 0 errors');
     await app.finishImport();
-    await app.openSetting('categories.title');
+    await app.tab('settings');
+    await app.page.getByRole('button', { name: /^Categories/ }).click();
     const used = app.id('category-row').filter({ hasNotText: /\D0 bills/ });
     await expect.poll(() => used.count()).toBeGreaterThanOrEqual(categories[0]);
     expect(await used.count()).toBeLessThanOrEqual(categories[1]);
@@ -38,7 +39,7 @@ test('a statement becomes the right forecast in five taps', async ({ app, page }
   });
   await app.button('importScreen.title').click();
   await app.choose(app.id('import-choose'), pathOf('eight-months-us.csv'));
-  await expect(payee(app, 'Spotify')).toContainText('Monthly, about day 5 · $11.99');
+  await expect(payee(app, 'Spotify')).toContainText('Monthly, about the 5th · $11.99');
   await expect(payee(app, 'Spotify')).toContainText('Under Subscriptions');
   await app.id('import-confirm').click();
   await app.id('import-done').click();

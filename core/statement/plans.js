@@ -38,16 +38,19 @@ function linesPaidBy(lines, payees, stored) {
     stored.filter(({ source }) => source === 'import'),
     ({ lineId }) => lineId,
   );
-  const all = payees.flatMap(({ label, series }) => series.map((each) => ({ label, each })));
+  const all = payees.flatMap((payee) => payee.series.map((each) => ({ ...payee, each })));
   const isNamed = ({ name }, { label }) => name && nameKey(name) === nameKey(lineNameOf(label));
   const isPriced = (line, { each: { payments } }) =>
     payments.some(({ period, amountMinor }) => priceIn(line, period) === amountMinor);
+  const mayBeCalled = ({ name }, { isAnothersName }) => !name || !isAnothersName(name);
   const likenesses = [
     (...pair) => isNamed(...pair) && isPriced(...pair),
     (line, paid) => isNamed(line, paid) && lines.filter((own) => isNamed(own, paid)).length === 1,
     (line, { each }) => wasPaidBy(imported.get(line.id) ?? [], each),
-    (line, paid) => !(line.name && imported.has(line.id)) && isPriced(line, paid),
-    (line, { each }) => !imported.has(line.id) && isAboutPriced(line, [each]),
+    (line, paid) =>
+      mayBeCalled(line, paid) && !(line.name && imported.has(line.id)) && isPriced(line, paid),
+    (line, paid) =>
+      mayBeCalled(line, paid) && !imported.has(line.id) && isAboutPriced(line, [paid.each]),
     (line) => !line.name && lines.length === 1 && all.length === 1,
   ];
   const pairs = new Map();

@@ -161,7 +161,7 @@ export const importScreen = {
   },
   showMore: 'Show more ({{count, number}} left)',
   payee: {
-    aboutDay: '{{rhythm}}, about day {{day}}',
+    aboutDay: '{{rhythm}}, about the {{day}}',
     varies: 'varies',
     now: '{{usual}}, now {{amount}}',
     ended: 'has stopped',

@@ -161,7 +161,7 @@ export const importScreen = {
   },
   showMore: 'Daha fazla göster ({{count, number}} kaldı)',
   payee: {
-    aboutDay: '{{rhythm}}, yaklaşık ayın {{day}}. günü',
+    aboutDay: '{{rhythm}}, yaklaşık ayın {{day}} günü',
     varies: 'değişiyor',
     now: '{{usual}} idi, şimdi {{amount}}',
     ended: 'sona ermiş',

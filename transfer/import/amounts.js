@@ -12,7 +12,7 @@ const LONGEST_AMOUNT = 40;
 const SPREADSHEET_DIGITS = 15;
 const SCIENTIFIC = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
-const DOT_AND_CENTS = /^\d{1,12}\.\d\d$/;
+const DOT_AND_CENTS = /^-?\d{1,12}\.\d\d$/;
 // Switzerland's 1'250 and India's 1,25,000.
 const OTHER_GROUPING = /(\d)(?:['’](?=\d{3})|,(?=\d\d,\d\d))/g;
 const LAKHS = /(\d{3,}),(?=\d{3}(?!\d))/;
@@ -70,9 +70,10 @@ export function amountReadings(cell, digits = CENTS) {
   if (!cell || cell.length > LONGEST_AMOUNT) return null;
   // Most cells are bare figures, and looking for a currency and a sign is the slow part.
   if (digits === CENTS && DOT_AND_CENTS.test(cell)) {
-    return { dot: Math.round(cell * 100), comma: null, currency: null };
+    return { dot: Math.round(cell * 100) || 0, comma: null, currency: null };
   }
   if (/^\d*[.,]?\d*$/.test(cell)) return readingsOfFigure(cell, digits, false, null);
+  if (/^-\d+[.,]?\d*$/.test(cell)) return readingsOfFigure(cell.slice(1), digits, true, null);
   const text = cellText(cell).replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'));
   if (!/\d/.test(text)) return null;
   if (text === FORMULA_ZERO) return amountReadings(0);

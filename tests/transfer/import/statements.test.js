@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { toDate } from '@/core/days';
 import { periodsFrom } from '@/core/periods';
+import { patchWithLine } from '@/core/plan/patches';
 import { undoLastImport } from '@/storage/imports';
 import { readPayees } from '@/storage/payees';
 import { textFor } from '@/text';
@@ -60,7 +61,7 @@ describe('what recurs as a bill', () => {
     [
       'a quarterly utility with an unknown name',
       monthly('ZORBA', FIRST, 10, [120, null, null, 131.5, null, null, 140.2]),
-      ['Every 3 months, about day 10 · varies'],
+      ['Every 3 months, about the 10th · varies'],
     ],
     [
       'a yearly fee',
@@ -68,12 +69,12 @@ describe('what recurs as a bill', () => {
         ['2025-06-03', 'KESTREL', 79],
         ['2026-06-05', 'KESTREL', 79],
       ],
-      ['Yearly, in June, about day 3 · $79.00'],
+      ['Yearly, in June, about the 3rd · $79.00'],
     ],
     [
       'a price that rose, and one that has just risen',
       monthly('ZORBA', FIRST, 10, [8, 8, 8, 9, 9, 9, 9, 11]),
-      ['Monthly, about day 10 · $9.00, now $11.00'],
+      ['Monthly, about the 10th · $9.00, now $11.00'],
     ],
     [
       'two subscriptions from one payee',
@@ -81,7 +82,7 @@ describe('what recurs as a bill', () => {
         ...monthly('ZORBA', FIRST, 4, repeated(8, 2.99)),
         ...monthly('ZORBA', FIRST, 19, repeated(8, 10.99)),
       ],
-      ['Monthly, about day 4 · $2.99', 'Monthly, about day 19 · $10.99'],
+      ['Monthly, about the 4th · $2.99', 'Monthly, about the 19th · $10.99'],
     ],
     [
       'two at one price',
@@ -89,7 +90,7 @@ describe('what recurs as a bill', () => {
         ...monthly('ZORBA', FIRST, 4, repeated(8, 5)),
         ...monthly('ZORBA', FIRST, 19, repeated(8, 5)),
       ],
-      ['Monthly, about day 4 · $5.00', 'Monthly, about day 19 · $5.00'],
+      ['Monthly, about the 4th · $5.00', 'Monthly, about the 19th · $5.00'],
     ],
     [
       'a membership among a shop’s payments',
@@ -97,7 +98,7 @@ describe('what recurs as a bill', () => {
         ...everyWeek('AMAZON #', (at) => 11 + at * 1.37),
         ...monthly('AMAZON #', FIRST, 12, repeated(8, 8.99)),
       ],
-      ['Monthly, about day 12 · $8.99'],
+      ['Monthly, about the 12th · $8.99'],
     ],
     [
       'a yearly fee that rose',
@@ -105,7 +106,7 @@ describe('what recurs as a bill', () => {
         ['2025-06-03', 'KESTREL', 79],
         ['2026-06-05', 'KESTREL', 85],
       ],
-      ['Yearly, in June, about day 3 · varies'],
+      ['Yearly, in June, about the 3rd · varies'],
     ],
     [
       'not visits that wander through the month',
@@ -204,6 +205,14 @@ test('a line that the user made keeps its terms, and gets its payments', async (
   const { lines, actuals } = await home.category('Subscriptions');
   expect(lines).toMatchObject([{ id: 1, dueDay: 6, paysItself: true }, { name: 'Tunebox' }]);
   expect(Object.values(actuals)).toEqual(repeated(8, 2798));
+});
+
+test('a line that is named after one service does not take another at its price', async () => {
+  await home.change('Subscriptions', (plan) =>
+    patchWithLine(plan, { name: 'Netflix', amountMinor: 1799 }),
+  );
+  await importStatement(home, [...GROCERIES, ...FILMS]);
+  expect(await home.nextAmount('Subscriptions')).toBe(3598);
 });
 
 describe('the next statement', () => {
