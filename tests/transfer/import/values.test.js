@@ -91,6 +91,8 @@ test.each([
   ['a second table of the same months', text('Date,Category,Amount / 2026-01,Gas,81.5 /  / Planned / Date,Category,Amount / 2026-01,Gas,80'), 'tables'],
   ['a summary beside the bills', text('Month,Gas,Water,,Category,Total / 2026-01,81.5,30,,Gas,158.75 / 2026-02,77.25,31,,Water,61'), 'columns'],
   ['a bill that adds up to another of its name', table({ Gas: A, 'Gas ka': each((at) => A[at] + B[at]), Lo: B }), 'columns'],
+  ['one round amount beside a bare cost', text('Gas bills / Month,Cost,Cleaner / 2026-01,61.20,50 / 2026-02,57.10,50 / 2026-03,59.55,50'), 'columns'],
+  ['last year’s bill beside this year’s', text('Month,Gas,Gas 2025 / 2026-01,80.10,75.00 / 2026-02,76.40,71.20'), 'columns'],
   ['a house number', text('2019 Elm Road / Month,Gas / Jan,9'), 'firstYear'],
   ['an old year among unknown words', text('Storgatan 1995 / Month,Gas / Jan,9'), 'firstYear'],
 ])('%s is asked about', async (_, file, kind) => {

@@ -54,8 +54,9 @@ export function isOutranked(column, sheet) {
     (each) => rank(each) === rank(column) && merit(each) > merit(column),
   );
   // Beside a bill's plain "Amount", other money may be a part of it, or a bill of its own.
+  const mayBeMoney = looksLikeMoney(column) || column.isFixed;
   const isClear = (rival) =>
-    hasCategory ? !column.says.bill : rival.subject === column.subject || !looksLikeMoney(column);
+    hasCategory ? !column.says.bill : rival.subject === column.subject || !mayBeMoney;
   if (betters.some(isClear) || equals.some((rival) => isSame(rival, column))) return true;
   return betters.length + equals.length > 0 && HINT;
 }

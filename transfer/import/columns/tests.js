@@ -65,6 +65,11 @@ const movesBalance = (column, { figures, hasCategory }) =>
 const repeatsDate = ({ series }, { dateParts }) =>
   series.length > 1 && dateParts.some((parts) => series.every((each, at) => each === parts[at]));
 
+// "Gas 2025" beside "Gas" is likely to be there for comparison.
+const isOtherYear = (column, { figures }) =>
+  /\b20\d\d\b/.test(column.header) &&
+  figures.some((other) => other !== column && other.says.bill && other.subject === column.subject);
+
 const test = (shows, weight, when) => ({ shows, weight, when });
 const comparing = (...parts) => ({ ...test(...parts), compares: true });
 
@@ -115,6 +120,7 @@ export const TESTS = {
   saysRemainder: test('remainder', STATED, ({ says }) => says.remainder),
   saysDerived: test('derived', STATED, ({ says }) => says.derived || says.statistic),
   saysExtreme: test('derived', LOOKS, ({ says, subject }) => says.extreme && !subject.includes(' ') && HINT),
+  saysOtherYear: test('derived', NAMED, (...both) => isOtherYear(...both) && HINT),
   saysIncome: test('income', STATED, saysIncome),
   saysTax: test('part', NAMED, ({ says, subject }) => says.tax && !subject),
   saysReference: test('id', NAMED, ({ says, hasCents }) => says.id && !hasCents),
