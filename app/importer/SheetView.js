@@ -37,6 +37,7 @@ export function SheetChoices({ job, onShow }) {
             icon={sheets.includes(name) ? 'checkbox' : 'square-outline'}
             label={name}
             selected={sheets.includes(name)}
+            disabled={job.isBusy}
             testID="import-sheet"
             onPress={() => toggle(name)}
           />
