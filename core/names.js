@@ -37,6 +37,9 @@ export const tidyName = (name) =>
     .trim()
     .normalize('NFC');
 
+/** The first `length` characters, with no emoji cut in half. */
+export const cutName = (name, length) => [...name].slice(0, length).join('').trim();
+
 // Characters that take no room, or draw only a blank: joiners, direction marks, fillers, tags.
 const INVISIBLE =
   /[\u007f-\u009f\u00ad\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufff9-\ufffb]|\u034f|[\ufe00-\ufe0f]|\udb40[\udc00-\uddff]/g;

@@ -40,10 +40,7 @@ inBothLanguages(() => {
       ...varying('Heating', HEATING),
       ...varying('Power', POWER),
     ]);
-    await page.evaluate(() => {
-      globalThis.taps = 0;
-      addEventListener('pointerdown', () => (globalThis.taps += 1), true);
-    });
+    const taps = await app.countTaps();
 
     await app.id('this-month').click();
     await app.id('enter-fixed').click();
@@ -57,7 +54,7 @@ inBothLanguages(() => {
 
     await expect(app.id('month-total')).toHaveText(app.text.money(129_949));
     await expect(figureOf(rowOf(app, 'entered', 'Power'))).toHaveText(app.text.money(8450));
-    expect(await page.evaluate(() => globalThis.taps)).toBe(5);
+    expect(await taps()).toBe(5);
   });
 
   test('a missing month is entered for itself, or marked as having had none', async ({ app }) => {

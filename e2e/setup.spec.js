@@ -24,10 +24,7 @@ test.describe('in Turkish', () => {
     page,
   }) => {
     await app.open('2026-11-12');
-    await page.evaluate(() => {
-      globalThis.taps = 0;
-      addEventListener('pointerdown', () => (globalThis.taps += 1), true);
-    });
+    const taps = await app.countTaps();
     async function type(field, digits) {
       await field.click();
       await page.keyboard.type(digits);
@@ -45,7 +42,7 @@ test.describe('in Turkish', () => {
     await stepTo(app, 'total');
     const shown = await app.id('setup-total').innerText();
     await finish(app);
-    expect(await page.evaluate(() => globalThis.taps)).toBe(13);
+    expect(await taps()).toBe(13);
 
     // October's electricity and water are two months of 30% a year dearer in December.
     await expect(app.id('forecast-total')).toContainText('₺28.408,01');

@@ -31,12 +31,9 @@ for (const { file, months, categories } of CASES) {
   });
 }
 
-test('a statement becomes the right forecast in five taps', async ({ app, page }) => {
+test('a statement becomes the right forecast in five taps', async ({ app }) => {
   await app.open('2027-01-06');
-  await page.evaluate(() => {
-    globalThis.taps = 0;
-    addEventListener('pointerdown', () => (globalThis.taps += 1), true);
-  });
+  const taps = await app.countTaps();
   await app.button('importScreen.title').click();
   await app.choose(app.id('import-choose'), pathOf('eight-months-us.csv'));
   await expect(payee(app, 'Spotify')).toContainText('Monthly, about the 5th · $11.99');
@@ -51,7 +48,7 @@ test('a statement becomes the right forecast in five taps', async ({ app, page }
   await expect(app.card('Internet')).toContainText('$79.99');
   // Electricity is the mean of its last three bills, weighted 3, 2, 1, and water is not due.
   await expect(app.id('forecast-total')).toContainText('$1,912.88');
-  expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(5);
+  expect(await taps()).toBeLessThanOrEqual(5);
 });
 
 test('the next statement shows only what is new', async ({ app }) => {

@@ -1,6 +1,7 @@
 // The household, which is the active profile with all that the screens share about it.
+import { forecastHousehold } from '@/core/forecast/household';
 import { readBudgets } from './budgets';
-import { readWithLedgers } from './ledgers';
+import { readHome, readWithLedgers } from './ledgers';
 import { readProfiles } from './profiles';
 import { bills } from './tables';
 
@@ -24,4 +25,9 @@ export async function readHousehold(db, activeProfileId) {
     currentPeriod: db.currentPeriod,
     today: db.today,
   };
+}
+
+export async function readForecast(db, profileId) {
+  const { profile, categories } = await readHome(db, profileId);
+  return forecastHousehold(categories, db.currentPeriod, profile);
 }

@@ -1,5 +1,5 @@
 // Merging two categories, and moving groups of bills from one to another.
-import { forecastHousehold, sumOfForecasts } from '@/core/forecast/household';
+import { sumOfForecasts } from '@/core/forecast/household';
 import { MAX_AMOUNT_MINOR, MAX_LINES } from '@/core/limits';
 import { planOf } from '@/core/plan/plan';
 import { Refusal } from '@/core/refusal';
@@ -8,7 +8,7 @@ import { joinPlans } from '@/core/regroup/plans';
 import { readBudgets } from './budgets';
 import { readCategory } from './categories';
 import { changeBills } from './changes';
-import { readHome } from './ledgers';
+import { readForecast } from './household';
 import { handOverSnapshots, noteOpenSnapshots, setAsideSnapshots } from './movedSnapshots';
 import { followBills } from './payees';
 import { readPlan, storePatch } from './plans';
@@ -117,8 +117,7 @@ export async function moveGroups(db, { name, keys, ...ids }) {
 }
 
 async function readForecastOf(db, profileId, categoryIds) {
-  const { categories: all, profile } = await readHome(db, profileId);
-  const { entries, total } = forecastHousehold(all, db.currentPeriod, profile);
+  const { entries, total } = await readForecast(db, profileId);
   const due = entries.filter(
     ({ category, outlook }) => categoryIds.includes(category.id) && outlook.isDue,
   );
@@ -135,10 +134,10 @@ async function readForecastOf(db, profileId, categoryIds) {
 export async function previewOf(db, job, request) {
   async function tryOut() {
     const { profileId } = await readCategory(db, request.fromId);
-    const readForecast = () => readForecastOf(db, profileId, [request.fromId, request.intoId]);
-    const { period, minor: beforeMinor } = await readForecast();
+    const readBoth = () => readForecastOf(db, profileId, [request.fromId, request.intoId]);
+    const { period, minor: beforeMinor } = await readBoth();
     const effects = await job(db, request);
-    return { ...effects, period, beforeMinor, afterMinor: (await readForecast()).minor };
+    return { ...effects, period, beforeMinor, afterMinor: (await readBoth()).minor };
   }
   // A full disk refuses the rehearsal as it would the job, and must not take the screen down.
   return rehearse(db, tryOut).catch((refusal) => ({ refusal }));

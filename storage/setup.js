@@ -1,12 +1,11 @@
 // Stores the set-up, all in the caller's one transaction.
-import { forecastHousehold } from '@/core/forecast/household';
 import { groupBy } from '@/core/lists';
 import { holderOfName } from '@/core/names';
 import { setupOutcome } from '@/core/setup/outcome';
 import { newBill } from './bills';
 import { addCategories, readCategories } from './categories';
 import { changeBills } from './changes';
-import { readHome } from './ledgers';
+import { readForecast } from './household';
 import { readPlan, setInflation, storePatch } from './plans';
 import { bills, idsOf, profiles } from './tables';
 
@@ -55,6 +54,5 @@ export async function storeSetup(db, profileId, { rows, currency, inflationBasis
 /** The forecast that the set-up would give. Call it through `rehearse`, which stores nothing. */
 export async function forecastAfterSetup(db, profileId, setup) {
   await storeSetup(db, profileId, setup);
-  const { profile, categories } = await readHome(db, profileId);
-  return forecastHousehold(categories, db.currentPeriod, profile);
+  return readForecast(db, profileId);
 }

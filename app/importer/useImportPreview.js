@@ -45,11 +45,15 @@ export function useImportPreview(latest) {
       previewOf({ reading, labels }, { filing, policy, nowCalled: kept.nowCalled }, target),
     [reading, labels, filing, policy, kept, target],
   );
+  const silent = useMemo(
+    () => (labels && reading.isStatement ? silentPayees(labels, target) : []),
+    [reading, labels, target],
+  );
   if (!planned || draft.file !== latest.file) return null;
   return {
     ...planned,
     reading,
-    silent: reading.isStatement ? silentPayees(labels, target) : [],
+    silent,
     table,
     policy,
     problem: reading.problem ?? planned.problem,

@@ -15,16 +15,18 @@ const isBackAfterBreak = ({ months }, period) =>
   months.length > 6 && !months.includes(monthOf(addMonths(period, -1)));
 const kindOf = (change) => (change.kind === 'dealEnds' ? 'dealEnds' : 'rise');
 
+/** The last month before `period` with a bill. A change in a month with none is felt with the next. */
+const lastDueBefore = (period, isDueIn) =>
+  periodsFrom(addMonths(period, -12), 12).filter(isDueIn).at(-1);
+
 function lineEvents(plan, line, period) {
-  const count = lineCharges(plan, period).filter((charge) => charge.line === line).length;
+  const countIn = (month) => lineCharges(plan, month).filter((each) => each.line === line).length;
+  const count = countIn(period);
   if (count === 0) return [];
   const step = stepsUpTo(line, period).at(-1);
   if (isRare(line)) return { kind: 'due', line, addsMinor: step.toMinor };
   if (isBackAfterBreak(line, period)) return { kind: 'resumes', line, addsMinor: step.toMinor };
-  // A change in a month with no bill is felt with the next one.
-  const lastDue = periodsFrom(addMonths(period, -12), 12)
-    .filter((month) => lineCharges(plan, month).some((charge) => charge.line === line))
-    .at(-1);
+  const lastDue = lastDueBefore(period, (month) => countIn(month) > 0);
   if (!(step.period > lastDue)) return [];
   if (isUnknownPrice(step)) return { kind: 'dealEnds', line, addsMinor: null };
   const addsMinor = count * (step.toMinor - step.fromMinor);
@@ -37,9 +39,7 @@ function varyingEvents(plan, period) {
   if (isRare(plan)) return { kind: 'due', addsMinor: forecast.forecastMinor };
   if (isBackAfterBreak(plan, period)) return { kind: 'resumes', addsMinor: forecast.forecastMinor };
   const change = changesOf(plan, period).at(-1);
-  const lastDue = periodsFrom(addMonths(period, -12), 12)
-    .filter((month) => isDue(plan, month))
-    .at(-1);
+  const lastDue = lastDueBefore(period, (month) => isDue(plan, month));
   if (!change || !(change.period > lastDue)) return [];
   if (isUnknownPrice(change)) return { kind: 'dealEnds', addsMinor: null };
 

@@ -2,7 +2,7 @@
 import { sum } from '../exact';
 import { MAX_CATEGORY_NAME_LENGTH, MAX_LINES, MAX_PRICE_CHANGES } from '../limits';
 import { groupBy } from '../lists';
-import { nameKey } from '../names';
+import { cutName, nameKey } from '../names';
 import { addMonths, laterOf } from '../periods';
 import { firstPeriodOf, nextLineId, priceIn } from '../plan/lines';
 import { newLine } from '../plan/patches';
@@ -11,13 +11,13 @@ import { duePeriodOf } from './terms';
 // A price that was typed is often a rounded one.
 const ROUNDED_BY_AT_MOST = 0.06;
 
-const lineNameOf = (label) => [...label].slice(0, MAX_CATEGORY_NAME_LENGTH).join('').trim();
+const lineNameOf = (label) => cutName(label, MAX_CATEGORY_NAME_LENGTH);
 
 /** Whether a line's imported `bills`, as far as they overlap a series, are that series' payments. */
 function wasPaidBy(bills, { payments }) {
-  const keyOf = ({ date, period, amountMinor }) => `${date ?? period} ${amountMinor}`;
-  const [paid, first, last] = [new Set(payments.map(keyOf)), payments[0], payments.at(-1)];
   const whenOf = ({ date, period }) => date ?? period;
+  const keyOf = (each) => `${whenOf(each)} ${each.amountMinor}`;
+  const [paid, first, last] = [new Set(payments.map(keyOf)), payments[0], payments.at(-1)];
   const within = bills.filter(
     (bill) => whenOf(bill) >= whenOf(first) && whenOf(bill) <= whenOf(last),
   );
@@ -28,7 +28,7 @@ function wasPaidBy(bills, { payments }) {
 function isAboutPriced(line, series) {
   const last = series.map(({ payments }) => payments.at(-1));
   const amountMinor = sum(last.map((payment) => payment.amountMinor));
-  const price = priceIn(line, laterOf(last[0].period, firstPeriodOf(line)));
+  const price = priceIn(line, last[0].period);
   return Math.abs(price - amountMinor) <= ROUNDED_BY_AT_MOST * amountMinor;
 }
 

@@ -52,7 +52,8 @@ function paceOf(payments) {
   return isRegular ? pace : null;
 }
 
-function seriesFrom(payments, pace = paceOf(payments)) {
+function seriesFrom(payments) {
+  const pace = paceOf(payments);
   if (!pace) return null;
   const kept = payments.filter((each, at) => each.amountMinor === payments[at - 1]?.amountMinor);
   return { payments, pace, isFixed: 2 * kept.length >= payments.length - 1 };

@@ -60,6 +60,15 @@ export function driveApp(page, language = 'en') {
       await expect(page.getByTestId('tab-forecast')).toBeVisible();
     },
 
+    /** Returns the function that gives how many taps there have been since. */
+    async countTaps() {
+      await page.evaluate(() => {
+        globalThis.taps = 0;
+        addEventListener('pointerdown', () => (globalThis.taps += 1), true);
+      });
+      return () => page.evaluate(() => globalThis.taps);
+    },
+
     async choose(button, file) {
       const chooser = page.waitForEvent('filechooser');
       await button.click();

@@ -1,6 +1,6 @@
 // A label is a category or a payee as a file writes it.
 import { MAX_CATEGORY_NAME_LENGTH } from '@/core/limits';
-import { nameKey, tidyName } from '@/core/names';
+import { cutName, nameKey, tidyName } from '@/core/names';
 
 const LONGEST_KEY = 100;
 
@@ -8,4 +8,4 @@ const LONGEST_KEY = 100;
 export const labelKey = (label) => `:${nameKey(label.slice(0, LONGEST_KEY))}`;
 
 export const shortened = (label, length = MAX_CATEGORY_NAME_LENGTH) =>
-  label.length <= length ? tidyName(label) : [...tidyName(label)].slice(0, length).join('').trim();
+  label.length <= length ? tidyName(label) : cutName(tidyName(label), length);

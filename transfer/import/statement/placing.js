@@ -1,8 +1,7 @@
 // Whether each of a statement's payees starts ticked in this home, and under which category.
 import { MAX_LINES } from '@/core/limits';
 import { holderOfName, nameKey } from '@/core/names';
-import { laterOf } from '@/core/periods';
-import { firstPeriodOf, priceIn } from '@/core/plan/lines';
+import { priceIn } from '@/core/plan/lines';
 import { shortened } from '../labels';
 import { builtInName, defaultNamedBy } from '../names';
 import { whatPayeeSays } from './payee';
@@ -34,7 +33,7 @@ function pricedFinder(categories, memory) {
     const isPlaced = says.builtIn || says.subscription || span.isByCategory;
     if (isPlaced || !only?.isFixed || other) return undefined;
     const isPriced = ({ lines: [line] }) =>
-      priceIn(line, laterOf(span.last, firstPeriodOf(line))) === only.payments.at(-1).amountMinor;
+      priceIn(line, span.last) === only.payments.at(-1).amountMinor;
     return open.find(isPriced)?.name;
   };
 }
